@@ -1,0 +1,79 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** Directories of src/, highest layer first. A layer imports only from its own row and the rows below. */
+const LAYERS = [
+  ['screens'],
+  ['components', 'hooks', 'theme'],
+  ['actions'],
+  ['export', 'recording', 'account', 'commerce', 'downloads'],
+  ['audio', 'storage', 'api', 'settings'],
+  ['platform'],
+  ['sequencing', 'dsp', 'formats'],
+  ['model'],
+  ['utils'],
+];
+const toSourcePath = (directory) => `./src/${directory}`;
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: layer.map(toSourcePath),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(toSourcePath),
+  message: 'A layer imports only from lower layers; see docs/architecture.md.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['build/', 'dist/', 'ios/', 'android/', '**/.expo/'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: ['./index.tsx', './app', './constants', './src', './server', './modules'].map((target) =>
+                target.endsWith('.tsx') ? target : `${target}/**/!(*.test).{ts,tsx}`,
+              ),
+              from: ['./dev', './test'],
+              message: 'Shipped code must not import dev/ or test/.',
+            },
+            {
+              target: ['./app/**', './src/!(platform)/**'],
+              from: './src/platform/native',
+              message: 'Phone adapters are passed in by index.tsx.',
+            },
+            { target: ['./app', './src'], from: './server' },
+            { target: './server', from: './src', except: ['./api/contract.ts'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: LAYERS.slice(2)
+      .flat()
+      .map((directory) => `src/${directory}/**`),
+    ignores: ['src/platform/native/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react$|react-native|@react-native|expo$|expo-)',
+              message: 'This layer runs in Node and receives platform services as arguments.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+]);
