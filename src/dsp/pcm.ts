@@ -1,0 +1,89 @@
+import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
+
+/** 16 and 24 are signed integers; 32 is floating point. */
+export type BitDepth = 16 | 24 | 32;
+
+export interface PcmFormat {
+  sampleRate: number;
+  channelCount: number;
+  /** The smallest depth that stores the audio without loss. */
+  bitDepth: BitDepth;
+}
+
+/** Random access to audio that need not fit in memory. */
+export interface PcmSource extends PcmFormat {
+  frameCount: number;
+  /** Returns one array per channel, which the caller must not modify. The range must lie within `frameCount`. */
+  readFrames(startFrame: number, frameCount: number): Promise<Float32Array[]>;
+}
+
+/** A multiple of every peak bucket size, and short enough to process in one time slice on Hermes. */
+const CHUNK_FRAMES = 32768;
+
+export function getBytesPerFrame({ channelCount, bitDepth }: Omit<PcmFormat, 'sampleRate'>): number {
+  return (channelCount * bitDepth) / 8;
+}
+
+export function createMemorySource(
+  channels: readonly Float32Array[],
+  sampleRate: number,
+  bitDepth: BitDepth = 32,
+): PcmSource {
+  return {
+    sampleRate,
+    bitDepth,
+    channelCount: channels.length,
+    frameCount: channels[0].length,
+    readFrames: async (startFrame, frameCount) =>
+      channels.map((channel) => channel.subarray(startFrame, startFrame + frameCount)),
+  };
+}
+
+/** Returns the frames of `source` from `startFrame` up to but excluding `endFrame`. */
+export function sliceSource(source: PcmSource, startFrame: number, endFrame: number): PcmSource {
+  return {
+    ...source,
+    frameCount: endFrame - startFrame,
+    readFrames: (offset, frameCount) => source.readFrames(startFrame + offset, frameCount),
+  };
+}
+
+/** Reads `source` in order, reporting progress and yielding to the event loop between chunks. */
+export async function forEachChunk(
+  source: PcmSource,
+  task: TaskOptions,
+  handleChunk: (channels: Float32Array[], startFrame: number) => void | Promise<void>,
+): Promise<void> {
+  for (let startFrame = 0; startFrame < source.frameCount; startFrame += CHUNK_FRAMES) {
+    await yieldIfDue(task.signal);
+    const frameCount = Math.min(CHUNK_FRAMES, source.frameCount - startFrame);
+    await handleChunk(await source.readFrames(startFrame, frameCount), startFrame);
+    task.onProgress?.((startFrame + frameCount) / source.frameCount);
+  }
+}
+
+/** Copies all of `source` to the start of `targets`, one array per channel. */
+export function copySource(source: PcmSource, targets: readonly Float32Array[], task: TaskOptions = {}): Promise<void> {
+  return forEachChunk(source, task, (channels, startFrame) => {
+    channels.forEach((channel, index) => targets[index].set(channel, startFrame));
+  });
+}
+
+/** Reduces more than two channels to stereo: channels 1 and 2 keep their sides, and the others go to both at −3 dB. */
+export function downmixToStereo(source: PcmSource): PcmSource {
+  if (source.channelCount <= 2) return source;
+  const scale = 1 / (1 + (source.channelCount - 2) * Math.SQRT1_2);
+  return {
+    ...source,
+    channelCount: 2,
+    bitDepth: 32,
+    async readFrames(startFrame, frameCount) {
+      const [left, right, ...otherChannels] = await source.readFrames(startFrame, frameCount);
+      const center = new Float32Array(frameCount);
+      for (const channel of otherChannels) {
+        for (let frame = 0; frame < frameCount; frame++) center[frame] += channel[frame] * Math.SQRT1_2;
+      }
+      return [left, right].map((side) => side.map((value, frame) => (value + center[frame]) * scale));
+    },
+  };
+}

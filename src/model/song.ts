@@ -1,0 +1,92 @@
+import { createUuid } from '@/src/utils/uuid';
+
+import { createKit, getSampleIds, type Kit } from './kit';
+import type { NoteEvent, Project, Track } from './project';
+import { getSampleSeconds, type SampleMap } from './sample';
+
+/** A project with everything that it owns. Immutable: edits return a new song that shares unchanged parts. */
+export interface Song {
+  project: Project;
+  /** The project's own copies; `project.kitId` and every `track.kitId` refer to one of them. */
+  kits: readonly Kit[];
+  /** Ordered by `number`. */
+  tracks: readonly Track[];
+  /** Each list is ordered by `tick`. */
+  notesByTrackId: Readonly<Record<string, readonly NoteEvent[] | undefined>>;
+}
+
+const NO_NOTES: readonly NoteEvent[] = [];
+
+export function createTrack(project: Project, number: number, name = `Track ${number}`): Track {
+  return {
+    id: createUuid(),
+    projectId: project.id,
+    number,
+    name,
+    kitId: project.kitId,
+    muted: false,
+    solo: false,
+    volume: 1,
+  };
+}
+
+export function createSong(name: string, kit: Kit = createKit('Project kit')): Song {
+  const timestamp = new Date().toISOString();
+  const project: Project = {
+    id: createUuid(),
+    name,
+    bpm: 120,
+    timeSignature: { num: 4, den: 4 },
+    swing: 50,
+    quantize: '1/16',
+    swingGrid: '1/16',
+    lengthBars: 4,
+    sections: [],
+    kitId: kit.id,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+  return { project, kits: [kit], tracks: [createTrack(project, 1)], notesByTrackId: {} };
+}
+
+/** Copies `song` as a new project. Kit, track and note ids are scoped to their project, so they are kept. */
+export function copySong(song: Song, name: string): Song {
+  const timestamp = new Date().toISOString();
+  const project = { ...song.project, id: createUuid(), name, createdAt: timestamp, updatedAt: timestamp };
+  return { ...song, project, tracks: song.tracks.map((track) => ({ ...track, projectId: project.id })) };
+}
+
+export function getKit(song: Pick<Song, 'kits'>, kitId: string): Kit {
+  const kit = song.kits.find((candidate) => candidate.id === kitId);
+  if (!kit) throw new Error(`kitId ${kitId} is not in song.kits`);
+  return kit;
+}
+
+export function getTrackNotes(song: Song, trackId: string): readonly NoteEvent[] {
+  return song.notesByTrackId[trackId] ?? NO_NOTES;
+}
+
+export function getSoloedTracks(tracks: readonly Track[]): Track[] {
+  return tracks.filter((track) => track.solo && !track.muted);
+}
+
+/** A track is audible if it is not muted and, when any unmuted track is soloed, it is soloed. */
+export function getAudibleTracks(tracks: readonly Track[]): Track[] {
+  const soloedTracks = getSoloedTracks(tracks);
+  return soloedTracks.length > 0 ? soloedTracks : tracks.filter((track) => !track.muted);
+}
+
+export function hasValidKitReferences({ project, kits, tracks }: Omit<Song, 'notesByTrackId'>): boolean {
+  return [project, ...tracks].every(({ kitId }) => kits.some((kit) => kit.id === kitId));
+}
+
+/** Returns 44100 or 48000, whichever covers more of the duration of the samples in `kits`. */
+export function getProjectSampleRate(kits: readonly Kit[], samples: SampleMap): 44100 | 48000 {
+  let balanceSeconds = 0;
+  for (const sampleId of getSampleIds(kits)) {
+    const sample = samples.get(sampleId);
+    if (sample?.sampleRate === 48000) balanceSeconds += getSampleSeconds(sample);
+    if (sample?.sampleRate === 44100) balanceSeconds -= getSampleSeconds(sample);
+  }
+  return balanceSeconds > 0 ? 48000 : 44100;
+}

@@ -1,0 +1,53 @@
+import type { NoteEvent } from '@/src/model/project';
+import { getTrackNotes, type Song } from '@/src/model/song';
+import { createUuid } from '@/src/utils/uuid';
+
+import type { TickRange } from './ticks';
+
+type NoteFields = Pick<NoteEvent, 'trackId' | 'tick' | 'padIndex' | 'velocity' | 'durationTicks'> & Partial<NoteEvent>;
+
+/** Creates a note with a new id. `origTick` defaults to `tick`. */
+export function createNote(fields: NoteFields): NoteEvent {
+  const { trackId, tick, padIndex, velocity, durationTicks, origTick = tick, bypassSwing = false } = fields;
+  return { id: createUuid(), trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
+}
+
+/** Returns the index of the first note at or after `tick` by binary search. `notes` is ordered by tick. */
+export function findFirstNoteIndex(notes: readonly NoteEvent[], tick: number): number {
+  let low = 0;
+  let high = notes.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (notes[middle].tick < tick) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns the notes that start in `range`. */
+export function getNotesInRange(notes: readonly NoteEvent[], range: TickRange): NoteEvent[] {
+  return notes.slice(findFirstNoteIndex(notes, range.startTick), findFirstNoteIndex(notes, range.endTick));
+}
+
+/** Replaces the notes of a track. `notes` must be ordered by tick. */
+export function setTrackNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
+  return { ...song, notesByTrackId: { ...song.notesByTrackId, [trackId]: notes } };
+}
+
+/** Adds `note` to its track, replacing a note on the same pad and tick. */
+export function insertNote(song: Song, note: NoteEvent): Song {
+  const notes = getTrackNotes(song, note.trackId).slice();
+  let index = findFirstNoteIndex(notes, note.tick);
+  while (notes[index]?.tick === note.tick && notes[index].padIndex !== note.padIndex) index++;
+  notes.splice(index, notes[index]?.tick === note.tick ? 1 : 0, note);
+  return setTrackNotes(song, note.trackId, notes);
+}
+
+/** Removes the notes of a track that start in `range`. */
+export function removeNotesInRange(song: Song, trackId: string, range: TickRange): Song {
+  const notes = getTrackNotes(song, trackId);
+  const startIndex = findFirstNoteIndex(notes, range.startTick);
+  const endIndex = findFirstNoteIndex(notes, range.endTick);
+  if (startIndex >= endIndex) return song;
+  return setTrackNotes(song, trackId, notes.slice(0, startIndex).concat(notes.slice(endIndex)));
+}

@@ -1,0 +1,85 @@
+import { MAX_VELOCITY } from '@/src/model/limits';
+import { isGated, type Pad } from '@/src/model/pad';
+import type { Track } from '@/src/model/project';
+import { getAudibleTracks, getKit, getTrackNotes, type Song } from '@/src/model/song';
+
+import type { Envelope } from './envelope';
+import { getNotesInRange } from './notes';
+import type { TickRange } from './ticks';
+import type { Timeline } from './timeline';
+
+/** One sounding note. Every layer of `pad` that matches `velocity` plays with the same gain and envelope. */
+export interface Voice extends Envelope {
+  /** Null for a pad played by touch. */
+  noteId: string | null;
+  track: Track;
+  pad: Pad;
+  velocity: number;
+  startFrame: number;
+}
+
+/** Length of a choke and minimum length of a release. */
+const MIN_FADE_MS = 3;
+
+export function convertMsToFrames(milliseconds: number, sampleRate: number): number {
+  return Math.round((milliseconds * sampleRate) / 1000);
+}
+
+export function getReleaseFrames(pad: Pad, sampleRate: number): number {
+  return convertMsToFrames(Math.max(pad.releaseMs, MIN_FADE_MS), sampleRate);
+}
+
+export function getVoiceGain({ velocity, pad, track }: Voice): number {
+  return (velocity / MAX_VELOCITY) * pad.level * track.volume;
+}
+
+/** Creates a voice that is neither released nor choked. */
+export function createVoice(track: Track, pad: Pad, velocity: number, startFrame: number, sampleRate: number): Voice {
+  return {
+    noteId: null,
+    track,
+    pad,
+    velocity,
+    startFrame,
+    attackFrames: convertMsToFrames(pad.attackMs, sampleRate),
+    releaseOffset: Infinity,
+    releaseFrames: getReleaseFrames(pad, sampleRate),
+    chokeOffset: Infinity,
+    chokeFrames: convertMsToFrames(MIN_FADE_MS, sampleRate),
+  };
+}
+
+/** Orders voices by choke priority: a later voice chokes an earlier one. Track order has no influence. */
+export function compareVoices(first: Voice, second: Voice): number {
+  return (
+    first.startFrame - second.startFrame ||
+    first.pad.index - second.pad.index ||
+    first.velocity - second.velocity ||
+    first.track.volume - second.track.volume ||
+    (first.releaseOffset === second.releaseOffset ? 0 : first.releaseOffset - second.releaseOffset)
+  );
+}
+
+/**
+ * Resolves mute, solo, swing and envelopes for the notes whose stored tick is in `range`, ordered by `compareVoices`.
+ * Held notes are released at `lastReleaseTick` at the latest. Chokes span calls; see chokes.ts.
+ */
+export function scheduleVoices(song: Song, timeline: Timeline, range: TickRange, lastReleaseTick: number): Voice[] {
+  const voices: Voice[] = [];
+  for (const track of getAudibleTracks(song.tracks)) {
+    const { pads } = getKit(song, track.kitId);
+    for (const note of getNotesInRange(getTrackNotes(song, track.id), range)) {
+      const pad = pads[note.padIndex];
+      if (pad.muted) continue;
+      const startFrame = timeline.getFrame(note.tick, note.bypassSwing);
+      const voice = createVoice(track, pad, note.velocity, startFrame, timeline.sampleRate);
+      voice.noteId = note.id;
+      if (isGated(pad)) {
+        const releaseTick = Math.min(note.tick + note.durationTicks, lastReleaseTick);
+        voice.releaseOffset = Math.max(0, timeline.getFrame(releaseTick, note.bypassSwing) - startFrame);
+      }
+      voices.push(voice);
+    }
+  }
+  return voices.sort(compareVoices);
+}
