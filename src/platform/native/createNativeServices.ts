@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+import { AudioBuffer, AudioContext, OfflineAudioContext } from 'react-native-audio-api';
+
+import { openMp3Stream } from '@/modules/mp3-encoder';
+
+import { createAudioBackend } from '../audioBackend';
+import type { Services } from '../services';
+import { nativeArchiver } from './archiver';
+import { nativeAudioSession } from './audioSession';
+import { nativeDevice } from './device';
+import { nativeFilePicker } from './filePicker';
+import { nativeFileSharing } from './fileSharing';
+import { nativeFileSystem } from './fileSystem';
+import { nativeMediaPlayer } from './mediaPlayer';
+
+async function readAsset(assetModule: number | string): Promise<Uint8Array> {
+  const asset = await Asset.fromModule(assetModule).downloadAsync();
+  return new File(asset.localUri ?? asset.uri).bytes();
+}
+
+export function createNativeServices(): Services {
+  return {
+    fileSystem: nativeFileSystem,
+    audioBackend: createAudioBackend({ AudioBuffer, AudioContext, OfflineAudioContext }),
+    mp3Encoder: { openStream: openMp3Stream },
+    archiver: nativeArchiver,
+    audioSession: nativeAudioSession,
+    mediaPlayer: nativeMediaPlayer,
+    filePicker: nativeFilePicker,
+    fileSharing: nativeFileSharing,
+    device: nativeDevice,
+    keyValueStore: AsyncStorage,
+    assetReader: { readAsset },
+  };
+}

@@ -1,0 +1,26 @@
+import type { AudioBackend } from './audioBackend';
+import type { AssetReader, AudioSession, Device, HardwareKeyboard, KeyValueStore, MediaPlayer } from './device';
+import type { Archiver, FilePicker, FileSharing } from './fileExchange';
+import type { FileSystem } from './fileSystem';
+import type { Mp3Encoder } from './mp3Encoder';
+
+/** What storage, import and export need. These also exist in Node, for the CLI and the tests. */
+export interface CoreServices {
+  fileSystem: FileSystem;
+  audioBackend: AudioBackend;
+  mp3Encoder: Mp3Encoder;
+  archiver: Archiver;
+}
+
+/** Everything that an entry point passes to the app. */
+export interface Services extends CoreServices {
+  audioSession: AudioSession;
+  mediaPlayer: MediaPlayer;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
+  device: Device;
+  keyValueStore: KeyValueStore;
+  assetReader: AssetReader;
+  /** Absent on phones, where the pads are played by touch. */
+  hardwareKeyboard?: HardwareKeyboard;
+}
