@@ -1,0 +1,49 @@
+import { encodePcm } from '@/src/dsp/encodePcm';
+import { forEachChunk, getBytesPerFrame, type PcmSource } from '@/src/dsp/pcm';
+import { openAudio } from '@/src/formats/audio/openAudio';
+import { createWavHeader } from '@/src/formats/audio/wavChunks';
+import type { PickedFile } from '@/src/platform/fileExchange';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { withResource, type TaskOptions } from '@/src/utils/tasks';
+
+/** Opens a WAV or AIFF file for the duration of `operation`. Errors name `file.name`. */
+export function withAudioFile<Result>(
+  fileSystem: FileSystem,
+  file: PickedFile,
+  operation: (source: PcmSource) => Promise<Result>,
+): Promise<Result> {
+  return withResource(fileSystem.openReader(file.path), async (reader) =>
+    operation(await openAudio(reader, file.name)),
+  );
+}
+
+interface WavWriteOptions extends TaskOptions {
+  /** See `PackOptions.ditherSeed`. */
+  ditherSeed?: number;
+  onChunk?: (channels: Float32Array[], startFrame: number) => void;
+}
+
+/** Streams a mono or stereo `source` to a WAV file at `source.bitDepth`, with no chunk other than `fmt ` and `data`. */
+export function writeWavFile(
+  fileSystem: FileSystem,
+  path: string,
+  source: PcmSource,
+  options: WavWriteOptions = {},
+): Promise<void> {
+  const bytesPerFrame = getBytesPerFrame(source);
+  const dataByteCount = source.frameCount * bytesPerFrame;
+  const padding = new Uint8Array(dataByteCount % 2);
+  const header = createWavHeader(source, source.frameCount, padding.length);
+  return withResource(fileSystem.openWriter(path), async (writer) => {
+    await writer.writeBytes(header, 0);
+    await forEachChunk(source, options, async (channels, startFrame) => {
+      options.onChunk?.(channels, startFrame);
+      const ditherSeed = options.ditherSeed && options.ditherSeed + startFrame;
+      await writer.writeBytes(
+        encodePcm(channels, { bitDepth: source.bitDepth, ditherSeed }),
+        header.length + startFrame * bytesPerFrame,
+      );
+    });
+    if (padding.length > 0) await writer.writeBytes(padding, header.length + dataByteCount);
+  });
+}

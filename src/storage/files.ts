@@ -1,0 +1,59 @@
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { withResource } from '@/src/utils/tasks';
+import { createUuid } from '@/src/utils/uuid';
+
+import { TEMPORARY_DIRECTORY } from './paths';
+
+export function readFileBytes(fileSystem: FileSystem, path: string): Promise<Uint8Array> {
+  return withResource(fileSystem.openReader(path), (reader) => reader.readBytes(0, reader.byteCount));
+}
+
+export function writeFileBytes(fileSystem: FileSystem, path: string, bytes: Uint8Array): Promise<void> {
+  return withResource(fileSystem.openWriter(path), (writer) => writer.writeBytes(bytes, 0));
+}
+
+/** Passes `operation` an unused path, for a file or a directory, and deletes that path afterwards. */
+export async function withTemporaryPath<Result>(
+  fileSystem: FileSystem,
+  operation: (path: string) => Promise<Result>,
+): Promise<Result> {
+  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+  try {
+    return await operation(path);
+  } finally {
+    await fileSystem.deletePath(path);
+  }
+}
+
+/** Creates the file at `path` so that it is either absent or complete. `path` must not exist. */
+export function createFileAtomically(
+  fileSystem: FileSystem,
+  path: string,
+  writeContent: (temporaryPath: string) => Promise<void>,
+): Promise<void> {
+  return withTemporaryPath(fileSystem, async (temporaryPath) => {
+    await writeContent(temporaryPath);
+    await fileSystem.moveFile(temporaryPath, path);
+  });
+}
+
+/**
+ * Returns an empty directory for a file that is made for the share sheet. The receiving app may read the file after
+ * the sheet has closed, so the directory is kept until the next call or the next launch.
+ */
+export async function resetShareDirectory(fileSystem: FileSystem): Promise<string> {
+  const directory = `${TEMPORARY_DIRECTORY}/share`;
+  await fileSystem.deletePath(directory);
+  return directory;
+}
+
+/** Returns the paths, relative to `directory`, of all files below it. */
+export async function listFilesRecursively(fileSystem: FileSystem, directory: string): Promise<string[]> {
+  const paths: string[] = [];
+  for (const { name, isDirectory } of await fileSystem.listDirectory(directory)) {
+    if (!isDirectory) paths.push(name);
+    else
+      for (const path of await listFilesRecursively(fileSystem, `${directory}/${name}`)) paths.push(`${name}/${path}`);
+  }
+  return paths.sort();
+}

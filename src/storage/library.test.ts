@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createNote, insertNote } from '@/src/sequencing/notes';
+import { updateProject } from '@/src/sequencing/songEdits';
+import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
+import { createNoise } from '@/test/support/signals';
+import { addTestSample, createTestSong } from '@/test/support/songs';
+
+const oldSong = createTestSong({
+  tracks: [{ notes: Array.from({ length: 1500 }, (_, index) => index * 7.5) }, { notes: [0] }],
+});
+const addedNote = createNote({ trackId: oldSong.tracks[1].id, tick: 5, padIndex: 1, velocity: 9, durationTicks: 1 });
+const newSong = updateProject(insertNote(oldSong, addedNote), { bpm: 99 });
+const projectId = oldSong.project.id;
+
+async function createStoredLibrary() {
+  const library = await createTestLibrary();
+  await library.projects.saveSong(oldSong);
+  return library;
+}
+
+test('a save that is interrupted at any step leaves the old or the new project', async () => {
+  await forEachWriteFault(
+    (await createStoredLibrary()).fileSystem,
+    ({ projects }) => projects.saveSong(newSong),
+    async ({ projects }, hasSucceeded) => {
+      const song = await projects.loadSong(projectId);
+      assert.deepEqual(song, hasSucceeded || song.project.bpm === 99 ? newSong : oldSong);
+    },
+  );
+});
+
+for (const [name, hasProject, operation] of [
+  ['creation', false, ({ projects }) => projects.saveSong(oldSong)],
+  ['deletion', true, ({ projects }) => projects.deleteProject(projectId)],
+]) {
+  test(`an interrupted ${name} leaves the whole project or no file`, async () => {
+    const initialLibrary = await (hasProject ? createStoredLibrary() : createTestLibrary());
+    await forEachWriteFault(initialLibrary.fileSystem, operation, async ({ projects, fileSystem }) => {
+      if (fileSystem.files.size > 0) assert.deepEqual(await projects.loadSong(projectId), oldSong);
+    });
+  });
+}
+
+test('an interrupted import leaves the whole sample or no file', async () => {
+  const audio = createNoise(40_000);
+  await forEachWriteFault(
+    (await createTestLibrary()).fileSystem,
+    (library) => addTestSample(library, audio),
+    async ({ samples, fileSystem }) => {
+      if (fileSystem.files.size === 0) return;
+      const [sample] = samples.getState().items.values();
+      assert.deepEqual(await samples.withAudio(sample, 48000, (source) => source.readFrames(0, source.frameCount)), [
+        audio,
+      ]);
+    },
+  );
+});
+
+test('a save rewrites only the note pages that changed', async () => {
+  const { projects, fileSystem } = await createStoredLibrary();
+  const previousPaths = [...fileSystem.files.keys()];
+  await projects.saveSong(newSong);
+  assert.deepEqual([fileSystem.files.size, previousPaths.filter((path) => fileSystem.files.has(path)).length], [4, 2]);
+});
+
+for (const text of ['{"schemaVersion":1,', '{"schemaVersion":2}']) {
+  test(`the manifest ${text} is listed as damaged and never overwritten`, async () => {
+    const { fileSystem } = await createStoredLibrary();
+    const path = `projects/${projectId}/manifest.1.json`;
+    await fileSystem.writeText(path, text);
+    const { projects } = await relaunchLibrary(fileSystem);
+    assert.deepEqual(projects.getState().damagedIds, [projectId]);
+    await assert.rejects(projects.loadSong(projectId), { code: 'damaged-project' });
+    await assert.rejects(projects.saveSong(newSong));
+    assert.equal(await fileSystem.readText(path), text);
+  });
+}

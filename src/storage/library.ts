@@ -1,0 +1,29 @@
+import { exportJobSchema, type ExportJob } from '@/src/model/exportJob';
+import { kitSchema, type Kit } from '@/src/model/kit';
+import type { CoreServices } from '@/src/platform/services';
+
+import { openCollection, type Collection } from './collection';
+import { EXPORTS_DIRECTORY, KITS_DIRECTORY, TEMPORARY_DIRECTORY } from './paths';
+import { openProjectRepository, type ProjectRepository } from './projectRepository';
+import { openSampleRepository, type SampleRepository } from './sampleRepository';
+
+/** Everything that is stored on the device, with the services that read and write it. */
+export interface Library extends CoreServices {
+  projects: ProjectRepository;
+  /** Kits outside any project. A project holds its own copies. */
+  kits: Collection<Kit>;
+  samples: SampleRepository;
+  exportJobs: Collection<ExportJob>;
+}
+
+/** Deletes the temporary files of the previous launch and lists the stored entities without reading them. */
+export async function openLibrary({ fileSystem, audioBackend, mp3Encoder, archiver }: CoreServices): Promise<Library> {
+  const [projects, kits, samples, exportJobs] = await Promise.all([
+    openProjectRepository(fileSystem),
+    openCollection(fileSystem, KITS_DIRECTORY, kitSchema),
+    openSampleRepository(fileSystem),
+    openCollection(fileSystem, EXPORTS_DIRECTORY, exportJobSchema),
+    fileSystem.deletePath(TEMPORARY_DIRECTORY),
+  ]);
+  return { fileSystem, audioBackend, mp3Encoder, archiver, projects, kits, samples, exportJobs };
+}

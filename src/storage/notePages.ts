@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { noteEventSchema, type NoteEvent } from '@/src/model/project';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { yieldIfDue } from '@/src/utils/tasks';
+import { createUuid } from '@/src/utils/uuid';
+
+/* Notes are stored in immutable files of limited size, so that a save writes only what changed, in short tasks. */
+
+const MAX_NOTES_PER_PAGE = 1000;
+const pageSchema = z.array(noteEventSchema);
+
+export interface NotePage {
+  id: string;
+  notes: readonly NoteEvent[];
+}
+
+const getPageFileName = (pageId: string) => `${pageId}.json`;
+
+export async function readNotePages(
+  fileSystem: FileSystem,
+  directory: string,
+  pageIds: readonly string[],
+): Promise<NotePage[]> {
+  const pages: NotePage[] = [];
+  for (const id of pageIds) {
+    const text = await fileSystem.readText(`${directory}/${getPageFileName(id)}`);
+    pages.push({ id, notes: pageSchema.parse(JSON.parse(text)) });
+    await yieldIfDue();
+  }
+  return pages;
+}
+
+/** Splits each of `noteLists` into pages and writes those that `storedPages` does not already hold. */
+export async function writeNotePages(
+  fileSystem: FileSystem,
+  directory: string,
+  noteLists: readonly (readonly NoteEvent[])[],
+  storedPages: readonly NotePage[],
+): Promise<NotePage[]> {
+  const storedPagesByFirstNote = new Map(storedPages.map((page) => [page.notes[0], page]));
+  const pages: NotePage[] = [];
+  for (const noteList of noteLists) {
+    for (let startIndex = 0; startIndex < noteList.length; startIndex += MAX_NOTES_PER_PAGE) {
+      const notes = noteList.slice(startIndex, startIndex + MAX_NOTES_PER_PAGE);
+      let page = storedPagesByFirstNote.get(notes[0]);
+      if (page?.notes.length !== notes.length || page.notes.some((note, index) => note !== notes[index])) {
+        page = { id: createUuid(), notes };
+        await fileSystem.writeText(`${directory}/${getPageFileName(page.id)}`, JSON.stringify(pageSchema.parse(notes)));
+      }
+      pages.push(page);
+      await yieldIfDue();
+    }
+  }
+  return pages;
+}
+
+export async function deleteUnreferencedPages(
+  fileSystem: FileSystem,
+  directory: string,
+  pages: readonly NotePage[],
+): Promise<void> {
+  const referencedNames = new Set(pages.map((page) => getPageFileName(page.id)));
+  for (const { name } of await fileSystem.listDirectory(directory)) {
+    if (!referencedNames.has(name)) await fileSystem.deletePath(`${directory}/${name}`);
+  }
+}

@@ -1,0 +1,17 @@
+/* Every path under the storage root. docs/formats.md describes the files. */
+
+export const PROJECTS_DIRECTORY = 'projects';
+export const KITS_DIRECTORY = 'kits';
+export const SAMPLES_DIRECTORY = 'samples';
+export const EXPORTS_DIRECTORY = 'exports';
+/** Deleted at every launch. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+export const getProjectDirectory = (projectId: string) => `${PROJECTS_DIRECTORY}/${projectId}`;
+export const getNotesDirectory = (projectId: string) => `${getProjectDirectory(projectId)}/notes`;
+export const getSampleDirectory = (sampleId: string) => `${SAMPLES_DIRECTORY}/${sampleId}`;
+export const getSampleAudioPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/audio.wav`;
+export const getSamplePeaksPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/peaks.bin`;
+export const getConvertedAudioPath = (sampleId: string, sampleRate: number) =>
+  `${getSampleDirectory(sampleId)}/audio.${sampleRate}.wav`;
+export const getExportFilesDirectory = (jobId: string) => `${EXPORTS_DIRECTORY}/${jobId}/files`;

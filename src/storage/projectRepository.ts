@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import { getSampleIds, kitSchema } from '@/src/model/kit';
+import { projectSchema, trackSchema, type NoteEvent } from '@/src/model/project';
+import { getTrackNotes, hasValidKitReferences, type Song } from '@/src/model/song';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { createPatternOverview, findDensestRange, patternOverviewSchema } from '@/src/sequencing/patternOverview';
+import { UserError } from '@/src/utils/errors';
+import { createSerialQueue } from '@/src/utils/tasks';
+
+import { openCollection, type Collection } from './collection';
+import { readManifest } from './manifests';
+import { deleteUnreferencedPages, readNotePages, writeNotePages, type NotePage } from './notePages';
+import { getNotesDirectory, getProjectDirectory, PROJECTS_DIRECTORY } from './paths';
+
+/** The part of a manifest that the Projects list and the sample usage check read. */
+const summarySchema = z.object({
+  project: projectSchema,
+  overview: patternOverviewSchema,
+  sampleIds: z.array(z.string()),
+});
+
+const manifestSchema = summarySchema
+  .extend({ kits: z.array(kitSchema), tracks: z.array(trackSchema).min(1), notePageIds: z.array(z.guid()) })
+  .refine(hasValidKitReferences, 'kitId must refer to an entry of kits');
+
+export type ProjectSummary = z.infer<typeof summarySchema>;
+
+export interface ProjectRepository extends Pick<Collection<ProjectSummary>, 'getState' | 'subscribe' | 'loadAll'> {
+  loadSong(projectId: string): Promise<Song>;
+  saveSong(song: Song): Promise<void>;
+  deleteProject(projectId: string): Promise<void>;
+}
+
+function createDamagedProjectError(cause: unknown): UserError {
+  return new UserError(
+    'damaged-project',
+    'This project’s file is damaged, so it can’t be opened. Nothing has been changed.',
+    { cause },
+  );
+}
+
+export async function openProjectRepository(fileSystem: FileSystem): Promise<ProjectRepository> {
+  const summaries = await openCollection(fileSystem, PROJECTS_DIRECTORY, summarySchema);
+  const enqueueOperation = createSerialQueue();
+  /** The stored pages of the project that was loaded or saved last. */
+  let pageCache: { projectId: string; pages: NotePage[] } | null = null;
+
+  async function loadSong(projectId: string): Promise<Song> {
+    await summaries.loadItems([projectId]);
+    const { items, damagedIds } = summaries.getState();
+    if (!items.has(projectId) && !damagedIds.includes(projectId)) {
+      throw new UserError('missing-project', 'This project is no longer on this device.');
+    }
+    const result = await readManifest(fileSystem, getProjectDirectory(projectId), manifestSchema);
+    if (result.status !== 'valid') throw createDamagedProjectError(result);
+    const { project, kits, tracks, notePageIds } = result.manifest;
+    const pages = await readNotePages(fileSystem, getNotesDirectory(projectId), notePageIds).catch((cause: unknown) => {
+      throw createDamagedProjectError(cause);
+    });
+    pageCache = { projectId, pages };
+    const notesByTrackId: Record<string, NoteEvent[]> = {};
+    for (const { notes } of pages) (notesByTrackId[notes[0].trackId] ??= []).push(...notes);
+    return { project, kits, tracks, notesByTrackId };
+  }
+
+  async function saveSong(song: Song): Promise<void> {
+    const { project, kits, tracks } = song;
+    const notesDirectory = getNotesDirectory(project.id);
+    const noteLists = tracks.map((track) => getTrackNotes(song, track.id));
+    const pages = await writeNotePages(
+      fileSystem,
+      notesDirectory,
+      noteLists,
+      pageCache?.projectId === project.id ? pageCache.pages : [],
+    );
+    const manifest = manifestSchema.parse({
+      project,
+      kits,
+      tracks,
+      notePageIds: pages.map((page) => page.id),
+      overview: createPatternOverview(song, findDensestRange(song)),
+      sampleIds: getSampleIds(kits),
+    });
+    await summaries.saveItem(project.id, manifest);
+    pageCache = { projectId: project.id, pages };
+    await deleteUnreferencedPages(fileSystem, notesDirectory, pages);
+  }
+
+  return {
+    getState: summaries.getState,
+    subscribe: summaries.subscribe,
+    loadAll: summaries.loadAll,
+    loadSong: (projectId) => enqueueOperation(() => loadSong(projectId)),
+    saveSong: (song) => enqueueOperation(() => saveSong(song)),
+    deleteProject: (projectId) =>
+      enqueueOperation(() => {
+        pageCache = null;
+        return summaries.deleteItem(projectId);
+      }),
+  };
+}
