@@ -1,0 +1,13 @@
+import type { EngineContext } from '@/src/platform/audioBackend';
+
+export const RENDER_QUANTUM_FRAMES = 128;
+
+/** Returns a time that every engine maps to `frame`. The phone's engine truncates, so the time must not fall short. */
+export function convertFrameToTime(frame: number, sampleRate: number): number {
+  const time = frame / sampleRate;
+  return time * sampleRate < frame ? time * (1 + Number.EPSILON) : time;
+}
+
+export function getCurrentFrame(context: EngineContext): number {
+  return Math.round(context.currentTime * context.sampleRate);
+}
