@@ -1,0 +1,36 @@
+import { createExportRunner, type ExportRunner } from '@/src/export/exportRunner';
+import type { HapticKind } from '@/src/platform/device';
+import type { Services } from '@/src/platform/services';
+import { openSettingsStore, type SettingsStore } from '@/src/settings/settingsStore';
+import { openLibrary, type Library } from '@/src/storage/library';
+
+/** The state that lives as long as the app's process. */
+export interface Application {
+  services: Services;
+  library: Library;
+  settings: SettingsStore;
+  exportRunner: ExportRunner;
+  /** Does nothing if the user has turned haptics off. */
+  playHaptic(kind: HapticKind): void;
+}
+
+export async function openApplication(services: Services): Promise<Application> {
+  const [library, settings] = await Promise.all([openLibrary(services), openSettingsStore(services.keyValueStore)]);
+  return {
+    services,
+    library,
+    settings,
+    exportRunner: createExportRunner(library),
+    playHaptic(kind) {
+      if (settings.getState().isHapticsEnabled) services.device.playHaptic(kind);
+    },
+  };
+}
+
+/** Runs after the first paint: loads the project list and finishes what the previous launch left incomplete. */
+export async function runLaunchTasks({ library, exportRunner }: Application): Promise<void> {
+  await library.projects.loadAll();
+  await exportRunner.recoverJobs();
+  await library.kits.loadAll();
+  await library.samples.loadAll();
+}

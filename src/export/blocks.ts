@@ -1,0 +1,67 @@
+import { createTimeline } from '@/src/sequencing/timeline';
+import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
+
+import type { Clip } from './clips';
+import type { ExportPlan } from './planExport';
+
+export const MAX_BLOCK_FRAMES = 65536;
+
+/** A range of an output with the clips that overlap it. */
+export interface Block {
+  startFrame: number;
+  endFrame: number;
+  clips: Clip[];
+  /** The first block of the output with the same audio; null for that block itself. */
+  original: Block | null;
+  /** The number of later blocks whose `original` is this one. */
+  duplicateCount: number;
+}
+
+/** Returns the start frame of each block, followed by `frameCount`. Blocks start on bar lines, so equal bars give equal blocks. */
+export function listBlockBoundaries({ song, options }: ExportPlan, frameCount: number): number[] {
+  const timeline = createTimeline(song.project, options.sampleRate);
+  const getBarFrame = (barIndex: number) => timeline.getFrame((options.fromBar - 1 + barIndex) * timeline.barTicks);
+  const boundaries: number[] = [];
+  for (let barIndex = 0, frame = 0; frame < frameCount; barIndex++) {
+    const barEndFrame = Math.min(frameCount, getBarFrame(barIndex + 1) - getBarFrame(0));
+    for (; frame < barEndFrame; frame = Math.min(barEndFrame, frame + MAX_BLOCK_FRAMES)) boundaries.push(frame);
+  }
+  return [...boundaries, frameCount];
+}
+
+/** Distributes `clips`, ordered by start frame, over the blocks between `boundaries` and links the duplicate blocks. */
+export async function createBlocks(
+  clips: readonly Clip[],
+  boundaries: readonly number[],
+  signal?: AbortSignal,
+): Promise<Block[]> {
+  const blocksByKey = new Map<string, Block>();
+  const blocks: Block[] = [];
+  let activeClips: Clip[] = [];
+  let nextClipIndex = 0;
+
+  function createBlock(startFrame: number, endFrame: number): Block {
+    activeClips = activeClips.filter((clip) => clip.endFrame > startFrame);
+    // Rounding can put the last note of a bar one frame after the first note of the next bar.
+    while (nextClipIndex < clips.length && clips[nextClipIndex].startFrame <= endFrame)
+      activeClips.push(clips[nextClipIndex++]);
+    const blockClips = activeClips.filter((clip) => clip.startFrame < endFrame);
+    const key = `${endFrame - startFrame}:${blockClips.map((clip) => `${clip.contentId}@${clip.startFrame - startFrame}`).join()}`;
+    const block = {
+      startFrame,
+      endFrame,
+      clips: blockClips,
+      original: blocksByKey.get(key) ?? null,
+      duplicateCount: 0,
+    };
+    if (block.original) block.original.duplicateCount++;
+    else blocksByKey.set(key, block);
+    return block;
+  }
+
+  for (let index = 1; index < boundaries.length; index++) {
+    blocks.push(createBlock(boundaries[index - 1], boundaries[index]));
+    if (isYieldDue()) await yieldIfDue(signal);
+  }
+  return blocks;
+}

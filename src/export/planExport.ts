@@ -1,0 +1,118 @@
+import { getBytesPerFrame } from '@/src/dsp/pcm';
+import { estimateMp3Bytes } from '@/src/formats/audio/mp3Tags';
+import { MAX_WAV_BYTES } from '@/src/formats/audio/wavChunks';
+import { exportRequestSchema, type ExportOptions } from '@/src/model/exportJob';
+import { LOW_STORAGE_BYTES } from '@/src/model/limits';
+import { getPadLabel } from '@/src/model/pad';
+import type { SampleMap } from '@/src/model/sample';
+import { getProjectSampleRate, type Song } from '@/src/model/song';
+import { parseOrRefuse } from '@/src/model/validation';
+import type { Library } from '@/src/storage/library';
+import { createMissingSampleError } from '@/src/storage/sampleRepository';
+import { UserError } from '@/src/utils/errors';
+import { mapInBatches } from '@/src/utils/tasks';
+import { formatByteCount, formatCount } from '@/src/utils/text';
+
+import { listOutputs, type ExportOutput } from './exportOutputs';
+import { scheduleLayerVoices, type VoiceSchedule } from './exportVoices';
+
+/** Upper bound of the headers and tags of one file. */
+const METADATA_BYTES = 1024;
+
+/** Everything that is known about a job before any audio is rendered. */
+export interface ExportPlan extends VoiceSchedule {
+  song: Song;
+  options: ExportOptions;
+  outputs: ExportOutput[];
+  /** Exact, unless a sound with a pitch LFO ends an `auto` tail. */
+  estimatedFrameCount: number;
+  estimatedByteCount: number;
+  freeByteCount: number;
+  isStorageLow: boolean;
+}
+
+export function createNothingAudibleError(): UserError {
+  return new UserError(
+    'nothing-audible',
+    'There’s nothing to hear in these bars. Record some notes, or check your mutes and levels.',
+  );
+}
+
+/** Validates `request` and fills in the defaults that depend on the song. */
+export function resolveExportOptions(song: Song, samples: SampleMap, request: unknown): ExportOptions {
+  const { lengthBars } = song.project;
+  const parsedRequest = parseOrRefuse(
+    exportRequestSchema,
+    request,
+    'invalid-export-options',
+    'These export settings aren’t valid.',
+  );
+  const { fromBar = 1, toBar = lengthBars, sampleRate = getProjectSampleRate(song.kits, samples) } = parsedRequest;
+  if (fromBar > toBar || toBar > lengthBars) {
+    throw new UserError(
+      'invalid-range',
+      `Bars ${fromBar}–${toBar} aren’t a range in this song, which has ${formatCount(lengthBars, 'bar')}.`,
+    );
+  }
+  return { ...parsedRequest, fromBar, toBar, sampleRate };
+}
+
+/** Returns the length of every file of a job whose last voice ends at `lastEndFrame`. */
+export function getOutputFrameCount(options: ExportOptions, rangeFrameCount: number, lastEndFrame: number): number {
+  if (options.tailMode === 'auto') return Math.max(rangeFrameCount, lastEndFrame);
+  return rangeFrameCount + (options.tailMode === 'fixed' ? Math.round(options.tailSeconds * options.sampleRate) : 0);
+}
+
+function estimateFileBytes(options: ExportOptions, frameCount: number): number {
+  if (options.format === 'mp3') return estimateMp3Bytes(options, frameCount) + METADATA_BYTES;
+  const byteCount = frameCount * getBytesPerFrame({ channelCount: 2, bitDepth: options.bitDepth }) + METADATA_BYTES;
+  if (byteCount <= MAX_WAV_BYTES) return byteCount;
+  throw new UserError(
+    'wav-too-large',
+    `A WAV file holds up to 4 GB, and this one would be ${formatByteCount(byteCount)}. Choose fewer bars or MP3.`,
+  );
+}
+
+/** Schedules the job and runs every check that precedes rendering. Each refusal is a `UserError` with its own code. */
+export async function planExport(
+  library: Library,
+  song: Song,
+  request: unknown,
+  signal?: AbortSignal,
+): Promise<ExportPlan> {
+  const samples = library.samples.getState().items;
+  const options = resolveExportOptions(song, samples, request);
+  const schedule = await scheduleLayerVoices(song, samples, options, signal);
+  if (schedule.voices.length === 0) throw createNothingAudibleError();
+  await mapInBatches(schedule.requests, async ({ sound, padIndex }) => {
+    if (!(await library.fileSystem.hasFile(sound.buffer.sample.filePath)))
+      throw createMissingSampleError(`pad ${getPadLabel(padIndex)}`);
+  });
+
+  const outputs = listOutputs(song, samples, options, schedule.voices);
+  const lastEndFrame = schedule.voices.reduce(
+    (max, voice) => Math.max(max, voice.startFrame + voice.nominalFrameCount),
+    0,
+  );
+  const estimatedFrameCount = getOutputFrameCount(options, schedule.rangeFrameCount, lastEndFrame);
+  const estimatedByteCount = outputs.length * estimateFileBytes(options, estimatedFrameCount);
+  // Sharing stems makes a zip of the same size.
+  const requiredByteCount = estimatedByteCount * (options.mode === 'stems' ? 2 : 1);
+  const freeByteCount = await library.fileSystem.getFreeByteCount();
+  if (freeByteCount < requiredByteCount) {
+    throw new UserError(
+      'insufficient-storage',
+      `This export needs ${formatByteCount(requiredByteCount)}, but only ${formatByteCount(freeByteCount)} is free. Free some space or export less.`,
+    );
+  }
+  return {
+    ...schedule,
+    song,
+    options,
+    outputs,
+    estimatedFrameCount,
+    estimatedByteCount,
+    freeByteCount,
+    isStorageLow: freeByteCount < LOW_STORAGE_BYTES,
+  };
+}
