@@ -1,0 +1,54 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useApplication } from '@/src/hooks/useApplication';
+
+import { Pill } from './Pill';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface OptionGroupProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Stretches the options over the full width. */
+  isStretched?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A single choice among a few pills. It wraps when the width is too small. */
+export function OptionGroup<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isStretched,
+  style,
+}: OptionGroupProps<Value>) {
+  const { playHaptic } = useApplication();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map((option) => (
+        <Pill
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          style={isStretched && styles.stretched}
+          onPress={() => {
+            playHaptic('selection');
+            onChange(option.value);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  stretched: { flexGrow: 1 },
+});

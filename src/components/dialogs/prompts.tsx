@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { StyleSheet, View, type InputModeOptions } from 'react-native';
+
+import { nameSchema } from '@/src/model/names';
+import { layout } from '@/src/theme/layout';
+import { roundToStep } from '@/src/utils/math';
+import { parseDecimal } from '@/src/utils/text';
+
+import { AppText } from '../AppText';
+import { TextField } from '../TextField';
+import { Dialog } from './Dialog';
+import { presentDialog } from './dialogStack';
+
+interface PromptOptions<Value> {
+  title: string;
+  message?: string;
+  fieldLabel: string;
+  initialText: string;
+  inputMode: InputModeOptions;
+  parseText(text: string): { value: Value } | { error: string };
+}
+
+function PromptDialog<Value>({ options, close }: { options: PromptOptions<Value>; close(value: Value | null): void }) {
+  const [text, setText] = useState(options.initialText);
+  const [error, setError] = useState<string | null>(null);
+
+  function submitText() {
+    const result = options.parseText(text);
+    if ('value' in result) close(result.value);
+    else setError(result.error);
+  }
+
+  return (
+    <Dialog
+      title={options.title}
+      message={options.message}
+      buttons={[
+        { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
+        { label: 'Save', onPress: submitText },
+      ]}
+    >
+      <View style={[layout.inset, styles.form]}>
+        <TextField
+          autoFocus
+          selectTextOnFocus
+          label={options.fieldLabel}
+          inputMode={options.inputMode}
+          enterKeyHint="done"
+          submitBehavior="submit"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitText}
+        />
+        {error !== null && (
+          <AppText role="alert" variant="footnote" color="destructive">
+            {error}
+          </AppText>
+        )}
+      </View>
+    </Dialog>
+  );
+}
+
+/** A stray tap on the backdrop does not discard typed text. */
+function promptValue<Value>(options: PromptOptions<Value>): Promise<Value | null> {
+  return presentDialog<Value>((close) => <PromptDialog options={options} close={close} />, 'back-action');
+}
+
+/** Resolves with a valid name, or with null if the user cancels. */
+export function promptName(title: string, initialName: string): Promise<string | null> {
+  return promptValue<string>({
+    title,
+    fieldLabel: 'Name',
+    initialText: initialName,
+    inputMode: 'text',
+    parseText(text) {
+      const result = nameSchema.safeParse(text.normalize('NFC').replace(/\s+/g, ' '));
+      return result.success ? { value: result.data } : { error: result.error.issues[0].message };
+    },
+  });
+}
+
+export interface NumberPromptOptions {
+  title: string;
+  value: number;
+  min: number;
+  max: number;
+  /** A step of 1 accepts only whole numbers; a smaller step rounds. */
+  step: number;
+}
+
+/** Resolves with a number in range, or with null if the user cancels. */
+export function promptNumber({ title, value, min, max, step }: NumberPromptOptions): Promise<number | null> {
+  const isInteger = step === 1;
+  return promptValue<number>({
+    title,
+    message: `${min} to ${max}`,
+    fieldLabel: title,
+    initialText: String(value),
+    // The numeric keypads have no minus key.
+    inputMode: min < 0 ? 'text' : isInteger ? 'numeric' : 'decimal',
+    parseText(text) {
+      const number = parseDecimal(text);
+      const isValid =
+        number !== null && number >= min && number <= max && (!isInteger || !/[.,]\d{3}|[.,]\d*[1-9]/.test(text));
+      return isValid
+        ? { value: roundToStep(number, step) }
+        : { error: `Enter a ${isInteger ? 'whole ' : ''}number from ${min} to ${max}.` };
+    },
+  });
+}
+
+const styles = StyleSheet.create({ form: { gap: 8, paddingTop: 4 } });

@@ -1,0 +1,145 @@
+import { memo, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+
+import { CARD_RADIUS, FADE_DURATION_MS } from '@/constants/dimensions';
+import { useSampleOverview } from '@/src/hooks/useSampleOverview';
+import { getPadLabel } from '@/src/model/pad';
+import type { Sample } from '@/src/model/sample';
+import { applyOpacity, getPadColor } from '@/src/theme/audioColors';
+import { layout } from '@/src/theme/layout';
+import { useColors } from '@/src/theme/useColors';
+import type { Emitter } from '@/src/utils/store';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Waveform } from '../Waveform';
+
+const FLASH_HOLD_MS = 70;
+
+export interface PadLightEvent {
+  padIndex: number;
+  state: 'on' | 'off' | 'flash';
+}
+
+interface PadCellProps {
+  padIndex: number;
+  /** Null for an empty pad. */
+  name: string | null;
+  sample: Sample | undefined;
+  isMuted: boolean;
+  isSelected: boolean;
+  /** Shows a plus sign on an empty pad. */
+  isAssignable: boolean;
+  lights: Emitter<PadLightEvent>;
+  /** Runs for a screen reader's activation; touches are handled by the grid. */
+  onActivate(padIndex: number): void;
+}
+
+export const PadCell = memo(function PadCell({
+  padIndex,
+  name,
+  sample,
+  isMuted,
+  isSelected,
+  isAssignable,
+  lights,
+  onActivate,
+}: PadCellProps) {
+  const colors = useColors();
+  const peaks = useSampleOverview(sample);
+  const brightness = useSharedValue(0);
+  const litStyle = useAnimatedStyle(() => ({ opacity: brightness.get() }));
+
+  useEffect(
+    () =>
+      lights.addListener((event) => {
+        if (event.padIndex !== padIndex) return;
+        if (event.state !== 'off') brightness.set(1);
+        if (event.state !== 'on')
+          brightness.set(
+            withDelay(event.state === 'flash' ? FLASH_HOLD_MS : 0, withTiming(0, { duration: FADE_DURATION_MS })),
+          );
+      }),
+    [lights, padIndex, brightness],
+  );
+
+  const label = getPadLabel(padIndex);
+  const color = name === null || isMuted ? colors.inactiveWaveform : getPadColor(colors, name, padIndex);
+  const frameStyle =
+    name === null
+      ? {
+          borderColor: isSelected ? colors.accent : colors.separator,
+          borderStyle: isSelected ? ('solid' as const) : ('dashed' as const),
+        }
+      : {
+          borderColor: isSelected ? color : applyOpacity(color, 0.4),
+          backgroundColor: applyOpacity(color, isSelected ? 0.3 : 0.16),
+        };
+
+  function renderFace(isLit: boolean) {
+    const textColor = isLit ? 'onHighlight' : 'text';
+    return (
+      <>
+        <View style={styles.topRow}>
+          <AppText variant="tool" color={textColor} style={styles.label}>
+            {label}
+          </AppText>
+          {isMuted && <Icon name="mute" size={13} color={textColor} />}
+        </View>
+        <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />
+        <AppText variant="tool" color={textColor} numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={`Pad ${label}, ${name ?? 'empty'}${isMuted ? ', muted' : ''}`}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => onActivate(padIndex)}
+      style={layout.fill}
+    >
+      <View style={[layout.overlay, styles.frame, frameStyle, isSelected && styles.selectedFrame]} />
+      <View style={[layout.overlay, styles.face]}>
+        {name !== null ? (
+          renderFace(false)
+        ) : (
+          <AppText variant="tool" color="secondaryText">
+            {label}
+          </AppText>
+        )}
+        {name === null && isAssignable && (
+          <View style={[layout.overlay, layout.center]}>
+            <Icon name="add" color="secondaryText" />
+          </View>
+        )}
+      </View>
+      <Animated.View
+        aria-hidden
+        style={[
+          layout.overlay,
+          styles.face,
+          { backgroundColor: color, boxShadow: `0 0 14px ${applyOpacity(color, 0.55)}` },
+          litStyle,
+        ]}
+      >
+        {name !== null && renderFace(true)}
+      </Animated.View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: CARD_RADIUS, borderWidth: 1 },
+  selectedFrame: { borderWidth: 2 },
+  face: { borderRadius: CARD_RADIUS, paddingHorizontal: 7, paddingVertical: 6, justifyContent: 'space-between' },
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  label: { opacity: 0.75 },
+  waveform: { flex: 1, maxHeight: '42%', marginVertical: 2 },
+  name: { fontWeight: '600' },
+});

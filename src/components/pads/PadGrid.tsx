@@ -1,0 +1,113 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
+
+import { useSamples } from '@/src/hooks/useApplication';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
+import { MAX_VELOCITY } from '@/src/model/limits';
+import { getFirstSample, getPadName, type Pad } from '@/src/model/pad';
+import { clamp } from '@/src/utils/math';
+import { createEmitter, type Emitter } from '@/src/utils/store';
+
+import { PadCell, type PadLightEvent } from './PadCell';
+import { getPadRows, GRID_SIZE, PAD_GAP } from './padLayout';
+
+type ReleaseTouch = (() => void) | void;
+
+interface PadGridProps {
+  pads: readonly Pad[];
+  bankIndex: number;
+  isPadSelected?(padIndex: number): boolean;
+  /** Shows a plus sign on empty pads. */
+  isAssignable?: boolean;
+  /** Lights pads that are played by something other than a touch. */
+  lights?: Emitter<PadLightEvent>;
+  /** Runs on touch-down, before any render. `velocity` is 127 at the pad's top edge. May return the touch-up handler. */
+  onPadDown(padIndex: number, velocity: number): ReleaseTouch;
+  /** Must give the view a size. */
+  style: StyleProp<ViewStyle>;
+}
+
+function createTouchTracker(handleTouchDown: (x: number, y: number) => () => void) {
+  const releasesByTouchId = new Map<number, () => void>();
+  function releaseTouch(id: number) {
+    releasesByTouchId.get(id)?.();
+    releasesByTouchId.delete(id);
+  }
+  const releaseTouches = ({ changedTouches }: GestureTouchEvent) =>
+    changedTouches.forEach(({ id }) => releaseTouch(id));
+  const releaseAllTouches = () => [...releasesByTouchId.keys()].forEach(releaseTouch);
+  const gesture = Gesture.Manual()
+    .runOnJS(true)
+    .onTouchesDown(({ changedTouches }) => {
+      for (const { id, x, y } of changedTouches) {
+        if (!releasesByTouchId.has(id)) releasesByTouchId.set(id, handleTouchDown(x, y));
+      }
+    })
+    .onTouchesUp(releaseTouches)
+    .onTouchesCancelled(releaseTouches)
+    .onFinalize(releaseAllTouches);
+  return { gesture, releaseAllTouches };
+}
+
+/** One bank of a kit as a multi-touch 4 × 4 grid. */
+export function PadGrid({
+  pads,
+  bankIndex,
+  isPadSelected,
+  isAssignable = false,
+  lights: externalLights,
+  onPadDown,
+  style,
+}: PadGridProps) {
+  const samples = useSamples();
+  const { width, height, onLayout } = useLayoutSize();
+  const [ownLights] = useState(createEmitter<PadLightEvent>);
+  const lights = externalLights ?? ownLights;
+  const rows = getPadRows(bankIndex);
+
+  const handleTouchDown = useStableCallback((x: number, y: number) => {
+    const getCell = (position: number, size: number) =>
+      clamp(Math.floor(((position + PAD_GAP / 2) * GRID_SIZE) / (size + PAD_GAP)), 0, GRID_SIZE - 1);
+    const rowPitch = (height + PAD_GAP) / GRID_SIZE;
+    const row = getCell(y, height);
+    const padIndex = rows[row][getCell(x, width)];
+    const depth = clamp((y - row * rowPitch) / (rowPitch - PAD_GAP), 0, 1);
+    const releasePad = onPadDown(padIndex, Math.round(MAX_VELOCITY - depth * (MAX_VELOCITY - 1)));
+    lights.emit({ padIndex, state: 'on' });
+    return () => {
+      releasePad?.();
+      lights.emit({ padIndex, state: 'off' });
+    };
+  });
+  const { gesture, releaseAllTouches } = useMemo(() => createTouchTracker(handleTouchDown), [handleTouchDown]);
+  useEffect(() => releaseAllTouches, [releaseAllTouches]);
+  const activatePad = useStableCallback((padIndex: number) => onPadDown(padIndex, MAX_VELOCITY)?.());
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} onLayout={onLayout} style={[styles.grid, style]}>
+        {rows.map((padIndexes, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {padIndexes.map((padIndex, column) => (
+              <PadCell
+                key={column}
+                padIndex={padIndex}
+                name={pads[padIndex].layers.length > 0 ? getPadName(pads[padIndex], samples) : null}
+                sample={getFirstSample(pads[padIndex], samples)}
+                isMuted={pads[padIndex].muted}
+                isSelected={isPadSelected?.(padIndex) ?? false}
+                isAssignable={isAssignable}
+                lights={lights}
+                onActivate={activatePad}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { gap: PAD_GAP }, row: { flex: 1, flexDirection: 'row', gap: PAD_GAP } });

@@ -1,0 +1,11 @@
+import type { Application } from '@/src/actions/application';
+import type { SampleMap } from '@/src/model/sample';
+
+import { createRequiredContext } from './createRequiredContext';
+import { useStore } from './useStore';
+
+export const [ApplicationContext, useApplication] = createRequiredContext<Application>('ApplicationContext');
+
+export function useSamples(): SampleMap {
+  return useStore(useApplication().library.samples, (state) => state.items);
+}

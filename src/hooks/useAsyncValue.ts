@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+
+export interface AsyncValue<Value> {
+  /** The result of the last completed call; it is kept while a newer call is pending. */
+  value?: Value;
+  error?: unknown;
+  isPending: boolean;
+}
+
+/** Calls `loadValue` whenever its identity changes, so it must be memoized. A superseded call is aborted and ignored. */
+export function useAsyncValue<Value>(loadValue: (signal: AbortSignal) => Promise<Value>): AsyncValue<Value> {
+  const [result, setResult] = useState<{ source?: unknown; value?: Value; error?: unknown }>({});
+  useEffect(() => {
+    const abortController = new AbortController();
+    const settle = (outcome: typeof result) =>
+      abortController.signal.aborted || setResult({ ...outcome, source: loadValue });
+    loadValue(abortController.signal).then(
+      (value) => settle({ value }),
+      (error: unknown) => settle({ error }),
+    );
+    return () => abortController.abort();
+  }, [loadValue]);
+  return { value: result.value, error: result.error, isPending: result.source !== loadValue };
+}
