@@ -1,0 +1,1 @@
+export { ProjectTabs as default } from '@/src/screens/project/ProjectTabs';

@@ -1,0 +1,1 @@
+export { PadsScreen as default } from '@/src/screens/pads/PadsScreen';

@@ -1,0 +1,1 @@
+export { ExportHistoryScreen as default } from '@/src/screens/export-jobs/ExportHistoryScreen';

@@ -1,0 +1,56 @@
+import { ExpoRoot } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { openApplication, runLaunchTasks, type Application } from './actions/application';
+import { Button } from './components/Button';
+import { DialogHost } from './components/dialogs/DialogHost';
+import { runAction } from './components/dialogs/dialogs';
+import { EmptyState } from './components/EmptyState';
+import { Screen } from './components/Screen';
+import { ToastHost } from './components/Toast';
+import { ApplicationContext } from './hooks/useApplication';
+import { useAsyncValue } from './hooks/useAsyncValue';
+import type { Services } from './platform/services';
+import { layout } from './theme/layout';
+import { getUserMessage } from './utils/errors';
+
+const routes = require.context('../app');
+
+function RunningApp({ application }: { application: Application }) {
+  useEffect(() => void runAction('Couldn’t load your library', () => runLaunchTasks(application)), [application]);
+  return (
+    <ApplicationContext value={application}>
+      <DialogHost>
+        <ExpoRoot context={routes} />
+      </DialogHost>
+      <ToastHost />
+    </ApplicationContext>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  const createLoader = () => () => openApplication(services);
+  const [loadApplication, setLoader] = useState(createLoader);
+  const { value: application, error } = useAsyncValue(loadApplication);
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        {application ? (
+          <RunningApp application={application} />
+        ) : (
+          <Screen>
+            {error !== undefined && (
+              <EmptyState icon="error" title="Chopwax couldn’t start" message={getUserMessage(error)}>
+                <Button label="Try again" onPress={() => setLoader(createLoader)} />
+              </EmptyState>
+            )}
+          </Screen>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { Icon } from '@/src/components/Icon';
+import { ListSection } from '@/src/components/ListSection';
+import { ProgressBar } from '@/src/components/ProgressBar';
+import { Waveform } from '@/src/components/Waveform';
+import type { ExportOutput } from '@/src/export/exportOutputs';
+import type { ActiveExport } from '@/src/export/exportRunner';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useStore } from '@/src/hooks/useStore';
+import { layout } from '@/src/theme/layout';
+import { useColors } from '@/src/theme/useColors';
+import { formatCount, formatPercent } from '@/src/utils/text';
+
+import { useFilePicture } from './useFilePicture';
+
+const NO_PEAKS: number[] = [];
+
+function describeProgress({ progress, outputs, remainingSeconds }: ActiveExport): string {
+  if (progress.phase !== 'files') return progress.phase === 'sounds' ? 'Preparing sounds' : 'Checking levels';
+  const step = outputs.length === 1 ? 'Writing the file' : `File ${progress.outputIndex + 1} of ${outputs.length}`;
+  if (remainingSeconds === null) return step;
+  const time =
+    remainingSeconds < 90
+      ? formatCount(Math.max(1, Math.round(remainingSeconds)), 'second')
+      : formatCount(Math.round(remainingSeconds / 60), 'minute');
+  return `${step} · about ${time} left`;
+}
+
+interface OutputRowProps {
+  output: ExportOutput;
+  waveform: readonly number[];
+  status: 'done' | 'rendering' | 'waiting';
+}
+
+const OutputRow = memo(function OutputRow({ output, waveform, status }: OutputRowProps) {
+  const colors = useColors();
+  const { peaks, color } = useFilePicture({ ...output, waveform });
+  return (
+    <View accessible role="img" aria-label={`${output.name}, ${status}`} style={[layout.row, layout.inset, styles.row]}>
+      <AppText variant="caption" numberOfLines={1} style={styles.name}>
+        {output.name}
+      </AppText>
+      <Waveform peaks={peaks} color={status === 'waiting' ? colors.separator : color} style={styles.waveform} />
+      <View aria-hidden style={styles.status}>
+        {status === 'rendering' ? (
+          <ActivityIndicator color={colors.secondaryText} />
+        ) : (
+          <Icon
+            name={status === 'done' ? 'checkCircle' : 'clock'}
+            color={status === 'done' ? 'success' : 'secondaryText'}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+export function ExportProgress() {
+  const activeExport = useStore(useApplication().exportRunner);
+  if (!activeExport) return null;
+  const { outputs, waveforms, fraction } = activeExport;
+  const currentIndex = waveforms.length - 1;
+  return (
+    <>
+      <View style={[layout.column, styles.summary]}>
+        <AppText variant="largeReadout" isCentered>
+          {formatPercent(fraction)}
+        </AppText>
+        <AppText variant="footnote" color="secondaryText" isCentered style={styles.description}>
+          {describeProgress(activeExport)}
+        </AppText>
+        <ProgressBar label="Export progress" fraction={fraction} />
+      </View>
+      <ScrollView tabIndex={0} contentContainerStyle={layout.column}>
+        <ListSection>
+          {outputs.map((output, index) => (
+            <OutputRow
+              key={output.fileName}
+              output={output}
+              waveform={waveforms[index] ?? NO_PEAKS}
+              status={index < currentIndex ? 'done' : index === currentIndex ? 'rendering' : 'waiting'}
+            />
+          ))}
+        </ListSection>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: 24, paddingBottom: 20, gap: 0 },
+  description: { marginBottom: 18 },
+  row: { height: 56 },
+  name: { width: 76 },
+  waveform: { flex: 1, height: 32 },
+  status: { width: 24, alignItems: 'center' },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { Notice } from '@/src/components/Notice';
+import { useEditor } from '@/src/hooks/useEditor';
+import { getSoloedTracks } from '@/src/model/song';
+import { clearSolo } from '@/src/sequencing/songEdits';
+import { layout } from '@/src/theme/layout';
+import { getUserMessage } from '@/src/utils/errors';
+import { formatByteCount } from '@/src/utils/text';
+
+import { describePlan } from './FilesSection';
+import type { ExportSetup } from './useExportSetup';
+
+/** What the Export button will produce, with any warning or refusal. It stays visible above the button. */
+export function ExportNotices({ setup: { song, plan, refusal } }: { setup: ExportSetup }) {
+  const editor = useEditor();
+  const soloedTracks = getSoloedTracks(song.tracks);
+  const soloSubject = soloedTracks.length === 1 ? `“${soloedTracks[0].name}” is` : `${soloedTracks.length} tracks are`;
+  return (
+    <View style={[layout.column, styles.notices]}>
+      {soloedTracks.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`${soloSubject} soloed, so the other tracks are left out.`}
+          action={{ label: 'Export all', onPress: () => editor.song.applyEdit(clearSolo) }}
+        />
+      )}
+      {refusal !== undefined && <Notice tone="error" message={getUserMessage(refusal)} />}
+      {plan?.isStorageLow && (
+        <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
+      )}
+      {refusal === undefined && (
+        <AppText variant="footnote" color="secondaryText" isCentered>
+          {plan ? describePlan(plan) : 'Measuring…'}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: 6, paddingTop: 8, paddingBottom: 0 } });

@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_INSET } from '@/constants/dimensions';
+import { BankSelector } from '@/src/components/pads/BankSelector';
+import type { PadLightEvent } from '@/src/components/pads/PadCell';
+import { PadGrid } from '@/src/components/pads/PadGrid';
+import { Pill } from '@/src/components/Pill';
+import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useSetting } from '@/src/hooks/useSetting';
+import { PADS_PER_BANK } from '@/src/model/limits';
+import { getBankIndex } from '@/src/model/pad';
+import { layout } from '@/src/theme/layout';
+import { createEmitter, patchState } from '@/src/utils/store';
+
+import { SelectedPadCard } from './SelectedPadCard';
+import { usePadKeyboard } from './usePadKeyboard';
+import { usePadTouch } from './usePadTouch';
+
+/** The selected pad, the bank controls and the pad grid. It fills its parent. */
+export function PadsPane() {
+  const { selection, transport } = useEditor();
+  const kit = useSelectedKit();
+  const selectedIndex = useSelectedPadIndex();
+  const bankIndex = getBankIndex(selectedIndex);
+  const [isFullLevel, setIsFullLevel] = useSetting('isFullLevel');
+  const [isMuteMode, setIsMuteMode] = useState(false);
+  const [lights] = useState(createEmitter<PadLightEvent>);
+  const { width, onLayout } = useLayoutSize();
+  const handlePadDown = usePadTouch(isMuteMode);
+  usePadKeyboard(bankIndex, lights);
+
+  useEffect(
+    () =>
+      transport.voiceOnsets.addListener(({ track, pad }) => {
+        if (track.kitId === kit.id) lights.emit({ padIndex: pad.index, state: 'flash' });
+      }),
+    [transport, kit.id, lights],
+  );
+
+  return (
+    <View onLayout={onLayout} style={[layout.fill, layout.inset]}>
+      <SelectedPadCard kit={kit} padIndex={selectedIndex} isMuteMode={isMuteMode} />
+      <View style={[layout.row, styles.controls]}>
+        <BankSelector
+          value={bankIndex}
+          onChange={(index) =>
+            patchState(selection, { padIndex: index * PADS_PER_BANK + (selectedIndex % PADS_PER_BANK) })
+          }
+          style={styles.banks}
+        />
+        <Pill label="Mute" aria-label="Mute pads" isSelected={isMuteMode} onPress={() => setIsMuteMode(!isMuteMode)} />
+        <Pill
+          label="Full level"
+          isSelected={isFullLevel}
+          onPress={() => setIsFullLevel(!isFullLevel)}
+          style={layout.shrink}
+        />
+      </View>
+      <PadGrid
+        isAssignable
+        pads={kit.pads}
+        bankIndex={bankIndex}
+        lights={lights}
+        isPadSelected={(index) => index === selectedIndex}
+        onPadDown={handlePadDown}
+        style={[styles.grid, { flexBasis: Math.max(0, width - 2 * SCREEN_INSET) }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 5, marginVertical: 2 },
+  banks: { flexGrow: 1, flexWrap: 'nowrap' },
+  grid: { flexGrow: 1, flexShrink: 1, minHeight: 0 },
+});

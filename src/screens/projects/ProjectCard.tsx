@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_INSET } from '@/constants/dimensions';
+import { AppText } from '@/src/components/AppText';
+import { IconButton } from '@/src/components/IconButton';
+import { ListRow } from '@/src/components/ListRow';
+import { PatternOverview } from '@/src/components/PatternOverview';
+import { Surface } from '@/src/components/Surface';
+import { Touchable } from '@/src/components/Touchable';
+import type { ProjectSummary } from '@/src/storage/projectRepository';
+import { layout } from '@/src/theme/layout';
+import { formatCount, formatTimestamp } from '@/src/utils/text';
+
+interface ProjectCardProps {
+  summary: ProjectSummary;
+  onOpen(): void;
+  onShowMenu(): void;
+}
+
+export function ProjectCard({ summary: { project, overview }, onOpen, onShowMenu }: ProjectCardProps) {
+  const details = `${project.bpm} BPM · ${formatCount(project.lengthBars, 'bar')} · ${formatTimestamp(project.updatedAt)}`;
+  return (
+    <Surface>
+      <Touchable
+        aria-label={`${project.name}, ${details}`}
+        onPress={onOpen}
+        onLongPress={onShowMenu}
+        style={styles.card}
+      >
+        <AppText variant="header" numberOfLines={1} style={styles.title}>
+          {project.name}
+        </AppText>
+        <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
+          {details}
+        </AppText>
+        {overview.length > 0 ? (
+          <PatternOverview lanes={overview} style={styles.pattern} />
+        ) : (
+          <View style={[styles.pattern, layout.center]}>
+            <AppText variant="footnote" color="secondaryText">
+              Nothing recorded yet
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+      <IconButton
+        icon="more"
+        label={`Options for ${project.name}`}
+        variant="plain"
+        color="secondaryText"
+        onPress={onShowMenu}
+        style={styles.menuButton}
+      />
+    </Surface>
+  );
+}
+
+export function DamagedProjectCard({ onDelete }: { onDelete(): void }) {
+  return (
+    <Surface>
+      <ListRow
+        icon="warning"
+        title="Damaged project"
+        titleColor="warning"
+        subtitle="Its file can’t be read, or a newer Chopwax saved it. It has been left as it is."
+      >
+        <IconButton
+          icon="delete"
+          label="Delete damaged project"
+          variant="plain"
+          color="destructive"
+          onPress={onDelete}
+        />
+      </ListRow>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SCREEN_INSET, paddingVertical: 12, gap: 2 },
+  title: { marginRight: 36 },
+  pattern: { height: 54, marginTop: 6 },
+  menuButton: { position: 'absolute', top: 4, right: 4 },
+});
