@@ -1,0 +1,42 @@
+import type { FilePicker, PickedFile } from '@/src/platform/fileExchange';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { getPickedFilePath } from '@/src/platform/fileExchange';
+import { withResource } from '@/src/utils/tasks';
+
+const CHUNK_BYTES = 2 ** 23;
+
+function showFileDialog(attributes: { multiple: boolean }): Promise<File[]> {
+  const input: HTMLInputElement = Object.assign(
+    document.createElement('input'),
+    { type: 'file', hidden: true },
+    attributes,
+  );
+  document.body.append(input);
+  return new Promise<File[]>((resolve) => {
+    input.onchange = () => resolve([...(input.files ?? [])]);
+    input.oncancel = () => resolve([]);
+    input.click();
+  }).finally(() => input.remove());
+}
+
+function copyFile(fileSystem: FileSystem, file: File, path: string): Promise<void> {
+  return withResource(fileSystem.openWriter(path), async (writer) => {
+    for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
+      await writer.writeBytes(new Uint8Array(await file.slice(offset, offset + CHUNK_BYTES).arrayBuffer()), offset);
+    }
+  });
+}
+
+export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
+  return {
+    async pickFiles({ targetDirectory, allowsMultiple }) {
+      const pickedFiles: PickedFile[] = [];
+      for (const file of await showFileDialog({ multiple: allowsMultiple })) {
+        const path = getPickedFilePath(targetDirectory, pickedFiles.length, file.name);
+        await copyFile(fileSystem, file, path);
+        pickedFiles.push({ name: file.name, path });
+      }
+      return pickedFiles;
+    },
+  };
+}

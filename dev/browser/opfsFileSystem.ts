@@ -1,0 +1,104 @@
+import type { DirectoryEntry, FileSystem, FileWriter } from '@/src/platform/fileSystem';
+import { withResource } from '@/src/utils/tasks';
+
+import { getDirectoryHandle, getFile, getFileHandle, splitPath } from './opfsHandles';
+import type { WriteCommand, WriteReply } from './opfsWorker';
+
+/** Container headers take many small reads, each of which would otherwise be a round trip to the browser process. */
+const HEAD_CACHE_BYTES = 4096;
+
+type MovableFileHandle = FileSystemFileHandle & {
+  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+/** Resolves with `fallback` if `operation` fails because its entry is absent or of the other kind. */
+async function catchNotFound<Result>(operation: Promise<Result>, fallback: Result): Promise<Result> {
+  try {
+    return await operation;
+  } catch (error) {
+    if (error instanceof DOMException && ['NotFoundError', 'TypeMismatchError'].includes(error.name)) return fallback;
+    throw error;
+  }
+}
+
+async function listEntries(directory: FileSystemDirectoryHandle): Promise<DirectoryEntry[]> {
+  const entries: DirectoryEntry[] = [];
+  for await (const { name, kind } of directory.values()) entries.push({ name, isDirectory: kind === 'directory' });
+  return entries;
+}
+
+/** The origin private file system. `worker` must run opfsWorker.ts. */
+export function createOpfsFileSystem(worker: Worker): FileSystem {
+  const replyHandlers = new Map<number, (reply: WriteReply) => void>();
+  let lastRequestId = 0;
+  worker.onmessage = ({ data }: MessageEvent<WriteReply>) => {
+    replyHandlers.get(data.requestId)?.(data);
+    replyHandlers.delete(data.requestId);
+  };
+
+  function sendCommand(command: WriteCommand, transfer: Transferable[] = []): Promise<void> {
+    return new Promise((resolve, reject) => {
+      replyHandlers.set(++lastRequestId, ({ errorMessage }) =>
+        errorMessage ? reject(new Error(errorMessage)) : resolve(),
+      );
+      worker.postMessage({ requestId: lastRequestId, command }, transfer);
+    });
+  }
+
+  async function openWriter(path: string): Promise<FileWriter> {
+    await sendCommand({ type: 'open', path });
+    return {
+      writeBytes(bytes, offset) {
+        const copy = bytes.slice();
+        return sendCommand({ type: 'write', path, bytes: copy, offset }, [copy.buffer]);
+      },
+      close: () => sendCommand({ type: 'close', path }),
+    };
+  }
+
+  return {
+    openWriter,
+    readText: async (path) => (await getFile(path)).text(),
+    writeText: (path, text) =>
+      withResource(openWriter(path), (writer) => writer.writeBytes(new TextEncoder().encode(text), 0)),
+
+    async openReader(path) {
+      const file = await getFile(path);
+      const readRange = async (offset: number, byteCount: number) =>
+        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
+      const head = await readRange(0, HEAD_CACHE_BYTES);
+      return {
+        byteCount: file.size,
+        readBytes: async (offset, byteCount) =>
+          offset + byteCount <= HEAD_CACHE_BYTES
+            ? head.slice(offset, offset + byteCount)
+            : readRange(offset, byteCount),
+        close: async () => undefined,
+      };
+    },
+
+    listDirectory: (path) => catchNotFound(getDirectoryHandle(path).then(listEntries), []),
+    hasFile: (path) => catchNotFound(getFileHandle(path).then(Boolean), false),
+
+    async moveFile(sourcePath, targetPath) {
+      const { directory, name } = splitPath(targetPath);
+      await ((await getFileHandle(sourcePath)) as MovableFileHandle).move(
+        await getDirectoryHandle(directory, true),
+        name,
+      );
+    },
+
+    deletePath(path) {
+      const { directory, name } = splitPath(path);
+      return catchNotFound(
+        getDirectoryHandle(directory).then((handle) => handle.removeEntry(name, { recursive: true })),
+        undefined,
+      );
+    },
+
+    async getFreeByteCount() {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { createNote } from '@/src/sequencing/notes';
+import { createTestDirectory, runCli } from '@/test/support/cli';
+import { decodeStereo } from '@/test/support/decodeAudio';
+
+const INPUT_PATH = 'assets/starter-kit/clap.wav';
+
+test('an imported sound exports unchanged, and a refusal exits 1 and writes nothing', (context) => {
+  const directory = createTestDirectory(context);
+  const runExport = () => runCli('export', `${directory}/project`, `${directory}/output`, '{"toBar":1}');
+  assert.equal(runCli('import', INPUT_PATH, `${directory}/project`).status, 0);
+  const refusal = runExport();
+  assert.deepEqual([refusal.status, existsSync(`${directory}/output`)], [1, false]);
+  assert.match(refusal.stderr, /nothing to hear/);
+
+  const manifestPath = `${directory}/project/manifest.json`;
+  const manifest = JSON.parse(readFileSync(manifestPath, 'utf8'));
+  manifest.noteEvents.push(
+    createNote({ trackId: manifest.tracks[0].id, tick: 0, padIndex: 0, velocity: 127, durationTicks: 1 }),
+  );
+  writeFileSync(manifestPath, `\ufeff${JSON.stringify(manifest)}`);
+  const outputPath = runExport().stdout.trim();
+  const expected = decodeStereo(readFileSync(INPUT_PATH)).right;
+  assert.equal(outputPath, `${directory}/output/clap_120bpm_Mix.wav`);
+  assert.deepEqual(decodeStereo(readFileSync(outputPath)).right.subarray(0, expected.length), expected);
+  assert.match(runExport().stderr, /already exists/);
+});

@@ -1,0 +1,20 @@
+import { resolve } from 'node:path';
+
+import { readUnpackedArchive } from '@/src/actions/unpackedArchive';
+import { createLayerBufferCache } from '@/src/audio/layerBuffers';
+import { createLayerRenderer } from '@/src/export/layerRenders';
+import { planExport } from '@/src/export/planExport';
+import { renderExport } from '@/src/export/renderExport';
+
+import type { Command } from './command';
+
+export const exportCommand: Command = {
+  parameters: ['<projectDirectory>', '<outputDirectory>', '[optionsJson]'],
+  getOutputDirectory: ([, outputDirectory]) => outputDirectory,
+  async runCommand(library, stagingDirectory, [projectDirectory, , optionsJson = '{}']) {
+    const { song } = await readUnpackedArchive(library, resolve(projectDirectory));
+    const plan = await planExport(library, song, JSON.parse(optionsJson));
+    const layerRenderer = createLayerRenderer(library, createLayerBufferCache(library));
+    await renderExport(library, plan, { layerRenderer, outputDirectory: stagingDirectory });
+  },
+};
