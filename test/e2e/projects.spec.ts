@@ -1,0 +1,41 @@
+import { clickButton, clickMenuItem, createProject, enterNumber, getButton, submitPrompt } from './support/app';
+import { expect, test } from './support/fixtures';
+
+const getCard = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
+
+test('check 1: a new project opens with an empty bank A at 120 BPM', { tag: '@acceptance' }, async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await clickButton(page, 'New project');
+  await expect(page.getByRole('button', { name: /^Pad A\d\d, empty$/ })).toHaveCount(16);
+  await expect(getButton(page, 'BPM: 120.0')).toBeVisible();
+});
+
+test('a project is saved, renamed, duplicated, found and deleted', async ({ page }) => {
+  await createProject(page);
+  await enterNumber(page, 'BPM', 'fast');
+  await expect(page.getByRole('alert')).toHaveText('Enter a number from 30 to 300.');
+  await submitPrompt(page, ' 93,7 ');
+  await clickButton(page, 'Back');
+  await expect(getCard(page, 'New beat')).toContainText('93.7 BPM');
+  await page.reload();
+
+  await getCard(page, 'New beat').click({ delay: 700 });
+  await clickMenuItem(page, 'Rename');
+  await submitPrompt(page, '  ');
+  await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+  await submitPrompt(page, 'Café <b>');
+  await clickButton(page, 'Options for Café <b>');
+  await clickMenuItem(page, 'Duplicate');
+  await expect(getCard(page, 'Café <b> copy')).toContainText('93.7 BPM');
+
+  await clickButton(page, 'Search');
+  await page.getByRole('searchbox').fill('COPY cafe');
+  await expect(getCard(page, 'Café <b>')).toBeHidden();
+  await clickButton(page, 'Options for Café <b> copy');
+  await clickMenuItem(page, 'Delete');
+  await clickButton(page, 'Delete');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /BPM/ })).toHaveCount(1);
+});
