@@ -1,7 +1,7 @@
 import { createTimeline } from '@/src/sequencing/timeline';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import type { Clip } from './clips';
+import { hasEqualContent, type Clip } from './clips';
 import type { ExportPlan } from './planExport';
 
 export const MAX_BLOCK_FRAMES = 65536;
@@ -29,13 +29,35 @@ export function listBlockBoundaries({ song, options }: ExportPlan, frameCount: n
   return [...boundaries, frameCount];
 }
 
+function computeHash({ startFrame, endFrame, clips }: Block): number {
+  let hash = endFrame - startFrame;
+  for (const clip of clips) {
+    hash =
+      Math.imul(hash, 16777619) ^
+      (31 * (clip.startFrame - startFrame) + (clip.endFrame - startFrame) + clip.gain * 2 ** 20);
+  }
+  return hash;
+}
+
+function hasEqualAudio(first: Block, second: Block): boolean {
+  const shift = second.startFrame - first.startFrame;
+  return (
+    first.endFrame + shift === second.endFrame &&
+    first.clips.length === second.clips.length &&
+    first.clips.every(
+      (clip, index) =>
+        clip.startFrame + shift === second.clips[index].startFrame && hasEqualContent(clip, second.clips[index]),
+    )
+  );
+}
+
 /** Distributes `clips`, ordered by start frame, over the blocks between `boundaries` and links the duplicate blocks. */
 export async function createBlocks(
   clips: readonly Clip[],
   boundaries: readonly number[],
   signal?: AbortSignal,
 ): Promise<Block[]> {
-  const blocksByKey = new Map<string, Block>();
+  const originalsByHash = new Map<number, Block[]>();
   const blocks: Block[] = [];
   let activeClips: Clip[] = [];
   let nextClipIndex = 0;
@@ -46,16 +68,12 @@ export async function createBlocks(
     while (nextClipIndex < clips.length && clips[nextClipIndex].startFrame <= endFrame)
       activeClips.push(clips[nextClipIndex++]);
     const blockClips = activeClips.filter((clip) => clip.startFrame < endFrame);
-    const key = `${endFrame - startFrame}:${blockClips.map((clip) => `${clip.contentId}@${clip.startFrame - startFrame}`).join()}`;
-    const block = {
-      startFrame,
-      endFrame,
-      clips: blockClips,
-      original: blocksByKey.get(key) ?? null,
-      duplicateCount: 0,
-    };
+    const block: Block = { startFrame, endFrame, clips: blockClips, original: null, duplicateCount: 0 };
+    const hash = computeHash(block);
+    const candidates = originalsByHash.get(hash) ?? [];
+    block.original = candidates.find((candidate) => hasEqualAudio(candidate, block)) ?? null;
     if (block.original) block.original.duplicateCount++;
-    else blocksByKey.set(key, block);
+    else originalsByHash.set(hash, [...candidates, block]);
     return block;
   }
 

@@ -1,25 +1,35 @@
 import type { MixSegment } from '@/src/dsp/mixSegments';
-import { addFadeOut, getEndOffset, type Breakpoint } from '@/src/sequencing/envelope';
-import { convertMsToFrames } from '@/src/sequencing/voices';
+import { addFadeOut, getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
+import { convertMsToFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import { getStemKey } from './exportOutputs';
-import type { LayerVoice, RenderRequest } from './exportVoices';
+import type { RenderRequest } from './exportVoices';
 import type { LayerRender } from './layerRenders';
 import { getOutputFrameCount, type ExportPlan } from './planExport';
 
 const END_FADE_MS = 5;
+const ENVELOPE_FIELDS = ['attackFrames', 'releaseOffset', 'releaseFrames', 'chokeOffset', 'chokeFrames'] as const;
 
 /** A render positioned in the output, with its gain and envelope. It may start before frame 0. */
 export interface Clip {
-  stemKey: string;
+  voice: Voice;
   render: LayerRender;
   startFrame: number;
   endFrame: number;
   gain: number;
-  breakpoints: Breakpoint[];
-  /** Equal for clips that differ only in position. */
-  contentId: number;
+  /** The length of the fade before `endFrame` if the end of the file cuts the clip, otherwise 0. */
+  fadeFrames: number;
+}
+
+/** Tests whether two clips produce the same audio, apart from their position. */
+export function hasEqualContent(first: Clip, second: Clip): boolean {
+  return (
+    first.render === second.render &&
+    first.gain === second.gain &&
+    first.fadeFrames === second.fadeFrames &&
+    first.endFrame - first.startFrame === second.endFrame - second.startFrame &&
+    ENVELOPE_FIELDS.every((field) => first.voice[field] === second.voice[field])
+  );
 }
 
 /** Positions the renders of `plan` and applies its tail mode. Returns the clips, by start frame, and the file length. */
@@ -29,31 +39,19 @@ export async function createClips(
   signal: AbortSignal | undefined,
 ) {
   const { options, rangeFrameCount } = plan;
-  const requestIndexes = new Map(plan.requests.map((request, index) => [request, index]));
-  const contentIds = new Map<string, number>();
-  const fadeFrames = convertMsToFrames(END_FADE_MS, options.sampleRate);
+  const endFadeFrames = convertMsToFrames(END_FADE_MS, options.sampleRate);
   const cutFrame = options.tailMode === 'fixed' ? getOutputFrameCount(options, rangeFrameCount, 0) : Infinity;
   const clips: Clip[] = [];
   const wrappedClips: Clip[] = [];
   let lastEndFrame = 0;
 
-  function addClip(voice: LayerVoice, render: LayerRender): void {
+  function addClip(voice: Voice, render: LayerRender): void {
     const { startFrame } = voice;
-    let { breakpoints } = voice;
-    const uncutEndFrame = startFrame + Math.min(render.frameCount, getEndOffset(breakpoints));
+    const uncutEndFrame = startFrame + Math.min(render.frameCount, getEndOffset(getBreakpoints(voice)));
     const endFrame = Math.min(uncutEndFrame, cutFrame);
     if (endFrame <= Math.max(0, startFrame)) return;
-    if (uncutEndFrame > cutFrame) {
-      const fadeOffset = Math.max(0, cutFrame - fadeFrames - startFrame);
-      breakpoints = addFadeOut(breakpoints, fadeOffset, cutFrame - startFrame - fadeOffset);
-    }
-    let contentKey = `${requestIndexes.get(voice.request)} ${voice.gain}`;
-    for (const { offset, level } of breakpoints) contentKey += ` ${offset} ${level}`;
-    const contentId = contentIds.get(contentKey) ?? contentIds.size;
-    contentIds.set(contentKey, contentId);
-
-    const stemKey = getStemKey(voice, options.stemGrouping);
-    const clip = { stemKey, render, startFrame, endFrame, gain: voice.gain * render.scale, breakpoints, contentId };
+    const fadeFrames = uncutEndFrame > cutFrame ? Math.min(endFadeFrames, endFrame - startFrame) : 0;
+    const clip = { voice, render, startFrame, endFrame, gain: getVoiceGain(voice) * render.scale, fadeFrames };
     clips.push(clip);
     lastEndFrame = Math.max(lastEndFrame, endFrame);
     // In the steady state of a loop, every earlier pass contributes the part that outlasts it.
@@ -62,9 +60,9 @@ export async function createClips(
     }
   }
 
-  for (const voice of plan.voices) {
-    const render = renders.get(voice.request);
-    if (!render) throw new Error(`renders has no entry for request ${voice.request.key}`);
+  for (const { voice, request } of plan.voices) {
+    const render = renders.get(request);
+    if (!render) throw new Error(`renders has no entry for request ${request.key}`);
     addClip(voice, render);
     if (isYieldDue()) await yieldIfDue(signal);
   }
@@ -81,7 +79,8 @@ function appendSegments(
   rangeStart: number,
   rangeEnd: number,
 ): void {
-  const { breakpoints } = clip;
+  const fadeOffset = clip.fadeFrames > 0 ? clip.endFrame - clip.startFrame - clip.fadeFrames : Infinity;
+  const breakpoints = addFadeOut(getBreakpoints(clip.voice), fadeOffset, clip.fadeFrames);
   for (let index = 0; index < breakpoints.length; index++) {
     const { offset, level } = breakpoints[index];
     const next = breakpoints.at(index + 1);

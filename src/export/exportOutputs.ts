@@ -3,6 +3,7 @@ import { getPadLabel, getPadName } from '@/src/model/pad';
 import type { Project } from '@/src/model/project';
 import type { SampleMap } from '@/src/model/sample';
 import { getAudibleTracks, getTrackNotes, type Song } from '@/src/model/song';
+import type { Voice } from '@/src/sequencing/voices';
 import { createNameDeduplicator, sanitizeFileName } from '@/src/utils/fileNames';
 
 import type { LayerVoice } from './exportVoices';
@@ -19,10 +20,7 @@ export interface ExportOutput extends OutputIdentity {
   stemKey: string | null;
 }
 
-export function getStemKey(
-  { track, pad }: Pick<LayerVoice, 'track' | 'pad'>,
-  stemGrouping: ExportOptions['stemGrouping'],
-): string {
+export function getStemKey({ track, pad }: Voice, stemGrouping: ExportOptions['stemGrouping']): string {
   return stemGrouping === 'track' ? track.id : getPadStemKey(track.kitId, pad.index);
 }
 
@@ -72,7 +70,7 @@ export function listOutputs(
   if (options.mode === 'stems') {
     const stems = options.stemGrouping === 'track' ? listTrackStems(song) : listPadStems(song, samples);
     const soundingKeys =
-      options.skipSilentStems && new Set(voices.map((voice) => getStemKey(voice, options.stemGrouping)));
+      options.skipSilentStems && new Set(voices.map(({ voice }) => getStemKey(voice, options.stemGrouping)));
     outputs.push(...stems.filter((stem) => !soundingKeys || soundingKeys.has(stem.stemKey)));
   }
   if (options.mode === 'mix' || options.includeMix)

@@ -7,11 +7,10 @@ import {
 } from '@/src/audio/layerSound';
 import type { ExportOptions } from '@/src/model/exportJob';
 import { getMatchingLayers, getPadLabel, type Pad } from '@/src/model/pad';
-import type { Track } from '@/src/model/project';
 import type { SampleMap } from '@/src/model/sample';
 import type { Song } from '@/src/model/song';
 import { createChokeResolver } from '@/src/sequencing/chokes';
-import { getBreakpoints, getEndOffset, type Breakpoint } from '@/src/sequencing/envelope';
+import { getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
 import { getTickRange } from '@/src/sequencing/ticks';
 import { createTimeline } from '@/src/sequencing/timeline';
 import { getVoiceGain, scheduleVoices, type Voice } from '@/src/sequencing/voices';
@@ -29,14 +28,11 @@ export interface RenderRequest {
   padIndex: number;
 }
 
-/** One layer of one note. `startFrame` counts from the start of the range and is negative for an earlier note. */
+/** One layer of one note. */
 export interface LayerVoice {
-  track: Track;
-  pad: Pad;
+  /** Its `startFrame` counts from the start of the range and is negative for an earlier note. */
+  voice: Voice;
   request: RenderRequest;
-  startFrame: number;
-  gain: number;
-  breakpoints: Breakpoint[];
   /** Length under the envelope, ignoring a pitch LFO. */
   nominalFrameCount: number;
 }
@@ -105,10 +101,9 @@ export async function scheduleLayerVoices(
     return requests;
   }
 
-  function addLayerVoices(voice: Voice, gain: number): void {
+  function addLayerVoices(voice: Voice): void {
     const { track, pad, startFrame } = voice;
-    const breakpoints = getBreakpoints(voice);
-    const envelopeFrameCount = getEndOffset(breakpoints);
+    const envelopeFrameCount = getEndOffset(getBreakpoints(voice));
     for (const layer of getMatchingLayers(pad, voice.velocity)) {
       const request = getPadRequests(pad)[pad.layers.indexOf(layer)];
       if (!request && startFrame >= 0) throw createMissingSampleError(`pad ${getPadLabel(pad.index)}`);
@@ -122,13 +117,12 @@ export async function scheduleLayerVoices(
         );
       }
       request.frameCount = Math.max(request.frameCount, maxFrameCount);
-      voices.push({ track, pad, request, startFrame, gain, breakpoints, nominalFrameCount });
+      voices.push({ voice, request, nominalFrameCount });
     }
   }
 
   for (const voice of noteVoices) {
-    const gain = getVoiceGain(voice);
-    if (gain > 0) addLayerVoices(voice, gain);
+    if (getVoiceGain(voice) > 0) addLayerVoices(voice);
     if (isYieldDue()) await yieldIfDue(signal);
   }
   return { voices, rangeFrameCount, requests: [...requestsByKey.values()].filter((request) => request.frameCount > 0) };

@@ -91,7 +91,7 @@ export async function planExport(
 
   const outputs = listOutputs(song, samples, options, schedule.voices);
   const lastEndFrame = schedule.voices.reduce(
-    (max, voice) => Math.max(max, voice.startFrame + voice.nominalFrameCount),
+    (max, { voice, nominalFrameCount }) => Math.max(max, voice.startFrame + nominalFrameCount),
     0,
   );
   const estimatedFrameCount = getOutputFrameCount(options, schedule.rangeFrameCount, lastEndFrame);

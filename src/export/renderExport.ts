@@ -7,6 +7,7 @@ import { withResource } from '@/src/utils/tasks';
 import { createBlocks, listBlockBoundaries } from './blocks';
 import { createClips } from './clips';
 import { encodeBlocks } from './encodeBlocks';
+import { getStemKey } from './exportOutputs';
 import { writeMp3Export, writeWavExport, type AudioFileRequest } from './fileWriters';
 import { findPeak } from './findPeak';
 import type { LayerRenderer } from './layerRenders';
@@ -44,7 +45,11 @@ export function renderExport(
     const { clips, frameCount } = await createClips(plan, renders, signal);
     const boundaries = listBlockBoundaries(plan, frameCount);
     const createOutputBlocks = (stemKey: string | null) =>
-      createBlocks(stemKey === null ? clips : clips.filter((clip) => clip.stemKey === stemKey), boundaries, signal);
+      createBlocks(
+        stemKey === null ? clips : clips.filter((clip) => getStemKey(clip.voice, options.stemGrouping) === stemKey),
+        boundaries,
+        signal,
+      );
 
     // The mix counts even when it is not written, so that the stems can be summed without clipping.
     const ceiling = convertDecibelsToGain(CEILING_DECIBELS[options.format]);

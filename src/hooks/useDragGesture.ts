@@ -25,15 +25,18 @@ function createDragGesture(
   axis: 'x' | 'both',
   dispatchEvent: (name: keyof DragHandlers, event: DragEvent) => void,
 ): PanGesture {
-  let start = { startX: 0, startY: 0 };
+  // The worklets compiler copies the variables that an inline gesture callback captures, so `start` is mutated in place.
+  const start = { startX: 0, startY: 0 };
+  const dispatchMove = ({ x, y }: { x: number; y: number }) => dispatchEvent('onMove', { x, y, ...start });
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .onBegin(({ x, y }) => {
-      start = { startX: x, startY: y };
+      Object.assign(start, { startX: x, startY: y });
       dispatchEvent('onBegin', { x, y, ...start });
     })
-    .onUpdate(({ x, y }) => dispatchEvent('onMove', { x, y, ...start }))
+    .onStart(dispatchMove)
+    .onUpdate(dispatchMove)
     .onEnd(({ x, y }) => dispatchEvent('onEnd', { x, y, ...start }));
   return axis === 'both'
     ? gesture.minDistance(ACTIVATION_DISTANCE)

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
 
 import { useSamples } from '@/src/hooks/useApplication';
@@ -51,6 +51,11 @@ function createTouchTracker(handleTouchDown: (x: number, y: number) => () => voi
   return { gesture, releaseAllTouches };
 }
 
+/** A browser follows a tap with a click, which would hit a dialog that the tap has opened. */
+function preventEmulatedClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 /** One bank of a kit as a multi-touch 4 × 4 grid. */
 export function PadGrid({
   pads,
@@ -87,7 +92,7 @@ export function PadGrid({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={onLayout} style={[styles.grid, style]}>
+      <View collapsable={false} onTouchEnd={preventEmulatedClick} onLayout={onLayout} style={[styles.grid, style]}>
         {rows.map((padIndexes, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {padIndexes.map((padIndex, column) => (

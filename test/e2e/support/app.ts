@@ -81,8 +81,8 @@ export function setFreeSpace(page, byteCount) {
 
 /** Drags with the mouse from the center of `locator`. */
 export async function dragBy(page, locator, deltaX, deltaY = 0) {
+  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 8 });
   await page.mouse.up();
