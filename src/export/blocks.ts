@@ -5,6 +5,8 @@ import { hasEqualContent, type Clip } from './clips';
 import type { ExportPlan } from './planExport';
 
 export const MAX_BLOCK_FRAMES = 65536;
+/** A block is mixed in windows that are small enough to stay in the CPU cache and to skip the silence between hits. */
+export const WINDOW_FRAMES = 2048;
 
 /** A range of an output with the clips that overlap it. */
 export interface Block {
@@ -15,6 +17,12 @@ export interface Block {
   original: Block | null;
   /** The number of later blocks whose `original` is this one. */
   duplicateCount: number;
+  /** The windows that the peak search has already mixed, by start frame. */
+  mixedWindows?: Map<number, Float32Array[]>;
+}
+
+export function createWindowBuffers(): Float32Array[] {
+  return [new Float32Array(WINDOW_FRAMES), new Float32Array(WINDOW_FRAMES)];
 }
 
 /** Returns the start frame of each block, followed by `frameCount`. Blocks start on bar lines, so equal bars give equal blocks. */

@@ -2,7 +2,7 @@ import type { ExportJob } from '@/src/model/exportJob';
 import { withTemporaryPath } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
 import { getExportFilesDirectory } from '@/src/storage/paths';
-import { CancellationError, getUserMessage, UserError } from '@/src/utils/errors';
+import { CancellationError, getUserMessage, reportUnexpectedError, UserError } from '@/src/utils/errors';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 import { throwIfAborted } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
@@ -126,6 +126,7 @@ export function createExportRunner(library: Library): ExportRunner {
       await saveJob({ ...job, state: 'rendering' });
       return await saveJob(await renderJob(job, plan, layerRenderer, reportProgress));
     } catch (error) {
+      reportUnexpectedError(error);
       return await endWithoutFiles(
         job,
         error instanceof CancellationError ? { state: 'cancelled' } : { state: 'failed', error: getUserMessage(error) },

@@ -44,28 +44,30 @@ export function renderExport(
     });
     const { clips, frameCount } = await createClips(plan, renders, signal);
     const boundaries = listBlockBoundaries(plan, frameCount);
-    const createOutputBlocks = (stemKey: string | null) =>
-      createBlocks(
-        stemKey === null ? clips : clips.filter((clip) => getStemKey(clip.voice, options.stemGrouping) === stemKey),
-        boundaries,
-        signal,
-      );
+    const mixBlocks = await createBlocks(clips, boundaries, signal);
+    const getOutputBlocks = async (stemKey: string | null) =>
+      stemKey === null
+        ? mixBlocks
+        : createBlocks(
+            clips.filter((clip) => getStemKey(clip.voice, options.stemGrouping) === stemKey),
+            boundaries,
+            signal,
+          );
 
     // The mix counts even when it is not written, so that the stems can be summed without clipping.
     const ceiling = convertDecibelsToGain(CEILING_DECIBELS[options.format]);
-    const measuredKeys = options.preventClipping
-      ? [...new Set([null, ...outputs.map((output) => output.stemKey)])]
-      : [];
+    const stemKeys = outputs.map((output) => output.stemKey);
+    const measuredKeys = options.preventClipping ? [...new Set([null, ...stemKeys])] : [];
     let peak = ceiling;
     for (const [index, stemKey] of measuredKeys.entries()) {
       onProgress?.({ phase: 'levels', fraction: index / measuredKeys.length });
-      peak = await findPeak(await createOutputBlocks(stemKey), peak, signal);
+      peak = await findPeak(await getOutputBlocks(stemKey), peak, stemKey === null && stemKeys.includes(null), signal);
     }
     const appliedGain = ceiling / peak;
 
     const files: ExportedFile[] = [];
     for (const [outputIndex, { stemKey, ...output }] of outputs.entries()) {
-      const blocks = await createOutputBlocks(stemKey);
+      const blocks = await getOutputBlocks(stemKey);
       const request: AudioFileRequest = {
         project,
         options,
