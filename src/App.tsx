@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { openApplication, runLaunchTasks, type Application } from './actions/application';
+import { openApplication, type Application } from './actions/application';
+import { runLaunchTasks } from './actions/launchTasks';
 import { Button } from './components/Button';
 import { DialogHost } from './components/dialogs/DialogHost';
 import { runAction } from './components/dialogs/dialogs';
@@ -15,9 +16,11 @@ import { ApplicationContext } from './hooks/useApplication';
 import { useAsyncValue } from './hooks/useAsyncValue';
 import type { Services } from './platform/services';
 import { layout } from './theme/layout';
-import { getUserMessage } from './utils/errors';
+import { getUserMessage, unexpectedErrors } from './utils/errors';
 
 const routes = require.context('../app');
+
+unexpectedErrors.addListener(console.error);
 
 function RunningApp({ application }: { application: Application }) {
   useEffect(() => void runAction('Couldn’t load your library', () => runLaunchTasks(application)), [application]);

@@ -9,7 +9,7 @@ import { wasmMp3Encoder } from '../portable/wasmMp3Encoder';
 import { browserAudioSession, browserDevice, browserKeyboard } from './device';
 import { createBrowserFilePicker } from './filePicker';
 import { browserFileSharing } from './fileSharing';
-import { browserMediaPlayer } from './mediaPlayer';
+import { browserSamplingServices } from './samplingServices';
 import { createOpfsFileSystem } from './opfsFileSystem';
 
 async function readAsset(assetModule: number | string): Promise<Uint8Array> {
@@ -25,7 +25,7 @@ export function createBrowserServices(): Services {
     mp3Encoder: wasmMp3Encoder,
     archiver: createFflateArchiver(fileSystem),
     audioSession: browserAudioSession,
-    mediaPlayer: browserMediaPlayer,
+    ...browserSamplingServices,
     filePicker: createBrowserFilePicker(fileSystem),
     fileSharing: browserFileSharing,
     device: browserDevice,

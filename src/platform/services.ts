@@ -1,8 +1,9 @@
 import type { AudioBackend } from './audioBackend';
-import type { AssetReader, AudioSession, Device, HardwareKeyboard, KeyValueStore, MediaPlayer } from './device';
+import type { AssetReader, AudioSession, Device, HardwareKeyboard, KeyValueStore } from './device';
 import type { Archiver, FilePicker, FileSharing } from './fileExchange';
 import type { FileSystem } from './fileSystem';
 import type { Mp3Encoder } from './mp3Encoder';
+import type { SamplingServices } from './sampling';
 
 /** What storage, import and export need. These also exist in Node, for the CLI and the tests. */
 export interface CoreServices {
@@ -13,9 +14,8 @@ export interface CoreServices {
 }
 
 /** Everything that an entry point passes to the app. */
-export interface Services extends CoreServices {
+export interface Services extends CoreServices, SamplingServices {
   audioSession: AudioSession;
-  mediaPlayer: MediaPlayer;
   filePicker: FilePicker;
   fileSharing: FileSharing;
   device: Device;

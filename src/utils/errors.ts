@@ -35,6 +35,6 @@ export const unexpectedErrors = createEmitter<unknown>();
 
 export function reportUnexpectedError(error: unknown): void {
   if (error instanceof UserError || error instanceof CancellationError) return;
-  console.error(error);
+
   unexpectedErrors.emit(error);
 }

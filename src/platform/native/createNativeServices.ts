@@ -13,7 +13,7 @@ import { nativeDevice } from './device';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
 import { nativeFileSystem } from './fileSystem';
-import { nativeMediaPlayer } from './mediaPlayer';
+import { nativeSamplingServices } from './samplingServices';
 
 async function readAsset(assetModule: number | string): Promise<Uint8Array> {
   const asset = await Asset.fromModule(assetModule).downloadAsync();
@@ -27,7 +27,7 @@ export function createNativeServices(): Services {
     mp3Encoder: { openStream: openMp3Stream },
     archiver: nativeArchiver,
     audioSession: nativeAudioSession,
-    mediaPlayer: nativeMediaPlayer,
+    ...nativeSamplingServices,
     filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
     device: nativeDevice,

@@ -11,6 +11,9 @@ import { ProjectAlerts } from './ProjectAlerts';
 
 const TABS: Tool<string>[] = [
   { id: 'pads', label: 'Pads', icon: 'pads' },
+  { id: 'sequencer', label: 'Sequencer', icon: 'sequencer' },
+  { id: 'sampler', label: 'Sampler', icon: 'microphone' },
+  { id: 'kits', label: 'Kits', icon: 'kits' },
   { id: 'export', label: 'Export', icon: 'share' },
 ];
 

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
-import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { IconButton } from '@/src/components/IconButton';
 import { Logo } from '@/src/components/Logo';
@@ -18,6 +16,7 @@ import { layout } from '@/src/theme/layout';
 import { matchesQuery } from '@/src/utils/text';
 
 import { DamagedProjectCard, ProjectCard } from './ProjectCard';
+import { useAppMenu } from './useAppMenu';
 import { useProjectActions } from './useProjectActions';
 
 const CARD_GAP = 12;
@@ -25,6 +24,7 @@ const CARD_GAP = 12;
 export function ProjectsScreen() {
   const { items, damagedIds, isLoaded } = useStore(useApplication().library.projects);
   const actions = useProjectActions();
+  const showAppMenu = useAppMenu(actions.openDemo);
   const columnCount = useIsTwoPane() ? 2 : 1;
   /** Null while the search field is hidden. */
   const [query, setQuery] = useState<string | null>(null);
@@ -84,12 +84,6 @@ export function ProjectsScreen() {
       />
     );
   }
-
-  const showAppMenu = () =>
-    showActionMenu('Chopwax', [
-      { label: 'Open demo', icon: 'note', onSelect: actions.openDemo },
-      { label: 'About', icon: 'info', onSelect: () => router.push('/about') },
-    ]);
 
   return (
     <Screen>
