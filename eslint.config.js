@@ -24,7 +24,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['build/', 'dist/', 'ios/', 'android/', '**/.expo/'] },
+  { ignores: ['build/', '**/dist/', 'ios/', 'android/', '**/.expo/'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },

@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
 
 /** Set PREVIEW_URL to test a running `npm run dev` instead of the build in dev/dist. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 const PREVIEW_PORT = 8181;
 
 export default defineConfig({

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-const { CORPUS_DIRECTORY } = process.env;
+const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;
 if (!CORPUS_DIRECTORY) throw new Error('CORPUS_DIRECTORY must name a directory with manifest.json');
 
 /** Returns the manifest's entries of `kind`, each with its `absolutePath`. */
