@@ -3,15 +3,13 @@ import { createSamplePad, getPadLabel, type Pad } from '@/src/model/pad';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import type { Library } from '@/src/storage/library';
 import { UserError } from '@/src/utils/errors';
-import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
-import { compareNaturally, formatCount } from '@/src/utils/text';
+import type { TaskOptions } from '@/src/utils/tasks';
+import { formatCount } from '@/src/utils/text';
 
-import { importAudioFile, withSampleRollback } from './importAudio';
+import { importAudioFiles, type AudioImport } from './importAudioFiles';
 
-export interface PadImport {
+export interface PadImport extends AudioImport {
   pads: Pad[];
-  /** One message per file that was refused. */
-  failures: string[];
 }
 
 /** Imports `files` in natural order: the first for `firstPadIndex`, the others for the empty pads after it. */
@@ -31,18 +29,6 @@ export async function importToPads(
       `You picked ${files.length} sounds, but there’s room for ${formatCount(targetPads.length, 'sound')} from pad ${getPadLabel(firstPadIndex)} on.`,
     );
   }
-  const orderedFiles = [...files].sort((first, second) => compareNaturally(first.name, second.name));
-  return withSampleRollback(library, async (transaction) => {
-    const result: PadImport = { pads: [], failures: [] };
-    for (const [index, file] of orderedFiles.entries()) {
-      try {
-        const sample = await importAudioFile(transaction, file, createSubtask(task, index, files.length));
-        result.pads.push(createSamplePad(targetPads[result.pads.length].index, sample));
-      } catch (error) {
-        if (!(error instanceof UserError)) throw error;
-        result.failures.push(error.message);
-      }
-    }
-    return result;
-  });
+  const result = await importAudioFiles(library, files, task);
+  return { ...result, pads: result.samples.map((sample, index) => createSamplePad(targetPads[index].index, sample)) };
 }

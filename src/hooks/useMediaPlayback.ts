@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { showError } from '@/src/components/dialogs/dialogs';
@@ -22,8 +22,8 @@ export interface MediaPlayback {
 
 const getLocation = (media: Media) => ('url' in media ? media.url : media.path);
 
-/** Plays one file or URL at a time. It stops when the screen loses focus or the app is interrupted. */
-export function useMediaPlayback(): MediaPlayback {
+/** Plays one file or URL at a time. It stops when the component unmounts or the app is interrupted. */
+export function useMediaPlayer(): MediaPlayback {
   const { mediaPlayer, audioSession, device } = useApplication().services;
   const [activeLocation, setActiveLocation] = useState<string | null>(null);
   const positionSeconds = useSharedValue(0);
@@ -58,16 +58,14 @@ export function useMediaPlayback(): MediaPlayback {
     if (playback) positionSeconds.set(playback.getPositionSeconds());
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      const cleanups = [
-        stopMedia,
-        audioSession.addInterruptionListener(stopMedia),
-        device.addForegroundListener(stopMedia),
-      ];
-      return () => cleanups.forEach((cleanUp) => cleanUp());
-    }, [audioSession, device, stopMedia]),
-  );
+  useEffect(() => {
+    const cleanups = [
+      stopMedia,
+      audioSession.addInterruptionListener(stopMedia),
+      device.addForegroundListener(stopMedia),
+    ];
+    return () => cleanups.forEach((cleanUp) => cleanUp());
+  }, [audioSession, device, stopMedia]);
 
   return {
     activeLocation,
@@ -76,4 +74,12 @@ export function useMediaPlayback(): MediaPlayback {
     stopMedia,
     toggleMedia: (media, options) => (getLocation(media) === activeLocation ? stopMedia() : startMedia(media, options)),
   };
+}
+
+/** `useMediaPlayer` for a screen: it also stops when the screen loses focus. */
+export function useMediaPlayback(): MediaPlayback {
+  const playback = useMediaPlayer();
+  const { stopMedia } = playback;
+  useFocusEffect(useCallback(() => stopMedia, [stopMedia]));
+  return playback;
 }

@@ -1,32 +1,33 @@
-import { withPickedFiles } from '@/src/actions/importAudio';
+import { router } from 'expo-router';
+
 import { importToPads } from '@/src/actions/importToPads';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
-import { runAction, showAlert } from '@/src/components/dialogs/dialogs';
-import { runTask } from '@/src/components/dialogs/runTask';
+import { runAction } from '@/src/components/dialogs/dialogs';
+import { pickSample } from '@/src/components/samples/pickSample';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
+import { useImportSounds } from '@/src/hooks/useImportSounds';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStarterKit } from '@/src/hooks/useStarterKit';
-import { getPadLabel } from '@/src/model/pad';
+import { createSamplePad, getPadLabel } from '@/src/model/pad';
 import { replaceKit, setPads } from '@/src/sequencing/songEdits';
+import { patchState } from '@/src/utils/store';
 
 /** The ways to put sounds on the pads of the selected kit. */
 export function usePadSources() {
-  const { library, services } = useApplication();
-  const { song } = useEditor();
+  const { library } = useApplication();
+  const { song, selection } = useEditor();
   const kit = useSelectedKit();
+  const getProjectPath = useProjectPath();
   const getStarterKit = useStarterKit();
+  const importPickedSounds = useImportSounds();
   const isKitEmpty = kit.pads.every((pad) => pad.layers.length === 0);
 
   const importSounds = (padIndex: number) =>
-    runAction('Couldn’t import', async () => {
-      const result = await withPickedFiles(services, true, (files) =>
-        runTask('Importing sounds', (task) => importToPads(library, kit, padIndex, files, task)),
-      );
-      if (!result) return;
-      const { pads, failures } = result;
-      if (pads.length > 0) song.applyEdit((current) => setPads(current, kit.id, pads));
-      if (failures.length > 0)
-        await showAlert(pads.length > 0 ? 'Some sounds weren’t imported' : 'Couldn’t import', failures.join('\n\n'));
+    importPickedSounds(async (files, task) => {
+      const result = await importToPads(library, kit, padIndex, files, task);
+      if (result.pads.length > 0) song.applyEdit((current) => setPads(current, kit.id, result.pads));
+      return result;
     });
 
   const loadStarterKit = () =>
@@ -35,8 +36,21 @@ export function usePadSources() {
       song.applyEdit((current) => replaceKit(current, kit.id, starterKit));
     });
 
+  async function chooseFromLibrary(padIndex: number) {
+    const sample = await pickSample(`Choose a sound for ${getPadLabel(padIndex)}`);
+    if (sample) song.applyEdit((current) => setPads(current, kit.id, [createSamplePad(padIndex, sample)]));
+  }
+
+  /** Selecting the pad makes it the default of "Assign to pad" after the recording. */
+  function openSampler(padIndex: number) {
+    patchState(selection, { padIndex });
+    router.replace(getProjectPath('sampler'));
+  }
+
   const showSourceMenu = (padIndex: number) =>
     showActionMenu(`Put a sound on ${getPadLabel(padIndex)}`, [
+      { label: 'Record', icon: 'microphone', onSelect: () => openSampler(padIndex) },
+      { label: 'Choose from library', icon: 'waveform', onSelect: () => chooseFromLibrary(padIndex) },
       { label: 'Import sounds', icon: 'import', onSelect: () => importSounds(padIndex) },
       isKitEmpty && { label: 'Load starter kit', icon: 'kits', onSelect: loadStarterKit },
     ]);

@@ -1,0 +1,86 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { EmptyState, LoadingState } from '@/src/components/EmptyState';
+import { Separator } from '@/src/components/ListSection';
+import { Surface } from '@/src/components/Surface';
+import { SearchField } from '@/src/components/TextField';
+import { useApplication } from '@/src/hooks/useApplication';
+import type { MediaPlayback } from '@/src/hooks/useMediaPlayback';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
+import { useStore } from '@/src/hooks/useStore';
+import type { Sample } from '@/src/model/sample';
+import { layout } from '@/src/theme/layout';
+import { matchesQuery } from '@/src/utils/text';
+
+import { SampleRow } from './SampleRow';
+import { SOURCE_LABELS } from './sampleText';
+
+interface SampleBrowserProps {
+  playback: MediaPlayback;
+  selectedId?: string;
+  /** Lets the rows span the full width, for a parent that is a card itself. */
+  isFullWidth?: boolean;
+  onSelect(sample: Sample): void;
+}
+
+function sortNewestFirst(samples: Iterable<Sample>): Sample[] {
+  return Array.from(samples, (sample) => ({ sample, timeMs: Date.parse(sample.createdAt) }))
+    .sort((first, second) => second.timeMs - first.timeMs)
+    .map(({ sample }) => sample);
+}
+
+/** A search field over a virtualized list of every stored sample. The search covers names and sources. */
+export function SampleBrowser({ playback, selectedId, isFullWidth, onSelect }: SampleBrowserProps) {
+  const { items, isLoaded } = useStore(useApplication().library.samples);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query).trim();
+  const samples = useMemo(() => sortNewestFirst(items.values()), [items]);
+  const matches = useMemo(
+    () =>
+      deferredQuery === ''
+        ? samples
+        : samples.filter(({ name, source }) => matchesQuery(`${name} ${SOURCE_LABELS[source]}`, deferredQuery)),
+    [samples, deferredQuery],
+  );
+  const handleSelect = useStableCallback(onSelect);
+  const togglePlayback = useStableCallback((sample: Sample) => playback.toggleMedia({ path: sample.filePath }));
+
+  if (!isLoaded) return <LoadingState label="Loading sounds" />;
+  if (samples.length === 0)
+    return <EmptyState icon="waveform" title="No sounds yet" message="Everything you record or import is kept here." />;
+  return (
+    <View style={styles.browser}>
+      <View style={layout.inset}>
+        <SearchField label="Search sounds" value={query} onChangeText={setQuery} />
+      </View>
+      {matches.length === 0 ? (
+        <EmptyState icon="search" title="No matches" message="Check the spelling or try a shorter word." />
+      ) : (
+        <View style={[layout.fill, !isFullWidth && layout.inset]}>
+          <Surface style={layout.shrink}>
+            <FlatList
+              data={matches}
+              initialNumToRender={14}
+              windowSize={5}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              ItemSeparatorComponent={Separator}
+              renderItem={({ item }) => (
+                <SampleRow
+                  sample={item}
+                  isSelected={item.id === selectedId}
+                  positionSeconds={playback.activeLocation === item.filePath ? playback.positionSeconds : null}
+                  onSelect={handleSelect}
+                  onTogglePlayback={togglePlayback}
+                />
+              )}
+            />
+          </Surface>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ browser: { flex: 1, gap: 10, paddingTop: 4 } });
