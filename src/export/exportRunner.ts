@@ -8,6 +8,7 @@ import { throwIfAborted } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
 import type { LayerRenderer } from './layerRenders';
+import { exportMidiFile } from './midiFile';
 import type { ExportPlan } from './planExport';
 import { renderExport, type RenderProgress } from './renderExport';
 import { createStemNotes, STEM_NOTES_FILE_NAME } from './stemNotes';
@@ -94,8 +95,10 @@ export function createExportRunner(library: Library): ExportRunner {
       const filesDirectory = getExportFilesDirectory(job.id);
       const outputPaths = result.files.map(({ fileName }) => `${filesDirectory}/${fileName}`);
       const finishedJob: ExportJob = { ...job, ...result, outputPaths, state: 'done' };
-      if (job.mode === 'stems')
+      if (job.mode === 'stems') {
         await fileSystem.writeText(`${outputDirectory}/${STEM_NOTES_FILE_NAME}`, createStemNotes(finishedJob));
+        if (job.includeMidi) await exportMidiFile(fileSystem, plan.song, outputDirectory, { signal }, job);
+      }
       for (const { name } of await fileSystem.listDirectory(outputDirectory)) {
         await fileSystem.moveFile(`${outputDirectory}/${name}`, `${filesDirectory}/${name}`);
       }

@@ -20,6 +20,7 @@ export const exportPreferencesSchema = z.object({
   tailSeconds: z.number().min(0).max(MAX_TAIL_SECONDS).default(2),
   stemGrouping: z.enum(['track', 'pad']).default('track'),
   includeMix: z.boolean().default(false),
+  includeMidi: z.boolean().default(false),
   skipSilentStems: z.boolean().default(false),
   preventClipping: z.boolean().default(true),
 });

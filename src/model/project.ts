@@ -36,12 +36,14 @@ const sectionSchema = z
   .object({ id: z.string().min(1), name: nameSchema, fromBar: barNumberSchema, toBar: barNumberSchema })
   .refine((section) => section.fromBar <= section.toBar, 'A section can’t end before it starts.');
 
+export const timeSignatureSchema = z.object({ num: z.int().min(1).max(MAX_BEATS_PER_BAR), den: z.literal(BEAT_UNITS) });
+
 export const projectSchema = z
   .object({
     id: z.guid(),
     name: nameSchema,
     bpm: z.number().min(MIN_BPM).max(MAX_BPM),
-    timeSignature: z.object({ num: z.int().min(1).max(MAX_BEATS_PER_BAR), den: z.literal(BEAT_UNITS) }),
+    timeSignature: timeSignatureSchema,
     swing: z.number().min(MIN_SWING).max(MAX_SWING),
     quantize: z.enum(QUANTIZE_GRIDS),
     /** The last straight `quantize` value; swing applies to pairs of these steps. */

@@ -3,6 +3,7 @@ import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { ListRow, OptionRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { SwitchRow } from '@/src/components/SwitchRow';
+import { getMidiFileName } from '@/src/export/midiFile';
 import type { ExportPlan } from '@/src/export/planExport';
 import { formatByteCount, formatCount, formatSeconds } from '@/src/utils/text';
 
@@ -32,6 +33,9 @@ function showFileList(plan: ExportPlan): void {
         {plan.outputs.map(({ fileName, name }) => (
           <ListRow key={fileName} icon="waveform" title={name} subtitle={fileName} />
         ))}
+        {plan.options.mode === 'stems' && plan.options.includeMidi && (
+          <ListRow icon="midi" title="MIDI" subtitle={getMidiFileName(plan.song.project)} />
+        )}
       </ListSection>
     </Dialog>
   ));
@@ -60,6 +64,13 @@ export function FilesSection({ setup: { options, plan, updatePreferences } }: { 
           title="Include full mix"
           isOn={options.includeMix}
           onChange={(includeMix) => updatePreferences({ includeMix })}
+        />
+      )}
+      {hasStems && (
+        <SwitchRow
+          title="Include MIDI"
+          isOn={options.includeMidi}
+          onChange={(includeMidi) => updatePreferences({ includeMidi })}
         />
       )}
       {hasStems && (
