@@ -3,13 +3,28 @@ import { Zip, ZipPassThrough } from 'fflate';
 import type { Archiver } from '@/src/platform/fileExchange';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { listFilesRecursively } from '@/src/storage/files';
+import { splitPath } from '@/src/utils/fileNames';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
+
+import { extractEntry, readCentralDirectory } from './zipReader';
 
 const CHUNK_BYTES = 2 ** 20;
 const MAX_ZIP_BYTES = 2 ** 32 - 1;
 
 export function createFflateArchiver(fileSystem: FileSystem): Archiver {
   return {
+    listEntries: (zipPath) => withResource(fileSystem.openReader(zipPath), readCentralDirectory),
+
+    extractZip: (zipPath, targetDirectory, { signal, onProgress } = {}) =>
+      withResource(fileSystem.openReader(zipPath), async (reader) => {
+        const entries = (await readCentralDirectory(reader)).filter((entry) => !entry.isDirectory);
+        for (const [index, entry] of entries.entries()) {
+          const path = [targetDirectory, ...splitPath(entry.path)].join('/');
+          await withResource(fileSystem.openWriter(path), (writer) => extractEntry(reader, entry, writer, signal));
+          onProgress?.((index + 1) / entries.length);
+        }
+      }),
+
     createZip: (sourceDirectory, zipPath, { signal, onProgress } = {}) =>
       withResource(fileSystem.openWriter(zipPath), async (writer) => {
         const pendingChunks: Uint8Array[] = [];

@@ -30,7 +30,25 @@ export interface FileSharing {
   saveFiles(paths: readonly string[], directoryName: string): Promise<boolean>;
 }
 
+export interface ZipEntry {
+  /** As stored in the zip, so it may be absolute or contain `..`. */
+  path: string;
+  /** The unpacked size that the zip declares. */
+  byteCount: number;
+  isDirectory: boolean;
+  isEncrypted: boolean;
+}
+
+/** Thrown by an `Archiver` for a file that is not a zip, or whose data is truncated, corrupt or of an unknown method. */
+export class CorruptZipError extends Error {
+  override readonly name = 'CorruptZipError';
+}
+
 export interface Archiver {
+  /** Reads the central directory only. */
+  listEntries(zipPath: string): Promise<ZipEntry[]>;
+  /** Applies no limits; `withExtractedArchive` does. A failure may leave files in `targetDirectory`. */
+  extractZip(zipPath: string, targetDirectory: string, task?: TaskOptions): Promise<void>;
   /** Stores the contents of `sourceDirectory` uncompressed. A failure may leave a partial file at `zipPath`. */
   createZip(sourceDirectory: string, zipPath: string, task?: TaskOptions): Promise<void>;
 }

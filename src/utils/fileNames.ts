@@ -34,7 +34,12 @@ export function createNameDeduplicator(): (baseName: string) => string {
   };
 }
 
+/** Splits `path` at `/` and `\`, without empty and `.` segments. */
+export function splitPath(path: string): string[] {
+  return path.split(/[/\\]/).filter((segment) => segment !== '' && segment !== '.');
+}
+
 /** Tests whether the relative `path` stays inside the directory that it is resolved against, on any platform. */
 export function isContainedPath(path: string): boolean {
-  return !/^([/\\]|[a-z]:)|\u0000/i.test(path) && !path.split(/[/\\]/).includes('..');
+  return !/^([/\\]|[a-z]:)|\u0000/i.test(path) && !splitPath(path).includes('..');
 }
