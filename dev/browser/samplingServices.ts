@@ -1,5 +1,9 @@
 import type { SamplingServices } from '@/src/platform/sampling';
 
+import { browserAudioDecoder } from './audioDecoder';
 import { browserMediaPlayer } from './mediaPlayer';
 
-export const browserSamplingServices: SamplingServices = { mediaPlayer: browserMediaPlayer };
+export const browserSamplingServices: SamplingServices = {
+  audioDecoder: browserAudioDecoder,
+  mediaPlayer: browserMediaPlayer,
+};

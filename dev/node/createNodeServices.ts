@@ -4,11 +4,13 @@ import type { CoreServices } from '@/src/platform/services';
 import { createFflateArchiver } from '../portable/fflateArchiver';
 import { wasmMp3Encoder } from '../portable/wasmMp3Encoder';
 import { nodeAudioBackend } from './nodeAudioBackend';
+import { createNodeAudioDecoder } from './nodeAudioDecoder';
 
 export function createNodeServices(fileSystem: FileSystem): CoreServices {
   return {
     fileSystem,
     audioBackend: nodeAudioBackend,
+    audioDecoder: createNodeAudioDecoder(fileSystem),
     mp3Encoder: wasmMp3Encoder,
     archiver: createFflateArchiver(fileSystem),
   };

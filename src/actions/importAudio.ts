@@ -1,26 +1,37 @@
+import type { PcmSource } from '@/src/dsp/pcm';
 import type { Sample } from '@/src/model/sample';
 import type { FilePicker, PickedFile } from '@/src/platform/fileExchange';
 import { withAudioFile } from '@/src/storage/audioFiles';
+import { decodeAudioFile } from '@/src/storage/decodeAudioFile';
 import { withTemporaryPath } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
 import type { SampleFields } from '@/src/storage/sampleRepository';
+import { UserError } from '@/src/utils/errors';
 import { splitExtension } from '@/src/utils/fileNames';
 import type { TaskOptions } from '@/src/utils/tasks';
 
-/** Stores a WAV or AIFF file as a new sample, by default named after the file and with the source `imported`. */
-export function importAudioFile(
+/**
+ * Stores the sound of `file` as a new sample, by default named after the file and with the source `imported`. WAV and
+ * AIFF are streamed; other formats go through the platform's decoder.
+ */
+export async function importAudioFile(
   library: Library,
   file: PickedFile,
   task?: TaskOptions,
   fields?: Partial<SampleFields>,
 ): Promise<Sample> {
-  return withAudioFile(library.fileSystem, file, (source) =>
+  const storeAudio = (source: PcmSource) =>
     library.samples.createSample(
       { name: splitExtension(file.name).baseName, source: 'imported', ...fields },
       source,
       task,
-    ),
-  );
+    );
+  try {
+    return await withAudioFile(library.fileSystem, file, storeAudio);
+  } catch (error) {
+    if (!(error instanceof UserError && error.code === 'unknown-format')) throw error;
+    return storeAudio(await decodeAudioFile(library, file, task?.signal));
+  }
 }
 
 /** Lets the user pick files and passes temporary copies to `operation`. Resolves with undefined if the user cancels. */

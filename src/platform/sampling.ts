@@ -1,6 +1,8 @@
+import type { AudioDecoder } from './audioDecoder';
 import type { MediaPlayer } from './device';
 
 /** The services that capture, decode and audition sound. */
 export interface SamplingServices {
+  audioDecoder: AudioDecoder;
   mediaPlayer: MediaPlayer;
 }

@@ -1,4 +1,5 @@
 import type { AudioBackend } from './audioBackend';
+import type { AudioDecoder } from './audioDecoder';
 import type { AssetReader, AudioSession, Device, HardwareKeyboard, KeyValueStore } from './device';
 import type { Archiver, FilePicker, FileSharing } from './fileExchange';
 import type { FileSystem } from './fileSystem';
@@ -9,6 +10,7 @@ import type { SamplingServices } from './sampling';
 export interface CoreServices {
   fileSystem: FileSystem;
   audioBackend: AudioBackend;
+  audioDecoder: AudioDecoder;
   mp3Encoder: Mp3Encoder;
   archiver: Archiver;
 }

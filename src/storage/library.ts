@@ -17,7 +17,8 @@ export interface Library extends CoreServices {
 }
 
 /** Deletes the temporary files of the previous launch and lists the stored entities without reading them. */
-export async function openLibrary({ fileSystem, audioBackend, mp3Encoder, archiver }: CoreServices): Promise<Library> {
+export async function openLibrary(services: CoreServices): Promise<Library> {
+  const { fileSystem, audioBackend, audioDecoder, mp3Encoder, archiver } = services;
   const [projects, kits, samples, exportJobs] = await Promise.all([
     openProjectRepository(fileSystem),
     openCollection(fileSystem, KITS_DIRECTORY, kitSchema),
@@ -25,5 +26,5 @@ export async function openLibrary({ fileSystem, audioBackend, mp3Encoder, archiv
     openCollection(fileSystem, EXPORTS_DIRECTORY, exportJobSchema),
     fileSystem.deletePath(TEMPORARY_DIRECTORY),
   ]);
-  return { fileSystem, audioBackend, mp3Encoder, archiver, projects, kits, samples, exportJobs };
+  return { fileSystem, audioBackend, audioDecoder, mp3Encoder, archiver, projects, kits, samples, exportJobs };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { createNodeAudioDecoder } from '@/dev/node/nodeAudioDecoder';
 import { createFflateArchiver } from '@/dev/portable/fflateArchiver';
 import { wasmMp3Encoder } from '@/dev/portable/wasmMp3Encoder';
 import { createExportRunner } from '@/src/export/exportRunner';
@@ -14,6 +15,7 @@ export function createTestLibrary({ fileSystem = createMemoryFileSystem(), ...se
   return openLibrary({
     fileSystem,
     audioBackend: testAudioBackend,
+    audioDecoder: createNodeAudioDecoder(fileSystem),
     mp3Encoder: wasmMp3Encoder,
     archiver: createFflateArchiver(fileSystem),
     ...services,
@@ -55,4 +57,8 @@ export async function forEachWriteFault(initialFileSystem, operation, assertStat
   for (const kind of ['kill', 'diskFull']) {
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) await runOperation(kind, stepIndex);
   }
+}
+
+export function readSampleChannels(library, sample) {
+  return library.samples.withAudio(sample, sample.sampleRate, (source) => source.readFrames(0, source.frameCount));
 }

@@ -1,4 +1,4 @@
-import type { PcmSource } from '@/src/dsp/pcm';
+import type { PcmFormat, PcmSource } from '@/src/dsp/pcm';
 import { MAX_SAMPLE_RATE, MAX_SAMPLE_SECONDS, MIN_SAMPLE_RATE } from '@/src/model/limits';
 import { UserError } from '@/src/utils/errors';
 
@@ -15,6 +15,7 @@ const FAILURE_MESSAGES = {
   'damaged-audio': 'is damaged and can’t be read.',
   'unsupported-encoding': 'uses an unsupported compression type. Save it as a standard WAV and try again.',
   'no-audio-frames': 'has no audio in it.',
+  'no-readable-audio': 'has no sound that Chopwax can read. It may be a silent video, copy-protected or damaged.',
   'audio-too-long': `is longer than ${MAX_SAMPLE_SECONDS / 60} minutes. Shorten it and try again.`,
 };
 
@@ -22,6 +23,15 @@ type AudioFailure = keyof typeof FAILURE_MESSAGES;
 
 export function createAudioFileError(code: AudioFailure, fileName: string, cause?: unknown): UserError {
   return new UserError(code, `“${fileName}” ${FAILURE_MESSAGES[code]}`, { cause });
+}
+
+export function isPcmFormatValid({ channelCount, sampleRate }: Omit<PcmFormat, 'bitDepth'>): boolean {
+  return (
+    channelCount >= 1 &&
+    channelCount <= MAX_CHANNEL_COUNT &&
+    sampleRate >= MIN_SAMPLE_RATE &&
+    sampleRate <= MAX_SAMPLE_RATE
+  );
 }
 
 async function readLayout(source: ByteSource): Promise<AudioLayout | AudioFailure> {
@@ -52,12 +62,7 @@ export async function openAudio(
   const layout = await readLayout(source);
   if (typeof layout === 'string') throw createAudioFileError(layout, fileName);
   const { sampleRate, channelCount, bitDepth, dataOffset, bytesPerBlock, framesPerBlock } = layout;
-  const isFormatValid =
-    channelCount >= 1 &&
-    channelCount <= MAX_CHANNEL_COUNT &&
-    sampleRate >= MIN_SAMPLE_RATE &&
-    sampleRate <= MAX_SAMPLE_RATE;
-  if (!isFormatValid) throw createAudioFileError('damaged-audio', fileName);
+  if (!isPcmFormatValid(layout)) throw createAudioFileError('damaged-audio', fileName);
 
   const countFrames = (byteCount: number) => Math.floor(byteCount / bytesPerBlock) * framesPerBlock;
   if (countFrames(layout.dataByteCount) > maxSeconds * sampleRate)

@@ -1,0 +1,22 @@
+import { OfflineAudioContext } from 'node-web-audio-api';
+
+import type { EngineBuffer } from '@/src/platform/audioBackend';
+import type { AudioDecoder } from '@/src/platform/audioDecoder';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { readFileBytes } from '@/src/storage/files';
+
+import { createWebAudioDecoder } from '../portable/webAudioDecoder';
+
+async function decodeAudioData(data: ArrayBuffer, sampleRate: number): Promise<EngineBuffer> {
+  const buffer = await new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(data);
+  const { length, numberOfChannels } = buffer;
+  // A view would outlive its memory, which node-web-audio-api frees together with `buffer`.
+  return { length, numberOfChannels, sampleRate, getChannelData: (index) => buffer.getChannelData(index).slice() };
+}
+
+export function createNodeAudioDecoder(fileSystem: FileSystem): AudioDecoder {
+  return createWebAudioDecoder(
+    async (path) => new Blob([new Uint8Array(await readFileBytes(fileSystem, path))]),
+    decodeAudioData,
+  );
+}

@@ -1,0 +1,28 @@
+import type { ByteSource } from '@/src/formats/bytes';
+import type { EngineBuffer } from '@/src/platform/audioBackend';
+import type { AudioDecoder } from '@/src/platform/audioDecoder';
+
+import { readStreamInfo } from './streamInfo';
+
+function createBlobSource(blob: Blob): ByteSource {
+  return {
+    byteCount: blob.size,
+    readBytes: async (offset, byteCount) => new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
+  };
+}
+
+/** Web Audio resamples to the rate of the decoding context, so `decodeAudioData` is passed the file's own rate. */
+export function createWebAudioDecoder(
+  openBlob: (path: string) => Promise<Blob>,
+  decodeAudioData: (data: ArrayBuffer, sampleRate: number) => Promise<EngineBuffer>,
+): AudioDecoder {
+  return {
+    readDurationSeconds: async (file) =>
+      (await readStreamInfo(createBlobSource(await openBlob(file.path)), file)).seconds,
+    async decodeFile(file) {
+      const blob = await openBlob(file.path);
+      const { sampleRate } = await readStreamInfo(createBlobSource(blob), file);
+      return decodeAudioData(await blob.slice(file.startOffset).arrayBuffer(), sampleRate);
+    },
+  };
+}
