@@ -1,6 +1,8 @@
 import type { EngineContext } from '@/src/platform/audioBackend';
 
 export const RENDER_QUANTUM_FRAMES = 128;
+/** The audio thread may render a few quanta before it sees a command, so a ramp starts this far ahead. */
+export const COMMAND_LEAD_FRAMES = 4 * RENDER_QUANTUM_FRAMES;
 
 /** Returns a time that every engine maps to `frame`. The phone's engine truncates, so the time must not fall short. */
 export function convertFrameToTime(frame: number, sampleRate: number): number {

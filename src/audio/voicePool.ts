@@ -5,14 +5,12 @@ import { isChokedBy } from '@/src/sequencing/chokes';
 import { getBreakpoints, getEndOffset, getLevelAtOffset } from '@/src/sequencing/envelope';
 import { compareVoices, convertMsToFrames, getReleaseFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
 
-import { convertFrameToTime, getCurrentFrame, RENDER_QUANTUM_FRAMES } from './contextTime';
+import { COMMAND_LEAD_FRAMES, convertFrameToTime, getCurrentFrame } from './contextTime';
 import { createLiveLayer, type LiveLayer, type LoadedSound } from './liveLayer';
 import type { PadGraph } from './padGraph';
 
 export const MAX_POLYPHONY = 96;
 const PARAMETER_RAMP_MS = 15;
-/** The audio thread may render a few quanta before it sees a command, so a ramp starts this far ahead. */
-const COMMAND_LEAD_FRAMES = 4 * RENDER_QUANTUM_FRAMES;
 
 /** The voices that sound on a live context. Frames are context frames. */
 export interface VoicePool {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
-import { useDragGesture } from '@/src/hooks/useDragGesture';
+import { createTapGesture, useDragGesture } from '@/src/hooks/useDragGesture';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { layout } from '@/src/theme/layout';
@@ -74,10 +74,7 @@ export function Slider({
     if (!isOnThumb(x)) changeValue(getValue(x - THUMB_SIZE / 2));
     onChangeEnd?.();
   });
-  const gesture = useMemo(
-    () => Gesture.Race(drag, Gesture.Tap().runOnJS(true).maxDistance(8).onStart(handleTap)),
-    [drag, handleTap],
-  );
+  const gesture = useMemo(() => Gesture.Race(drag, createTapGesture(handleTap)), [drag, handleTap]);
 
   function handleStep(direction: number) {
     const coarseStep = Math.abs(getValue(thumbOffset + (direction * travel) / KEYBOARD_STEP_COUNT) - value);

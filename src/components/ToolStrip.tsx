@@ -19,7 +19,7 @@ export interface Tool<Id> {
 interface ToolStripProps<Id> {
   tools: readonly Tool<Id>[];
   selectedId: Id | null;
-  onSelect(id: Id): void;
+  onSelect(id: NoInfer<Id>): void;
 }
 
 export function ToolStrip<Id extends string>({ tools, selectedId, onSelect }: ToolStripProps<Id>) {

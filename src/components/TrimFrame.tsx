@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { TRIM_HANDLE_WIDTH } from '@/constants/dimensions';
@@ -28,6 +28,16 @@ interface TrimFrameProps {
 }
 
 const EDGES: Edge[] = ['start', 'end'];
+
+/** One side of a trim frame. */
+export function TrimHandle({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.handle, style]}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
 
 /** A yellow frame over `children`. A drag anywhere moves the nearer side. */
 export function TrimFrame({
@@ -71,9 +81,8 @@ export function TrimFrame({
         <View style={[styles.excluded, { right: 0, width: right && right + TRIM_HANDLE_WIDTH }]} />
         <View style={[styles.frame, { left, right }]}>
           {EDGES.map((edge) => (
-            <View
+            <TrimHandle
               key={edge}
-              style={styles.handle}
               {...getAdjustableProps({
                 label: labels[edge],
                 value: range[edge],
@@ -85,9 +94,7 @@ export function TrimFrame({
                   onChangeEnd?.();
                 },
               })}
-            >
-              <View style={styles.grip} />
-            </View>
+            />
           ))}
         </View>
       </View>

@@ -18,13 +18,16 @@ interface WaveformProps {
 
 const MIN_BAR_HEIGHT = 1.5;
 
+/** Returns one vertical SVG path segment per value of `peaks`. */
+export function createBarSegments(peaks: readonly number[], height: number): string[] {
+  return peaks.map((peak, index) => {
+    const barHeight = clamp(peak * height, MIN_BAR_HEIGHT, height);
+    return `M${index * WAVEFORM_BAR_PITCH + WAVEFORM_BAR_WIDTH / 2} ${((height - barHeight) / 2).toFixed(1)}v${barHeight.toFixed(1)}`;
+  });
+}
+
 function createBarsPath(peaks: ArrayLike<number>, width: number, height: number): string {
-  return resizePeaks(peaks, Math.floor((width + 1) / WAVEFORM_BAR_PITCH))
-    .map((peak, index) => {
-      const barHeight = clamp(peak * height, MIN_BAR_HEIGHT, height);
-      return `M${index * WAVEFORM_BAR_PITCH + WAVEFORM_BAR_WIDTH / 2} ${((height - barHeight) / 2).toFixed(1)}v${barHeight.toFixed(1)}`;
-    })
-    .join('');
+  return createBarSegments(resizePeaks(peaks, Math.floor((width + 1) / WAVEFORM_BAR_PITCH)), height).join('');
 }
 
 export const Waveform = memo(function Waveform({ peaks, color, style }: WaveformProps) {

@@ -29,3 +29,23 @@ export function concatSources(first: PcmSource, second: PcmSource): PcmSource {
     },
   };
 }
+
+function amplifyChannel(channel: Float32Array, gain: number): Float32Array {
+  const result = new Float32Array(channel.length);
+  for (let frame = 0, frameCount = channel.length; frame < frameCount; frame++) {
+    const value = channel[frame] * gain;
+    result[frame] = value > 1 ? 1 : value < -1 ? -1 : value;
+  }
+  return result;
+}
+
+/** Saturates at full scale. 16-bit audio becomes 24-bit, so that rounding adds no audible noise. */
+export function amplifySource(source: PcmSource, gain: number): PcmSource {
+  if (gain === 1) return source;
+  return {
+    ...source,
+    bitDepth: source.bitDepth === 16 ? 24 : source.bitDepth,
+    readFrames: async (startFrame, frameCount) =>
+      (await source.readFrames(startFrame, frameCount)).map((channel) => amplifyChannel(channel, gain)),
+  };
+}

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
 
 import { useStableCallback } from './useStableCallback';
 
@@ -20,6 +20,12 @@ interface DragHandlers {
 
 const ACTIVATION_DISTANCE = 3;
 const SCROLL_DISTANCE = 12;
+const MAX_TAP_DISTANCE = 8;
+
+/** Returns a tap to race against a drag. `onTap` runs on the JS thread. */
+export function createTapGesture(onTap: (position: { x: number; y: number }) => void): TapGesture {
+  return Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(onTap);
+}
 
 function createDragGesture(
   axis: 'x' | 'both',

@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+
+import type { SampleAudio } from '@/src/actions/sampleAudio';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { useSampleAudio } from '@/src/hooks/useSampleAudio';
+import { getUserMessage } from '@/src/utils/errors';
+
+import { Button } from '../Button';
+import { EmptyState, LoadingState } from '../EmptyState';
+import { navigateBack, Screen, ScreenHeader } from '../Screen';
+
+export interface SampleContentProps {
+  audio: SampleAudio;
+  onBack(): void;
+}
+
+interface SampleScreenProps {
+  title: string;
+  sampleId: string;
+  Content: ComponentType<SampleContentProps>;
+}
+
+/** A screen that works on one sample, with its loading and error states. */
+export function SampleScreen({ title, sampleId, Content }: SampleScreenProps) {
+  const getProjectPath = useProjectPath();
+  const { audio, error } = useSampleAudio(sampleId);
+  const handleBack = () => navigateBack(getProjectPath('pads'));
+  return (
+    <Screen>
+      {audio ? (
+        <Content audio={audio} onBack={handleBack} />
+      ) : (
+        <>
+          <ScreenHeader title={title} onBack={handleBack} />
+          {error === undefined ? (
+            <LoadingState label="Opening sample" />
+          ) : (
+            <EmptyState icon="error" title="Can’t open this sample" message={getUserMessage(error)}>
+              <Button label="Go back" variant="secondary" onPress={handleBack} />
+            </EmptyState>
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

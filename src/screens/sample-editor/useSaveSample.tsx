@@ -1,0 +1,94 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+
+import { saveSampleEdit } from '@/src/actions/sampleDraft';
+import { Dialog } from '@/src/components/dialogs/Dialog';
+import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
+import { presentDialog } from '@/src/components/dialogs/dialogStack';
+import { runTask } from '@/src/components/dialogs/runTask';
+import { createIdentityEdit, isSameEdit, type SampleEdit } from '@/src/dsp/sampleEdit';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useAssignToPad } from '@/src/hooks/useAssignToPad';
+import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { getPadLabel } from '@/src/model/pad';
+import type { Sample } from '@/src/model/sample';
+import { replaceLayerSample } from '@/src/sequencing/padEdits';
+import { setPads } from '@/src/sequencing/songEdits';
+
+function requestNextStep(sample: Sample, assignLabel: string) {
+  return presentDialog<'assign' | 'slice' | 'done'>((close) => (
+    <Dialog
+      title="Sample saved"
+      message={`“${sample.name}” is in your sample library.`}
+      buttons={[
+        { label: 'Done', variant: 'secondary', onPress: () => close('done') },
+        { label: 'Slice', icon: 'cut', variant: 'secondary', onPress: () => close('slice') },
+        { label: assignLabel, icon: 'pads', onPress: () => close('assign') },
+      ]}
+    />
+  ));
+}
+
+/**
+ * Saves `edit` of `parent` and offers what to do with it; leaving with an unsaved edit asks first. The route parameter
+ * `layer` names the layer of the selected pad that `parent` was opened from, which assigning then replaces.
+ */
+export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => void) {
+  const { samples } = useApplication().library;
+  const { song } = useEditor();
+  const navigation = useNavigation();
+  const getProjectPath = useProjectPath();
+  const assignToPad = useAssignToPad();
+  const kit = useSelectedKit();
+  const pad = kit.pads[useSelectedPadIndex()];
+  const layerIndex = Number(useLocalSearchParams<{ layer?: string }>().layer);
+  const isLayerSample = pad.layers[layerIndex]?.sampleId === parent.id;
+  const [savedVersions, setSavedVersions] = useState([{ edit: createIdentityEdit(parent.frames), sample: parent }]);
+  const savedSample = savedVersions.find((version) => isSameEdit(version.edit, edit))?.sample;
+  const isSaving = useRef(false);
+
+  usePreventRemove(!savedSample, async ({ data }) => {
+    if (isSaving.current) return;
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard your edits?',
+      message: `“${parent.name}” stays in your sample library as it was.`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  async function writeSample(): Promise<Sample> {
+    const sample = await runTask('Saving sample', (task) => saveSampleEdit(samples, parent, edit, task));
+    setSavedVersions([...savedVersions, { edit, sample }]);
+    return sample;
+  }
+
+  function assignToLayer(sample: Sample): void {
+    song.applyEdit((current) =>
+      setPads(current, kit.id, [replaceLayerSample(pad, layerIndex, sample.id, samples.getState().items)]),
+    );
+    onDone();
+  }
+
+  async function saveSample(): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    await runAction('Couldn’t save the sample', async () => {
+      const sample = savedSample ?? (await writeSample());
+      const nextStep = await requestNextStep(
+        sample,
+        isLayerSample ? `Assign to pad ${getPadLabel(pad.index)}` : 'Assign to pad',
+      );
+      if (nextStep === 'assign') await (isLayerSample ? assignToLayer : assignToPad)(sample);
+      if (nextStep === 'slice') router.replace(getProjectPath(`samples/${sample.id}/slice`));
+      if (nextStep === 'done') onDone();
+    });
+    isSaving.current = false;
+  }
+
+  return { hasUnsavedEdits: !savedSample, saveSample };
+}

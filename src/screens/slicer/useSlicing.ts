@@ -1,0 +1,105 @@
+import { useMemo, useRef, useState } from 'react';
+
+import { createEditHistory } from '@/src/actions/editHistory';
+import { runAction } from '@/src/components/dialogs/dialogs';
+import { runTask } from '@/src/components/dialogs/runTask';
+import { getRangeLength } from '@/src/dsp/sampleEdit';
+import { createEqualCuts, findSliceIndex, getSliceRanges, insertCut } from '@/src/dsp/slices';
+import { DEFAULT_SENSITIVITY, detectTransients, selectTransientCuts, type Transient } from '@/src/dsp/transients';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useStore } from '@/src/hooks/useStore';
+import { PAD_COUNT } from '@/src/model/limits';
+import type { Sample } from '@/src/model/sample';
+
+const DEFAULT_EQUAL_COUNT = 8;
+
+interface SlicingState {
+  mode: 'equal' | 'transients';
+  equalCount: number;
+  sensitivity: number;
+  cuts: readonly number[];
+  /** Whether `sensitivity` finds more hits than there are pads. */
+  hasOmittedHits: boolean;
+}
+
+export type Slicing = ReturnType<typeof useSlicing>;
+
+/** The cuts of `sample` with their undo history, and the selected slice. */
+export function useSlicing(sample: Sample) {
+  const { samples } = useApplication().library;
+  const [history] = useState(() =>
+    createEditHistory<SlicingState>({
+      mode: 'equal',
+      equalCount: DEFAULT_EQUAL_COUNT,
+      sensitivity: DEFAULT_SENSITIVITY,
+      cuts: createEqualCuts(sample.frames, DEFAULT_EQUAL_COUNT),
+      hasOmittedHits: false,
+    }),
+  );
+  const state = useStore(history);
+  const { cuts } = state;
+  const slices = useMemo(() => getSliceRanges(cuts, sample.frames), [cuts, sample]);
+  const [selectedFrame, selectFrame] = useState(0);
+  const selectedIndex = findSliceIndex(slices, selectedFrame);
+  const selectedSlice = slices[selectedIndex];
+  const transients = useRef<Transient[] | null>(null);
+
+  const changeState = (changes: Partial<SlicingState>, mergeKey?: string) =>
+    history.applyEdit((current) => ({ ...current, ...changes }), mergeKey);
+
+  function setEqualCount(equalCount: number) {
+    changeState(
+      { mode: 'equal', equalCount, cuts: createEqualCuts(sample.frames, equalCount), hasOmittedHits: false },
+      'equalCount',
+    );
+  }
+
+  function setSensitivity(sensitivity: number) {
+    changeState(
+      { mode: 'transients', sensitivity, ...selectTransientCuts(transients.current ?? [], sensitivity, PAD_COUNT - 1) },
+      'sensitivity',
+    );
+  }
+
+  const setMode = (mode: SlicingState['mode']) =>
+    runAction('Couldn’t find the hits', async () => {
+      if (mode === 'equal') {
+        setEqualCount(state.equalCount);
+      } else {
+        transients.current ??= await runTask('Finding hits', (task) =>
+          samples.withAudio(sample, sample.sampleRate, (source) => detectTransients(source, task)),
+        );
+        setSensitivity(state.sensitivity);
+      }
+      history.endMerge();
+    });
+
+  function moveSliceStart(sliceIndex: number, frame: number) {
+    changeState({ cuts: cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)) }, 'cut');
+    selectFrame(frame);
+  }
+
+  /** Cuts where the selected slice was tapped, or else in its middle. */
+  function addCut() {
+    const { start, end } = selectedSlice;
+    const frame = selectedFrame > start ? selectedFrame : Math.floor((start + end) / 2);
+    changeState({ cuts: insertCut(cuts, frame) });
+    selectFrame(frame);
+  }
+
+  return {
+    ...state,
+    history,
+    slices,
+    selectedIndex,
+    canAddCut: slices.length < PAD_COUNT && getRangeLength(selectedSlice) > 1,
+    selectFrame,
+    setMode,
+    setEqualCount,
+    setSensitivity,
+    moveSliceStart,
+    addCut,
+    /** Joins the selected slice to the one before it. */
+    removeCut: () => changeState({ cuts: cuts.filter((cut) => cut !== selectedSlice.start) }),
+  };
+}
