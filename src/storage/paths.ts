@@ -4,6 +4,8 @@ export const PROJECTS_DIRECTORY = 'projects';
 export const KITS_DIRECTORY = 'kits';
 export const SAMPLES_DIRECTORY = 'samples';
 export const EXPORTS_DIRECTORY = 'exports';
+/** Recordings in progress. A file that is still here at launch becomes a sample. */
+export const TAKES_DIRECTORY = 'takes';
 /** Deleted at every launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
@@ -14,4 +16,5 @@ export const getSampleAudioPath = (sampleId: string) => `${getSampleDirectory(sa
 export const getSamplePeaksPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/peaks.bin`;
 export const getConvertedAudioPath = (sampleId: string, sampleRate: number) =>
   `${getSampleDirectory(sampleId)}/audio.${sampleRate}.wav`;
+export const getTakePath = (takeId: string) => `${TAKES_DIRECTORY}/${takeId}.wav`;
 export const getExportFilesDirectory = (jobId: string) => `${EXPORTS_DIRECTORY}/${jobId}/files`;

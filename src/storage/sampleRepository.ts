@@ -1,5 +1,5 @@
-import { downmixToStereo, type PcmSource } from '@/src/dsp/pcm';
-import { measureBucketPeaks } from '@/src/dsp/peaks';
+import { downmixToStereo, forEachChunk, type PcmSource } from '@/src/dsp/pcm';
+import { measureBucketPeaks, measurePeak } from '@/src/dsp/peaks';
 import { resampleSource } from '@/src/dsp/resample';
 import { createAudioFileError } from '@/src/formats/audio/openAudio';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
@@ -31,6 +31,11 @@ export type SampleFields = Pick<Sample, 'name' | 'source' | 'parentId'>;
 export interface SampleRepository extends Collection<Sample> {
   /** Stores `audio` as a new sample. A failure or cancellation leaves nothing behind. */
   createSample(fields: SampleFields, audio: PcmSource, task?: TaskOptions): Promise<Sample>;
+  /**
+   * Makes the mono or stereo WAV file at `path` the sample `id` without copying it. The file is moved last, so after a
+   * failure it is still at `path` and the call can be repeated. Passing `knownPeaks` avoids reading the audio.
+   */
+  moveFileToSample(path: string, id: string, fields: SampleFields, knownPeaks?: Float32Array): Promise<Sample>;
   /** Opens the audio at `sampleRate`. A conversion runs once and is kept on disk. */
   withAudio<Result>(
     sample: Sample,
@@ -48,38 +53,92 @@ export function createMissingSampleError(description: string): UserError {
   );
 }
 
+const getPeakCount = (frameCount: number) => Math.ceil(frameCount / PEAK_BUCKET_FRAMES);
+
+export function createPeakArray(frameCount: number): Float32Array {
+  return new Float32Array(getPeakCount(frameCount));
+}
+
+/** Adds the chunk at `startFrame` to `peaks`. Chunks must be added in order, and may end inside a bucket. */
+export function addChunkPeaks(peaks: Float32Array, channels: readonly Float32Array[], startFrame: number): void {
+  const nextBucket = getPeakCount(startFrame);
+  const headFrameCount = nextBucket * PEAK_BUCKET_FRAMES - startFrame;
+  if (headFrameCount > 0) {
+    const headPeaks = channels.map((channel) => measurePeak(channel.subarray(0, headFrameCount)));
+    peaks[nextBucket - 1] = Math.max(peaks[nextBucket - 1], ...headPeaks);
+  }
+  peaks.set(
+    measureBucketPeaks(
+      channels.map((channel) => channel.subarray(headFrameCount)),
+      PEAK_BUCKET_FRAMES,
+    ),
+    nextBucket,
+  );
+}
+
+async function measureSourcePeaks(source: PcmSource): Promise<Float32Array> {
+  const peaks = createPeakArray(source.frameCount);
+  await forEachChunk(source, {}, (channels, startFrame) => addChunkPeaks(peaks, channels, startFrame));
+  return peaks;
+}
+
+function describeSample(id: string, fields: SampleFields, source: PcmSource): Sample {
+  return sampleSchema.parse({
+    ...fields,
+    id,
+    name: createName(fields.name),
+    filePath: getSampleAudioPath(id),
+    sampleRate: source.sampleRate,
+    channels: source.channelCount,
+    frames: source.frameCount,
+    createdAt: new Date().toISOString(),
+  });
+}
+
 export async function openSampleRepository(fileSystem: FileSystem): Promise<SampleRepository> {
   const collection = await openCollection(fileSystem, SAMPLES_DIRECTORY, sampleSchema);
   const pendingConversions = new Map<string, Promise<void>>();
+
+  async function saveMetadata(sample: Sample, peaks: Float32Array): Promise<void> {
+    const peakBytes = new Uint8Array(peaks.buffer, 0, getPeakCount(sample.frames) * peaks.BYTES_PER_ELEMENT);
+    await writeFileBytes(fileSystem, getSamplePeaksPath(sample.id), peakBytes);
+    await collection.saveItem(sample.id, sample);
+  }
 
   async function createSample(fields: SampleFields, audio: PcmSource, task: TaskOptions = {}): Promise<Sample> {
     if (audio.frameCount > MAX_SAMPLE_SECONDS * audio.sampleRate)
       throw createAudioFileError('audio-too-long', fields.name);
     const source = downmixToStereo(audio);
     const id = createUuid();
-    const sample = sampleSchema.parse({
-      ...fields,
-      id,
-      name: createName(fields.name),
-      filePath: getSampleAudioPath(id),
-      sampleRate: source.sampleRate,
-      channels: source.channelCount,
-      frames: source.frameCount,
-      createdAt: new Date().toISOString(),
-    });
-    const peaks = new Float32Array(Math.ceil(source.frameCount / PEAK_BUCKET_FRAMES));
+    const sample = describeSample(id, fields, source);
+    const peaks = createPeakArray(source.frameCount);
     try {
       await writeWavFile(fileSystem, sample.filePath, source, {
         ...task,
-        onChunk: (channels, startFrame) =>
-          peaks.set(measureBucketPeaks(channels, PEAK_BUCKET_FRAMES), startFrame / PEAK_BUCKET_FRAMES),
+        onChunk: (channels, startFrame) => addChunkPeaks(peaks, channels, startFrame),
       });
-      await writeFileBytes(fileSystem, getSamplePeaksPath(id), new Uint8Array(peaks.buffer));
-      await collection.saveItem(id, sample);
+      await saveMetadata(sample, peaks);
     } catch (error) {
       await deleteEntityDirectory(fileSystem, getSampleDirectory(id));
       throw error;
     }
+    return sample;
+  }
+
+  async function moveFileToSample(
+    path: string,
+    id: string,
+    fields: SampleFields,
+    knownPeaks?: Float32Array,
+  ): Promise<Sample> {
+    const { sample, peaks } = await withAudioFile(fileSystem, { name: fields.name, path }, async (source) => ({
+      sample: describeSample(id, fields, source),
+      peaks: knownPeaks ?? (await measureSourcePeaks(source)),
+    }));
+    // The first read deletes the directory of an interrupted attempt, so it must precede the writes.
+    await collection.loadItems([id]);
+    await saveMetadata(sample, peaks);
+    await fileSystem.moveFile(path, sample.filePath);
     return sample;
   }
 
@@ -113,5 +172,5 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     return new Float32Array(new Uint8Array(await readFileBytes(fileSystem, getSamplePeaksPath(sampleId))).buffer);
   }
 
-  return { ...collection, createSample, withAudio, readPeaks };
+  return { ...collection, createSample, moveFileToSample, withAudio, readPeaks };
 }

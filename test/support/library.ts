@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { createNodeAudioDecoder } from '@/dev/node/nodeAudioDecoder';
 import { createFflateArchiver } from '@/dev/portable/fflateArchiver';
 import { wasmMp3Encoder } from '@/dev/portable/wasmMp3Encoder';
+import { runLaunchTasks } from '@/src/actions/launchTasks';
 import { createExportRunner } from '@/src/export/exportRunner';
 import { openLibrary } from '@/src/storage/library';
 import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
@@ -25,12 +26,7 @@ export function createTestLibrary({ fileSystem = createMemoryFileSystem(), ...se
 /** Opens `fileSystem` as the next launch of the app does, with everything loaded. */
 export async function relaunchLibrary(fileSystem) {
   const library = await createTestLibrary({ fileSystem });
-  await Promise.all([
-    library.projects.loadAll(),
-    library.kits.loadAll(),
-    library.samples.loadAll(),
-    createExportRunner(library).recoverJobs(),
-  ]);
+  await runLaunchTasks({ library, exportRunner: createExportRunner(library) });
   return library;
 }
 

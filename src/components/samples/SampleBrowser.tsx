@@ -15,6 +15,7 @@ import { matchesQuery } from '@/src/utils/text';
 
 import { SampleRow } from './SampleRow';
 import { SOURCE_LABELS } from './sampleText';
+import { sortNewestFirst } from './sortSamples';
 
 interface SampleBrowserProps {
   playback: MediaPlayback;
@@ -22,12 +23,6 @@ interface SampleBrowserProps {
   /** Lets the rows span the full width, for a parent that is a card itself. */
   isFullWidth?: boolean;
   onSelect(sample: Sample): void;
-}
-
-function sortNewestFirst(samples: Iterable<Sample>): Sample[] {
-  return Array.from(samples, (sample) => ({ sample, timeMs: Date.parse(sample.createdAt) }))
-    .sort((first, second) => second.timeMs - first.timeMs)
-    .map(({ sample }) => sample);
 }
 
 /** A search field over a virtualized list of every stored sample. The search covers names and sources. */

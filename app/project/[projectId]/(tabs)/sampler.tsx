@@ -1,0 +1,1 @@
+export { SamplerScreen as default } from '@/src/screens/sampler/SamplerScreen';

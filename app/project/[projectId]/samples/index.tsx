@@ -1,0 +1,1 @@
+export { SampleLibraryScreen as default } from '@/src/screens/sample-library/SampleLibraryScreen';

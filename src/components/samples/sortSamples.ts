@@ -1,0 +1,7 @@
+import type { Sample } from '@/src/model/sample';
+
+export function sortNewestFirst(samples: Iterable<Sample>): Sample[] {
+  return Array.from(samples, (sample) => ({ sample, timeMs: Date.parse(sample.createdAt) }))
+    .sort((first, second) => second.timeMs - first.timeMs)
+    .map(({ sample }) => sample);
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/Button';
+import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { EmptyState } from '@/src/components/EmptyState';
+import { SampleBrowser } from '@/src/components/samples/SampleBrowser';
+import { navigateBack, Screen, ScreenFooter, ScreenHeader } from '@/src/components/Screen';
+import { showToast } from '@/src/components/Toast';
+import { useSamples } from '@/src/hooks/useApplication';
+import { useImportSounds } from '@/src/hooks/useImportSounds';
+import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
+import { useMediaPlayback } from '@/src/hooks/useMediaPlayback';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import type { Sample } from '@/src/model/sample';
+import { layout } from '@/src/theme/layout';
+import { formatCount } from '@/src/utils/text';
+
+import { SampleDetail } from './SampleDetail';
+import { useSampleActions } from './useSampleActions';
+
+export function SampleLibraryScreen() {
+  const samples = useSamples();
+  const playback = useMediaPlayback();
+  const isTwoPane = useIsTwoPane();
+  const getProjectPath = useProjectPath();
+  const listActions = useSampleActions();
+  const importSounds = useImportSounds();
+  const [selectedId, setSelectedId] = useState('');
+  const selectedSample = isTwoPane ? samples.get(selectedId) : undefined;
+
+  function selectSample(sample: Sample) {
+    playback.stopMedia();
+    setSelectedId(sample.id);
+    if (!isTwoPane) void showActionMenu(sample.name, listActions(sample));
+  }
+
+  async function importAndSelect() {
+    playback.stopMedia();
+    const newSamples = await importSounds();
+    if (newSamples.length === 0) return;
+    setSelectedId(newSamples[newSamples.length - 1].id);
+    showToast(`Imported ${formatCount(newSamples.length, 'sound')}`);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Library"
+        subtitle={formatCount(samples.size, 'sound')}
+        onBack={() => navigateBack(getProjectPath('sampler'))}
+      />
+      <View style={layout.panes}>
+        <View style={layout.fill}>
+          <SampleBrowser playback={playback} selectedId={selectedSample?.id} onSelect={selectSample} />
+          <ScreenFooter>
+            <Button label="Import sounds" icon="import" onPress={importAndSelect} style={layout.fill} />
+          </ScreenFooter>
+        </View>
+        {isTwoPane && samples.size > 0 && (
+          <View style={layout.fill}>
+            {selectedSample ? (
+              <SampleDetail sample={selectedSample} playback={playback} actions={listActions(selectedSample)} />
+            ) : (
+              <EmptyState
+                icon="waveform"
+                title="No sound selected"
+                message="Choose a sound to edit it, slice it or put it on a pad."
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}

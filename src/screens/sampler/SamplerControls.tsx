@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { Icon, type IconName } from '@/src/components/Icon';
+import { Surface } from '@/src/components/Surface';
+import { Touchable, type TouchableProps } from '@/src/components/Touchable';
+import { useImportSounds } from '@/src/hooks/useImportSounds';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { useStore } from '@/src/hooks/useStore';
+import type { SamplerSession } from '@/src/recording/samplerSession';
+import { layout } from '@/src/theme/layout';
+
+import { RecordButton } from './RecordButton';
+
+function SideButton({ icon, label, ...props }: TouchableProps & { icon: IconName; label: string }) {
+  return (
+    <Touchable aria-label={label} {...props} style={styles.sideButton}>
+      <Surface isFloating style={[layout.center, styles.circle]}>
+        <Icon name={icon} color="accent" />
+      </Surface>
+      <AppText variant="pill" color="secondaryText">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function SamplerControls({ session }: { session: SamplerSession }) {
+  const getProjectPath = useProjectPath();
+  const importSounds = useImportSounds();
+  const isBusy = useStore(session.recorder, (state) => state.phase !== 'idle');
+
+  async function importAndOpen() {
+    const samples = await importSounds();
+    if (samples.length > 0)
+      router.push(getProjectPath(samples.length === 1 ? `samples/${samples[0].id}/edit` : 'samples'));
+  }
+
+  return (
+    <View style={styles.controls}>
+      <SideButton icon="import" label="Import file" disabled={isBusy} onPress={importAndOpen} />
+      <RecordButton session={session} />
+      <SideButton
+        icon="waveform"
+        label="Library"
+        disabled={isBusy}
+        onPress={() => router.push(getProjectPath('samples'))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 32,
+    paddingTop: 4,
+    paddingBottom: 10,
+  },
+  sideButton: { width: 80, alignItems: 'center', gap: 11 },
+  circle: { width: 50, height: 50, borderRadius: 25 },
+});

@@ -1,0 +1,77 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useRef } from 'react';
+
+import { showAlert } from '@/src/components/dialogs/dialogs';
+import { showToast } from '@/src/components/Toast';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useEditor } from '@/src/hooks/useEditor';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
+import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
+import { getProjectSampleRate } from '@/src/model/song';
+import type { TakeResult } from '@/src/recording/recorder';
+import {
+  createSamplerSession,
+  MIN_INPUT_DECIBELS,
+  type SamplerOptions,
+  type SamplerSession,
+} from '@/src/recording/samplerSession';
+import { getUserMessage, reportUnexpectedError } from '@/src/utils/errors';
+import { createStore } from '@/src/utils/store';
+
+/** Outlives the screen, which is unmounted between takes. */
+const options = createStore<SamplerOptions>({ sourceId: null, channelCount: 1, thresholdDecibels: MIN_INPUT_DECIBELS });
+
+function announceTake({ sample, reason, error }: TakeResult, isFocused: boolean): void {
+  if (error !== null) {
+    reportUnexpectedError(error);
+    const outcome = sample
+      ? `Everything up to that point is saved as “${sample.name}”.`
+      : 'Anything that was recorded will be in your library the next time you open Chopwax.';
+    void showAlert('Recording stopped', `${getUserMessage(error)}\n\n${outcome}`);
+  } else if (reason === 'length-limit') showToast(`Recording stopped at the ${MAX_SAMPLE_SECONDS / 60}-minute limit`);
+  else if (reason === 'interruption') showToast('Recording interrupted. Your take is saved.');
+  else if (sample && !isFocused) showToast(`“${sample.name}” is saved in your library`);
+}
+
+/** Runs a sampler session while the screen is focused. A finished take opens in the Sample Editor. */
+export function useSamplerSession(): SamplerSession {
+  const { library, services } = useApplication();
+  const editor = useEditor();
+  const getProjectPath = useProjectPath();
+  const isFocused = useRef(false);
+
+  const onTakeEnd = useStableCallback((result: TakeResult) => {
+    announceTake(result, isFocused.current);
+    if (result.sample && isFocused.current) router.push(getProjectPath(`samples/${result.sample.id}/edit`));
+  });
+
+  const session = useMemo(
+    () =>
+      createSamplerSession({
+        library,
+        services,
+        options,
+        onTakeEnd,
+        getSampleRate: () => getProjectSampleRate(editor.song.getState().kits, library.samples.getState().items),
+        suspendPlayback() {
+          if (editor.transport.getState().isPlaying) editor.transport.stopPlayback();
+          editor.engine.interruptOutput();
+        },
+        resumePlayback: () => editor.engine.resumeOutput().catch(editor.outputError.setState),
+      }),
+    [library, services, editor, onTakeEnd],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      isFocused.current = true;
+      void session.startSession();
+      return () => {
+        isFocused.current = false;
+        void session.stopSession();
+      };
+    }, [session]),
+  );
+  return session;
+}
