@@ -12,50 +12,37 @@ import { clamp, roundToStep } from '@/src/utils/math';
 
 import { getAdjustableProps } from './adjustableProps';
 import { AppText } from './AppText';
+import { getScalePosition, getScaleValue, type ValueScale } from './valueScale';
 
 const THUMB_SIZE = 28;
 const KEYBOARD_STEP_COUNT = 100;
 
-/** Each scale is a monotonic function and its inverse. `logarithmic` needs `min` above 0, `cubic` at least 0. */
-const SCALES = {
-  linear: [(value: number) => value, (position: number) => position],
-  logarithmic: [Math.log, Math.exp],
-  cubic: [Math.cbrt, (position: number) => position ** 3],
-};
-
-export interface SliderProps {
+export interface SliderProps extends ValueScale {
   label: string;
   value: number;
-  min: number;
-  max: number;
   step: number;
-  scale?: keyof typeof SCALES;
   formatValue(value: number): string;
   onChange(value: number): void;
   /** Runs at the end of a drag, tap or key press. */
   onChangeEnd?(): void;
 }
 
+/** The left column of a slider row. The control beside it carries the accessible label. */
+export function SliderLabel({ children }: { children: string }) {
+  return (
+    <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={useStyles().label}>
+      {children}
+    </AppText>
+  );
+}
+
 /** A labeled slider row. A range that spans zero fills from zero. */
-export function Slider({
-  label,
-  value,
-  min,
-  max,
-  step,
-  scale = 'linear',
-  formatValue,
-  onChange,
-  onChangeEnd,
-}: SliderProps) {
+export function Slider({ label, value, min, max, step, scale, formatValue, onChange, onChangeEnd }: SliderProps) {
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
   const travel = Math.max(1, width - THUMB_SIZE);
-  const [applyScale, invertScale] = SCALES[scale];
-  const scaledSpan = applyScale(max) - applyScale(min) || 1;
-  const getOffset = (position: number) =>
-    (travel * (applyScale(clamp(position, min, max)) - applyScale(min))) / scaledSpan;
-  const getValue = (offset: number) => invertScale(applyScale(min) + scaledSpan * clamp(offset / travel, 0, 1));
+  const getOffset = (position: number) => travel * getScalePosition({ min, max, scale }, position);
+  const getValue = (offset: number) => getScaleValue({ min, max, scale }, offset / travel);
   const thumbOffset = getOffset(value);
   const grabOffset = useRef(0);
 
@@ -85,9 +72,7 @@ export function Slider({
   const originOffset = getOffset(0);
   return (
     <View style={layout.row}>
-      <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      <SliderLabel>{label}</SliderLabel>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           {...getAdjustableProps({ label, value, min, max, valueText: formatValue(value), onStep: handleStep })}
@@ -121,7 +106,7 @@ export function Slider({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  label: { minWidth: 82 },
+  label: { minWidth: 88 },
   value: { minWidth: 68, textAlign: 'right', fontVariant: ['tabular-nums'] },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.sliderTrack },

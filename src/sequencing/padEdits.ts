@@ -15,23 +15,19 @@ export function setLayers(pad: Pad, layers: Layer[], samples: SampleMap): Pad {
   };
 }
 
-export function updateLayer(pad: Pad, layerIndex: number, changes: Partial<Layer>, samples: SampleMap): Pad {
-  return setLayers(
-    pad,
-    pad.layers.map((layer, index) => (index === layerIndex ? { ...layer, ...changes } : layer)),
-    samples,
-  );
+export function updateLayer(layers: readonly Layer[], layerIndex: number, changes: Partial<Layer>): Layer[] {
+  return layers.map((layer, index) => (index === layerIndex ? { ...layer, ...changes } : layer));
 }
 
 /** Keeps the layer's velocity range and plays the new sample from its start. */
 export function replaceLayerSample(pad: Pad, layerIndex: number, sampleId: string, samples: SampleMap): Pad {
   if (pad.layers[layerIndex].sampleId === sampleId) return pad;
-  return updateLayer(pad, layerIndex, { sampleId, offsetSamples: 0 }, samples);
+  return setLayers(pad, updateLayer(pad.layers, layerIndex, { sampleId, offsetSamples: 0 }), samples);
 }
 
 /** A one-shot ignores its release, so raising the release switches the pad to `gate`. */
-export function setRelease(pad: Pad, releaseMs: number): Pad {
-  return { ...pad, releaseMs, playMode: releaseMs > pad.releaseMs ? 'gate' : pad.playMode };
+export function getReleaseChanges(pad: Pad, releaseMs: number): Pick<Pad, 'releaseMs' | 'playMode'> {
+  return { releaseMs, playMode: releaseMs > pad.releaseMs ? 'gate' : pad.playMode };
 }
 
 /** Returns the loop points within a sample of `frameCount` frames, or the whole sample if they leave no valid loop. */

@@ -1,8 +1,8 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { CARD_RADIUS, FADE_DURATION_MS } from '@/constants/dimensions';
+import { CARD_RADIUS } from '@/constants/dimensions';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
@@ -14,13 +14,7 @@ import type { Emitter } from '@/src/utils/store';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Waveform } from '../Waveform';
-
-const FLASH_HOLD_MS = 70;
-
-export interface PadLightEvent {
-  padIndex: number;
-  state: 'on' | 'off' | 'flash';
-}
+import { usePadLight, type PadLightEvent } from './usePadLight';
 
 interface PadCellProps {
   padIndex: number;
@@ -48,21 +42,7 @@ export const PadCell = memo(function PadCell({
 }: PadCellProps) {
   const colors = useColors();
   const peaks = useSampleOverview(sample);
-  const brightness = useSharedValue(0);
-  const litStyle = useAnimatedStyle(() => ({ opacity: brightness.get() }));
-
-  useEffect(
-    () =>
-      lights.addListener((event) => {
-        if (event.padIndex !== padIndex) return;
-        if (event.state !== 'off') brightness.set(1);
-        if (event.state !== 'on')
-          brightness.set(
-            withDelay(event.state === 'flash' ? FLASH_HOLD_MS : 0, withTiming(0, { duration: FADE_DURATION_MS })),
-          );
-      }),
-    [lights, padIndex, brightness],
-  );
+  const litStyle = usePadLight(lights, padIndex);
 
   const label = getPadLabel(padIndex);
   const color = name === null || isMuted ? colors.inactiveWaveform : getPadColor(colors, name, padIndex);

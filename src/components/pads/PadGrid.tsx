@@ -1,6 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSamples } from '@/src/hooks/useApplication';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
@@ -10,8 +9,10 @@ import { getFirstSample, getPadName, type Pad } from '@/src/model/pad';
 import { clamp } from '@/src/utils/math';
 import { createEmitter, type Emitter } from '@/src/utils/store';
 
-import { PadCell, type PadLightEvent } from './PadCell';
-import { getPadRows, GRID_SIZE, PAD_GAP } from './padLayout';
+import { PadCell } from './PadCell';
+import { getPadRows, getTouchVelocity, GRID_SIZE, PAD_GAP } from './padLayout';
+import { TouchSurface } from './TouchSurface';
+import type { PadLightEvent } from './usePadLight';
 
 type ReleaseTouch = (() => void) | void;
 
@@ -27,33 +28,6 @@ interface PadGridProps {
   onPadDown(padIndex: number, velocity: number): ReleaseTouch;
   /** Must give the view a size. */
   style: StyleProp<ViewStyle>;
-}
-
-function createTouchTracker(handleTouchDown: (x: number, y: number) => () => void) {
-  const releasesByTouchId = new Map<number, () => void>();
-  function releaseTouch(id: number) {
-    releasesByTouchId.get(id)?.();
-    releasesByTouchId.delete(id);
-  }
-  const releaseTouches = ({ changedTouches }: GestureTouchEvent) =>
-    changedTouches.forEach(({ id }) => releaseTouch(id));
-  const releaseAllTouches = () => [...releasesByTouchId.keys()].forEach(releaseTouch);
-  const gesture = Gesture.Manual()
-    .runOnJS(true)
-    .onTouchesDown(({ changedTouches }) => {
-      for (const { id, x, y } of changedTouches) {
-        if (!releasesByTouchId.has(id)) releasesByTouchId.set(id, handleTouchDown(x, y));
-      }
-    })
-    .onTouchesUp(releaseTouches)
-    .onTouchesCancelled(releaseTouches)
-    .onFinalize(releaseAllTouches);
-  return { gesture, releaseAllTouches };
-}
-
-/** A browser follows a tap with a click, which would hit a dialog that the tap has opened. */
-function preventEmulatedClick(event: GestureResponderEvent): void {
-  if (event.cancelable) event.preventDefault();
 }
 
 /** One bank of a kit as a multi-touch 4 × 4 grid. */
@@ -72,46 +46,41 @@ export function PadGrid({
   const lights = externalLights ?? ownLights;
   const rows = getPadRows(bankIndex);
 
-  const handleTouchDown = useStableCallback((x: number, y: number) => {
+  function handleTouchDown(x: number, y: number) {
     const getCell = (position: number, size: number) =>
       clamp(Math.floor(((position + PAD_GAP / 2) * GRID_SIZE) / (size + PAD_GAP)), 0, GRID_SIZE - 1);
     const rowPitch = (height + PAD_GAP) / GRID_SIZE;
     const row = getCell(y, height);
     const padIndex = rows[row][getCell(x, width)];
-    const depth = clamp((y - row * rowPitch) / (rowPitch - PAD_GAP), 0, 1);
-    const releasePad = onPadDown(padIndex, Math.round(MAX_VELOCITY - depth * (MAX_VELOCITY - 1)));
+    const releasePad = onPadDown(padIndex, getTouchVelocity(y - row * rowPitch, rowPitch - PAD_GAP));
     lights.emit({ padIndex, state: 'on' });
     return () => {
       releasePad?.();
       lights.emit({ padIndex, state: 'off' });
     };
-  });
-  const { gesture, releaseAllTouches } = useMemo(() => createTouchTracker(handleTouchDown), [handleTouchDown]);
-  useEffect(() => releaseAllTouches, [releaseAllTouches]);
+  }
   const activatePad = useStableCallback((padIndex: number) => onPadDown(padIndex, MAX_VELOCITY)?.());
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} onTouchEnd={preventEmulatedClick} onLayout={onLayout} style={[styles.grid, style]}>
-        {rows.map((padIndexes, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {padIndexes.map((padIndex, column) => (
-              <PadCell
-                key={column}
-                padIndex={padIndex}
-                name={pads[padIndex].layers.length > 0 ? getPadName(pads[padIndex], samples) : null}
-                sample={getFirstSample(pads[padIndex], samples)}
-                isMuted={pads[padIndex].muted}
-                isSelected={isPadSelected?.(padIndex) ?? false}
-                isAssignable={isAssignable}
-                lights={lights}
-                onActivate={activatePad}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
-    </GestureDetector>
+    <TouchSurface onFingerDown={handleTouchDown} onLayout={onLayout} style={[styles.grid, style]}>
+      {rows.map((padIndexes, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {padIndexes.map((padIndex, column) => (
+            <PadCell
+              key={column}
+              padIndex={padIndex}
+              name={pads[padIndex].layers.length > 0 ? getPadName(pads[padIndex], samples) : null}
+              sample={getFirstSample(pads[padIndex], samples)}
+              isMuted={pads[padIndex].muted}
+              isSelected={isPadSelected?.(padIndex) ?? false}
+              isAssignable={isAssignable}
+              lights={lights}
+              onActivate={activatePad}
+            />
+          ))}
+        </View>
+      ))}
+    </TouchSurface>
   );
 }
 

@@ -57,7 +57,7 @@ export function useCanvasGesture({
       if (markerIndex < 0) viewport.scrollTo(frame - movedFrames);
       else if (markerIndex < markers.length) onMarkerMove(markerIndex, frame + movedFrames);
     },
-    onEnd: onMarkerMoveEnd,
+    onEnd: () => onMarkerMoveEnd(),
   });
   const handleTap = useStableCallback(({ x }: { x: number }) =>
     onTap(Math.min(Math.floor(getFrame(x)), Math.ceil(visibleRange.end) - 1)),

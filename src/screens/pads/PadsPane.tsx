@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { BankSelector } from '@/src/components/pads/BankSelector';
-import type { PadLightEvent } from '@/src/components/pads/PadCell';
 import { PadGrid } from '@/src/components/pads/PadGrid';
 import { Pill } from '@/src/components/Pill';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
@@ -12,32 +11,25 @@ import { useSetting } from '@/src/hooks/useSetting';
 import { PADS_PER_BANK } from '@/src/model/limits';
 import { getBankIndex } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
-import { createEmitter, patchState } from '@/src/utils/store';
+import { patchState } from '@/src/utils/store';
 
 import { SelectedPadCard } from './SelectedPadCard';
 import { usePadKeyboard } from './usePadKeyboard';
+import { usePadLights } from './usePadLights';
 import { usePadTouch } from './usePadTouch';
 
 /** The selected pad, the bank controls and the pad grid. It fills its parent. */
 export function PadsPane() {
-  const { selection, transport } = useEditor();
+  const { selection } = useEditor();
   const kit = useSelectedKit();
   const selectedIndex = useSelectedPadIndex();
   const bankIndex = getBankIndex(selectedIndex);
   const [isFullLevel, setIsFullLevel] = useSetting('isFullLevel');
   const [isMuteMode, setIsMuteMode] = useState(false);
-  const [lights] = useState(createEmitter<PadLightEvent>);
+  const lights = usePadLights(kit.id);
   const { width, onLayout } = useLayoutSize();
   const handlePadDown = usePadTouch(isMuteMode);
   usePadKeyboard(bankIndex, lights);
-
-  useEffect(
-    () =>
-      transport.voiceOnsets.addListener(({ track, pad }) => {
-        if (track.kitId === kit.id) lights.emit({ padIndex: pad.index, state: 'flash' });
-      }),
-    [transport, kit.id, lights],
-  );
 
   return (
     <View onLayout={onLayout} style={[layout.fill, layout.inset]}>

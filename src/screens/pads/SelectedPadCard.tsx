@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -7,6 +8,7 @@ import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
 import { Waveform } from '@/src/components/Waveform';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { useStore } from '@/src/hooks/useStore';
 import type { Kit } from '@/src/model/kit';
@@ -25,7 +27,8 @@ export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIn
   const { song, engine } = useEditor();
   const samples = useSamples();
   const { isLoading, error } = useStore(engine.loading);
-  const { isKitEmpty, importSounds, loadStarterKit, showSourceMenu } = usePadSources();
+  const { isKitEmpty, importSounds, loadStarterKit } = usePadSources();
+  const getProjectPath = useProjectPath();
   const pad = kit.pads[padIndex];
   const sample = getFirstSample(pad, samples);
   const name = getPadName(pad, samples);
@@ -58,7 +61,7 @@ export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIn
           {status}
         </AppText>
         <UndoRedoButtons history={song} />
-        {pad.layers.length > 0 && <Pill label="Replace" onPress={() => showSourceMenu(padIndex)} />}
+        <Pill icon="sliders" label="Edit" onPress={() => router.navigate(getProjectPath('pad'))} />
       </View>
       <View style={[layout.fill, layout.center]}>{renderBody()}</View>
     </Surface>

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { dialogStack } from '@/src/components/dialogs/dialogStack';
-import type { PadLightEvent } from '@/src/components/pads/PadCell';
+import type { PadLightEvent } from '@/src/components/pads/usePadLight';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { MAX_VELOCITY, PADS_PER_BANK } from '@/src/model/limits';

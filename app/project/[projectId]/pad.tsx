@@ -1,0 +1,1 @@
+export { PadEditorScreen as default } from '@/src/screens/pad-editor/PadEditorScreen';

@@ -1,0 +1,100 @@
+import { AppText } from '@/src/components/AppText';
+import { Slider } from '@/src/components/Slider';
+import { useSelectedKit } from '@/src/hooks/useEditor';
+import { MAX_MUTE_GROUP, MAX_TUNE_SEMITONES } from '@/src/model/limits';
+import { getPadLabel, type Pad } from '@/src/model/pad';
+import { clamp, roundToStep } from '@/src/utils/math';
+import { formatGain } from '@/src/utils/text';
+
+import { LabeledOptions } from './LabeledOptions';
+import type { PadEditing } from './usePadEditing';
+
+const VOICE_MODE_OPTIONS = [
+  { value: 'poly', label: 'Poly' },
+  { value: 'mono', label: 'Mono' },
+] as const;
+
+const formatSigned = (value: number, unit: string) =>
+  `${value < 0 ? '−' : value > 0 ? '+' : ''}${Math.abs(value)} ${unit}`;
+const formatPan = (pan: number) => (pan === 0 ? 'Center' : `${pan < 0 ? 'L' : 'R'} ${Math.round(Math.abs(pan) * 100)}`);
+
+function describeChokes(pad: Pad, pads: readonly Pad[]): string {
+  const voiceText = pad.voiceMode === 'mono' ? 'Each hit cuts off the one before.' : 'Hits of this pad overlap.';
+  if (pad.muteGroup === 0) return voiceText;
+  const labels = pads
+    .filter((other) => other.muteGroup === pad.muteGroup && other.index !== pad.index)
+    .map((other) => getPadLabel(other.index));
+  return `${voiceText} ${labels.length > 0 ? `It also cuts off ${labels.join(', ')}.` : 'No other pad is in this mute group.'}`;
+}
+
+export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing) {
+  const { pads } = useSelectedKit();
+  const semitones = Math.round(pad.tune);
+  const cents = Math.round((pad.tune - semitones) * 100);
+  const changeTune = (tune: number) =>
+    changePad({ tune: clamp(roundToStep(tune, 0.01), -MAX_TUNE_SEMITONES, MAX_TUNE_SEMITONES) });
+  return (
+    <>
+      <Slider
+        label="Level"
+        value={pad.level}
+        min={0}
+        max={1}
+        step={0.01}
+        formatValue={formatGain}
+        onChange={(level) => changePad({ level })}
+        onChangeEnd={endChange}
+      />
+      <Slider
+        label="Pan"
+        value={pad.pan}
+        min={-1}
+        max={1}
+        step={0.05}
+        formatValue={formatPan}
+        onChange={(pan) => changePad({ pan })}
+        onChangeEnd={endChange}
+      />
+      <Slider
+        label="Tune"
+        value={semitones}
+        min={-MAX_TUNE_SEMITONES}
+        max={MAX_TUNE_SEMITONES}
+        step={1}
+        formatValue={(value) => formatSigned(value, 'st')}
+        onChange={(value) => changeTune(value + cents / 100)}
+        onChangeEnd={endChange}
+      />
+      {/* +50 cents is −50 cents from the next semitone. */}
+      <Slider
+        label="Fine tune"
+        value={cents}
+        min={-50}
+        max={49}
+        step={1}
+        formatValue={(value) => formatSigned(value, 'ct')}
+        onChange={(value) => changeTune(semitones + value / 100)}
+        onChangeEnd={endChange}
+      />
+      <Slider
+        label="Mute group"
+        value={pad.muteGroup}
+        min={0}
+        max={MAX_MUTE_GROUP}
+        step={1}
+        formatValue={(group) => (group === 0 ? 'None' : String(group))}
+        onChange={(muteGroup) => changePad({ muteGroup })}
+        onChangeEnd={endChange}
+      />
+      <LabeledOptions
+        label="Voices"
+        options={VOICE_MODE_OPTIONS}
+        value={pad.voiceMode}
+        onChange={(voiceMode) => commitChange({ voiceMode })}
+      />
+      <AppText variant="footnote" color="secondaryText">
+        {describeChokes(pad, pads)}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CARD_RADIUS, SCREEN_INSET } from '@/constants/dimensions';
+import { Button } from '@/src/components/Button';
+import { EmptyState } from '@/src/components/EmptyState';
+import { IconButton } from '@/src/components/IconButton';
+import { Notice } from '@/src/components/Notice';
+import { navigateBack, Screen, ScreenHeader } from '@/src/components/Screen';
+import { ToolStrip, type Tool } from '@/src/components/ToolStrip';
+import { useEditor } from '@/src/hooks/useEditor';
+import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { useStore } from '@/src/hooks/useStore';
+import { getPadLabel, getPadName, type Pad } from '@/src/model/pad';
+import { layout } from '@/src/theme/layout';
+import { getUserMessage } from '@/src/utils/errors';
+
+import { ProjectAlerts } from '../project/ProjectAlerts';
+import { EnvelopePanel } from './EnvelopePanel';
+import { FilterPanel } from './FilterPanel';
+import { LayersPanel } from './LayersPanel';
+import { LayerWaveform } from './LayerWaveform';
+import { LfoPanel } from './LfoPanel';
+import { LoopPanel, LoopWaveform } from './LoopPanel';
+import { MixPanel } from './MixPanel';
+import { PadActions, showPadMenu } from './PadActions';
+import { TriggerRow } from './TriggerRow';
+import { useLayerActions } from './useLayerActions';
+import { usePadEditing } from './usePadEditing';
+
+const PANELS = {
+  layers: LayersPanel,
+  mix: MixPanel,
+  envelope: EnvelopePanel,
+  filter: FilterPanel,
+  lfo: LfoPanel,
+  loop: LoopPanel,
+};
+type ToolId = keyof typeof PANELS;
+
+/** Below this window height, the waveform and the trigger pad shrink to leave room for the panel. */
+const COMPACT_WINDOW_HEIGHT = 740;
+
+function listTools(pad: Pad): Tool<ToolId>[] {
+  return [
+    { id: 'layers', label: 'Layers', icon: 'layers', isApplied: pad.layers.length > 1 },
+    { id: 'mix', label: 'Mix', icon: 'sliders', isApplied: pad.level !== 1 || pad.pan !== 0 || pad.tune !== 0 },
+    { id: 'envelope', label: 'Envelope', icon: 'envelope', isApplied: pad.attackMs > 0 || pad.playMode === 'gate' },
+    { id: 'filter', label: 'Filter', icon: 'filter', isApplied: pad.filter.type !== 'off' },
+    { id: 'lfo', label: 'LFO', icon: 'lfo', isApplied: pad.lfo.depth > 0 },
+    { id: 'loop', label: 'Loop', icon: 'loop', isApplied: pad.loopMode !== 'off' },
+  ];
+}
+
+export function PadEditorScreen() {
+  const editing = usePadEditing();
+  const { pad, samples, color } = editing;
+  const { addLayer } = useLayerActions(editing);
+  const loadingError = useStore(useEditor().engine.loading, (state) => state.error);
+  const getProjectPath = useProjectPath();
+  const isTwoPane = useIsTwoPane();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const [toolId, setToolId] = useState<ToolId>('layers');
+  const Panel = PANELS[toolId];
+  const label = getPadLabel(pad.index);
+  const isLoopTool = toolId === 'loop';
+
+  function renderPanes() {
+    const waveformStyle = isTwoPane ? styles.waveformCard : { height: isCompact ? 64 : 150 };
+    return (
+      <View style={isTwoPane && !isLoopTool ? layout.panes : layout.fill}>
+        <View style={(isTwoPane || isLoopTool) && layout.fill}>
+          {isLoopTool ? (
+            <LoopWaveform {...editing} />
+          ) : (
+            <View style={waveformStyle}>
+              <LayerWaveform {...editing} />
+            </View>
+          )}
+        </View>
+        <ScrollView
+          key={toolId}
+          style={isLoopTool ? styles.loopPanel : layout.fill}
+          contentContainerStyle={[layout.column, styles.panel]}
+        >
+          {loadingError !== null && <Notice tone="warning" message={getUserMessage(loadingError)} />}
+          <Panel {...editing} />
+        </ScrollView>
+      </View>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={`${label} · ${getPadName(pad, samples)}`}
+        subtitle="Pad Editor"
+        left={<IconButton icon="more" label="Pad menu" onPress={() => showPadMenu(editing)} />}
+        right={
+          <IconButton icon="check" label="Done" variant="accent" onPress={() => navigateBack(getProjectPath('pads'))} />
+        }
+      />
+      <PadActions {...editing} />
+      {pad.layers.length > 0 ? (
+        renderPanes()
+      ) : (
+        <EmptyState
+          icon="waveform"
+          title={`${label} is empty`}
+          message="Add a sound to shape it here, or paste a copied pad from the menu."
+        >
+          <Button icon="add" label="Add a sound" onPress={addLayer} />
+        </EmptyState>
+      )}
+      <TriggerRow pad={pad} color={color} height={isCompact ? 52 : 72} />
+      <ProjectAlerts />
+      <ToolStrip tools={listTools(pad)} selectedId={toolId} onSelect={setToolId} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  waveformCard: {
+    flex: 1,
+    marginLeft: SCREEN_INSET,
+    marginTop: 10,
+    marginBottom: 4,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
+  loopPanel: { flexGrow: 0, minHeight: 142 },
+  panel: { flexGrow: 1, gap: 0, paddingTop: 10, paddingBottom: 4 },
+});
