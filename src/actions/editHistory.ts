@@ -15,6 +15,8 @@ export interface EditHistory<Value> extends ReadableStore<Value> {
    * of one drag, are one undo step until `endMerge` is called.
    */
   applyEdit(edit: (value: Value) => Value, mergeKey?: string): void;
+  /** Applies a pure `edit` that yields to the event loop. If the value changes meanwhile, `edit` runs again on it. */
+  applyAsyncEdit(edit: (value: Value) => Promise<Value>): Promise<void>;
   endMerge(): void;
   undoEdit(): void;
   redoEdit(): void;
@@ -39,17 +41,26 @@ export function createEditHistory<Value>(initialValue: Value): EditHistory<Value
     if (next.canUndo !== canUndo || next.canRedo !== canRedo) availability.setState(next);
   }
 
+  function applyEdit(edit: (value: Value) => Value, mergeKey?: string): void {
+    const value = edit(values[currentIndex]);
+    if (value === values[currentIndex]) return;
+    const isMerged = mergeKey !== undefined && mergeKey === currentMergeKey;
+    values = [...values.slice(0, isMerged ? currentIndex : currentIndex + 1).slice(-MAX_UNDO_COUNT), value];
+    moveToIndex(values.length - 1, mergeKey);
+  }
+
+  async function applyAsyncEdit(edit: (value: Value) => Promise<Value>): Promise<void> {
+    const baseValue = store.getState();
+    const value = await edit(baseValue);
+    return store.getState() === baseValue ? applyEdit(() => value) : applyAsyncEdit(edit);
+  }
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     availability,
-    applyEdit(edit, mergeKey) {
-      const value = edit(values[currentIndex]);
-      if (value === values[currentIndex]) return;
-      const isMerged = mergeKey !== undefined && mergeKey === currentMergeKey;
-      values = [...values.slice(0, isMerged ? currentIndex : currentIndex + 1).slice(-MAX_UNDO_COUNT), value];
-      moveToIndex(values.length - 1, mergeKey);
-    },
+    applyEdit,
+    applyAsyncEdit,
     endMerge: () => void (currentMergeKey = undefined),
     undoEdit: () => moveToIndex(currentIndex - 1),
     redoEdit: () => moveToIndex(currentIndex + 1),

@@ -5,9 +5,10 @@ import { getSampleIds } from '@/src/model/kit';
 import type { BarRange, Track } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 import type { Services } from '@/src/platform/services';
+import { addTrack } from '@/src/sequencing/songEdits';
 import type { Settings } from '@/src/settings/settingsStore';
 import type { Library } from '@/src/storage/library';
-import { createStore, type ReadableStore, type Store } from '@/src/utils/store';
+import { createStore, patchState, type ReadableStore, type Store } from '@/src/utils/store';
 
 import { startAutosave, type Autosave } from './autosave';
 import { createEditHistory, type EditHistory } from './editHistory';
@@ -34,6 +35,8 @@ export interface ProjectEditor {
   /** The last failure to start the audio output, or null. */
   outputError: Store<unknown>;
   getSelectedTrack(): Track;
+  /** Throws a `UserError` at the track limit. */
+  addAndSelectTrack(): void;
   /** Plays, and while recording records, a pad of the selected track's kit. Returns its note-off. */
   triggerPad(padIndex: number, velocity: number): () => void;
   /** Stops the audio and saves pending changes. */
@@ -93,6 +96,11 @@ export async function openProjectEditor(
     outputError,
     layerRenderer: createLayerRenderer(library, engine.buffers),
     getSelectedTrack: getCurrentTrack,
+    addAndSelectTrack() {
+      song.applyEdit(addTrack);
+      const { tracks } = song.getState();
+      patchState(selection, { trackId: tracks[tracks.length - 1].id });
+    },
     triggerPad: (padIndex, velocity) => triggerPad(getCurrentTrack(), padIndex, velocity),
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -43,6 +43,8 @@ export interface Transport extends ReadableStore<TransportState> {
   /** Returns the playhead tick `delayMs` ago. During the count-in it is before the start position. */
   getPlayheadTick(delayMs?: number): number;
   isCountingIn(delayMs?: number): boolean;
+  /** Returns the playhead tick, which waits at the start position during the count-in. */
+  getDisplayedTick(): number;
   getStartTick(): number;
   /** Keeps a note that was just played by touch from sounding again when quantizing moved it ahead of the playhead. */
   suppressNote(noteId: string, durationMs: number): void;
@@ -171,6 +173,10 @@ export function createTransport(
     return run ? run.cursor.getTickAtFrame(getFrameFromNow(run.output, -delayMs)) : getStartTick();
   }
 
+  function isCountingIn(delayMs = 0): boolean {
+    return run?.cursor.isBeforeStart(getFrameFromNow(run.output, -delayMs)) ?? false;
+  }
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
@@ -178,7 +184,8 @@ export function createTransport(
     getLoopRange,
     getStartTick,
     getPlayheadTick,
-    isCountingIn: (delayMs = 0) => run?.cursor.isBeforeStart(getFrameFromNow(run.output, -delayMs)) ?? false,
+    isCountingIn,
+    getDisplayedTick: () => (isCountingIn() ? getStartTick() : getPlayheadTick()),
     stopPlayback,
     seekToTick,
     setRecordMode: (recordMode) => patchState(store, { recordMode }),

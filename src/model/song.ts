@@ -62,6 +62,12 @@ export function getKit(song: Pick<Song, 'kits'>, kitId: string): Kit {
   return kit;
 }
 
+export function getTrack(song: Song, trackId: string): Track {
+  const track = song.tracks.find((candidate) => candidate.id === trackId);
+  if (!track) throw new Error(`trackId ${trackId} is not in song.tracks`);
+  return track;
+}
+
 export function getTrackNotes(song: Song, trackId: string): readonly NoteEvent[] {
   return song.notesByTrackId[trackId] ?? NO_NOTES;
 }

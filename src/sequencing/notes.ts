@@ -12,6 +12,23 @@ export function createNote(fields: NoteFields): NoteEvent {
   return { id: createUuid(), trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
 }
 
+function cloneNote(note: NoteEvent, id: string, trackId: string, deltaTicks: number): NoteEvent {
+  const { padIndex, velocity, durationTicks, bypassSwing } = note;
+  const tick = Math.max(0, note.tick + deltaTicks);
+  const origTick = Math.max(0, note.origTick + deltaTicks);
+  return { id, trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
+}
+
+/** Offsets `tick` and `origTick` alike, so that unquantize still works at the new position. */
+export function shiftNote(note: NoteEvent, deltaTicks: number): NoteEvent {
+  return deltaTicks === 0 ? note : cloneNote(note, note.id, note.trackId, deltaTicks);
+}
+
+/** As `shiftNote`, with a new id and on the track `trackId`. */
+export function copyNote(note: NoteEvent, trackId: string, deltaTicks: number): NoteEvent {
+  return cloneNote(note, createUuid(), trackId, deltaTicks);
+}
+
 /** Returns the index of the first note at or after `tick` by binary search. `notes` is ordered by tick. */
 export function findFirstNoteIndex(notes: readonly NoteEvent[], tick: number): number {
   let low = 0;
