@@ -1,16 +1,11 @@
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
-import { promptName } from '@/src/components/dialogs/prompts';
-import { IconButton } from '@/src/components/IconButton';
-import { ScreenHeader } from '@/src/components/Screen';
-import { useEditor, useProject, useSelectedTrack } from '@/src/hooks/useEditor';
+import { useEditor, useSelectedTrack } from '@/src/hooks/useEditor';
 import type { Track } from '@/src/model/project';
-import { addTrack, updateProject, updateTrack } from '@/src/sequencing/songEdits';
 import { getTrackColor } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
 import { patchState } from '@/src/utils/store';
 
-import { showRecordingOptions } from '../project/RecordingOptionsDialog';
-import { useCloseProject } from '../project/useCloseProject';
+import { ProjectHeader } from '../project/ProjectHeader';
 
 function describeTrack({ number, name, muted }: Track): string {
   const title = name === `Track ${number}` ? name : `Track ${number} · ${name}`;
@@ -18,20 +13,11 @@ function describeTrack({ number, name, muted }: Track): string {
 }
 
 export function PadsHeader() {
-  const editor = useEditor();
-  const { song, selection } = editor;
+  const { song, selection, addAndSelectTrack } = useEditor();
   const colors = useColors();
-  const project = useProject();
   const selectedTrack = useSelectedTrack();
-  const closeProject = useCloseProject();
 
-  function addAndSelectTrack() {
-    song.applyEdit(addTrack);
-    const { tracks } = song.getState();
-    patchState(selection, { trackId: tracks[tracks.length - 1].id });
-  }
-
-  const showTrackMenu = () =>
+  const showTrackPicker = () =>
     showActionMenu('Record onto', [
       { label: 'Add track', icon: 'add', onSelect: addAndSelectTrack },
       ...song.getState().tracks.map((track) => ({
@@ -42,31 +28,5 @@ export function PadsHeader() {
       })),
     ]);
 
-  async function renameProject() {
-    const name = await promptName('Rename project', project.name);
-    if (name !== null) song.applyEdit((current) => updateProject(current, { name }));
-  }
-
-  async function renameTrack() {
-    const name = await promptName('Rename track', selectedTrack.name);
-    if (name !== null) song.applyEdit((current) => updateTrack(current, selectedTrack.id, { name }));
-  }
-
-  const showProjectMenu = () =>
-    showActionMenu(project.name, [
-      { label: 'Recording options', icon: 'metronome', onSelect: () => showRecordingOptions(editor) },
-      { label: 'Add track', icon: 'add', onSelect: addAndSelectTrack },
-      { label: 'Rename track', icon: 'edit', onSelect: renameTrack },
-      { label: 'Rename project', icon: 'edit', onSelect: renameProject },
-    ]);
-
-  return (
-    <ScreenHeader
-      title={project.name}
-      subtitle={describeTrack(selectedTrack)}
-      onTitlePress={showTrackMenu}
-      onBack={closeProject}
-      right={<IconButton icon="more" label="Project menu" onPress={showProjectMenu} />}
-    />
-  );
+  return <ProjectHeader subtitle={describeTrack(selectedTrack)} onTitlePress={showTrackPicker} />;
 }

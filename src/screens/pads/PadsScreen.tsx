@@ -1,13 +1,11 @@
-import { TransportBar } from '../project/TransportBar';
+import { Workspace } from '../project/Workspace';
 import { PadsHeader } from './PadsHeader';
-import { PadsPane } from './PadsPane';
 
 export function PadsScreen() {
   return (
     <>
       <PadsHeader />
-      <PadsPane />
-      <TransportBar />
+      <Workspace pane="pads" />
     </>
   );
 }

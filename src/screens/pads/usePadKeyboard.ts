@@ -13,14 +13,13 @@ const PAD_KEY_CODES = [...'ZXCVASDFQWER']
   .map((letter) => `Key${letter}`)
   .concat([1, 2, 3, 4].map((digit) => `Digit${digit}`));
 
-/** Plays the pads of `bankIndex` from a hardware keyboard while the screen has focus. Space starts and stops playback. */
+/** Plays the pads of `bankIndex` from a hardware keyboard while the screen has focus. */
 export function usePadKeyboard(bankIndex: number, lights: Emitter<PadLightEvent>): void {
   const { hardwareKeyboard } = useApplication().services;
   const editor = useEditor();
 
   useFocusEffect(
     useCallback(() => {
-      const { transport } = editor;
       const releasesByCode = new Map<string, () => void>();
 
       function pressPad(padIndex: number) {
@@ -36,12 +35,8 @@ export function usePadKeyboard(bankIndex: number, lights: Emitter<PadLightEvent>
       const removeListener = hardwareKeyboard?.addKeyListener((code, isDown) => {
         releasesByCode.get(code)?.();
         releasesByCode.delete(code);
-        if (!isDown || dialogStack.getState().length > 0) return false;
-        if (PAD_KEY_CODES.includes(code))
-          releasesByCode.set(code, pressPad(bankIndex * PADS_PER_BANK + PAD_KEY_CODES.indexOf(code)));
-        else if (code !== 'Space') return false;
-        else if (transport.getState().isPlaying) transport.stopPlayback();
-        else transport.startPlayback().catch(editor.outputError.setState);
+        if (!isDown || dialogStack.getState().length > 0 || !PAD_KEY_CODES.includes(code)) return false;
+        releasesByCode.set(code, pressPad(bankIndex * PADS_PER_BANK + PAD_KEY_CODES.indexOf(code)));
         return true;
       });
       return () => {

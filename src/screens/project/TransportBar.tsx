@@ -16,6 +16,7 @@ import { createTapTempoCounter } from '@/src/sequencing/tapTempo';
 import { createStylesHook } from '@/src/theme/useColors';
 
 import { PositionReadout } from './PositionReadout';
+import { useTransportKey } from './useTransportKey';
 
 export function TransportBar() {
   const styles = useStyles();
@@ -24,6 +25,7 @@ export function TransportBar() {
   const bpm = useStore(song, (state) => state.project.bpm);
   const { isPlaying, recordMode } = useStore(transport);
   const [countTap] = useState(createTapTempoCounter);
+  useTransportKey();
 
   const setBpm = (value: number | null) =>
     value && song.applyEdit((current) => updateProject(current, { bpm: value }), 'bpm');

@@ -1,0 +1,1 @@
+export { SequencerScreen as default } from '@/src/screens/sequencer/SequencerScreen';

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+
+import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { promptName } from '@/src/components/dialogs/prompts';
+import { IconButton } from '@/src/components/IconButton';
+import { ScreenHeader } from '@/src/components/Screen';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useEditor, useProject } from '@/src/hooks/useEditor';
+import { updateProject } from '@/src/sequencing/songEdits';
+
+import { exportMidi } from '../midi/exportMidi';
+import { importMidi } from '../midi/importMidi';
+import { showTrackMenu } from '../tracks/trackMenu';
+import { showRecordingOptions } from './RecordingOptionsDialog';
+import { showSongSettings } from './SongSettingsDialog';
+import { useCloseProject } from './useCloseProject';
+
+/** The header of Pads and Sequencer, with the project menu. */
+export function ProjectHeader({ subtitle, onTitlePress }: { subtitle: string; onTitlePress(): void }) {
+  const application = useApplication();
+  const editor = useEditor();
+  const project = useProject();
+  const closeProject = useCloseProject();
+
+  async function renameProject() {
+    const name = await promptName('Rename project', project.name);
+    if (name !== null) editor.song.applyEdit((current) => updateProject(current, { name }));
+  }
+
+  const showProjectMenu = () =>
+    showActionMenu(project.name, [
+      { label: 'Length and time signature', icon: 'clock', onSelect: () => showSongSettings(editor) },
+      { label: 'Recording options', icon: 'metronome', onSelect: () => showRecordingOptions(editor) },
+      { label: 'Add track', icon: 'add', onSelect: editor.addAndSelectTrack },
+      { label: 'Edit track', icon: 'sliders', onSelect: () => showTrackMenu(editor, application.library) },
+      { label: 'Import MIDI', icon: 'import', onSelect: () => importMidi(application, editor) },
+      { label: 'Export MIDI', icon: 'midi', onSelect: () => exportMidi(application.services, editor) },
+      { label: 'Rename project', icon: 'edit', onSelect: renameProject },
+      { label: 'Settings', icon: 'settings', onSelect: () => router.push('/settings') },
+    ]);
+
+  return (
+    <ScreenHeader
+      title={project.name}
+      subtitle={subtitle}
+      onTitlePress={onTitlePress}
+      onBack={closeProject}
+      right={<IconButton icon="more" label="Project menu" onPress={showProjectMenu} />}
+    />
+  );
+}

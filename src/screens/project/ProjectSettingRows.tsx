@@ -1,0 +1,48 @@
+import type { ProjectEditor } from '@/src/actions/projectEditor';
+import { ListRow, OptionRow } from '@/src/components/ListRow';
+import { NumberField } from '@/src/components/NumberField';
+import { useStore } from '@/src/hooks/useStore';
+import { MAX_BAR_COUNT } from '@/src/model/limits';
+import { QUANTIZE_GRIDS, type Project, type QuantizeGrid } from '@/src/model/project';
+import { updateProject } from '@/src/sequencing/songEdits';
+
+export const formatGrid = (grid: QuantizeGrid) => (grid === 'off' ? 'Off' : grid);
+
+const QUANTIZE_OPTIONS = QUANTIZE_GRIDS.map((value) => ({ value, label: formatGrid(value) }));
+
+/** Returns the project of `editor` and an undoable setter. It needs no `EditorContext`, so dialogs can use it. */
+export function useProjectSettings({ song }: ProjectEditor) {
+  const changeProject = (changes: Partial<Project>, mergeKey?: string) =>
+    song.applyEdit((current) => updateProject(current, changes), mergeKey);
+  return [useStore(song, (state) => state.project), changeProject] as const;
+}
+
+export function LengthRow({ editor }: { editor: ProjectEditor }) {
+  const [project, changeProject] = useProjectSettings(editor);
+  return (
+    <ListRow title="Length in bars">
+      <NumberField
+        label="Length in bars"
+        value={project.lengthBars}
+        min={1}
+        max={MAX_BAR_COUNT}
+        step={1}
+        onChange={(lengthBars) => changeProject({ lengthBars }, 'length')}
+        onChangeEnd={editor.song.endMerge}
+      />
+    </ListRow>
+  );
+}
+
+export function QuantizeGridRow({ editor, label }: { editor: ProjectEditor; label: string }) {
+  const [project, changeProject] = useProjectSettings(editor);
+  return (
+    <OptionRow
+      label={label}
+      isStretched
+      options={QUANTIZE_OPTIONS}
+      value={project.quantize}
+      onChange={(quantize) => changeProject({ quantize })}
+    />
+  );
+}

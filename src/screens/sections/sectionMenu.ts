@@ -1,0 +1,113 @@
+import type { ProjectEditor } from '@/src/actions/projectEditor';
+import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
+import { showToast } from '@/src/components/Toast';
+import { getTrackNotes } from '@/src/model/song';
+import { getNotesInRange, removeNotesInRange } from '@/src/sequencing/notes';
+import {
+  deleteRegion,
+  doubleRegion,
+  duplicateRegion,
+  listRegions,
+  saveRegion,
+  splitRegion,
+  swapRegions,
+  type Region,
+} from '@/src/sequencing/sectionEdits';
+import { countBars, formatBars, getTickRange } from '@/src/sequencing/ticks';
+
+import { runSongEdit } from '../project/runSongEdit';
+
+export function duplicateSection(editor: ProjectEditor, region: Region): Promise<void> {
+  return runSongEdit(editor, 'Duplicating', (song, task) => duplicateRegion(song, region, task));
+}
+
+/** Loops the section of `region`, or stops looping it. */
+export function toggleSectionLoop({ song, transport }: ProjectEditor, region: Region): void {
+  const { loopSectionId, isPlaying } = transport.getState();
+  transport.setLoopSection(loopSectionId === region.sectionId ? null : region.sectionId);
+  if (!isPlaying) transport.seekToTick(getTickRange(region, song.getState().project.timeSignature).startTick);
+}
+
+export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<void> {
+  const { applyEdit } = editor.song;
+  const currentSong = editor.song.getState();
+  const { project } = currentSong;
+  const regions = listRegions(project);
+  const previousRegion = regions.find(({ toBar }) => toBar === region.fromBar - 1);
+  const nextRegion = regions.find(({ fromBar }) => fromBar === region.toBar + 1);
+  const section = project.sections.find(({ id }) => id === region.sectionId);
+  const range = getTickRange(region, project.timeSignature);
+  const playingTracks = currentSong.tracks.filter(
+    ({ id }) => getNotesInRange(getTrackNotes(currentSong, id), range).length > 0,
+  );
+
+  const swapSections = (first: Region, second: Region) =>
+    runSongEdit(editor, 'Moving', (song, task) => swapRegions(song, first, second, task));
+
+  async function renameSection() {
+    const name = await promptName('Section name', section?.name ?? '');
+    // The section's own bars are kept, including any past the end of the song.
+    if (name !== null) applyEdit((song) => saveRegion(song, { ...region, ...section, name }));
+  }
+
+  async function splitSection() {
+    const value = region.fromBar + Math.floor(countBars(region) / 2);
+    const bar = await promptNumber({
+      title: 'Split before bar',
+      value,
+      min: region.fromBar + 1,
+      max: region.toBar,
+      step: 1,
+    });
+    if (bar !== null) applyEdit((song) => splitRegion(song, region, bar));
+  }
+
+  const showClearMenu = () =>
+    showActionMenu(
+      `Clear a track in ${region.name}`,
+      playingTracks.map(({ id, name }) => ({
+        label: name,
+        onSelect() {
+          applyEdit((song) => removeNotesInRange(song, id, range));
+          showToast(`Cleared ${name} in ${region.name}`);
+        },
+      })),
+    );
+
+  return showActionMenu(section ? `${region.name} · ${formatBars(region)}` : region.name, [
+    { label: section ? 'Rename' : 'Name this section', icon: 'edit', onSelect: renameSection },
+    section !== undefined && {
+      label: editor.transport.getState().loopSectionId === section.id ? 'Stop looping' : 'Loop',
+      icon: 'loop',
+      onSelect: () => toggleSectionLoop(editor, region),
+    },
+    { label: 'Duplicate', icon: 'duplicate', onSelect: () => duplicateSection(editor, region) },
+    {
+      label: 'Double its length',
+      icon: 'follow',
+      onSelect: () => runSongEdit(editor, 'Doubling', (song, task) => doubleRegion(song, region, task)),
+    },
+    countBars(region) > 1 && { label: 'Split', icon: 'cut', onSelect: splitSection },
+    previousRegion !== undefined && {
+      label: 'Move earlier',
+      icon: 'arrowLeft',
+      onSelect: () => swapSections(previousRegion, region),
+    },
+    nextRegion !== undefined && {
+      label: 'Move later',
+      icon: 'arrowRight',
+      onSelect: () => swapSections(region, nextRegion),
+    },
+    { label: 'Clear a track', icon: 'erase', isDisabled: playingTracks.length === 0, onSelect: showClearMenu },
+    regions.length > 1 && {
+      label: 'Delete',
+      icon: 'delete',
+      isDestructive: true,
+      async onSelect() {
+        await runSongEdit(editor, 'Deleting', (song, task) => deleteRegion(song, region, task));
+        showToast('Section deleted. Undo brings it back.');
+      },
+    },
+  ]);
+}

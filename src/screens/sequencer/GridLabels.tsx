@@ -1,0 +1,129 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { useSamples } from '@/src/hooks/useApplication';
+import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
+import { useStore } from '@/src/hooks/useStore';
+import { getPadTitle } from '@/src/sequencing/trackEdits';
+import { formatPosition, getBarNumber, getBarTicks, getBeatTicks } from '@/src/sequencing/ticks';
+import { createStylesHook } from '@/src/theme/useColors';
+import { clamp } from '@/src/utils/math';
+
+import { LABEL_WIDTH, RULER_HEIGHT, VELOCITY_LANE_HEIGHT, type GridGeometry } from './gridGeometry';
+import { getGridStore } from './gridState';
+
+const MIN_RULER_LABEL_PITCH = 44;
+
+const Label = memo(function Label({
+  text,
+  isStrong,
+  lineCount = 1,
+}: {
+  text: string;
+  isStrong: boolean;
+  lineCount?: number;
+}) {
+  return (
+    <AppText variant="tool" color={isStrong ? 'text' : 'secondaryText'} numberOfLines={lineCount}>
+      {text}
+    </AppText>
+  );
+});
+
+/** The pad names beside the rows, the title of the velocity lane, and the vertical scroll indicator. */
+export function RowLabels({ geometry }: { geometry: GridGeometry }) {
+  const styles = useStyles();
+  const samples = useSamples();
+  const { pads } = useSelectedKit();
+  const selectedPadIndex = useSelectedPadIndex();
+  const velocity = useStore(getGridStore(useEditor()), (state) => state.draggedVelocity);
+  const { height, rowHeight, rowPads, visibleRows, visibleRowCount, scrollRow, isRoll } = geometry;
+  const indicatorScale = height / rowPads.length;
+  return (
+    <>
+      <View style={[styles.rowLabels, { height }]}>
+        {visibleRows.map((row) => (
+          <View key={row} style={[styles.rowLabel, { top: geometry.getY(row + 1), height: rowHeight }]}>
+            <Label
+              text={getPadTitle(pads[rowPads[row]], samples)}
+              isStrong={rowPads[row] === selectedPadIndex}
+              lineCount={isRoll ? 1 : 2}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={[styles.rowLabel, styles.velocityLabel]}>
+        <Label text="Velocity" isStrong={false} />
+        {velocity !== null && <Label text={String(velocity)} isStrong />}
+      </View>
+      {rowPads.length > visibleRowCount && (
+        <View
+          style={[
+            styles.scrollIndicator,
+            { bottom: VELOCITY_LANE_HEIGHT + scrollRow * indicatorScale, height: visibleRowCount * indicatorScale },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+/** Bar and beat numbers above the cells, underlined where a section loops. */
+export function Ruler({ geometry }: { geometry: GridGeometry }) {
+  const styles = useStyles();
+  const { transport } = useEditor();
+  const loopSectionId = useStore(transport, (state) => state.loopSectionId);
+  const { project, tickWidth, width, visibleRange, getX } = geometry;
+  const { timeSignature } = project;
+  const barTicks = getBarTicks(timeSignature);
+  let labelTicks = getBeatTicks(timeSignature);
+  while (labelTicks * tickWidth < MIN_RULER_LABEL_PITCH) labelTicks = labelTicks < barTicks ? barTicks : labelTicks * 2;
+  const firstIndex = Math.floor(visibleRange.startTick / labelTicks);
+  const ticks = Array.from(
+    { length: Math.ceil(visibleRange.endTick / labelTicks) - firstIndex },
+    (_, index) => (firstIndex + index) * labelTicks,
+  );
+  const loopRange = transport.getLoopRange();
+  return (
+    <View style={styles.ruler}>
+      {ticks.map((tick) => (
+        <View key={tick} style={[styles.rulerLabel, { left: getX(tick) }]}>
+          <Label
+            text={
+              labelTicks < barTicks ? formatPosition(tick, timeSignature) : String(getBarNumber(tick, timeSignature))
+            }
+            isStrong={tick % barTicks === 0}
+          />
+        </View>
+      ))}
+      {project.sections.some(({ id }) => id === loopSectionId) && (
+        <View
+          style={[
+            styles.loopBar,
+            {
+              left: clamp(getX(loopRange.startTick), 0, width),
+              right: clamp(width - getX(loopRange.endTick), 0, width),
+            },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  rowLabels: { position: 'absolute', top: RULER_HEIGHT, left: 0, width: LABEL_WIDTH, overflow: 'hidden' },
+  rowLabel: { position: 'absolute', left: 0, width: LABEL_WIDTH - 3, justifyContent: 'center' },
+  velocityLabel: { bottom: 0, height: VELOCITY_LANE_HEIGHT },
+  scrollIndicator: {
+    position: 'absolute',
+    right: -7,
+    width: 3,
+    borderRadius: 2,
+    backgroundColor: colors.inactiveWaveform,
+  },
+  ruler: { height: RULER_HEIGHT, overflow: 'hidden' },
+  rulerLabel: { position: 'absolute', top: 3, width: MIN_RULER_LABEL_PITCH, paddingLeft: 3 },
+  loopBar: { position: 'absolute', bottom: 1, height: 3, borderRadius: 2, backgroundColor: colors.highlight },
+}));

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { getAdjustableProps } from '@/src/components/adjustableProps';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { formatPosition, getBarNumber } from '@/src/sequencing/ticks';
+import { layout } from '@/src/theme/layout';
+import { formatCount } from '@/src/utils/text';
+
+import { GridCanvas } from './GridCanvas';
+import { LABEL_WIDTH, RULER_HEIGHT, VELOCITY_LANE_HEIGHT } from './gridGeometry';
+import { RowLabels, Ruler } from './GridLabels';
+import { updateGrid } from './gridState';
+import { Playhead } from './Playhead';
+import { useGridGesture } from './useGridGesture';
+import { useGridView } from './useGridView';
+
+function SizedNoteGrid({ cellsWidth, cellsHeight }: { cellsWidth: number; cellsHeight: number }) {
+  const view = useGridView(cellsWidth, cellsHeight);
+  const gesture = useGridGesture(view);
+  const { editor, geometry, visibleNotes } = view;
+  const { project, scrollTick, visibleTicks } = geometry;
+  const noteCount = visibleNotes.filter((note) => geometry.isTickVisible(note.tick)).length;
+  const adjustableProps = getAdjustableProps({
+    label: 'Note grid',
+    value: getBarNumber(scrollTick, project.timeSignature),
+    min: 1,
+    max: project.lengthBars,
+    valueText: `From ${formatPosition(scrollTick, project.timeSignature)}, ${formatCount(noteCount, 'note')} in view`,
+    onStep: (direction) => updateGrid(editor, { scrollTick: scrollTick + direction * visibleTicks }),
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View {...adjustableProps} collapsable={false} style={StyleSheet.absoluteFill}>
+        <View style={[layout.overlay, styles.content]}>
+          <Ruler geometry={geometry} />
+          <GridCanvas view={view} />
+          <RowLabels geometry={geometry} />
+          <Playhead geometry={geometry} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The step grid or piano roll of the selected track, with its ruler and velocity lane. It fills its parent. */
+export function NoteGrid() {
+  const { width, height, onLayout } = useLayoutSize();
+  const cellsWidth = width - LABEL_WIDTH;
+  const cellsHeight = height - RULER_HEIGHT - VELOCITY_LANE_HEIGHT;
+  return (
+    <View onLayout={onLayout} style={layout.fill}>
+      {cellsWidth > 0 && cellsHeight > 0 && <SizedNoteGrid cellsWidth={cellsWidth} cellsHeight={cellsHeight} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingLeft: LABEL_WIDTH } });

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ProjectEditor } from '@/src/actions/projectEditor';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { Dialog } from '@/src/components/dialogs/Dialog';
+import { presentDialog } from '@/src/components/dialogs/dialogStack';
+import { Slider } from '@/src/components/Slider';
+import { useStore } from '@/src/hooks/useStore';
+import type { NoteEvent, Project } from '@/src/model/project';
+import { upsertNotes } from '@/src/sequencing/noteEdits';
+import { getMeanGridDistance, quantizeNotes, unquantizeNotes } from '@/src/sequencing/quantize';
+import { layout } from '@/src/theme/layout';
+import { formatCount, formatPercent } from '@/src/utils/text';
+
+import { QuantizeGridRow, useProjectSettings } from '../project/ProjectSettingRows';
+import { getGridStore, updateGrid } from './gridState';
+import { useGridNotes } from './useGridNotes';
+
+function describeDistance(project: Project, noteCount: number, distanceTicks: number): string {
+  if (noteCount === 0) return 'Record or add some notes first.';
+  if (project.quantize === 'off') return 'Choose a grid to quantize to.';
+  if (distanceTicks === 0) return 'Every note is on the grid.';
+  return `${formatCount(Number(distanceTicks.toPrecision(3)), 'tick')} off the grid on average.`;
+}
+
+/** Acts on the selected notes, or on the whole track. It stays open, because a partial quantize is often repeated. */
+function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose(): void }) {
+  const [project] = useProjectSettings(editor);
+  const strength = useStore(getGridStore(editor), (state) => state.quantizeStrength);
+  const { notes: trackNotes, selectedNotes } = useGridNotes(editor);
+  const notes = selectedNotes.length > 0 ? selectedNotes : trackNotes;
+  const track = editor.getSelectedTrack();
+  const distanceTicks = getMeanGridDistance(project, notes);
+  const saveNotes = (changedNotes: NoteEvent[]) =>
+    editor.song.applyEdit((song) => upsertNotes(song, track.id, changedNotes));
+  return (
+    <Dialog
+      title="Quantize"
+      message={`${formatCount(notes.length, selectedNotes.length > 0 ? 'selected note' : 'note')} on ${track.name}`}
+      buttons={[{ label: 'Done', variant: 'secondary', onPress: onClose }]}
+    >
+      <QuantizeGridRow editor={editor} label="Grid" />
+      <View style={[layout.inset, styles.controls]}>
+        <Slider
+          label="Strength"
+          value={strength}
+          min={0}
+          max={1}
+          step={0.05}
+          formatValue={formatPercent}
+          onChange={(quantizeStrength) => updateGrid(editor, { quantizeStrength })}
+        />
+        <AppText role="status" variant="footnote" color="secondaryText" isCentered>
+          {describeDistance(project, notes.length, distanceTicks)}
+        </AppText>
+        <View style={layout.row}>
+          <Button
+            label="Unquantize"
+            variant="secondary"
+            disabled={notes.every((note) => note.tick === note.origTick)}
+            onPress={() => saveNotes(unquantizeNotes(notes))}
+            style={layout.fill}
+          />
+          <Button
+            label="Quantize"
+            disabled={distanceTicks * strength === 0}
+            onPress={() => saveNotes(quantizeNotes(project, notes, strength))}
+            style={layout.fill}
+          />
+        </View>
+      </View>
+    </Dialog>
+  );
+}
+
+export function showQuantizeDialog(editor: ProjectEditor): void {
+  void presentDialog((close) => <QuantizeDialog editor={editor} onClose={() => close(null)} />);
+}
+
+const styles = StyleSheet.create({ controls: { gap: 10 } });

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+
+import type { ProjectEditor } from '@/src/actions/projectEditor';
+import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { ListSection } from '@/src/components/ListSection';
+import { OptionGroup } from '@/src/components/OptionGroup';
+import { Pill } from '@/src/components/Pill';
+import { Slider } from '@/src/components/Slider';
+import { useEditor } from '@/src/hooks/useEditor';
+import { MAX_SWING, MIN_SWING } from '@/src/model/limits';
+import { QUANTIZE_GRIDS } from '@/src/model/project';
+import { layout } from '@/src/theme/layout';
+
+import { formatGrid, useProjectSettings } from '../project/ProjectSettingRows';
+import { showPanel } from '../project/showPanel';
+import { showQuantizeDialog } from './QuantizeDialog';
+
+const formatSwing = (swing: number) => `${Math.round(swing)}%`;
+const SWING_PRESETS = [50, 54, 58, 62, 66, 71].map((value) => ({ value, label: String(value) }));
+
+function SwingSettings({ editor }: { editor: ProjectEditor }) {
+  const [project, changeProject] = useProjectSettings(editor);
+  return (
+    <ListSection
+      footer={`Delays every second ${project.swingGrid} step on all tracks. 50% is straight and 66% is a triplet feel.`}
+    >
+      <View style={layout.inset}>
+        <Slider
+          label="Swing"
+          value={project.swing}
+          min={MIN_SWING}
+          max={MAX_SWING}
+          step={1}
+          formatValue={formatSwing}
+          onChange={(swing) => changeProject({ swing }, 'swing')}
+          onChangeEnd={editor.song.endMerge}
+        />
+        <OptionGroup
+          label="Swing presets"
+          isStretched
+          options={SWING_PRESETS}
+          value={project.swing}
+          onChange={(swing) => changeProject({ swing })}
+        />
+      </View>
+    </ListSection>
+  );
+}
+
+/** The grid, swing and quantize pills. */
+export function TimingControls() {
+  const editor = useEditor();
+  const [project, changeProject] = useProjectSettings(editor);
+  const showGridMenu = () =>
+    showActionMenu(
+      'Grid',
+      QUANTIZE_GRIDS.map((quantize) => ({
+        label: formatGrid(quantize),
+        isChecked: quantize === project.quantize,
+        onSelect: () => changeProject({ quantize }),
+      })),
+    );
+  return (
+    <>
+      <Pill
+        label={formatGrid(project.quantize)}
+        aria-label={`Grid: ${formatGrid(project.quantize)}`}
+        onPress={showGridMenu}
+      />
+      <Pill
+        label={`Swing ${formatSwing(project.swing)}`}
+        onPress={() => showPanel('Swing', <SwingSettings editor={editor} />)}
+        style={layout.shrink}
+      />
+      <Pill label="Quantize" onPress={() => showQuantizeDialog(editor)} style={layout.shrink} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ProjectEditor } from '@/src/actions/projectEditor';
+import { MAX_VELOCITY } from '@/src/model/limits';
+import type { NoteEvent } from '@/src/model/project';
+import type { Song } from '@/src/model/song';
+import { getStep, listSteps } from '@/src/sequencing/gridSteps';
+import { getStepNotes } from '@/src/sequencing/noteEdits';
+import { patchState } from '@/src/utils/store';
+
+import type { GridGeometry, Point } from './gridGeometry';
+import type { GridPosition } from './gridState';
+
+const AUDITION_MS = 200;
+
+/** What the note grid shows at the time of a touch event. */
+export interface GridView {
+  editor: ProjectEditor;
+  geometry: GridGeometry;
+  /** The notes on the visible rows that overlap the visible steps, ordered by tick. */
+  visibleNotes: readonly NoteEvent[];
+}
+
+export interface GridDrag {
+  /** `momentum` keeps scrolling after the release; `edge` scrolls while the finger is outside the cells. */
+  scrolling?: 'momentum' | 'edge';
+  updateDrag(point: Point, view: GridView): void;
+  finishDrag?(): void;
+}
+
+/** Edits the selected track. All edits of one touch are one undo step. */
+export function editTrack(
+  { song, getSelectedTrack }: ProjectEditor,
+  edit: (song: Song, trackId: string) => Song,
+): void {
+  song.applyEdit((current) => edit(current, getSelectedTrack().id), 'grid-touch');
+}
+
+export function getPadIndex({ rowPads }: GridGeometry, { row }: GridPosition): number {
+  return rowPads[Math.floor(row)];
+}
+
+/** Returns the notes at `point`: the topmost drawn there with any on its tick, or else those of the step. */
+export function findNotes({ geometry, visibleNotes }: GridView, point: Point): NoteEvent[] {
+  const position = geometry.getPosition(point);
+  const padIndex = getPadIndex(geometry, position);
+  const padNotes = visibleNotes.filter((note) => note.padIndex === padIndex);
+  const drawnNote = padNotes.findLast(
+    (note) => note.tick <= position.tick && position.tick < geometry.getDrawnEndTick(note),
+  );
+  if (drawnNote) return padNotes.filter((note) => note.tick === drawnNote.tick);
+  const { project } = geometry;
+  return project.quantize === 'off' ? [] : getStepNotes(project, padNotes, getStep(project, position.tick).startTick);
+}
+
+/** Returns the start of every step from one point to another, so that a fast drag skips none. */
+export function listCrossedSteps(geometry: GridGeometry, ...points: [Point, Point]): number[] {
+  const ticks = points.map((point) => geometry.getPosition(point).tick);
+  const range = { startTick: Math.min(...ticks), endTick: getStep(geometry.project, Math.max(...ticks)).endTick };
+  return listSteps(geometry.project, range).map((step) => step.startTick);
+}
+
+/** Selects a pad and, unless the song is playing, sounds it briefly. */
+export function auditionPad(editor: ProjectEditor, padIndex: number, velocity = MAX_VELOCITY): void {
+  patchState(editor.selection, { padIndex });
+  if (!editor.transport.getState().isPlaying) setTimeout(editor.triggerPad(padIndex, velocity), AUDITION_MS);
+}

@@ -1,0 +1,97 @@
+import type { NoteEvent } from '@/src/model/project';
+import { getMoveDelta, moveNote, overwriteNotes, resizeNotes, upsertNotes } from '@/src/sequencing/noteEdits';
+import { findFirstNoteIndex } from '@/src/sequencing/notes';
+import { clamp } from '@/src/utils/math';
+
+import type { Point } from './gridGeometry';
+import { getGridNotes, getSelectedNotes, selectNotes, updateGrid, type GridPosition } from './gridState';
+import { editTrack, findNotes, getPadIndex, type GridDrag, type GridView } from './gridTouches';
+
+/** The touch area of a resize handle, from the end of its note. */
+const HANDLE_INNER_WIDTH = 8;
+const HANDLE_OUTER_WIDTH = 24;
+
+const hasSameShape = (first: NoteEvent, second: NoteEvent) =>
+  first.tick === second.tick && first.padIndex === second.padIndex && first.durationTicks === second.durationTicks;
+
+/** Replaces `notes` with the result of `transformNotes` as the finger moves. Covered notes are removed only on release. */
+function startTransformDrag(
+  { editor }: GridView,
+  notes: NoteEvent[],
+  transformNotes: (position: GridPosition) => NoteEvent[],
+): GridDrag {
+  let currentNotes = notes;
+  return {
+    scrolling: 'edge',
+    updateDrag(point, { geometry }) {
+      const nextNotes = transformNotes(geometry.getPosition(point));
+      if (nextNotes.every((note, index) => hasSameShape(note, currentNotes[index]))) return;
+      currentNotes = nextNotes;
+      editTrack(editor, (song, trackId) => upsertNotes(song, trackId, nextNotes));
+    },
+    finishDrag() {
+      if (currentNotes !== notes) editTrack(editor, (song, trackId) => overwriteNotes(song, trackId, currentNotes));
+    },
+  };
+}
+
+function startMoveDrag(view: GridView, origin: GridPosition, notes: NoteEvent[]): GridDrag {
+  const { project, rowPads } = view.geometry;
+  const rows = notes.map((note) => rowPads.indexOf(note.padIndex));
+  const distinctRows = [...new Set(rows)];
+  return startTransformDrag(view, notes, ({ tick, row }) => {
+    const deltaTicks = getMoveDelta(project, notes, tick - origin.tick);
+    const deltaRows = clamp(
+      Math.floor(row) - Math.floor(origin.row),
+      -Math.min(...distinctRows),
+      rowPads.length - 1 - Math.max(...distinctRows),
+    );
+    return notes.map((note, index) => moveNote(project, note, deltaTicks, rowPads[rows[index] + deltaRows]));
+  });
+}
+
+function startBoxDrag({ editor, geometry: initialGeometry }: GridView, origin: GridPosition): GridDrag {
+  return {
+    scrolling: 'edge',
+    updateDrag(point, { geometry }) {
+      const position = geometry.getPosition(point);
+      const rows = [origin.row, position.row].map(Math.floor);
+      const padIndexes = new Set(geometry.rowPads.slice(Math.min(...rows), Math.max(...rows) + 1));
+      const startTick = Math.min(origin.tick, position.tick);
+      const notes = getGridNotes(editor);
+      const candidates = notes.slice(0, findFirstNoteIndex(notes, Math.max(origin.tick, position.tick)));
+      selectNotes(
+        editor,
+        candidates.filter((note) => padIndexes.has(note.padIndex) && initialGeometry.getDrawnEndTick(note) > startTick),
+      );
+      updateGrid(editor, { selectionBox: [origin, position] });
+    },
+    finishDrag: () => updateGrid(editor, { selectionBox: null }),
+  };
+}
+
+/** Resizes from the handle of a selected note, moves from a note, and draws a selection box from anywhere else. */
+export function startSelectionDrag(view: GridView, start: Point): GridDrag {
+  const { editor, geometry } = view;
+  const origin = geometry.getPosition(start);
+  const selectedNotes = getSelectedNotes(editor);
+  const touchedNotes = findNotes(view, start);
+  const isOnSelectedNote = selectedNotes.includes(touchedNotes[0]);
+  const resizedNote = (isOnSelectedNote ? touchedNotes : selectedNotes).find((note) => {
+    const endX = geometry.getX(geometry.getDrawnEndTick(note));
+    const innerWidth = Math.min(HANDLE_INNER_WIDTH, (endX - geometry.getX(note.tick)) / 4);
+    const outerWidth = touchedNotes.length > 0 ? HANDLE_INNER_WIDTH : HANDLE_OUTER_WIDTH;
+    return (
+      note.padIndex === getPadIndex(geometry, origin) && start.x >= endX - innerWidth && start.x <= endX + outerWidth
+    );
+  });
+  if (resizedNote) {
+    const grabOffsetTicks = geometry.getDrawnEndTick(resizedNote) - origin.tick;
+    return startTransformDrag(view, selectedNotes, ({ tick }) =>
+      resizeNotes(geometry.project, selectedNotes, resizedNote, tick + grabOffsetTicks),
+    );
+  }
+  if (touchedNotes.length === 0) return startBoxDrag(view, origin);
+  if (!isOnSelectedNote) selectNotes(editor, touchedNotes);
+  return startMoveDrag(view, origin, isOnSelectedNote ? selectedNotes : touchedNotes);
+}

@@ -1,0 +1,131 @@
+import { useMemo, useRef, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
+import { getStep } from '@/src/sequencing/gridSteps';
+import { clamp } from '@/src/utils/math';
+
+import { handleGridTap, startGridDrag } from './gridActions';
+import { LABEL_WIDTH, RULER_HEIGHT, type GridGeometry, type Point } from './gridGeometry';
+import { getGridStore, MAX_ZOOM, MIN_ZOOM, suspendFollowing, updateGrid, type GridState } from './gridState';
+import type { GridDrag, GridView } from './gridTouches';
+
+/** A touch that moves less than this is a tap. */
+const TAP_DISTANCE = 10;
+/** A released swipe travels as far as it would in this time at its last speed. */
+const MOMENTUM_SECONDS = 0.2;
+/** The part of the remaining distance that the momentum covers per frame. */
+const MOMENTUM_EASING = 0.2;
+const MAX_EDGE_SCROLL_POINTS = 8;
+
+type TouchPhase = 'down' | 'tap' | 'move' | 'release' | 'pinchStart' | 'pinch';
+type GridTouchEvent = Point & { velocityX?: number; velocityY?: number; scale?: number };
+type Scroll = Pick<GridState, 'scrollTick' | 'scrollRow'>;
+
+interface ActiveTouch {
+  start: Point;
+  point: Point;
+  initialGeometry: GridGeometry;
+  initialZoom: number;
+  drag?: GridDrag;
+}
+
+function createGridGesture(dispatchEvent: (phase: TouchPhase, event: GridTouchEvent) => void) {
+  return Gesture.Race(
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onStart(({ focalX, focalY }) => dispatchEvent('pinchStart', { x: focalX, y: focalY }))
+      .onUpdate(({ focalX, focalY, scale }) => dispatchEvent('pinch', { x: focalX, y: focalY, scale })),
+    Gesture.Pan()
+      .runOnJS(true)
+      .maxPointers(1)
+      .minDistance(TAP_DISTANCE)
+      .onBegin((event) => dispatchEvent('down', event))
+      .onStart((event) => dispatchEvent('move', event))
+      .onUpdate((event) => dispatchEvent('move', event))
+      .onEnd((event) => dispatchEvent('release', event)),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(TAP_DISTANCE)
+      .maxDuration(2000)
+      .onStart((event) => dispatchEvent('tap', event)),
+  );
+}
+
+/** Returns where a swipe comes to rest, on a whole step and row. An axis that the swipe did not move stays. */
+function getRestingScroll(
+  initialGeometry: GridGeometry,
+  scroll: Scroll,
+  { velocityX = 0, velocityY = 0 }: GridTouchEvent,
+): Scroll {
+  const { project, scrollTick, scrollRow, tickWidth, rowHeight, stepTicks } = initialGeometry;
+  const tick = scroll.scrollTick - (scroll.scrollTick === scrollTick ? 0 : (velocityX * MOMENTUM_SECONDS) / tickWidth);
+  const row = scroll.scrollRow + (scroll.scrollRow === scrollRow ? 0 : (velocityY * MOMENTUM_SECONDS) / rowHeight);
+  return initialGeometry.clampScroll({ tick: getStep(project, tick + stepTicks / 2).startTick, row: Math.round(row) });
+}
+
+/** Returns the tap, drag and pinch gesture of the note grid. */
+export function useGridGesture(view: GridView) {
+  const { editor, geometry } = view;
+  const { playHaptic } = useApplication();
+  const touch = useRef<ActiveTouch | null>(null);
+  const [animation, setAnimation] = useState<Scroll | 'edge' | null>(null);
+
+  const dispatchEvent = useStableCallback((phase: TouchPhase, event: GridTouchEvent) => {
+    const point = { x: event.x - LABEL_WIDTH, y: event.y - RULER_HEIGHT };
+    const state = getGridStore(editor).getState();
+    if (phase === 'down' || phase === 'pinchStart') {
+      touch.current = { start: point, point, initialGeometry: geometry, initialZoom: state.zoom };
+      setAnimation(null);
+      suspendFollowing(editor);
+    }
+    if (!touch.current) return;
+    const { start, initialGeometry, initialZoom, drag } = touch.current;
+    if (phase === 'tap') {
+      playHaptic('light');
+      handleGridTap(view, start);
+      editor.song.endMerge();
+    } else if (phase === 'move') {
+      const activeDrag = drag ?? startGridDrag(view, start);
+      touch.current = { ...touch.current, point, drag: activeDrag };
+      if (activeDrag.scrolling === 'edge') setAnimation('edge');
+      activeDrag.updateDrag(point, view);
+    } else if (phase === 'release') {
+      drag?.finishDrag?.();
+      editor.song.endMerge();
+      setAnimation(drag?.scrolling === 'momentum' ? getRestingScroll(initialGeometry, state, event) : null);
+    } else if (phase === 'pinch') {
+      const zoom = clamp(initialZoom * (event.scale ?? 1), MIN_ZOOM, MAX_ZOOM);
+      const focalTicks = start.x / initialGeometry.tickWidth;
+      updateGrid(editor, { zoom, scrollTick: initialGeometry.scrollTick + focalTicks * (1 - initialZoom / zoom) });
+    }
+  });
+
+  function scrollAtEdge({ point, drag }: ActiveTouch) {
+    const getOvershoot = (value: number, size: number) =>
+      clamp((clamp(value, 0, size) - value) / 2, -MAX_EDGE_SCROLL_POINTS, MAX_EDGE_SCROLL_POINTS);
+    const offset = { x: getOvershoot(point.x, geometry.width), y: getOvershoot(point.y, geometry.height) };
+    if (offset.x === 0 && offset.y === 0) return;
+    drag?.updateDrag(point, view);
+    updateGrid(editor, geometry.getDraggedScroll(offset));
+  }
+
+  function scrollToward(target: Scroll) {
+    const x = -geometry.getX(target.scrollTick) * MOMENTUM_EASING;
+    const y = (geometry.height - geometry.getY(target.scrollRow)) * MOMENTUM_EASING;
+    const scroll = geometry.getDraggedScroll({ x, y });
+    const isAtRest =
+      Math.hypot(geometry.getX(scroll.scrollTick), geometry.height - geometry.getY(scroll.scrollRow)) < 0.3;
+    updateGrid(editor, isAtRest ? target : scroll);
+    if (isAtRest) setAnimation(null);
+  }
+
+  useAnimationFrames(animation !== null, () => {
+    if (animation === 'edge' && touch.current) scrollAtEdge(touch.current);
+    else if (animation && animation !== 'edge') scrollToward(animation);
+  });
+
+  return useMemo(() => createGridGesture(dispatchEvent), [dispatchEvent]);
+}
