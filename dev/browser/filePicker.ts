@@ -5,7 +5,7 @@ import { withResource } from '@/src/utils/tasks';
 
 const CHUNK_BYTES = 2 ** 23;
 
-function showFileDialog(attributes: { multiple: boolean }): Promise<File[]> {
+function showFileDialog(attributes: { multiple: boolean } | { webkitdirectory: true }): Promise<File[]> {
   const input: HTMLInputElement = Object.assign(
     document.createElement('input'),
     { type: 'file', hidden: true },
@@ -29,6 +29,19 @@ function copyFile(fileSystem: FileSystem, file: File, path: string): Promise<voi
 
 export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
   return {
+    async pickDirectory() {
+      const files = await showFileDialog({ webkitdirectory: true });
+      if (files.length === 0) return null;
+      const [name] = files[0].webkitRelativePath.split('/');
+      const listFiles = () =>
+        files.map((file) => ({
+          relativePath: file.webkitRelativePath.slice(name.length + 1),
+          byteCount: file.size,
+          copyTo: (targetPath: string) => copyFile(fileSystem, file, targetPath),
+        }));
+      return { name, listFiles };
+    },
+
     async pickFiles({ targetDirectory, allowsMultiple }) {
       const pickedFiles: PickedFile[] = [];
       for (const file of await showFileDialog({ multiple: allowsMultiple })) {

@@ -1,20 +1,75 @@
-import { basename, resolve } from 'node:path';
+import { statSync } from 'node:fs';
+import { basename, dirname, resolve } from 'node:path';
 
-import { importAudioFile } from '@/src/actions/importAudio';
-import { writeUnpackedArchive } from '@/src/actions/unpackedArchive';
-import { createKit } from '@/src/model/kit';
-import { createSamplePad } from '@/src/model/pad';
-import { createSong } from '@/src/model/song';
+import { importMidiAsSong } from '@/src/actions/importMidi';
+import { importKitSource } from '@/src/actions/kits/importKits';
+import { detectFileKind, listImportSource, type ImportSource } from '@/src/actions/kits/importSources';
+import { restoreProjectBackup } from '@/src/actions/projectBackup';
+import { findUnpackedArchive, readUnpackedArchive, writeUnpackedArchive } from '@/src/actions/unpackedArchive';
+import { createSong, type Song } from '@/src/model/song';
+import type { PickedFile } from '@/src/platform/fileExchange';
+import { withExtractedArchive } from '@/src/storage/extractArchive';
+import type { Library } from '@/src/storage/library';
+import { UserError } from '@/src/utils/errors';
+import { getBaseName } from '@/src/utils/fileNames';
 
 import type { Command } from './command';
 
+const KEEP_POSITIONS_FLAG = '--keep-pad-positions';
+
+/** Every field other than `song` goes into `report.json`. */
+type ImportResult = { song: Song } & Record<string, unknown>;
+
+/** The project plays the first kit and holds the others. The report is the first kit's, with every kit's under `kits`. */
+async function importSource(library: Library, source: ImportSource, keepsPadPositions: boolean): Promise<ImportResult> {
+  const imports = await importKitSource(library, source, { keepsPadPositions });
+  const kits = imports.map(({ kit }) => kit);
+  return {
+    song: { ...createSong(kits[0].name, kits[0]), kits },
+    ...imports[0].report,
+    missingSampleNames: [...new Set(imports.flatMap(({ report }) => report.missingSampleNames))],
+    ...(kits.length > 1 && { kits: imports.map(({ kit, report }) => ({ name: kit.name, ...report })) }),
+  };
+}
+
+async function listSiblingFiles({ fileSystem }: Library, path: string): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  for (const { name } of await fileSystem.listDirectory(dirname(path))) {
+    const siblingPath = resolve(dirname(path), name);
+    if (await fileSystem.hasFile(siblingPath)) files.push({ name, path: siblingPath });
+  }
+  return files;
+}
+
+async function importPath(library: Library, path: string, keepsPadPositions: boolean): Promise<ImportResult> {
+  async function importDirectory(directory: string, name: string): Promise<ImportResult> {
+    const archiveDirectory = await findUnpackedArchive(library, directory);
+    if (archiveDirectory !== null) return readUnpackedArchive(library, archiveDirectory);
+    return importSource(library, await listImportSource(library.fileSystem, directory, name), keepsPadPositions);
+  }
+
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats) throw new UserError('missing-input', `${path} does not exist.`);
+  if (stats.isDirectory()) return importDirectory(path, basename(path));
+  const file = { name: basename(path), path };
+  const name = getBaseName(file.name);
+  const kind = await detectFileKind(library.fileSystem, file);
+  if (kind === 'backup') return restoreProjectBackup(library, file);
+  if (kind === 'zip') return withExtractedArchive(library, file, {}, (directory) => importDirectory(directory, name));
+  if (kind === 'midi')
+    return importMidiAsSong(library, file).then(({ song, report }) => ({ song, missingSampleNames: [], ...report }));
+  const optionalFiles = kind === 'program' ? await listSiblingFiles(library, path) : [];
+  return importSource(library, { name, files: [file], optionalFiles }, keepsPadPositions);
+}
+
 export const importCommand: Command = {
-  parameters: ['<inputPath>', '<outputDirectory>'],
+  parameters: ['<inputPath>', '<outputDirectory>', `[${KEEP_POSITIONS_FLAG}]`],
   getOutputDirectory: ([, outputDirectory]) => outputDirectory,
-  async runCommand(library, stagingDirectory, [inputPath]) {
-    const sample = await importAudioFile(library, { name: basename(inputPath), path: resolve(inputPath) });
-    const song = createSong(sample.name, createKit(sample.name, 'imported', [createSamplePad(0, sample)]));
+  async runCommand(library, stagingDirectory, [inputPath, , flag]) {
+    if (flag !== undefined && flag !== KEEP_POSITIONS_FLAG)
+      throw new UserError('usage', `Unknown option ${flag}; expected ${KEEP_POSITIONS_FLAG}.`);
+    const { song, ...report } = await importPath(library, resolve(inputPath), flag === KEEP_POSITIONS_FLAG);
     await writeUnpackedArchive(library, song, stagingDirectory);
-    await library.fileSystem.writeText(`${stagingDirectory}/report.json`, JSON.stringify({ missingSampleNames: [] }));
+    await library.fileSystem.writeText(`${stagingDirectory}/report.json`, JSON.stringify(report, null, 2));
   },
 };

@@ -11,12 +11,16 @@ import { createNodeServices } from '../node/createNodeServices';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
 import type { Command } from './command';
 import { exportCommand } from './exportCommand';
+import { exportKitCommand } from './exportKitCommand';
+import { exportMidiCommand } from './exportMidiCommand';
 import { importCommand } from './importCommand';
 
 const STAGING_DIRECTORY = 'output';
 const COMMANDS = new Map<string, Command>([
   ['export', exportCommand],
   ['import', importCommand],
+  ['export-midi', exportMidiCommand],
+  ['export-kit', exportKitCommand],
 ]);
 
 function getUsage(): string {

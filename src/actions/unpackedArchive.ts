@@ -1,30 +1,31 @@
-import { archiveManifestSchema, convertManifestToSong, convertSongToManifest } from '@/src/model/archive';
+import { isSystemFile } from '@/src/formats/fileKind';
+import { convertManifestToSong, convertSongToManifest } from '@/src/model/archive';
 import { getSampleIds } from '@/src/model/kit';
 import { copySong, type Song } from '@/src/model/song';
-import { parseOrRefuse } from '@/src/model/validation';
-import { writeWavFile } from '@/src/storage/audioFiles';
+import {
+  ARCHIVE_MANIFEST_NAME,
+  hasArchiveManifest,
+  readArchiveManifest,
+  writeArchiveManifest,
+} from '@/src/storage/archiveManifest';
+import { copyFile } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
-import { UserError } from '@/src/utils/errors';
+import { splitPath } from '@/src/utils/fileNames';
 import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
 
 import { importAudioFile, withSampleRollback } from './importAudio';
 
 /* An unpacked `.chopwax` archive is a directory with `manifest.json` and `samples/`. */
 
-export const ARCHIVE_MANIFEST_NAME = 'manifest.json';
-const DAMAGED_MESSAGE = 'This project backup is damaged.';
-
-async function readArchiveManifest({ fileSystem }: Library, directory: string) {
-  const path = `${directory}/${ARCHIVE_MANIFEST_NAME}`;
-  if (!(await fileSystem.hasFile(path)))
-    throw new UserError('damaged-archive', `This isn’t a Chopwax project: it has no ${ARCHIVE_MANIFEST_NAME}.`);
-  let json: unknown;
-  try {
-    json = JSON.parse((await fileSystem.readText(path)).trim());
-  } catch (cause) {
-    throw new UserError('damaged-archive', `${DAMAGED_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`, { cause });
-  }
-  return parseOrRefuse(archiveManifestSchema, json, 'damaged-archive', DAMAGED_MESSAGE);
+/** Returns `directory`, or its only subdirectory as in an archive that was zipped again, if that holds a project. */
+export async function findUnpackedArchive({ fileSystem }: Library, directory: string): Promise<string | null> {
+  if (await hasArchiveManifest(fileSystem, directory)) return directory;
+  const subdirectories = (await fileSystem.listDirectory(directory))
+    .filter(({ name, isDirectory }) => isDirectory && !isSystemFile(`${name}/${ARCHIVE_MANIFEST_NAME}`))
+    .map(({ name }) => `${directory}/${name}`);
+  return subdirectories.length === 1 && (await hasArchiveManifest(fileSystem, subdirectories[0]))
+    ? subdirectories[0]
+    : null;
 }
 
 /**
@@ -32,45 +33,54 @@ async function readArchiveManifest({ fileSystem }: Library, directory: string) {
  * Layers whose sample file is absent keep their reference, which export reports as a missing sample.
  */
 export async function readUnpackedArchive(library: Library, directory: string, task: TaskOptions = {}) {
-  const manifest = await readArchiveManifest(library, directory);
+  const manifest = await readArchiveManifest(library.fileSystem, directory, task.signal);
+  const song = await convertManifestToSong(manifest);
   const newSampleIds = new Map<string, string>();
   const missingSampleNames: string[] = [];
   await withSampleRollback(library, async (transaction) => {
+    const sampleIdsByPath = new Map<string, string>();
     for (const [index, { id, name, source, filePath }] of manifest.samples.entries()) {
-      const path = `${directory}/${filePath}`;
+      const path = [directory, ...splitPath(filePath)].join('/');
       if (await library.fileSystem.hasFile(path)) {
         const subtask = createSubtask(task, index, manifest.samples.length);
-        newSampleIds.set(id, (await importAudioFile(transaction, { name, path }, subtask, { name, source })).id);
+        const newId =
+          sampleIdsByPath.get(path) ??
+          (await importAudioFile(transaction, { name, path }, subtask, { name, source })).id;
+        sampleIdsByPath.set(path, newId);
+        newSampleIds.set(id, newId);
       } else {
         missingSampleNames.push(name);
       }
     }
   });
-  const kits = manifest.kits.map((kit) => ({
+  const kits = song.kits.map((kit) => ({
     ...kit,
     pads: kit.pads.map((pad) => ({
       ...pad,
       layers: pad.layers.map((layer) => ({ ...layer, sampleId: newSampleIds.get(layer.sampleId) ?? layer.sampleId })),
     })),
   }));
-  return { song: copySong(convertManifestToSong({ ...manifest, kits }), manifest.project.name), missingSampleNames };
+  return { song: copySong({ ...song, kits }, song.project.name), missingSampleNames };
 }
 
+/** A sample whose file is absent is listed in the manifest and in the result, so that the rest can still be backed up. */
 export async function writeUnpackedArchive(
-  library: Library,
+  { fileSystem, samples }: Library,
   song: Song,
   directory: string,
   task: TaskOptions = {},
-): Promise<void> {
+) {
   const sampleIds = getSampleIds(song.kits);
-  await library.samples.loadItems(sampleIds);
-  const samples = sampleIds.flatMap((id) => library.samples.getState().items.get(id) ?? []);
-  const manifest = convertSongToManifest(song, samples);
-  for (const [index, sample] of samples.entries()) {
-    const path = `${directory}/${manifest.samples[index].filePath}`;
-    await library.samples.withAudio(sample, sample.sampleRate, (source) =>
-      writeWavFile(library.fileSystem, path, source, createSubtask(task, index, samples.length)),
-    );
+  await samples.loadItems(sampleIds);
+  const usedSamples = sampleIds.flatMap((id) => samples.getState().items.get(id) ?? []);
+  const manifest = convertSongToManifest(song, usedSamples);
+  const missingSampleNames: string[] = [];
+  await writeArchiveManifest(fileSystem, directory, manifest, task.signal);
+  for (const [index, { name, filePath }] of usedSamples.entries()) {
+    const targetPath = `${directory}/${manifest.samples[index].filePath}`;
+    if (await fileSystem.hasFile(filePath))
+      await copyFile(fileSystem, filePath, targetPath, createSubtask(task, index, usedSamples.length));
+    else missingSampleNames.push(name);
   }
-  await library.fileSystem.writeText(`${directory}/${ARCHIVE_MANIFEST_NAME}`, JSON.stringify(manifest));
+  return { missingSampleNames };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isContainedPath } from '@/src/utils/fileNames';
+import { yieldIfDue } from '@/src/utils/tasks';
 
 import { kitSchema } from './kit';
 import { MAX_TRACK_COUNT } from './limits';
@@ -8,7 +9,9 @@ import { noteEventSchema, projectSchema, trackSchema, type NoteEvent } from './p
 import { sampleSchema, type Sample } from './sample';
 import { createTrack, getTrackNotes, hasValidKitReferences, type Song } from './song';
 
-/** `manifest.json` of a `.chopwax` archive. */
+const NOTES_PER_YIELD = 2000;
+
+/** `manifest.json` of a `.chopwax` archive. `readArchiveManifest` also checks the `trackId` of each note. */
 export const archiveManifestSchema = z
   .object({
     schemaVersion: z.literal(1),
@@ -21,17 +24,25 @@ export const archiveManifestSchema = z
     ),
   })
   .refine(hasValidKitReferences, 'kitId must refer to an entry of kits')
-  .refine(({ tracks, noteEvents }) => {
-    const trackIds = new Set(tracks.map((track) => track.id));
-    return trackIds.size === tracks.length && noteEvents.every((note) => trackIds.has(note.trackId));
-  }, 'trackId must refer to exactly one entry of tracks');
+  .refine(({ tracks }) => new Set(tracks.map((track) => track.id)).size === tracks.length, 'track ids must be unique');
 
 export type ArchiveManifest = z.infer<typeof archiveManifestSchema>;
 
-export function convertManifestToSong({ project, kits, tracks, noteEvents }: ArchiveManifest): Song {
+export async function convertManifestToSong({ project, kits, tracks, noteEvents }: ArchiveManifest): Promise<Song> {
   const notesByTrackId: Record<string, NoteEvent[]> = {};
-  for (const note of noteEvents) (notesByTrackId[note.trackId] ??= []).push(note);
-  for (const notes of Object.values(notesByTrackId)) notes.sort((first, second) => first.tick - second.tick);
+  const unorderedLists = new Set<NoteEvent[]>();
+  for (let startIndex = 0; startIndex < noteEvents.length; startIndex += NOTES_PER_YIELD) {
+    for (const note of noteEvents.slice(startIndex, startIndex + NOTES_PER_YIELD)) {
+      const notes = (notesByTrackId[note.trackId] ??= []);
+      if (notes.length > 0 && notes[notes.length - 1].tick > note.tick) unorderedLists.add(notes);
+      notes.push(note);
+    }
+    await yieldIfDue();
+  }
+  for (const notes of unorderedLists) {
+    notes.sort((first, second) => first.tick - second.tick);
+    await yieldIfDue();
+  }
   const orderedTracks = [...tracks].sort((first, second) => first.number - second.number);
   return { project, kits, tracks: tracks.length > 0 ? orderedTracks : [createTrack(project, 1)], notesByTrackId };
 }
@@ -42,7 +53,7 @@ export function convertSongToManifest(song: Song, samples: readonly Sample[]): A
     project: song.project,
     kits: [...song.kits],
     tracks: [...song.tracks],
-    noteEvents: song.tracks.flatMap((track) => getTrackNotes(song, track.id)),
+    noteEvents: ([] as NoteEvent[]).concat(...song.tracks.map((track) => getTrackNotes(song, track.id))),
     samples: samples.map((sample) => ({ ...sample, filePath: `samples/${sample.id}.wav` })),
   };
 }

@@ -19,7 +19,24 @@ export function getPickedFilePath(targetDirectory: string, index: number, name: 
   return `${targetDirectory}/${sanitizeFileName(`${index}.${splitExtension(name).extension}`)}`;
 }
 
+/** A file outside the app's storage. */
+export interface ExternalFile {
+  /** Relative to the picked directory, with `/` as the separator. */
+  relativePath: string;
+  byteCount: number;
+  /** `targetPath` is storage-relative. */
+  copyTo(targetPath: string): Promise<void>;
+}
+
+export interface PickedDirectory {
+  name: string;
+  /** Lists all files below the directory, lazily, so that a caller can stop at a limit. */
+  listFiles(): Iterable<ExternalFile>;
+}
+
 export interface FilePicker {
+  /** Returns null if the user cancels. */
+  pickDirectory(): Promise<PickedDirectory | null>;
   /** Returns no files if the user cancels. Any type can be picked, since importers identify files by content. */
   pickFiles(options: PickOptions): Promise<PickedFile[]>;
 }

@@ -1,8 +1,10 @@
 import type { FileSystem } from '@/src/platform/fileSystem';
-import { withResource } from '@/src/utils/tasks';
+import { withResource, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
 import { TEMPORARY_DIRECTORY } from './paths';
+
+const COPY_CHUNK_BYTES = 2 ** 20;
 
 export function readFileBytes(fileSystem: FileSystem, path: string): Promise<Uint8Array> {
   return withResource(fileSystem.openReader(path), (reader) => reader.readBytes(0, reader.byteCount));
@@ -10,6 +12,37 @@ export function readFileBytes(fileSystem: FileSystem, path: string): Promise<Uin
 
 export function writeFileBytes(fileSystem: FileSystem, path: string, bytes: Uint8Array): Promise<void> {
   return withResource(fileSystem.openWriter(path), (writer) => writer.writeBytes(bytes, 0));
+}
+
+export function copyFile(
+  fileSystem: FileSystem,
+  sourcePath: string,
+  targetPath: string,
+  task: TaskOptions,
+): Promise<void> {
+  return withResource(fileSystem.openReader(sourcePath), (reader) =>
+    withResource(fileSystem.openWriter(targetPath), async (writer) => {
+      for (let offset = 0; offset < reader.byteCount; offset += COPY_CHUNK_BYTES) {
+        await yieldIfDue(task.signal);
+        await writer.writeBytes(await reader.readBytes(offset, COPY_CHUNK_BYTES), offset);
+        task.onProgress?.(Math.min(1, (offset + COPY_CHUNK_BYTES) / reader.byteCount));
+      }
+    }),
+  );
+}
+
+/** Runs `operation`, which writes to `path`, and deletes `path` if it fails. */
+export async function withCleanupOnFailure(
+  fileSystem: FileSystem,
+  path: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  try {
+    await operation();
+  } catch (error) {
+    await fileSystem.deletePath(path);
+    throw error;
+  }
 }
 
 /** Passes `operation` an unused path, for a file or a directory, and deletes that path afterwards. */
@@ -50,6 +83,7 @@ export async function resetShareDirectory(fileSystem: FileSystem): Promise<strin
 /** Returns the paths, relative to `directory`, of all files below it. */
 export async function listFilesRecursively(fileSystem: FileSystem, directory: string): Promise<string[]> {
   const paths: string[] = [];
+  await yieldIfDue();
   for (const { name, isDirectory } of await fileSystem.listDirectory(directory)) {
     if (!isDirectory) paths.push(name);
     else

@@ -1,4 +1,4 @@
-import { foldCase } from './text';
+import { compareNaturally, foldCase } from './text';
 
 const RESERVED_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\s*(\.|$))/i;
 
@@ -7,6 +7,28 @@ export function splitExtension(fileName: string): { baseName: string; extension:
   return dotIndex > 0
     ? { baseName: fileName.slice(0, dotIndex), extension: fileName.slice(dotIndex + 1).toLowerCase() }
     : { baseName: fileName, extension: '' };
+}
+
+/** Returns `path` up to and including its last `/`. */
+export function getDirectoryPrefix(path: string): string {
+  return path.slice(0, path.lastIndexOf('/') + 1);
+}
+
+/** Returns the file name in `path` without its extension. */
+export function getBaseName(path: string): string {
+  return splitExtension(path.slice(getDirectoryPrefix(path).length)).baseName;
+}
+
+/** Sorts files, whose names are relative paths, in natural order of directory and then base name. */
+export function sortByPath<File extends { name: string }>(files: readonly File[]): File[] {
+  return files
+    .map((file) => ({ file, directory: getDirectoryPrefix(file.name).slice(0, -1), baseName: getBaseName(file.name) }))
+    .sort(
+      (first, second) =>
+        (first.directory === second.directory ? 0 : compareNaturally(first.directory, second.directory)) ||
+        compareNaturally(first.baseName, second.baseName),
+    )
+    .map(({ file }) => file);
 }
 
 /** Converts `text` to part of a file name that is valid on FAT, APFS and ext4, of at most `maxByteCount` UTF-8 bytes. */
@@ -23,12 +45,14 @@ export function sanitizeFileName(text: string, maxByteCount = 200): string {
   return characters.join('').replace(/[.\s]+$/, '') || 'Untitled';
 }
 
-/** Returns a function that appends ` 2`, ` 3`, ... to a base name that it has returned before, ignoring case. */
-export function createNameDeduplicator(): (baseName: string) => string {
+/** Returns a function that appends 2, 3, ... to a base name that it has returned before, ignoring case. */
+export function createNameDeduplicator(
+  appendNumber = (baseName: string, number: number) => `${baseName} ${number}`,
+): (baseName: string) => string {
   const usedNames = new Set<string>();
   return (baseName) => {
     let name = baseName;
-    for (let suffix = 2; usedNames.has(foldCase(name)); suffix++) name = `${baseName} ${suffix}`;
+    for (let suffix = 2; usedNames.has(foldCase(name)); suffix++) name = appendNumber(baseName, suffix);
     usedNames.add(foldCase(name));
     return name;
   };

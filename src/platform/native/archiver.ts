@@ -1,11 +1,17 @@
-import { ErrorCodes, listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { cancel, ErrorCodes, listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
 
-import { createSerialQueue, type TaskOptions } from '@/src/utils/tasks';
+import { reportUnexpectedError } from '@/src/utils/errors';
+import { createSerialQueue, throwIfAborted, type TaskOptions } from '@/src/utils/tasks';
 
 import { CorruptZipError, type Archiver } from '../fileExchange';
 import { prepareFile, resolveDirectory, resolveFile } from './fileSystem';
 
-const CORRUPT_ZIP_CODES: unknown[] = [ErrorCodes.CORRUPT_ARCHIVE, ErrorCodes.UNZIP, ErrorCodes.UNSUPPORTED];
+const CORRUPT_ZIP_CODES: unknown[] = [
+  ErrorCodes.CORRUPT_ARCHIVE,
+  ErrorCodes.UNZIP,
+  ErrorCodes.UNSAFE_PATH,
+  ErrorCodes.UNSUPPORTED,
+];
 
 /** The library's progress events and cancellation are global, so operations must not overlap. */
 const enqueueOperation = createSerialQueue();
@@ -15,15 +21,21 @@ function getNativePath({ uri }: { uri: string }): string {
   return decodeURIComponent(uri).replace(/\/$/, '');
 }
 
-function runOperation<Result>({ onProgress }: TaskOptions, operation: () => Promise<Result>): Promise<Result> {
+/** Uses `cancel` because the library's `signal` option rejects while the native side is still writing files. */
+function runOperation<Result>({ signal, onProgress }: TaskOptions, operation: () => Promise<Result>): Promise<Result> {
   return enqueueOperation(async () => {
+    throwIfAborted(signal);
+    const cancelOperation = () => void cancel().catch(reportUnexpectedError);
     const subscription = subscribe(({ progress }) => onProgress?.(progress));
+    signal?.addEventListener('abort', cancelOperation);
     try {
       return await operation();
     } catch (cause) {
+      throwIfAborted(signal);
       const isCorrupt = cause instanceof Error && 'code' in cause && CORRUPT_ZIP_CODES.includes(cause.code);
       throw isCorrupt ? new CorruptZipError(cause.message, { cause }) : cause;
     } finally {
+      signal?.removeEventListener('abort', cancelOperation);
       subscription.remove();
     }
   });
@@ -32,28 +44,23 @@ function runOperation<Result>({ onProgress }: TaskOptions, operation: () => Prom
 export const nativeArchiver: Archiver = {
   async listEntries(zipPath) {
     const entries = await runOperation({}, () => listContents(getNativePath(resolveFile(zipPath))));
-    return entries.map(({ path, size, isDirectory, isEncrypted }) => ({
-      path,
-      byteCount: size,
-      isDirectory,
-      isEncrypted,
-    }));
+    return entries.map((entry) => ({ ...entry, byteCount: entry.size }));
   },
 
   async extractZip(zipPath, targetDirectory, task = {}) {
+    // Android refuses an entry for the root directory (`/` or `./`), so a zip that has one is extracted by file name.
+    const allEntries = await nativeArchiver.listEntries(zipPath);
+    const filePaths = allEntries.filter((entry) => !entry.isDirectory).map((entry) => entry.path);
+    if (filePaths.length === 0) return;
+    const entries = allEntries.some(({ path }) => /^\.?\/$/.test(path)) ? filePaths : undefined;
     await runOperation(task, () =>
-      unzip(getNativePath(resolveFile(zipPath)), getNativePath(resolveDirectory(targetDirectory)), {
-        signal: task.signal,
-      }),
+      unzip(getNativePath(resolveFile(zipPath)), getNativePath(resolveDirectory(targetDirectory)), { entries }),
     );
   },
 
   async createZip(sourceDirectory, zipPath, task = {}) {
     await runOperation(task, () =>
-      zip(getNativePath(resolveDirectory(sourceDirectory)), getNativePath(prepareFile(zipPath)), {
-        compressionLevel: NO_COMPRESSION,
-        signal: task.signal,
-      }),
+      zip(getNativePath(resolveDirectory(sourceDirectory)), getNativePath(prepareFile(zipPath)), NO_COMPRESSION),
     );
   },
 };

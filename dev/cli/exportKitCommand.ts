@@ -1,0 +1,27 @@
+import { resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { exportKit } from '@/src/actions/kits/exportKit';
+import { readUnpackedArchive } from '@/src/actions/unpackedArchive';
+import { HARDWARE_MODELS } from '@/src/formats/program/planKitExport';
+import { getKit } from '@/src/model/song';
+import { parseOrRefuse } from '@/src/model/validation';
+
+import type { Command } from './command';
+
+export const exportKitCommand: Command = {
+  parameters: ['<projectDirectory>', '<outputDirectory>', `<${HARDWARE_MODELS.join('|')}>`],
+  getOutputDirectory: ([, outputDirectory]) => outputDirectory,
+  async runCommand(library, stagingDirectory, [projectDirectory, , modelName]) {
+    const model = parseOrRefuse(
+      z.enum(HARDWARE_MODELS),
+      modelName.toLowerCase(),
+      'usage',
+      `Unknown model ${modelName}.`,
+    );
+    const { song } = await readUnpackedArchive(library, resolve(projectDirectory));
+    const { report } = await exportKit(library, getKit(song, song.project.kitId), model, stagingDirectory);
+    await library.fileSystem.writeText(`${stagingDirectory}/report.json`, JSON.stringify(report, null, 2));
+  },
+};
