@@ -5,8 +5,8 @@ import { decodeLatin1, type ByteSource } from './bytes';
 export type FileKind = 'sound' | 'compressed-sound' | 'program' | 'midi' | 'zip' | 'backup' | 'other';
 
 const KINDS_BY_EXTENSION: [RegExp, FileKind][] = [
-  [/^(wave?|bwf|aif[fc]?|snd)$/, 'sound'],
-  [/^(mp3|m4a|aac|flac|ogg|opus|caf|wma|rx2)$/, 'compressed-sound'],
+  [/^(wave?|bwf|aif[fc]?|flac|snd)$/, 'sound'],
+  [/^(mp[34]|m4[av]|mov|aac|ogg|opus|caf|wma|rx2)$/, 'compressed-sound'],
   [/^(pgm|xpm|akp)$/, 'program'],
   [/^(midi?|rmi|smf|kar)$/, 'midi'],
   [/^zip$/, 'zip'],

@@ -1,4 +1,3 @@
-import { openAudio } from '@/src/formats/audio/openAudio';
 import { isSystemFile, type FileKind } from '@/src/formats/fileKind';
 import { createProgramPads, createSoundPads, type ImportedSound } from '@/src/formats/program/createPads';
 import { createSampleFileFinder } from '@/src/formats/program/findSampleFile';
@@ -17,6 +16,7 @@ import { getBaseName, sortByPath } from '@/src/utils/fileNames';
 import { createSubtask, withResource, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { foldCase } from '@/src/utils/text';
 
+import { importAudioFile } from '../importAudio';
 import { detectFileKind, type ImportSource } from './importSources';
 
 export interface KitImportOptions extends TaskOptions {
@@ -35,7 +35,7 @@ export interface SourceImport {
 }
 
 const SKIP_REASONS: Partial<Record<FileKind, string>> = {
-  'compressed-sound': 'isn’t a WAV or AIFF file. Convert it and import it again.',
+  'compressed-sound': 'isn’t a WAV or AIFF file and may be a demo. Import it on its own if you want it.',
   zip: 'is an archive inside the import. Import it on its own.',
   backup: 'is a project backup. Open it with “Restore backup” in the Projects list.',
 };
@@ -60,15 +60,16 @@ async function classifyFiles({ fileSystem }: Library, files: readonly PickedFile
 }
 
 async function importSound(
-  { samples }: Library,
+  library: Library,
   file: PickedFile,
   reader: FileReader,
   task: TaskOptions,
 ): Promise<ImportedSound> {
   const snd = await openSnd(reader, file.name);
-  const audio = snd?.audio ?? (await openAudio(reader, file.name));
-  const sample = await samples.createSample({ name: getDisplayName(file, snd?.name), source: 'imported' }, audio, task);
-  return { sample, settings: snd?.settings ?? DEFAULT_SOUND_SETTINGS };
+  const fields = { name: getDisplayName(file, snd?.name), source: 'imported' } as const;
+  return snd
+    ? { sample: await library.samples.createSample(fields, snd.audio, task), settings: snd.settings }
+    : { sample: await importAudioFile(library, file, task, fields), settings: DEFAULT_SOUND_SETTINGS };
 }
 
 function listSampleNames(program: Program): string[] {
@@ -85,6 +86,12 @@ export async function readKits(
   options: KitImportOptions,
 ): Promise<SourceImport> {
   const files = await classifyFiles(library, source.files, options.signal);
+  // Lossy files are the content only where there is no other; a lone unknown file gets the audio importer's refusal.
+  if (!files.some(({ kind }) => kind === 'sound' || kind === 'program')) {
+    for (const file of files) {
+      if (file.kind === 'compressed-sound' || (file.kind === 'other' && files.length === 1)) file.kind = 'sound';
+    }
+  }
   const refusals = files
     .filter(({ kind }) => kind in SKIP_REASONS)
     .map(({ kind, name }) => createSkipError(kind, name));
