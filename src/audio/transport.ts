@@ -71,8 +71,12 @@ function getFrameFromNow({ context }: LiveOutput, offsetMs: number): number {
   return getCurrentFrame(context) + convertMsToFrames(offsetMs, context.sampleRate);
 }
 
+function findPlayableSection({ sections, lengthBars }: Project, sectionId: string | null) {
+  return sections.find(({ id, fromBar }) => id === sectionId && fromBar <= lengthBars);
+}
+
 export function getLoopBars(project: Project, loopSectionId: string | null): BarRange {
-  const section = project.sections.find(({ id, fromBar }) => id === loopSectionId && fromBar <= project.lengthBars);
+  const section = findPlayableSection(project, loopSectionId);
   return { fromBar: section?.fromBar ?? 1, toBar: Math.min(section?.toBar ?? Infinity, project.lengthBars) };
 }
 
@@ -176,6 +180,13 @@ export function createTransport(
   function isCountingIn(delayMs = 0): boolean {
     return run?.cursor.isBeforeStart(getFrameFromNow(run.output, -delayMs)) ?? false;
   }
+
+  songStore.subscribe(() => {
+    const { loopSectionId } = store.getState();
+    if (loopSectionId !== null && !findPlayableSection(songStore.getState().project, loopSectionId)) {
+      patchState(store, { loopSectionId: null });
+    }
+  });
 
   return {
     getState: store.getState,

@@ -58,7 +58,7 @@ export function GridCanvas({ view: { editor, geometry, visibleNotes } }: { view:
           d={selectedNotes.map((note) => drawNote(geometry, note)).join('')}
           fill="none"
           stroke={colors.text}
-          strokeWidth={2}
+          strokeWidth={1.5}
         />
         <Path d={selectedNotes.map((note) => drawResizeHandle(geometry, note)).join('')} fill={colors.text} />
         {pasteTick !== null && clipboard.length > 0 && (

@@ -12,6 +12,7 @@ import { clamp } from '@/src/utils/math';
 
 import { LABEL_WIDTH, RULER_HEIGHT, VELOCITY_LANE_HEIGHT, type GridGeometry } from './gridGeometry';
 import { getGridStore } from './gridState';
+import { ScrollIndicator } from './ScrollIndicator';
 
 const MIN_RULER_LABEL_PITCH = 44;
 
@@ -38,8 +39,7 @@ export function RowLabels({ geometry }: { geometry: GridGeometry }) {
   const { pads } = useSelectedKit();
   const selectedPadIndex = useSelectedPadIndex();
   const velocity = useStore(getGridStore(useEditor()), (state) => state.draggedVelocity);
-  const { height, rowHeight, rowPads, visibleRows, visibleRowCount, scrollRow, isRoll } = geometry;
-  const indicatorScale = height / rowPads.length;
+  const { height, rowHeight, rowPads, visibleRows, isRoll } = geometry;
   return (
     <>
       <View style={[styles.rowLabels, { height }]}>
@@ -57,14 +57,12 @@ export function RowLabels({ geometry }: { geometry: GridGeometry }) {
         <Label text="Velocity" isStrong={false} />
         {velocity !== null && <Label text={String(velocity)} isStrong />}
       </View>
-      {rowPads.length > visibleRowCount && (
-        <View
-          style={[
-            styles.scrollIndicator,
-            { bottom: VELOCITY_LANE_HEIGHT + scrollRow * indicatorScale, height: visibleRowCount * indicatorScale },
-          ]}
-        />
-      )}
+      <ScrollIndicator
+        top={RULER_HEIGHT}
+        height={height}
+        contentHeight={rowPads.length * rowHeight}
+        scrollOffset={-geometry.getY(rowPads.length)}
+      />
     </>
   );
 }
@@ -97,7 +95,7 @@ export function Ruler({ geometry }: { geometry: GridGeometry }) {
           />
         </View>
       ))}
-      {project.sections.some(({ id }) => id === loopSectionId) && (
+      {loopSectionId !== null && (
         <View
           style={[
             styles.loopBar,
@@ -116,13 +114,6 @@ const useStyles = createStylesHook((colors) => ({
   rowLabels: { position: 'absolute', top: RULER_HEIGHT, left: 0, width: LABEL_WIDTH, overflow: 'hidden' },
   rowLabel: { position: 'absolute', left: 0, width: LABEL_WIDTH - 3, justifyContent: 'center' },
   velocityLabel: { bottom: 0, height: VELOCITY_LANE_HEIGHT },
-  scrollIndicator: {
-    position: 'absolute',
-    right: -7,
-    width: 3,
-    borderRadius: 2,
-    backgroundColor: colors.inactiveWaveform,
-  },
   ruler: { height: RULER_HEIGHT, overflow: 'hidden' },
   rulerLabel: { position: 'absolute', top: 3, width: MIN_RULER_LABEL_PITCH, paddingLeft: 3 },
   loopBar: { position: 'absolute', bottom: 1, height: 3, borderRadius: 2, backgroundColor: colors.highlight },

@@ -24,7 +24,7 @@ import { SelectionControls } from './SelectionControls';
 import { TimingControls } from './TimingControls';
 
 /** The height that the note grid and its two toolbars get before the track list grows. */
-const EDITOR_HEIGHT = 420;
+const EDITOR_HEIGHT = 410;
 
 function SequencerNotice() {
   const { song } = useEditor();
@@ -52,7 +52,7 @@ export function SequencerPane() {
   const hasGrid = hasNotes || !isKitEmpty;
   return (
     <View onLayout={onLayout} style={[layout.fill, layout.inset]}>
-      <TrackList maxLaneCount={clamp(Math.floor((height - EDITOR_HEIGHT) / LANE_HEIGHT), 1, 5) + 0.6} />
+      <TrackList maxLaneCount={clamp(Math.floor((height - EDITOR_HEIGHT) / LANE_HEIGHT), 2, 6)} />
       <View style={styles.toolbar}>
         <View style={[layout.fill, styles.toolbar]}>
           {isSelecting && hasGrid ? <SelectionControls /> : <TimingControls />}

@@ -63,7 +63,7 @@ export function TimingControls() {
   return (
     <>
       <Pill
-        label={formatGrid(project.quantize)}
+        label={`${formatGrid(project.quantize)} ▾`}
         aria-label={`Grid: ${formatGrid(project.quantize)}`}
         onPress={showGridMenu}
       />
