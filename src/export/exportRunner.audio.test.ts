@@ -40,11 +40,11 @@ test('a kill or a full disk at any write step leaves all files or none, and a re
   const song = await buildSong(initialLibrary, { ...TWO_TRACKS, pads: [TWO_TRACKS.pads[1], TWO_TRACKS.pads[1]] });
   await forEachWriteFault(
     initialLibrary.fileSystem,
-    (library) => runJob(library, song, { mode: 'stems' }),
+    (library) => runJob(library, song, { mode: 'stems', includeMidi: true }),
     async (library) => {
       const [job] = library.exportJobs.getState().items.values();
       assert.ok([undefined, 'done', 'failed'].includes(job?.state));
-      assert.equal(listOutputPaths(library).length, job?.state === 'done' ? 3 : 0);
+      assert.equal(listOutputPaths(library).length, job?.state === 'done' ? 4 : 0);
       if (job?.state === 'failed') assert.equal((await exportSong(library, song, job)).files.length, 2);
     },
   );
