@@ -17,9 +17,12 @@ import { useStarterKit } from '@/src/hooks/useStarterKit';
 import type { Project } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 
+import { useProjectBackup } from './useProjectBackup';
+
 export function useProjectActions() {
   const { library, exportRunner, playHaptic } = useApplication();
   const loadStarterKit = useStarterKit();
+  const { backUpProject } = useProjectBackup();
   const [pendingAction, setPendingAction] = useState<'new' | 'demo' | null>(null);
   const openProject = (projectId: string) => router.navigate(`/project/${projectId}/pads`);
 
@@ -54,6 +57,7 @@ export function useProjectActions() {
     void showActionMenu(project.name, [
       { label: 'Rename', icon: 'edit', onSelect: () => promptRename(project) },
       { label: 'Duplicate', icon: 'duplicate', onSelect: () => duplicateProject(library, project.id) },
+      { label: 'Back up', icon: 'archive', onSelect: () => backUpProject(project) },
       {
         label: 'Delete',
         icon: 'delete',
