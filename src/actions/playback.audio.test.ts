@@ -136,6 +136,67 @@ for (const [changes, assertOutput] of LIVE_CHANGES) {
   });
 }
 
+const filteredPad = { filter: { type: 'lowpass', cutoffHz: 20_000, resonance: 0 } };
+const tremoloPad = { lfo: { shape: 'sine', rateHz: 10, target: 'level', depth: 0.02 } };
+const LIVE_SWEEPS = [
+  [
+    'cutoff',
+    filteredPad,
+    (fraction) => ({ filter: { ...filteredPad.filter, cutoffHz: 20_000 * 0.024 ** fraction } }),
+    0.25,
+  ],
+  [
+    'resonance',
+    { filter: { type: 'lowpass', cutoffHz: 480 } },
+    (fraction) => ({ filter: { type: 'lowpass', cutoffHz: 480, resonance: fraction / 8 } }),
+    0.3536,
+  ],
+  [
+    'LFO rate and depth',
+    tremoloPad,
+    (fraction) => ({ lfo: { ...tremoloPad.lfo, rateHz: 10 + 10 * fraction, depth: fraction } }),
+    0.2165,
+  ],
+  [
+    'the loop end',
+    { audio: createSine(480, 4800).map((value, frame) => (frame < 100 ? value / 2 : value)) },
+    (fraction) => ({ loopEnd: 100 * Math.round(48 - 47 * fraction) }),
+    0.1768,
+  ],
+];
+
+for (const [name, initialFields, getChanges, expectedRms] of LIVE_SWEEPS) {
+  test(`dragging ${name} changes a sounding voice without a click`, async () => {
+    const actions = { 0: (editor) => editor.triggerPad(0, 127) };
+    for (let step = 1; step <= 10; step++) {
+      actions[step * STEP_FRAMES] = (editor) => {
+        editPad(getChanges(step / 10))(editor);
+        return waitUntilLoaded(editor);
+      };
+    }
+    const { left } = await recordSong(
+      { pads: [{ audio: createSine(480, 4800), loopMode: 'forward', ...initialFields }] },
+      { frameCount: 24_000, actions },
+    );
+    assertClose(measureRms(left.subarray(14_400)), expectedRms, 0.005);
+    assert.ok(measureMaxStep(left) < 0.05, `largest step is ${measureMaxStep(left)}`);
+  });
+}
+
+test('a mono pad cuts off its previous hit, and a poly pad overlaps it', async () => {
+  for (const [voiceMode, expectedLevel] of [
+    ['mono', 0.2],
+    ['poly', 0.4],
+  ]) {
+    const pressPad = (editor) => editor.triggerPad(0, 127);
+    const { left } = await recordSong(
+      { pads: [{ audio: createConstant(0.2, 9000), voiceMode }] },
+      { frameCount: 8000, actions: { 0: pressPad, 2048: pressPad } },
+    );
+    assertConstant(left.subarray(3000), expectedLevel);
+  }
+});
+
 test('an interruption stops the transport, its voices and its wake lock', async () => {
   const { left } = await recordSong(
     { pads: [{ audio: createConstant(0.1, 96_000) }], tracks: [{ notes: [0, 480, 960] }] },

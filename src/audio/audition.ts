@@ -7,8 +7,8 @@ import { clamp } from '@/src/utils/math';
 import { COMMAND_LEAD_FRAMES, convertFrameToTime, getCurrentFrame } from './contextTime';
 import type { LiveEngine, LiveOutput } from './liveEngine';
 
-/** Short enough to resample within one time slice on Hermes. */
-const CHUNK_FRAMES = 8192;
+/** A chunk outlasts a render of the screen, yet is decoded or resampled within one time slice on Hermes. */
+const CHUNK_FRAMES = { decoded: 32768, resampled: 8192 };
 const LOOKAHEAD_MS = 1000;
 const STOP_FADE_MS = 5;
 
@@ -42,7 +42,10 @@ export function startAudition(
 
   async function scheduleChunk(): Promise<void> {
     isReading = true;
-    const frameCount = Math.min(CHUNK_FRAMES, audio.frameCount - scheduledCount);
+    const frameCount = Math.min(
+      CHUNK_FRAMES[audio === source ? 'decoded' : 'resampled'],
+      audio.frameCount - scheduledCount,
+    );
     const channels = await audio.readFrames(scheduledCount, frameCount);
     isReading = false;
     if (isStopped || engine.getRunningOutput() !== output) return;

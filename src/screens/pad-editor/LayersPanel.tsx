@@ -60,9 +60,7 @@ export function LayersPanel(editing: PadEditing) {
   const { pad, samples, color, layerIndex, selectLayer } = editing;
   const { addLayer, showLayerMenu } = useLayerActions(editing);
   return (
-    <ListSection
-      footer={`A hit plays every layer whose velocity range it falls in. A pad holds up to ${MAX_LAYER_COUNT}.`}
-    >
+    <ListSection footer={`Up to ${MAX_LAYER_COUNT} layers. A hit plays each one that covers its velocity.`}>
       {pad.layers.map(({ sampleId, velMin, velMax }, index) => {
         const sample = samples.get(sampleId);
         const name = sample?.name ?? 'Missing sound';

@@ -22,7 +22,7 @@ const MODE_OPTIONS = [
   { value: 'reverse', label: 'Reverse' },
   { value: 'alternate', label: 'Alternate' },
 ] as const;
-const MODE_DIRECTIONS = { forward: 'from start to end', reverse: 'backward', alternate: 'back and forth' };
+const MODE_DIRECTIONS = { forward: 'forward', reverse: 'backward', alternate: 'back and forth' };
 
 /** Returns the props that the handles and the fields share. Moving a loop point turns the loop on. */
 function getLoopRangeProps({ pad, samples, changePlayedFrames, endChange }: PadEditing) {

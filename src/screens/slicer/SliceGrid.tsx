@@ -36,7 +36,11 @@ const SliceTile = memo(function SliceTile({
 }: SharedProps & FrameRange & { index: number; isSelected: boolean }) {
   const styles = useStyles();
   const colors = useColors();
-  const peaks = useMemo(() => measureBars(audio, edit, { start, end }, THUMBNAIL_BAR_COUNT), [audio, edit, start, end]);
+  const peaks = useMemo(() => {
+    // The last bucket of peaks also holds the attack of the next slice.
+    const range = { start, end: Math.max(start + 1, end - audio.pyramid.bucketFrames) };
+    return measureBars(audio, edit, range, THUMBNAIL_BAR_COUNT);
+  }, [audio, edit, start, end]);
   const hasPad = startPadIndex + index < PAD_COUNT;
   const target = hasPad ? getPadLabel(startPadIndex + index) : 'no pad';
   return (

@@ -54,7 +54,6 @@ function Slicer({ audio, onBack }: SampleContentProps) {
     slicing.selectFrame(frame);
   });
 
-  const controls = <SliceControls slicing={slicing} />;
   const grid = (
     <SliceGrid
       audio={audio}
@@ -64,17 +63,6 @@ function Slicer({ audio, onBack }: SampleContentProps) {
       startPadIndex={startPadIndex}
       onPlay={playSliceAt}
     />
-  );
-  const startPadRow = (
-    <ListSection>
-      <ListRow
-        title="Start pad"
-        aria-label={`Start pad: ${getPadLabel(startPadIndex)}`}
-        value={getPadLabel(startPadIndex)}
-        hasChevron
-        onPress={chooseStartPad}
-      />
-    </ListSection>
   );
   return (
     <>
@@ -103,13 +91,21 @@ function Slicer({ audio, onBack }: SampleContentProps) {
         onMarkerChange={slicing.moveSliceStart}
         onChangeEnd={slicing.history.endMerge}
         onTap={playSliceAt}
-        style={styles.waveform}
+        style={{ height: isTwoPane ? '46%' : '38%' }}
       />
       <View style={layout.panes}>
         <ScrollView style={layout.fill} contentContainerStyle={styles.pane}>
-          {controls}
+          <SliceControls slicing={slicing} />
+          <ListSection>
+            <ListRow
+              title="Start pad"
+              aria-label={`Start pad: ${getPadLabel(startPadIndex)}`}
+              value={getPadLabel(startPadIndex)}
+              hasChevron
+              onPress={chooseStartPad}
+            />
+          </ListSection>
           {!isTwoPane && grid}
-          {startPadRow}
         </ScrollView>
         {isTwoPane && (
           <ScrollView style={layout.fill} contentContainerStyle={styles.pane}>
@@ -129,7 +125,6 @@ export function SlicerScreen({ sampleId }: { sampleId: string }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  waveform: { height: '38%' },
   selectedSlice: { backgroundColor: colors.accentTint },
   pane: { paddingHorizontal: SCREEN_INSET, paddingVertical: 6, gap: 10 },
 }));
