@@ -1,6 +1,6 @@
 import type { ByteSource } from '@/src/formats/bytes';
 import type { EngineBuffer } from '@/src/platform/audioBackend';
-import type { AudioDecoder } from '@/src/platform/audioDecoder';
+import type { AudioDecoder, CompressedFile } from '@/src/platform/audioDecoder';
 
 import { readStreamInfo } from './streamInfo';
 
@@ -14,7 +14,7 @@ function createBlobSource(blob: Blob): ByteSource {
 /** Web Audio resamples to the rate of the decoding context, so `decodeAudioData` is passed the file's own rate. */
 export function createWebAudioDecoder(
   openBlob: (path: string) => Promise<Blob>,
-  decodeAudioData: (data: ArrayBuffer, sampleRate: number) => Promise<EngineBuffer>,
+  decodeAudioData: (data: ArrayBuffer, sampleRate: number, file: CompressedFile) => Promise<EngineBuffer>,
 ): AudioDecoder {
   return {
     readDurationSeconds: async (file) =>
@@ -22,7 +22,7 @@ export function createWebAudioDecoder(
     async decodeFile(file) {
       const blob = await openBlob(file.path);
       const { sampleRate } = await readStreamInfo(createBlobSource(blob), file);
-      return decodeAudioData(await blob.slice(file.startOffset).arrayBuffer(), sampleRate);
+      return decodeAudioData(await blob.slice(file.startOffset).arrayBuffer(), sampleRate, file);
     },
   };
 }

@@ -8,6 +8,7 @@ import { useStore } from '@/src/hooks/useStore';
 import { MIN_INPUT_DECIBELS, type SamplerSession } from '@/src/recording/samplerSession';
 import { layout } from '@/src/theme/layout';
 
+const MAX_THRESHOLD_DECIBELS = -1;
 const CHANNEL_OPTIONS = [
   { value: 1, label: 'Mono' },
   { value: 2, label: 'Stereo' },
@@ -54,14 +55,15 @@ export function InputSettings({ session }: { session: SamplerSession }) {
         <ListRow title="Channels" value={CHANNEL_OPTIONS[channelCount - 1].label} />
       )}
       <View style={layout.inset}>
+        {/* The value counts up from "Off", because a slider fills from zero. */}
         <Slider
           label="Threshold"
-          value={thresholdDecibels}
-          min={MIN_INPUT_DECIBELS}
-          max={-1}
+          value={thresholdDecibels - MIN_INPUT_DECIBELS}
+          min={0}
+          max={MAX_THRESHOLD_DECIBELS - MIN_INPUT_DECIBELS}
           step={1}
-          formatValue={(decibels) => (decibels > MIN_INPUT_DECIBELS ? `−${-decibels} dB` : 'Off')}
-          onChange={(value) => session.updateOptions({ thresholdDecibels: value })}
+          formatValue={(value) => (value > 0 ? `−${-MIN_INPUT_DECIBELS - value} dB` : 'Off')}
+          onChange={(value) => session.updateOptions({ thresholdDecibels: MIN_INPUT_DECIBELS + value })}
         />
       </View>
     </ListSection>

@@ -18,9 +18,12 @@ export function RecentRecordings({ maxCount, isDisabled }: { maxCount: number; i
     () => sortNewestFirst([...samples.values()].filter(({ source, parentId }) => source === 'recorded' && !parentId)),
     [samples],
   );
-  if (recordings.length === 0) return null;
+  if (recordings.length === 0 && maxCount === 1) return null;
   return (
     <ListSection title={maxCount === 1 ? 'Last recording' : 'Recent recordings'}>
+      {recordings.length === 0 && (
+        <ListRow title="No recordings yet" subtitle="Each take is saved as soon as you stop." />
+      )}
       {recordings.slice(0, maxCount).map((sample) => (
         <ListRow
           key={sample.id}
