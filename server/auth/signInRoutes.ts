@@ -1,0 +1,61 @@
+import formBody from '@fastify/formbody';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { AUTHORIZATION_PATH, CLIENT_ID } from '@/src/api/contract';
+
+import type { ServerContext } from '../context';
+import { HttpError } from '../errors';
+import { prepareRefusal } from '../refusals';
+import { redeemSignInCode, sendSignInCode, type SignInAttempt } from './signInCodes';
+import { renderCodePage, renderEmailPage, renderFailurePage } from './signInPages';
+
+const formSchema = z.object({ email: z.string().catch(''), code: z.string().optional() }).catch({ email: '' });
+
+const sendPage = (reply: FastifyReply, page: string) => reply.type('text/html; charset=utf-8').send(page);
+
+/** The authorization endpoint. Its forms post to their own URL, whose query holds the OAuth request throughout. */
+export async function addSignInRoutes(server: FastifyInstance, context: ServerContext): Promise<void> {
+  const querySchema = z.object({
+    response_type: z.literal('code'),
+    client_id: z.literal(CLIENT_ID),
+    redirect_uri: z.enum(context.redirectUris),
+    state: z.string().min(1).max(200),
+    code_challenge: z.string().regex(/^[\w-]{43}$/),
+    code_challenge_method: z.literal('S256'),
+  });
+
+  function parseQuery({ query }: FastifyRequest) {
+    const result = querySchema.safeParse(query);
+    if (!result.success) throw new HttpError('invalid-link');
+    return result.data;
+  }
+
+  await server.register(formBody, { bodyLimit: 4096 });
+
+  server.setErrorHandler((error: FastifyError, request, reply) => {
+    const refusal = prepareRefusal(error, reply);
+    if (refusal.code === 'invalid-link') return sendPage(reply, renderFailurePage(refusal.message));
+    const { email, code } = formSchema.parse(request.body);
+    return sendPage(reply, (code === undefined ? renderEmailPage : renderCodePage)(email, refusal.message));
+  });
+
+  server.get('/auth/signIn.css', (_request, reply) => reply.header('Cache-Control', 'public, max-age=3600').sendFile('signIn.css', __dirname));
+
+  server.get(AUTHORIZATION_PATH, async (request, reply) => {
+    parseQuery(request);
+    return sendPage(reply, renderEmailPage(''));
+  });
+
+  server.post(AUTHORIZATION_PATH, async (request, reply) => {
+    const { code_challenge: codeChallenge, redirect_uri: redirectUri, state } = parseQuery(request);
+    const { email, code } = formSchema.parse(request.body);
+    const attempt: SignInAttempt = { email, codeChallenge, redirectUri, clientAddress: request.ip };
+    if (code === undefined) {
+      await sendSignInCode(context, attempt);
+      return sendPage(reply, renderCodePage(email));
+    }
+    const parameters = new URLSearchParams({ code: await redeemSignInCode(context, attempt, code), state });
+    return reply.redirect(`${redirectUri}?${parameters}`, 303);
+  });
+}

@@ -1,0 +1,42 @@
+import { desc, eq } from 'drizzle-orm';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { packIdSchema, type Pack } from '@/src/api/contract';
+
+import { authenticateRequest } from '../auth/sessions';
+import { isPackOwned } from '../billing/purchases';
+import type { ServerContext } from '../context';
+import { packs } from '../database/schema';
+import { HttpError } from '../errors';
+import { getArchivePath, getPreviewPath } from './packFiles';
+
+const parametersSchema = z.object({ id: packIdSchema, version: z.coerce.number().int().positive().optional() });
+
+export function addPackRoutes(server: FastifyInstance, context: ServerContext): void {
+  const { database } = context;
+
+  async function findRequestedVersion(request: FastifyRequest): Promise<{ id: string; version: number }> {
+    const { id, version } = parametersSchema.parse(request.params);
+    const [pack] = await database.select({ version: packs.version }).from(packs).where(eq(packs.id, id));
+    if (!pack || (version ?? 0) > pack.version) throw new HttpError('not-found');
+    return { id, version: version ?? pack.version };
+  }
+
+  server.get('/packs', async (): Promise<Pack[]> => {
+    const rows = await database.select().from(packs).orderBy(desc(packs.createdAt), packs.id);
+    return rows.map(({ id, productId, version, listing }) => ({ ...listing, id, productId, version, archiveUrl: `/packs/${id}/archives/${version}` }));
+  });
+
+  server.get('/packs/:id/preview', async (request, reply) => {
+    const { id, version } = await findRequestedVersion(request);
+    return reply.header('Cache-Control', 'no-cache').sendFile(getPreviewPath(id, version));
+  });
+
+  server.get('/packs/:id/archives/:version', async (request, reply) => {
+    const userId = await authenticateRequest(context, request);
+    const { id, version } = await findRequestedVersion(request);
+    if (!(await isPackOwned(context, userId, id))) throw new HttpError('not-owned');
+    return reply.sendFile(getArchivePath(id, version));
+  });
+}
