@@ -12,7 +12,10 @@ module.exports = ({ config }) =>
           ...config.plugins,
           ['@react-native-firebase/app', { ios: { disableSPM: true } }],
           '@react-native-firebase/crashlytics',
-          ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+          [
+            'expo-build-properties',
+            { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+          ],
         ],
       }
     : config;

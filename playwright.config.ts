@@ -5,6 +5,8 @@ import { findChromium } from './scripts/findChromium';
 /** Set PREVIEW_URL to test a running `npm run dev` instead of the build in dev/dist. */
 const PREVIEW_URL = process.env.PREVIEW_URL;
 const PREVIEW_PORT = 8181;
+/** These need DATABASE_URL, so `npm test` runs them last. */
+const DATABASE_SPECS = '*.database.spec.ts';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,6 +16,10 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  projects: [
+    { name: 'app', testIgnore: DATABASE_SPECS },
+    { name: 'database', testMatch: DATABASE_SPECS },
+  ],
   use: {
     baseURL: PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },

@@ -14,7 +14,11 @@ import { startStore } from './store/startStore';
 const DEFAULT_PREVIEW_PORT = 8081;
 
 const { values } = parseArgs({ strict: false, options: { port: { type: 'string', short: 'p' } } });
-const expo = spawn(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', '--web', '--localhost', ...process.argv.slice(2)], { stdio: 'inherit', env: EXPO_ENVIRONMENT });
+const expo = spawn(
+  process.execPath,
+  [EXPO_CLI_PATH, 'start', 'dev', '--web', '--localhost', ...process.argv.slice(2)],
+  { stdio: 'inherit', env: EXPO_ENVIRONMENT },
+);
 expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));
 process.on('exit', () => expo.kill());
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
@@ -23,6 +27,8 @@ openDevelopmentDatabase()
   .then(
     (database) => startStore(database, Number(values.port ?? DEFAULT_PREVIEW_PORT)),
     (error: NodeJS.ErrnoException) =>
-      console.log(`Running without the store: cannot use DATABASE_URL (${error.message || error.code}). See docs/store.md.`),
+      console.log(
+        `Running without the store: cannot use DATABASE_URL (${error.message || error.code}). See docs/store.md.`,
+      ),
   )
   .catch((error) => console.error('Running without the store, which failed to start:', error));

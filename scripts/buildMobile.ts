@@ -30,9 +30,9 @@ function exportBundles(): void {
     const { sources } = JSON.parse(readFileSync(join(BUNDLE_DIRECTORY, mapPath), 'utf8')) as { sources: string[] };
     if (!sources.includes('/index.tsx'))
       throw new Error(`${mapPath} does not list /index.tsx, so its paths cannot be checked`);
-    const forbiddenSources = sources.filter((source) => /^\/(dev|test)\//.test(source));
+    const forbiddenSources = sources.filter((source) => /^\/(dev|server|test)\//.test(source));
     if (forbiddenSources.length > 0) throw new Error(`${mapPath} contains ${forbiddenSources.join(', ')}`);
-    console.log(`${mapPath}: ${sources.length} modules, none from dev/ or test/`);
+    console.log(`${mapPath}: ${sources.length} modules, none from dev/, server/ or test/`);
   }
 }
 
@@ -41,7 +41,7 @@ function generateNativeProjects(): void {
   const directory = mkdtempSync(join(tmpdir(), 'chopwax-prebuild-'));
   try {
     for (const name of readdirSync('.').filter((entry) =>
-      /^(assets|modules|[^.].*\.(json|js|ts|tsx|plist))$/.test(entry),
+      /^(assets|modules|scripts|[^.].*\.(json|js|ts|tsx|plist))$/.test(entry),
     )) {
       cpSync(name, join(directory, name), { recursive: true });
     }

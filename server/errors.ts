@@ -9,7 +9,10 @@ const REFUSALS = {
   unauthorized: [401, 'Your sign-in has expired. Sign in again.'],
   'not-owned': [403, 'This account doesn’t own this pack.'],
   'not-found': [404, 'The store doesn’t have this item.'],
-  'receipt-claimed': [409, 'This purchase belongs to another Chopwax account. Sign in with the address that bought it.'],
+  'receipt-claimed': [
+    409,
+    'This purchase belongs to another Chopwax account. Sign in with the address that bought it.',
+  ],
   'invalid-receipt': [422, 'The app store didn’t recognize this purchase.'],
   'rate-limited': [429, 'Too many tries. Wait an hour and try again.'],
   'server-error': [500, 'The store has a problem right now. Try again in a moment.'],

@@ -22,7 +22,9 @@ const environment = readEnvironment(serverEnvironmentSchema);
 function createVerifiers(): ReceiptVerifiers {
   const { APPLICATION_ID, APPLE_KEY_ID, APPLE_ISSUER_ID } = environment;
   const appleKey = readFileSync(environment.APPLE_PRIVATE_KEY_PATH, 'utf8');
-  const serviceAccount = serviceAccountSchema.parse(JSON.parse(readFileSync(environment.GOOGLE_SERVICE_ACCOUNT_PATH, 'utf8')));
+  const serviceAccount = serviceAccountSchema.parse(
+    JSON.parse(readFileSync(environment.GOOGLE_SERVICE_ACCOUNT_PATH, 'utf8')),
+  );
   return {
     apple: createAppleVerifier({
       bundleId: APPLICATION_ID,

@@ -6,10 +6,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { openApplication, type Application } from './actions/application';
 import { runLaunchTasks } from './actions/launchTasks';
+import { resumeStorefront } from './actions/storefront';
 import { Button } from './components/Button';
 import { DialogHost } from './components/dialogs/DialogHost';
 import { runAction } from './components/dialogs/dialogs';
 import { EmptyState } from './components/EmptyState';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { Screen } from './components/Screen';
 import { ToastHost } from './components/Toast';
 import { ApplicationContext } from './hooks/useApplication';
@@ -17,6 +19,7 @@ import { useAsyncValue } from './hooks/useAsyncValue';
 import type { Services } from './platform/services';
 import { layout } from './theme/layout';
 import { getUserMessage, unexpectedErrors } from './utils/errors';
+import { redactError } from './utils/redactError';
 
 const routes = require.context('../app');
 
@@ -24,17 +27,25 @@ unexpectedErrors.addListener(console.error);
 
 function RunningApp({ application }: { application: Application }) {
   useEffect(() => void runAction('Couldn’t load your library', () => runLaunchTasks(application)), [application]);
+  useEffect(() => void resumeStorefront(application.storefront), [application]);
   return (
     <ApplicationContext value={application}>
-      <DialogHost>
-        <ExpoRoot context={routes} />
-      </DialogHost>
+      {/* This boundary covers the dialogs. The one in app/_layout.tsx covers the screens and resets navigation. */}
+      <ErrorBoundary>
+        <DialogHost>
+          <ExpoRoot context={routes} />
+        </DialogHost>
+      </ErrorBoundary>
       <ToastHost />
     </ApplicationContext>
   );
 }
 
 export function App({ services }: { services: Services }) {
+  useEffect(
+    () => unexpectedErrors.addListener((error) => services.crashReporter.recordError(redactError(error))),
+    [services],
+  );
   const createLoader = () => () => openApplication(services);
   const [loadApplication, setLoader] = useState(createLoader);
   const { value: application, error } = useAsyncValue(loadApplication);

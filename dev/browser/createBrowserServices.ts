@@ -9,8 +9,9 @@ import { wasmMp3Encoder } from '../portable/wasmMp3Encoder';
 import { browserAudioSession, browserDevice, browserKeyboard } from './device';
 import { createBrowserFilePicker } from './filePicker';
 import { browserFileSharing } from './fileSharing';
-import { browserSamplingServices } from './samplingServices';
+import { createBrowserOnlineServices } from './onlineServices';
 import { createOpfsFileSystem } from './opfsFileSystem';
+import { browserSamplingServices } from './samplingServices';
 
 async function readAsset(assetModule: number | string): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(assetModule).uri);
@@ -26,6 +27,7 @@ export function createBrowserServices(): Services {
     archiver: createFflateArchiver(fileSystem),
     audioSession: browserAudioSession,
     ...browserSamplingServices,
+    ...createBrowserOnlineServices(fileSystem),
     filePicker: createBrowserFilePicker(fileSystem),
     fileSharing: browserFileSharing,
     device: browserDevice,

@@ -29,9 +29,12 @@ const promptOrderState: OrderStatePrompt = async (productId, currentState) => {
 
 export function createBrowserOnlineServices(fileSystem: FileSystem): OnlineServices {
   const connectivity = createStore(navigator.onLine);
-  for (const type of ['online', 'offline']) window.addEventListener(type, () => connectivity.setState(navigator.onLine));
+  for (const type of ['online', 'offline'])
+    window.addEventListener(type, () => connectivity.setState(navigator.onLine));
   return {
-    serverUrl: localStorage.getItem(SERVER_URL_KEY) ?? `http://${LOOPBACK_HOST}:${getServicePorts(Number(location.port)).apiPort}`,
+    serverUrl:
+      localStorage.getItem(SERVER_URL_KEY) ??
+      `http://${LOOPBACK_HOST}:${getServicePorts(Number(location.port)).apiPort}`,
     connectivity,
     secretStore: AsyncStorage,
     authorizationBrowser: nativeAuthorizationBrowser,

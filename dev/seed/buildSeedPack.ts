@@ -20,14 +20,18 @@ function renderPreview({ bpm, swing, sounds }: SeedPack, audio: Float32Array[][]
   const frameCount = Math.round(PREVIEW_STEP_COUNT * stepFrames);
   const hits = Array.from({ length: PREVIEW_STEP_COUNT }, (_, step) => {
     const startFrame = Math.round((step + ((step % 2) * (swing - 50)) / 50) * stepFrames);
-    return sounds.flatMap(({ pad, pattern }, index) => (pattern[step % pattern.length] === 'x' ? { pad, channels: audio[index], startFrame } : []));
+    return sounds.flatMap(({ pad, pattern }, index) =>
+      pattern[step % pattern.length] === 'x' ? { pad, channels: audio[index], startFrame } : [],
+    );
   }).flat();
 
   const signals = [0, 1].map((channelIndex) => {
     const mix = new Float32Array(frameCount);
     for (const { pad, channels, startFrame } of hits) {
       const source = channels[channelIndex % channels.length];
-      const choke = hits.find((hit) => pad.muteGroup && hit.pad.muteGroup === pad.muteGroup && hit.startFrame > startFrame);
+      const choke = hits.find(
+        (hit) => pad.muteGroup && hit.pad.muteGroup === pad.muteGroup && hit.startFrame > startFrame,
+      );
       const length = Math.min(source.length, (choke?.startFrame ?? frameCount) - startFrame);
       for (let frame = 0; frame < length; frame++) {
         mix[startFrame + frame] += source[frame] * pad.level * Math.min(1, (length - frame) / CHOKE_FRAMES);
@@ -50,7 +54,8 @@ export async function buildSeedPack(seedPack: SeedPack): Promise<BuiltPack> {
   const audio = sounds.map(({ synthesizeSound }) => processSound(synthesizeSound()));
   const directory = await mkdtemp(join(tmpdir(), 'chopwax-seed-'));
   const fileSystem = createNodeFileSystem(directory);
-  const writeSound = (path: string, channels: Float32Array[]) => writeWavFile(fileSystem, path, createMemorySource(channels, SAMPLE_RATE, 24));
+  const writeSound = (path: string, channels: Float32Array[]) =>
+    writeWavFile(fileSystem, path, createMemorySource(channels, SAMPLE_RATE, 24));
   try {
     await fileSystem.writeText(PACK_MANIFEST_NAME, JSON.stringify(source));
     await writeSound(PREVIEW_SOURCE_NAME, renderPreview(seedPack, audio));

@@ -1,4 +1,22 @@
-import { createPattern, defineBass, defineClap, defineClick, defineCymbal, defineHat, defineKeys, defineKick, defineMallet, defineShaker, defineSnare, defineStab, defineSynthBass, defineTom, defineVowel, reduceFidelity, type SeedPack } from './seedSounds';
+import {
+  createPattern,
+  defineBass,
+  defineClap,
+  defineClick,
+  defineCymbal,
+  defineHat,
+  defineKeys,
+  defineKick,
+  defineMallet,
+  defineShaker,
+  defineSnare,
+  defineStab,
+  defineSynthBass,
+  defineTom,
+  defineVowel,
+  reduceFidelity,
+  type SeedPack,
+} from './seedSounds';
 
 const ROUND_BASS = { decaySeconds: 0.3, drive: 1.3 };
 const LONG_BASS = { decaySeconds: 0.6, drive: 6 };
@@ -9,8 +27,15 @@ const HAND_DRUM = { sweepRatio: 1.25, decaySeconds: 0.07, clickLevel: 0.6, drive
 
 export const SEED_PACKS: SeedPack[] = [
   {
-    listing: { id: 'crate_dust', name: 'Crate Dust', genre: 'Boom bap', priceMinor: 399, artwork: { motif: 'record', hue: 'orange' },
-      description: 'Thick kicks, cracked snares and four jazz chords in D minor, all with the grit of an early sampler.' },
+    listing: {
+      id: 'crate_dust',
+      name: 'Crate Dust',
+      genre: 'Boom bap',
+      priceMinor: 399,
+      artwork: { motif: 'record', hue: 'orange' },
+      description:
+        'Thick kicks, cracked snares and four jazz chords in D minor, all with the grit of an early sampler.',
+    },
     bpm: 88,
     swing: 60,
     processSound: reduceFidelity,
@@ -34,19 +59,33 @@ export const SEED_PACKS: SeedPack[] = [
     ],
   },
   {
-    listing: { id: 'low_pressure', name: 'Low Pressure', genre: 'Trap', priceMinor: 499, artwork: { motif: 'waves', hue: 'purple' },
-      description: 'Long, driven subs tuned to C minor, with tight hats for rolls and cold bells for the top line.' },
+    listing: {
+      id: 'low_pressure',
+      name: 'Low Pressure',
+      genre: 'Trap',
+      priceMinor: 499,
+      artwork: { motif: 'waves', hue: 'purple' },
+      description: 'Long, driven subs tuned to C minor, with tight hats for rolls and cold bells for the top line.',
+    },
     bpm: 142,
     swing: 50,
     sounds: [
-      defineKick('Punch Kick', { frequencyHz: 58, sweepRatio: 5, decaySeconds: 0.05, drive: 4 }, createPattern(0, 12, 20, 27)),
+      defineKick(
+        'Punch Kick',
+        { frequencyHz: 58, sweepRatio: 5, decaySeconds: 0.05, drive: 4 },
+        createPattern(0, 12, 20, 27),
+      ),
       defineSnare('Tight Snare', { frequencyHz: 260, decaySeconds: 0.04, brightnessHz: 13000 }, createPattern(15, 30)),
       defineHat('Tick Hat', { decaySeconds: 0.012, cutoffHz: 9000 }, 'x.x.x.x.x.x.xxxxx.x.x...x.x.x.xx'),
       defineHat('Air Open Hat', { decaySeconds: 0.11, cutoffHz: 9000 }, createPattern(22)),
       defineClap('Sharp Clap', { centerHz: 1900, decaySeconds: 0.05 }, createPattern(8, 24)),
       defineClick('Snap', { frequencyHz: 1250, overtoneRatio: 1.9, decaySeconds: 0.009 }),
       defineCymbal('Wide Crash', { decaySeconds: 0.4, cutoffHz: 5000, noiseLevel: 4, isStereo: true }),
-      defineVowel('Vox Chant', { midiNote: 55, formantsHz: [530, 1840, 2480], durationSeconds: 0.25 }, createPattern(28)),
+      defineVowel(
+        'Vox Chant',
+        { midiNote: 55, formantsHz: [530, 1840, 2480], durationSeconds: 0.25 },
+        createPattern(28),
+      ),
       defineBass('Sub C', { ...LONG_BASS, midiNote: 36 }, createPattern(0)),
       defineBass('Sub Eb', { ...LONG_BASS, midiNote: 39 }, createPattern(12)),
       defineBass('Sub Ab', { ...LONG_BASS, midiNote: 32 }, createPattern(20)),
@@ -58,8 +97,14 @@ export const SEED_PACKS: SeedPack[] = [
     ],
   },
   {
-    listing: { id: 'loading_dock', name: 'Loading Dock', genre: 'House', priceMinor: 399, artwork: { motif: 'grid', hue: 'cyan' },
-      description: 'A four-on-the-floor drum machine, a squelchy bass line and warehouse chord stabs in A minor.' },
+    listing: {
+      id: 'loading_dock',
+      name: 'Loading Dock',
+      genre: 'House',
+      priceMinor: 399,
+      artwork: { motif: 'grid', hue: 'cyan' },
+      description: 'A four-on-the-floor drum machine, a squelchy bass line and warehouse chord stabs in A minor.',
+    },
     bpm: 126,
     swing: 55,
     sounds: [
@@ -82,8 +127,14 @@ export const SEED_PACKS: SeedPack[] = [
     ],
   },
   {
-    listing: { id: 'courtyard', name: 'Courtyard', genre: 'Percussion', priceMinor: 299, artwork: { motif: 'sun', hue: 'green' },
-      description: 'Congas, bongos, wood and seeds, with a five-note kalimba on which every melody fits.' },
+    listing: {
+      id: 'courtyard',
+      name: 'Courtyard',
+      genre: 'Percussion',
+      priceMinor: 299,
+      artwork: { motif: 'sun', hue: 'green' },
+      description: 'Congas, bongos, wood and seeds, with a five-note kalimba on which every melody fits.',
+    },
     bpm: 106,
     swing: 54,
     sounds: [

@@ -1,6 +1,21 @@
-import { synthesizeClap, synthesizeClick, synthesizeCymbal, synthesizeDrum, synthesizeShaker, synthesizeSnare } from '@/scripts/synthesis/drums';
+import {
+  synthesizeClap,
+  synthesizeClick,
+  synthesizeCymbal,
+  synthesizeDrum,
+  synthesizeShaker,
+  synthesizeSnare,
+} from '@/scripts/synthesis/drums';
 import { synthesizeBass, synthesizeKeys, synthesizeVowel } from '@/scripts/synthesis/instruments';
-import { convertNoteToHz, createFilter, getAttack, getDecay, renderSound, SAMPLE_RATE, type Signal } from '@/scripts/synthesis/signal';
+import {
+  convertNoteToHz,
+  createFilter,
+  getAttack,
+  getDecay,
+  renderSound,
+  SAMPLE_RATE,
+  type Signal,
+} from '@/scripts/synthesis/signal';
 import type { PackSource } from '@/server/packs/buildPack';
 
 interface SeedSound {
@@ -22,7 +37,9 @@ export interface SeedPack {
 function synthesizeStab({ midiNotes = [60], decaySeconds = 0.16, cutoffHz = 3500, resonance = 2, detune = 0.004 }) {
   const createChannel = (side: number): Signal => {
     const filterWaves = createFilter('lowpass', resonance);
-    const frequenciesHz = midiNotes.map(convertNoteToHz).flatMap((frequencyHz) => [frequencyHz, frequencyHz * (1 + side * detune)]);
+    const frequenciesHz = midiNotes
+      .map(convertNoteToHz)
+      .flatMap((frequencyHz) => [frequencyHz, frequencyHz * (1 + side * detune)]);
     return (seconds) => {
       const waves = frequenciesHz.reduce((sum, frequencyHz) => sum + ((frequencyHz * seconds + 0.5) % 1) - 0.5, 0);
       const envelope = getAttack(seconds, 0.002) * getDecay(seconds, decaySeconds);
@@ -36,12 +53,16 @@ function synthesizeStab({ midiNotes = [60], decaySeconds = 0.16, cutoffHz = 3500
 export function reduceFidelity(channels: Float32Array[]): Float32Array[] {
   const signals = channels.map((channel): Signal => {
     const removeHighs = createFilter('lowpass');
-    return (seconds) => removeHighs(Math.round(512 * Math.tanh(1.4 * channel[Math.round(seconds * SAMPLE_RATE) & ~1])) / 512, 8000);
+    return (seconds) =>
+      removeHighs(Math.round(512 * Math.tanh(1.4 * channel[Math.round(seconds * SAMPLE_RATE) & ~1])) / 512, 8000);
   });
   return renderSound(channels[0].length / SAMPLE_RATE, ...signals);
 }
 
-function defineInstrument<Options>(synthesizeSound: (options: Options) => Float32Array[], pad: Omit<SeedSound['pad'], 'name'>) {
+function defineInstrument<Options>(
+  synthesizeSound: (options: Options) => Float32Array[],
+  pad: Omit<SeedSound['pad'], 'name'>,
+) {
   return (name: string, options: Options, pattern = '.'): SeedSound => ({
     pad: { name, ...pad },
     pattern,

@@ -10,19 +10,24 @@ const LEDGER_KEY = 'chopwax.dev.orders';
 const ledgerSchema = z.array(z.object({ order: fakeOrderSchema, isFinished: z.boolean() }));
 
 /** Asks for the state of a new order, or of an existing one in `currentState`. Null cancels or changes nothing. */
-export type OrderStatePrompt = (productId: string, currentState?: FakeOrder['state']) => Promise<FakeOrder['state'] | null>;
+export type OrderStatePrompt = (
+  productId: string,
+  currentState?: FakeOrder['state'],
+) => Promise<FakeOrder['state'] | null>;
 
 /** Billing whose outcomes are chosen on demand: at payment, and again for each open order at restore. */
 export function createFakeBilling(keyValueStore: KeyValueStore, promptOrderState: OrderStatePrompt): Billing {
   const readLedger = async () => (await readStoredValue(keyValueStore, LEDGER_KEY, ledgerSchema)) ?? [];
-  const writeLedger = (ledger: z.infer<typeof ledgerSchema>) => keyValueStore.setItem(LEDGER_KEY, JSON.stringify(ledger));
+  const writeLedger = (ledger: z.infer<typeof ledgerSchema>) =>
+    keyValueStore.setItem(LEDGER_KEY, JSON.stringify(ledger));
   return {
     fetchPrices: async () => ({}),
     addReceiptListener() {},
 
     async requestPayment(productId, accountId) {
       const ledger = await readLedger();
-      if (ledger.some(({ order }) => order.productId === productId && order.state === 'confirmed')) return 'alreadyOwned';
+      if (ledger.some(({ order }) => order.productId === productId && order.state === 'confirmed'))
+        return 'alreadyOwned';
       const state = await promptOrderState(productId);
       if (!state) return 'cancelled';
       const order = createFakeOrder(productId, state, accountId);
@@ -30,7 +35,8 @@ export function createFakeBilling(keyValueStore: KeyValueStore, promptOrderState
       return createFakeReceipt(order);
     },
 
-    listUnfinishedReceipts: async () => (await readLedger()).flatMap(({ order, isFinished }) => (isFinished ? [] : createFakeReceipt(order))),
+    listUnfinishedReceipts: async () =>
+      (await readLedger()).flatMap(({ order, isFinished }) => (isFinished ? [] : createFakeReceipt(order))),
 
     async restoreReceipts() {
       const ledger = await readLedger();
@@ -44,7 +50,9 @@ export function createFakeBilling(keyValueStore: KeyValueStore, promptOrderState
 
     async finishPurchase({ token }) {
       const ledger = await readLedger();
-      await writeLedger(ledger.map((entry) => (token.includes(entry.order.orderId) ? { ...entry, isFinished: true } : entry)));
+      await writeLedger(
+        ledger.map((entry) => (token.includes(entry.order.orderId) ? { ...entry, isFinished: true } : entry)),
+      );
     },
   };
 }

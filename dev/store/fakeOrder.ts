@@ -14,8 +14,19 @@ export const fakeOrderSchema = z.object({
 
 export type FakeOrder = z.infer<typeof fakeOrderSchema>;
 
-export function createFakeOrder(productId: string, state: FakeOrder['state'], accountId: string | null = null): FakeOrder {
-  return { orderId: crypto.randomUUID(), productId, accountId, state, purchasedAtMs: Date.now(), reportedAtMs: Date.now() };
+export function createFakeOrder(
+  productId: string,
+  state: FakeOrder['state'],
+  accountId: string | null = null,
+): FakeOrder {
+  return {
+    orderId: crypto.randomUUID(),
+    productId,
+    accountId,
+    state,
+    purchasedAtMs: Date.now(),
+    reportedAtMs: Date.now(),
+  };
 }
 
 export function changeOrderState(order: FakeOrder, state: FakeOrder['state']): FakeOrder {

@@ -7,7 +7,12 @@ const fakeVerifier: ReceiptVerifier = {
   async verifyReceipt(_productId, token) {
     try {
       const { purchasedAtMs, reportedAtMs, ...order } = fakeOrderSchema.parse(JSON.parse(token));
-      return { ...order, transactionKey: order.orderId, purchasedAt: new Date(purchasedAtMs), reportedAt: new Date(reportedAtMs) };
+      return {
+        ...order,
+        transactionKey: order.orderId,
+        purchasedAt: new Date(purchasedAtMs),
+        reportedAt: new Date(reportedAtMs),
+      };
     } catch (cause) {
       throw new HttpError('invalid-receipt', { cause });
     }

@@ -13,7 +13,9 @@ export function addAccountRoutes(server: FastifyInstance, context: ServerContext
     createSession(context, await redeemAuthorizationCode(context, loginRequestSchema.parse(body))),
   );
 
-  server.post('/auth/refresh', async ({ body }) => refreshSession(context, refreshRequestSchema.parse(body).refreshToken));
+  server.post('/auth/refresh', async ({ body }) =>
+    refreshSession(context, refreshRequestSchema.parse(body).refreshToken),
+  );
 
   server.post('/auth/logout', async ({ body }, reply) => {
     await revokeSession(context, refreshRequestSchema.parse(body).refreshToken);

@@ -9,7 +9,11 @@ import { hashSecret } from './secrets';
 export const HOURLY_LIMITS = { mailsPerAddress: 5, mailsPerClient: 30, attemptsPerClient: 60 };
 
 /** Counts a request by `subject`, and refuses it if the hour that began with the first one is used up. */
-export async function enforceRateLimit(context: ServerContext, limitName: keyof typeof HOURLY_LIMITS, subject: string): Promise<void> {
+export async function enforceRateLimit(
+  context: ServerContext,
+  limitName: keyof typeof HOURLY_LIMITS,
+  subject: string,
+): Promise<void> {
   const now = context.getCurrentDate();
   const isExpired = lte(rateLimits.expiresAt, now);
   const [{ requestCount }] = await context.database

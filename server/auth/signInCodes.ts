@@ -44,12 +44,19 @@ export async function sendSignInCode(context: ServerContext, attempt: SignInAtte
     attemptCount: 0,
     expiresAt: addMinutes(context.getCurrentDate(), CODE_LIFETIME_MINUTES),
   };
-  await context.database.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.codeChallenge, set: row });
+  await context.database
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: signInCodes.codeChallenge, set: row });
   await context.mailer.sendSignInCode(email, code, CODE_LIFETIME_MINUTES);
 }
 
 /** Consumes the mailed code, creates the account if it is new, and returns an authorization code. */
-export async function redeemSignInCode(context: ServerContext, attempt: SignInAttempt, typedCode: string): Promise<string> {
+export async function redeemSignInCode(
+  context: ServerContext,
+  attempt: SignInAttempt,
+  typedCode: string,
+): Promise<string> {
   const { database } = context;
   const { codeChallenge, redirectUri } = attempt;
   const now = context.getCurrentDate();
@@ -63,11 +70,16 @@ export async function redeemSignInCode(context: ServerContext, attempt: SignInAt
   if (!row) throw new HttpError('expired-code');
   const { email, codeHash } = row;
   const digits = typedCode.normalize('NFKC').replace(/\D/g, '');
-  if (!areSecretsEqual(codeHash, hashSecret(context, 'signIn', codeChallenge, email, digits))) throw new HttpError('wrong-code');
+  if (!areSecretsEqual(codeHash, hashSecret(context, 'signIn', codeChallenge, email, digits)))
+    throw new HttpError('wrong-code');
   const { rowCount } = await database.delete(signInCodes).where(and(isRequestRow, eq(signInCodes.codeHash, codeHash)));
   if (rowCount === 0) throw new HttpError('expired-code');
 
-  const [user] = await database.insert(users).values({ email }).onConflictDoUpdate({ target: users.email, set: { email } }).returning();
+  const [user] = await database
+    .insert(users)
+    .values({ email })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning();
   const authorizationCode = randomBytes(32).toString('base64url');
   await database.insert(authorizationCodes).values({
     codeHash: hashSecret(context, 'authorization', authorizationCode),

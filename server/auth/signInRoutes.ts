@@ -40,7 +40,9 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
     return sendPage(reply, (code === undefined ? renderEmailPage : renderCodePage)(email, refusal.message));
   });
 
-  server.get('/auth/signIn.css', (_request, reply) => reply.header('Cache-Control', 'public, max-age=3600').sendFile('signIn.css', __dirname));
+  server.get('/auth/signIn.css', (_request, reply) =>
+    reply.header('Cache-Control', 'public, max-age=3600').sendFile('signIn.css', __dirname),
+  );
 
   server.get(AUTHORIZATION_PATH, async (request, reply) => {
     parseQuery(request);

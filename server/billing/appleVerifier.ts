@@ -23,18 +23,30 @@ interface AppleOptions {
   createClient(environment: Environment): Pick<AppStoreServerAPIClient, 'getTransactionInfo'>;
 }
 
-export function createAppleVerifier({ bundleId, appId, rootCertificate, hasOnlineChecks, createClient }: AppleOptions): ReceiptVerifiers['apple'] {
+export function createAppleVerifier({
+  bundleId,
+  appId,
+  rootCertificate,
+  hasOnlineChecks,
+  createClient,
+}: AppleOptions): ReceiptVerifiers['apple'] {
   const clients = ENVIRONMENTS.map(createClient);
   const verifiers = ENVIRONMENTS.map(
     (environment) => new SignedDataVerifier([rootCertificate], hasOnlineChecks, environment, bundleId, appId),
   );
 
-  async function verifyPayload<Payload>(decodePayload: (verifier: SignedDataVerifier) => Promise<Payload>): Promise<Payload> {
+  async function verifyPayload<Payload>(
+    decodePayload: (verifier: SignedDataVerifier) => Promise<Payload>,
+  ): Promise<Payload> {
     for (const verifier of verifiers) {
       try {
         return await decodePayload(verifier);
       } catch (error) {
-        if (!(error instanceof VerificationException) || error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) throw error;
+        if (
+          !(error instanceof VerificationException) ||
+          error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
+        )
+          throw error;
         if (!FALLBACK_STATUSES.includes(error.status)) break;
       }
     }
@@ -44,7 +56,8 @@ export function createAppleVerifier({ bundleId, appId, rootCertificate, hasOnlin
   async function verifyTransaction(signedTransaction: string): Promise<StoreTransaction> {
     const payload = await verifyPayload((verifier) => verifier.verifyAndDecodeTransaction(signedTransaction));
     const { originalTransactionId, transactionId, productId, purchaseDate, signedDate } = payload;
-    if (!originalTransactionId || !transactionId || !productId || !purchaseDate || !signedDate) throw new HttpError('invalid-receipt');
+    if (!originalTransactionId || !transactionId || !productId || !purchaseDate || !signedDate)
+      throw new HttpError('invalid-receipt');
     return {
       transactionKey: originalTransactionId,
       orderId: transactionId,

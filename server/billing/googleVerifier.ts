@@ -15,14 +15,20 @@ interface GoogleOptions {
 }
 
 export function createGoogleVerifier(packageName: string, options: GoogleOptions): ReceiptVerifiers['google'] {
-  const { products, voidedpurchases } = androidpublisher({ version: 'v3', timeout: REQUEST_TIMEOUT_MS, ...options }).purchases;
+  const { products, voidedpurchases } = androidpublisher({
+    version: 'v3',
+    timeout: REQUEST_TIMEOUT_MS,
+    ...options,
+  }).purchases;
 
   async function findTransaction(productId: string, token: string): Promise<StoreTransaction | null> {
     const reportedAt = new Date();
     const parameters = { packageName, productId, token };
     const response = await products
       .get(parameters)
-      .catch((error: { status: number }) => (UNKNOWN_TOKEN_STATUSES.includes(error.status) ? null : Promise.reject(error)));
+      .catch((error: { status: number }) =>
+        UNKNOWN_TOKEN_STATUSES.includes(error.status) ? null : Promise.reject(error),
+      );
     if (!response) return null;
     const { data } = response;
 

@@ -61,14 +61,27 @@ export async function recordTransaction(
   return storedRow;
 }
 
-export async function submitReceipt(context: ServerContext, userId: string, { store, productId, token }: Receipt): Promise<Purchase> {
-  const row = await recordTransaction(context, store, await context.verifiers[store].verifyReceipt(productId, token), userId);
+export async function submitReceipt(
+  context: ServerContext,
+  userId: string,
+  { store, productId, token }: Receipt,
+): Promise<Purchase> {
+  const row = await recordTransaction(
+    context,
+    store,
+    await context.verifiers[store].verifyReceipt(productId, token),
+    userId,
+  );
   if (row.userId !== userId) throw new HttpError('receipt-claimed');
   return formatPurchase(row, userId);
 }
 
 export async function listPurchases({ database }: ServerContext, userId: string): Promise<Purchase[]> {
-  const rows = await database.select().from(purchases).where(eq(purchases.userId, userId)).orderBy(desc(purchases.purchasedAt));
+  const rows = await database
+    .select()
+    .from(purchases)
+    .where(eq(purchases.userId, userId))
+    .orderBy(desc(purchases.purchasedAt));
   return rows.map((row) => formatPurchase(row, userId));
 }
 

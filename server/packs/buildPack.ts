@@ -7,7 +7,13 @@ import { zipSync } from 'fflate';
 import { createMp3Encoder } from 'wasm-media-encoders';
 import { z } from 'zod';
 
-import { PACK_MANIFEST_NAME, packKitSchema, packSchema, type PackManifest, type PackWaveform } from '@/src/api/contract';
+import {
+  PACK_MANIFEST_NAME,
+  packKitSchema,
+  packSchema,
+  type PackManifest,
+  type PackWaveform,
+} from '@/src/api/contract';
 
 import type { packs } from '../database/schema';
 
@@ -18,7 +24,16 @@ const SOUND_PEAK_COUNT = 28;
 const PREVIEW_PEAK_COUNT = 160;
 
 const packSourceSchema = packSchema
-  .pick({ id: true, name: true, productId: true, priceMinor: true, currency: true, genre: true, description: true, artwork: true })
+  .pick({
+    id: true,
+    name: true,
+    productId: true,
+    priceMinor: true,
+    currency: true,
+    genre: true,
+    description: true,
+    artwork: true,
+  })
   .extend({ kits: z.array(packKitSchema.omit({ id: true })).min(1) });
 
 export type PackSource = z.input<typeof packSourceSchema>;
@@ -33,7 +48,8 @@ async function readWav(path: string, maxSeconds: number) {
   try {
     const { channelData, sampleRate } = await decodeWav(new Uint8Array(bytes));
     const seconds = channelData[0].length / sampleRate;
-    if (channelData.length > 2 || !(seconds > 0 && seconds <= maxSeconds)) throw new RangeError(`It has ${channelData.length} channels and lasts ${seconds} s`);
+    if (channelData.length > 2 || !(seconds > 0 && seconds <= maxSeconds))
+      throw new RangeError(`It has ${channelData.length} channels and lasts ${seconds} s`);
     return { bytes, channelData, sampleRate, seconds };
   } catch (cause) {
     throw new Error(`${path} is not a mono or stereo WAV file of at most ${maxSeconds} s: ${cause}`);
@@ -93,6 +109,12 @@ export async function buildPack(sourceDirectory: string): Promise<BuiltPack> {
     archive,
     contentHash: hash.digest('hex'),
     previewMp3: await encodePreview(preview),
-    listing: { ...details, sounds, sampleCount: sounds.length, sizeBytes: archive.length, preview: measureWaveform(preview, PREVIEW_PEAK_COUNT) },
+    listing: {
+      ...details,
+      sounds,
+      sampleCount: sounds.length,
+      sizeBytes: archive.length,
+      preview: measureWaveform(preview, PREVIEW_PEAK_COUNT),
+    },
   };
 }

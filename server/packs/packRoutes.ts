@@ -25,7 +25,13 @@ export function addPackRoutes(server: FastifyInstance, context: ServerContext): 
 
   server.get('/packs', async (): Promise<Pack[]> => {
     const rows = await database.select().from(packs).orderBy(desc(packs.createdAt), packs.id);
-    return rows.map(({ id, productId, version, listing }) => ({ ...listing, id, productId, version, archiveUrl: `/packs/${id}/archives/${version}` }));
+    return rows.map(({ id, productId, version, listing }) => ({
+      ...listing,
+      id,
+      productId,
+      version,
+      archiveUrl: `/packs/${id}/archives/${version}`,
+    }));
   });
 
   server.get('/packs/:id/preview', async (request, reply) => {

@@ -18,7 +18,7 @@ export function publishPack(
     await scope.execute(sql`select pg_advisory_xact_lock(hashtext(${pack.id}))`);
     const [currentPack] = await scope.select().from(packs).where(eq(packs.id, pack.id));
     const hasArchive = currentPack && existsSync(join(packDirectory, getArchivePath(pack.id, currentPack.version)));
-if (hasArchive && currentPack.contentHash === pack.contentHash) return currentPack.version;
+    if (hasArchive && currentPack.contentHash === pack.contentHash) return currentPack.version;
     if (currentPack && currentPack.productId !== pack.productId) {
       throw new Error(`productId of ${pack.id} must stay ${currentPack.productId}, because existing receipts name it`);
     }

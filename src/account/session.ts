@@ -12,7 +12,10 @@ import { createSerialQueue } from '@/src/utils/tasks';
 const TOKENS_KEY = 'chopwax.tokens';
 const REFRESH_MARGIN_MS = 30_000;
 
-const credentialsSchema = tokensSchema.transform((tokens) => ({ ...tokens, claims: accessClaimsSchema.parse(jwtDecode(tokens.accessToken)) }));
+const credentialsSchema = tokensSchema.transform((tokens) => ({
+  ...tokens,
+  claims: accessClaimsSchema.parse(jwtDecode(tokens.accessToken)),
+}));
 type Credentials = ReturnType<typeof credentialsSchema.parse>;
 
 export interface SessionState {
@@ -78,7 +81,9 @@ export async function openSession(api: ApiClient, secretStore: SecretStore): Pro
     const sendWithRefresh = async () => sendRequest((await refreshOnce(usedCredentials)).accessToken);
     try {
       if (claims.exp * 1000 - Date.now() < REFRESH_MARGIN_MS) return await sendWithRefresh();
-      return await sendRequest(accessToken).catch((error) => (hasErrorCode(error, 'unauthorized') ? sendWithRefresh() : Promise.reject(error)));
+      return await sendRequest(accessToken).catch((error) =>
+        hasErrorCode(error, 'unauthorized') ? sendWithRefresh() : Promise.reject(error),
+      );
     } catch (error) {
       if (hasErrorCode(error, 'unauthorized') && credentials?.claims.sid === claims.sid) await clearTokens(true);
       throw error;

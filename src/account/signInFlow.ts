@@ -31,8 +31,13 @@ export function createSignInFlow(
       // Android delivers one redirect both to the prompt and to the callback route.
       if (session.getState().user) return;
       const request = await readStoredValue(secretStore, REQUEST_KEY, requestSchema);
-      if (!code || !request || request.state !== state) throw new UserError('invalid-redirect', 'This sign-in is out of date. Start again.');
-      const tokens = await api.exchangeCode({ code, codeVerifier: request.codeVerifier, redirectUri: request.redirectUri });
+      if (!code || !request || request.state !== state)
+        throw new UserError('invalid-redirect', 'This sign-in is out of date. Start again.');
+      const tokens = await api.exchangeCode({
+        code,
+        codeVerifier: request.codeVerifier,
+        redirectUri: request.redirectUri,
+      });
       await secretStore.removeItem(REQUEST_KEY);
       await session.startSession(tokens);
     });

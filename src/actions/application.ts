@@ -4,12 +4,15 @@ import type { Services } from '@/src/platform/services';
 import { openSettingsStore, type SettingsStore } from '@/src/settings/settingsStore';
 import { openLibrary, type Library } from '@/src/storage/library';
 
+import { openStorefront, type Storefront } from './storefront';
+
 /** The state that lives as long as the app's process. */
 export interface Application {
   services: Services;
   library: Library;
   settings: SettingsStore;
   exportRunner: ExportRunner;
+  storefront: Storefront;
   /** Does nothing if the user has turned haptics off. */
   playHaptic(kind: HapticKind): void;
 }
@@ -21,6 +24,7 @@ export async function openApplication(services: Services): Promise<Application> 
     library,
     settings,
     exportRunner: createExportRunner(library),
+    storefront: await openStorefront(services, library),
     playHaptic(kind) {
       if (settings.getState().isHapticsEnabled) services.device.playHaptic(kind);
     },

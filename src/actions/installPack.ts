@@ -26,7 +26,9 @@ async function isSameAudio(first: PcmSource, second: PcmSource, signal: AbortSig
   if (!isEqual) return false;
   await forEachChunk(first, { signal }, async (channels, startFrame) => {
     const otherChannels = await second.readFrames(startFrame, channels[0].length);
-    isEqual &&= channels.every((channel, index) => channel.every((value, frame) => value === otherChannels[index][frame]));
+    isEqual &&= channels.every((channel, index) =>
+      channel.every((value, frame) => value === otherChannels[index][frame]),
+    );
   });
   return isEqual;
 }
@@ -36,16 +38,23 @@ function installSample({ fileSystem, samples }: Library, file: PickedFile, signa
   const name = createName(file.name);
   return withAudioFile(fileSystem, file, async (audio) => {
     for (const sample of samples.getState().items.values()) {
-      const isCandidate = sample.source === 'purchased' && sample.name === name && sample.sampleRate === audio.sampleRate;
+      const isCandidate =
+        sample.source === 'purchased' && sample.name === name && sample.sampleRate === audio.sampleRate;
       if (!isCandidate || !(await fileSystem.hasFile(sample.filePath))) continue;
-      if (await samples.withAudio(sample, sample.sampleRate, (stored) => isSameAudio(stored, audio, signal))) return sample;
+      if (await samples.withAudio(sample, sample.sampleRate, (stored) => isSameAudio(stored, audio, signal)))
+        return sample;
     }
     return samples.createSample({ name, source: 'purchased' }, audio, { signal });
   });
 }
 
 /** Adds a pack archive's kits to the library in place of its earlier version's, and returns their ids. Projects keep their own copies. */
-export function installPack(library: Library, packId: string, archive: PickedFile, signal: AbortSignal): Promise<string[]> {
+export function installPack(
+  library: Library,
+  packId: string,
+  archive: PickedFile,
+  signal: AbortSignal,
+): Promise<string[]> {
   return withExtractedArchive(library, archive, { signal }, async (directory) => {
     const { kits } = await readPackManifest(library, packId, directory);
     await Promise.all([library.kits.loadAll(), library.samples.loadAll()]);
@@ -57,12 +66,17 @@ export function installPack(library: Library, packId: string, archive: PickedFil
           pads.push({ ...createSamplePad(pads.length, sample), ...parameters });
         }
         if (library.kits.getState().damagedIds.includes(kit.id)) await library.kits.deleteItem(kit.id);
-        await library.kits.saveItem(kit.id, { ...createKit(createName(kit.name), 'purchased', pads), id: kit.id, packId });
+        await library.kits.saveItem(kit.id, {
+          ...createKit(createName(kit.name), 'purchased', pads),
+          id: kit.id,
+          packId,
+        });
       });
     }
     const kitIds = kits.map((kit) => kit.id);
     for (const kit of library.kits.getState().items.values()) {
-      if (kit.source === 'purchased' && kit.packId === packId && !kitIds.includes(kit.id)) await library.kits.deleteItem(kit.id);
+      if (kit.source === 'purchased' && kit.packId === packId && !kitIds.includes(kit.id))
+        await library.kits.deleteItem(kit.id);
     }
     return kitIds;
   });

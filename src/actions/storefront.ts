@@ -44,3 +44,9 @@ export async function openStorefront(services: Services, library: Library): Prom
 export async function resumeStorefront({ purchases, downloads }: Storefront): Promise<void> {
   await Promise.all([purchases.synchronizePurchases(), downloads.resumeInterruptedDownloads()]);
 }
+
+/** Reloads the catalog and the purchases. Failures become part of their states. */
+export function refreshStorefront({ catalog, purchases }: Storefront): void {
+  void catalog.loadPacks();
+  void purchases.synchronizePurchases();
+}

@@ -3,7 +3,15 @@ import { z } from 'zod';
 
 import { UserError } from '@/src/utils/errors';
 
-import { errorResponseSchema, packSchema, purchaseSchema, restoreResponseSchema, tokensSchema, type LoginRequest, type Receipt } from './contract';
+import {
+  errorResponseSchema,
+  packSchema,
+  purchaseSchema,
+  restoreResponseSchema,
+  tokensSchema,
+  type LoginRequest,
+  type Receipt,
+} from './contract';
 import { createRequestError } from './requestErrors';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -29,25 +37,40 @@ export function createApiClient(serverUrl: string | undefined) {
     return serverUrl.trim().replace(/\/+$/, '') + path;
   }
 
-  async function sendRequest<Body>(method: string, path: string, schema: z.ZodType<Body>, options?: AxiosRequestConfig): Promise<Body> {
-    const response = await client.request({ method, url: resolveUrl(path), ...options }).catch((error) => Promise.reject(convertError(error)));
+  async function sendRequest<Body>(
+    method: string,
+    path: string,
+    schema: z.ZodType<Body>,
+    options?: AxiosRequestConfig,
+  ): Promise<Body> {
+    const response = await client
+      .request({ method, url: resolveUrl(path), ...options })
+      .catch((error) => Promise.reject(convertError(error)));
     const result = schema.safeParse(response.data);
     if (!result.success) throw createRequestError('invalid-response');
     return result.data;
   }
 
-  const authorizeRequest = (accessToken: string, data?: object) => ({ headers: createBearerHeaders(accessToken), data });
+  const authorizeRequest = (accessToken: string, data?: object) => ({
+    headers: createBearerHeaders(accessToken),
+    data,
+  });
 
   return {
     resolveUrl,
     getPreviewUrl: (packId: string) => resolveUrl(`/packs/${packId}/preview`),
     listPacks: () => sendRequest('GET', '/packs', z.array(packSchema)),
     exchangeCode: (data: LoginRequest) => sendRequest('POST', '/auth/login', tokensSchema, { data }),
-    refreshTokens: (refreshToken: string) => sendRequest('POST', '/auth/refresh', tokensSchema, { data: { refreshToken } }),
-    revokeSession: (refreshToken: string) => sendRequest('POST', '/auth/logout', z.unknown(), { data: { refreshToken } }),
-    deleteAccount: (accessToken: string) => sendRequest('DELETE', '/account', z.unknown(), authorizeRequest(accessToken)),
-    listPurchases: (accessToken: string) => sendRequest('GET', '/purchases', z.array(purchaseSchema), authorizeRequest(accessToken)),
-    submitReceipt: (accessToken: string, receipt: Receipt) => sendRequest('POST', '/purchases', purchaseSchema, authorizeRequest(accessToken, receipt)),
+    refreshTokens: (refreshToken: string) =>
+      sendRequest('POST', '/auth/refresh', tokensSchema, { data: { refreshToken } }),
+    revokeSession: (refreshToken: string) =>
+      sendRequest('POST', '/auth/logout', z.unknown(), { data: { refreshToken } }),
+    deleteAccount: (accessToken: string) =>
+      sendRequest('DELETE', '/account', z.unknown(), authorizeRequest(accessToken)),
+    listPurchases: (accessToken: string) =>
+      sendRequest('GET', '/purchases', z.array(purchaseSchema), authorizeRequest(accessToken)),
+    submitReceipt: (accessToken: string, receipt: Receipt) =>
+      sendRequest('POST', '/purchases', purchaseSchema, authorizeRequest(accessToken, receipt)),
     restorePurchases: (accessToken: string, receipts: Receipt[]) =>
       sendRequest('POST', '/purchases/restore', restoreResponseSchema, authorizeRequest(accessToken, { receipts })),
   };

@@ -86,7 +86,10 @@ export const accessClaimsSchema = z.object({ sub: z.guid(), sid: z.guid(), email
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
 
 /** `refusals` has one entry for each receipt that granted nothing. */
-export const restoreResponseSchema = z.object({ purchases: z.array(purchaseSchema), refusals: z.array(errorResponseSchema) });
+export const restoreResponseSchema = z.object({
+  purchases: z.array(purchaseSchema),
+  refusals: z.array(errorResponseSchema),
+});
 
 export type RestoreResponse = z.infer<typeof restoreResponseSchema>;
 export type Pack = z.infer<typeof packSchema>;

@@ -16,9 +16,11 @@ export interface PurchasesState {
 export type Ownership = 'owned' | 'processing' | 'refunded' | 'none';
 
 export function getOwnership(state: PurchasesState, pack: Pick<Pack, 'id' | 'productId'>): Ownership {
-  const hasRecord = (expectedState: Purchase['state']) => state.records?.some((record) => record.packId === pack.id && record.state === expectedState);
+  const hasRecord = (expectedState: Purchase['state']) =>
+    state.records?.some((record) => record.packId === pack.id && record.state === expectedState);
   if (hasRecord('confirmed')) return 'owned';
   const isAwaitingApproval = (state.approvalDeadlines[pack.productId] ?? 0) > Date.now();
-  if (hasRecord('pending') || isAwaitingApproval || state.unverifiedProductIds.includes(pack.productId)) return 'processing';
+  if (hasRecord('pending') || isAwaitingApproval || state.unverifiedProductIds.includes(pack.productId))
+    return 'processing';
   return hasRecord('refunded') ? 'refunded' : 'none';
 }

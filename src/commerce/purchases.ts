@@ -17,7 +17,13 @@ import { getOwnership, type Ownership, type PurchasesState } from './ownership';
 const APPROVAL_TIMEOUT_MS = 24 * 3600_000;
 const DEADLINES_KEY = 'chopwax.approvalDeadlines';
 const deadlinesSchema = z.record(z.string(), z.number());
-const INITIAL_STATE: PurchasesState = { records: null, unverifiedProductIds: [], approvalDeadlines: {}, buyingPackId: null, error: null };
+const INITIAL_STATE: PurchasesState = {
+  records: null,
+  unverifiedProductIds: [],
+  approvalDeadlines: {},
+  buyingPackId: null,
+  error: null,
+};
 
 export interface Purchases extends ReadableStore<PurchasesState> {
   /** Submits unfinished receipts and loads the records. It does nothing while signed out, and never rejects. */
@@ -27,7 +33,11 @@ export interface Purchases extends ReadableStore<PurchasesState> {
   restorePurchases(): Promise<void>;
 }
 
-export function createPurchases(api: ApiClient, session: Session, { billing, keyValueStore }: { billing: Billing; keyValueStore: KeyValueStore }): Purchases {
+export function createPurchases(
+  api: ApiClient,
+  session: Session,
+  { billing, keyValueStore }: { billing: Billing; keyValueStore: KeyValueStore },
+): Purchases {
   const store = createStore(INITIAL_STATE);
   const enqueueOperation = createSerialQueue();
   const getUserId = () => session.getState().user?.id;
@@ -60,7 +70,9 @@ export function createPurchases(api: ApiClient, session: Session, { billing, key
     try {
       const record = await session.withAccessToken((accessToken) => api.submitReceipt(accessToken, receipt));
       const { records, approvalDeadlines } = store.getState();
-      const otherRecords = (records ?? []).filter(({ orderId, packId }) => orderId !== record.orderId || packId !== record.packId);
+      const otherRecords = (records ?? []).filter(
+        ({ orderId, packId }) => orderId !== record.orderId || packId !== record.packId,
+      );
       updateState({ records: [record, ...otherRecords], unverifiedProductIds: otherProductIds });
       saveDeadlines({ ...approvalDeadlines, [receipt.productId]: undefined });
       // A receipt that cannot be finished is submitted again by the next synchronization.
@@ -72,7 +84,9 @@ export function createPurchases(api: ApiClient, session: Session, { billing, key
   }
 
   async function restoreReceipts(receipts: BillingReceipt[]): Promise<void> {
-    const { purchases: records, refusals } = await session.withAccessToken((accessToken) => api.restorePurchases(accessToken, receipts));
+    const { purchases: records, refusals } = await session.withAccessToken((accessToken) =>
+      api.restorePurchases(accessToken, receipts),
+    );
     updateState({ records, error: null });
     if (refusals.length > 0) throw new UserError(refusals[0].code, refusals[0].message);
   }
@@ -85,7 +99,8 @@ export function createPurchases(api: ApiClient, session: Session, { billing, key
       unverifiedProductIds: receipts.map((receipt) => receipt.productId),
       approvalDeadlines: (await readStoredValue(keyValueStore, DEADLINES_KEY, deadlinesSchema)) ?? {},
     });
-    for (const receipt of receipts) await submitReceipt(receipt).catch((error) => isReceiptRefusal(error) || Promise.reject(error));
+    for (const receipt of receipts)
+      await submitReceipt(receipt).catch((error) => isReceiptRefusal(error) || Promise.reject(error));
     const records = await session.withAccessToken(api.listPurchases);
     updateState({ records });
     // A pending payment that was abandoned has no receipt; only the server can learn its state.
@@ -101,9 +116,12 @@ export function createPurchases(api: ApiClient, session: Session, { billing, key
     const result = await billing.requestPayment(pack.productId, userId);
     if (result === 'cancelled') throw new CancellationError();
     if (result === 'alreadyOwned') await restoreReceipts(await billing.restoreReceipts());
-    else if (result === 'deferred') saveDeadlines({ ...store.getState().approvalDeadlines, [pack.productId]: Date.now() + APPROVAL_TIMEOUT_MS });
-    else await submitReceipt(result).catch((error) => (isPaid() ? reportUnexpectedError(error) : Promise.reject(error)));
-    if (getPackOwnership() === 'none') throw new UserError('payment-failed', 'The payment didn’t go through, so you weren’t charged.');
+    else if (result === 'deferred')
+      saveDeadlines({ ...store.getState().approvalDeadlines, [pack.productId]: Date.now() + APPROVAL_TIMEOUT_MS });
+    else
+      await submitReceipt(result).catch((error) => (isPaid() ? reportUnexpectedError(error) : Promise.reject(error)));
+    if (getPackOwnership() === 'none')
+      throw new UserError('payment-failed', 'The payment didn’t go through, so you weren’t charged.');
     return getPackOwnership();
   }
 
@@ -124,7 +142,9 @@ export function createPurchases(api: ApiClient, session: Session, { billing, key
     async buyPack(pack) {
       if (store.getState().buyingPackId !== null) throw new CancellationError();
       patchState(store, { buyingPackId: pack.id });
-      return runExclusively((userId) => payForPack(pack, userId)).finally(() => patchState(store, { buyingPackId: null }));
+      return runExclusively((userId) => payForPack(pack, userId)).finally(() =>
+        patchState(store, { buyingPackId: null }),
+      );
     },
 
     restorePurchases: () =>

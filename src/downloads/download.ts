@@ -5,7 +5,14 @@ import { packSchema } from '@/src/api/contract';
 export const DOWNLOADS_DIRECTORY = 'downloads';
 
 /** The part of the catalog entry that a download needs offline. */
-export const packSummarySchema = packSchema.pick({ id: true, name: true, artwork: true, archiveUrl: true, sizeBytes: true, version: true });
+export const packSummarySchema = packSchema.pick({
+  id: true,
+  name: true,
+  artwork: true,
+  archiveUrl: true,
+  sizeBytes: true,
+  version: true,
+});
 
 export const downloadSchema = z.object({
   pack: packSummarySchema,

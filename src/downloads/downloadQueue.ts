@@ -6,7 +6,15 @@ import { getUserMessage, reportUnexpectedError } from '@/src/utils/errors';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 import { createSerialQueue } from '@/src/utils/tasks';
 
-import { DOWNLOADS_DIRECTORY, downloadSchema, getSegmentsDirectory, isDownloadActive, packSummarySchema, type Download, type PackSummary } from './download';
+import {
+  DOWNLOADS_DIRECTORY,
+  downloadSchema,
+  getSegmentsDirectory,
+  isDownloadActive,
+  packSummarySchema,
+  type Download,
+  type PackSummary,
+} from './download';
 import { fetchArchive, type TransferDependencies } from './fetchArchive';
 
 /** The downloads by pack id. They run one at a time. No method rejects; a failure is part of the state. */
@@ -111,7 +119,9 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
     },
 
     async resumeInterruptedDownloads() {
-      const downloads = [...store.getState().values()].filter((download) => isDownloadActive(download) && !runs.has(download.pack.id));
+      const downloads = [...store.getState().values()].filter(
+        (download) => isDownloadActive(download) && !runs.has(download.pack.id),
+      );
       await Promise.all(downloads.map(({ pack }) => scheduleRun(pack)));
     },
   };

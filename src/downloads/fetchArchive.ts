@@ -95,10 +95,14 @@ async function fetchSegment(transfer: Transfer, offset: number, path: string): P
 /** Fetches the segments that are not stored yet and joins all of them at `archivePath`. */
 export async function fetchArchive(transfer: Transfer, archivePath: string): Promise<void> {
   const { fileSystem, pack, signal } = transfer;
-  const offsets = Array.from({ length: Math.ceil(pack.sizeBytes / SEGMENT_BYTES) }, (_, index) => index * SEGMENT_BYTES);
+  const offsets = Array.from(
+    { length: Math.ceil(pack.sizeBytes / SEGMENT_BYTES) },
+    (_, index) => index * SEGMENT_BYTES,
+  );
   const getSegmentPath = (offset: number) => `${getSegmentsDirectory(pack.id)}/${pack.version}-${offset}`;
   for (const offset of offsets) {
-    if (!(await fileSystem.hasFile(getSegmentPath(offset)))) await fetchSegment(transfer, offset, getSegmentPath(offset));
+    if (!(await fileSystem.hasFile(getSegmentPath(offset))))
+      await fetchSegment(transfer, offset, getSegmentPath(offset));
     transfer.onProgress(Math.min(offset + SEGMENT_BYTES, pack.sizeBytes));
   }
   await withResource(fileSystem.openWriter(archivePath), async (writer) => {

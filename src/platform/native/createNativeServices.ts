@@ -13,6 +13,7 @@ import { nativeDevice } from './device';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
 import { nativeFileSystem } from './fileSystem';
+import { createNativeOnlineServices } from './onlineServices';
 import { nativeSamplingServices } from './samplingServices';
 
 async function readAsset(assetModule: number | string): Promise<Uint8Array> {
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
     archiver: nativeArchiver,
     audioSession: nativeAudioSession,
     ...nativeSamplingServices,
+    ...createNativeOnlineServices(),
     filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
     device: nativeDevice,

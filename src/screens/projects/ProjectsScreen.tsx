@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -95,6 +96,8 @@ export function ProjectsScreen() {
             onPress={() => setQuery(query === null ? '' : null)}
           />
         )}
+        <IconButton icon="store" label="Store" onPress={() => router.navigate('/store')} />
+        <IconButton icon="account" label="Account" onPress={() => router.navigate('/account')} />
         <IconButton icon="more" label="More" onPress={showAppMenu} />
       </View>
       <View style={styles.heading}>

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+
+import { SCREEN_INSET } from '@/constants/dimensions';
+import type { Pack } from '@/src/api/contract';
+import { Button } from '@/src/components/Button';
+import { DownloadProgress } from '@/src/components/packs/DownloadProgress';
+import { Surface } from '@/src/components/Surface';
+import { isInstalled } from '@/src/downloads/download';
+import { useApplication } from '@/src/hooks/useApplication';
+import { usePackActions } from '@/src/hooks/usePackActions';
+import { useStore } from '@/src/hooks/useStore';
+import { layout } from '@/src/theme/layout';
+import { formatByteCount } from '@/src/utils/text';
+
+import { usePackStatus } from './usePackStatus';
+
+/** The next step for a pack: buy, wait, download, update or play. */
+export function PackAction({ pack }: { pack: Pack }) {
+  const { library, storefront } = useApplication();
+  const { buyPack, playPack } = usePackActions();
+  const { ownership, price } = usePackStatus(pack);
+  const isBuying = useStore(storefront.purchases, (state) => state.buyingPackId === pack.id);
+  const download = useStore(storefront.downloads, (downloads) => downloads.get(pack.id));
+  const kits = useStore(library.kits, (state) => state.items);
+  const startDownload = () => storefront.downloads.startDownload(pack);
+
+  if (ownership === 'processing')
+    return <Button label="Processing" icon="clock" variant="secondary" disabled style={layout.fill} />;
+  if (ownership !== 'owned')
+    return <Button label={`Buy for ${price}`} isBusy={isBuying} onPress={() => buyPack(pack)} style={layout.fill} />;
+  if (download && download.state !== 'done') {
+    return (
+      <Surface style={styles.progress}>
+        <DownloadProgress download={download} />
+      </Surface>
+    );
+  }
+  if (!download || !isInstalled(download, kits)) {
+    return (
+      <Button
+        label={`Download · ${formatByteCount(pack.sizeBytes)}`}
+        icon="download"
+        onPress={startDownload}
+        style={layout.fill}
+      />
+    );
+  }
+  return (
+    <>
+      {download.pack.version < pack.version && <Button label="Update" variant="secondary" onPress={startDownload} />}
+      <Button label="Play in a new project" icon="pads" onPress={() => playPack(download)} style={layout.fill} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { flex: 1, flexDirection: 'row', paddingLeft: SCREEN_INSET } });
