@@ -8,10 +8,10 @@ const PURCHASE_STATES = ['confirmed', 'failed', 'pending'] as const;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const REQUEST_TIMEOUT_MS = 8000;
 
-interface GoogleOptions {
+interface GoogleOptions extends Omit<androidpublisher_v3.Options, 'version'> {
   /** Required, because the client's default credentials query a metadata server. */
   auth: NonNullable<androidpublisher_v3.Options['auth']>;
-  rootUrl?: string;
+  
 }
 
 export function createGoogleVerifier(packageName: string, options: GoogleOptions): ReceiptVerifiers['google'] {

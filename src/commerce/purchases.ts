@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Session } from '@/src/account/session';
 import type { ApiClient } from '@/src/api/apiClient';
-import type { Pack } from '@/src/api/contract';
+import type { Pack, Purchase } from '@/src/api/contract';
 import { createRequestError, hasErrorCode } from '@/src/api/requestErrors';
 import type { KeyValueStore } from '@/src/platform/device';
 import type { Billing, BillingReceipt } from '@/src/platform/online';
@@ -64,7 +64,7 @@ export function createPurchases(
   }
 
   /** The app store keeps a receipt until the server has recorded it, so an interruption loses no purchase. */
-  async function submitReceipt(receipt: BillingReceipt): Promise<void> {
+  async function submitReceipt(receipt: BillingReceipt): Promise<Purchase> {
     const otherProductIds = store.getState().unverifiedProductIds.filter((id) => id !== receipt.productId);
     updateState({ unverifiedProductIds: [...otherProductIds, receipt.productId] });
     try {
@@ -77,6 +77,7 @@ export function createPurchases(
       saveDeadlines({ ...approvalDeadlines, [receipt.productId]: undefined });
       // A receipt that cannot be finished is submitted again by the next synchronization.
       if (record.state !== 'pending') await billing.finishPurchase(receipt).catch(reportUnexpectedError);
+return record;
     } catch (error) {
       if (isReceiptRefusal(error)) updateState({ unverifiedProductIds: otherProductIds });
       throw error;
@@ -118,10 +119,11 @@ export function createPurchases(
     if (result === 'alreadyOwned') await restoreReceipts(await billing.restoreReceipts());
     else if (result === 'deferred')
       saveDeadlines({ ...store.getState().approvalDeadlines, [pack.productId]: Date.now() + APPROVAL_TIMEOUT_MS });
-    else
-      await submitReceipt(result).catch((error) => (isPaid() ? reportUnexpectedError(error) : Promise.reject(error)));
-    if (getPackOwnership() === 'none')
-      throw new UserError('payment-failed', 'The payment didn’t go through, so you weren’t charged.');
+    else {
+// A paid pack stays in processing while the server cannot be reached.
+const record = await submitReceipt(result).catch((error) => (isPaid() ? updateState({ error }) : Promise.reject(error)));
+if (record?.state === 'failed') throw new UserError('payment-failed', 'The payment didn’t go through, so you weren’t charged.');
+}
     return getPackOwnership();
   }
 

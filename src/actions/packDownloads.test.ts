@@ -1,0 +1,156 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createFetchDownloader } from '@/dev/portable/fetchDownloader';
+import { createApiClient } from '@/src/api/apiClient';
+import { isInstalled } from '@/src/downloads/download';
+import { openDownloadQueue } from '@/src/downloads/downloadQueue';
+import { SEGMENT_BYTES } from '@/src/downloads/fetchArchive';
+import { getSampleIds } from '@/src/model/kit';
+import { listFilesRecursively } from '@/src/storage/files';
+import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
+import { startHttpServer } from '@/test/support/httpServer';
+import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
+import { buildTestPack } from '@/test/support/packs';
+
+import { installPack } from './installPack';
+
+/** An archive of two segments. */
+const largePack = buildTestPack({ frameCount: 380_000 });
+
+/** Serves `builtPack` by range. `interceptRequest(offset, response, bytes)` returns true if it has handled a request. */
+async function createFixture(context, builtPack) {
+  const { archive, listing } = await builtPack;
+  const fixture = {
+    archive,
+    pack: { ...listing, id: 'drums', version: 1, archiveUrl: '/archive' },
+    requestedOffsets: [],
+    delaysMs: [],
+    interceptRequest: () => false,
+    async openQueue(library) {
+      const queue = await openDownloadQueue({
+        fileSystem: library.fileSystem,
+        downloader: createFetchDownloader(library.fileSystem),
+        api: createApiClient(url),
+        session: { withAccessToken: (sendRequest) => sendRequest('token') },
+        waitForDelay: async (delayMs) => void fixture.delaysMs.push(delayMs),
+        installArchive: (...parameters) => installPack(library, ...parameters),
+      });
+      return { ...queue, getDownload: () => queue.getState().get('drums') };
+    },
+  };
+  const url = await startHttpServer(context, (request, response) => {
+    const [firstByte, lastByte = Infinity] = request.headers.range.match(/\d+/g).map(Number);
+    const bytes = fixture.archive.subarray(firstByte, lastByte + 1);
+    fixture.requestedOffsets.push(firstByte);
+    response.writeHead(206, { 'content-length': bytes.length });
+    if (!fixture.interceptRequest(firstByte, response, bytes)) response.end(bytes);
+  });
+  const library = await createTestLibrary();
+  return { fixture, library, queue: await fixture.openQueue(library) };
+}
+
+const listSegments = (library) => listFilesRecursively(library.fileSystem, 'downloads/drums/segments');
+
+async function assertInstalled(library, queue) {
+  const kits = [...library.kits.getState().items.values()];
+  assert.ok(isInstalled(queue.getDownload(), library.kits.getState().items), queue.getDownload().error);
+  assert.deepEqual(kits.map((kit) => `${kit.name} ${kit.source} ${kit.packId} ${kit.pads[0].muteGroup}`).sort(), ['Kick kit purchased drums 2', 'Snare kit purchased drums 2']);
+  assert.deepEqual([...library.samples.getState().items.keys()].sort(), getSampleIds(kits).sort());
+  assert.deepEqual(await listSegments(library), []);
+}
+
+test('a dropped connection is retried three times with backoff, and Retry continues from the stored segment', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, largePack);
+  fixture.interceptRequest = (offset, response, bytes) => {
+    if (offset > 0) response.write(bytes.subarray(0, 1000), () => response.destroy());
+    return offset > 0;
+  };
+  await Promise.all([queue.startDownload(fixture.pack), queue.startDownload(fixture.pack)]);
+  assert.deepEqual([queue.getDownload().state, queue.getDownload().bytesDone], ['failed', SEGMENT_BYTES]);
+  assert.deepEqual(fixture.delaysMs, [1000, 2000, 4000]);
+  assert.equal(library.kits.getState().items.size, 0);
+  fixture.interceptRequest = () => false;
+  await queue.startDownload(fixture.pack);
+  assert.deepEqual(fixture.requestedOffsets, [0, ...Array(5).fill(SEGMENT_BYTES)]);
+  await assertInstalled(library, queue);
+});
+
+test('after a restart, a running download continues by itself and a paused one on request', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, largePack);
+  const secondRequest = new Promise((resolve) => (fixture.interceptRequest = (offset) => offset > 0 && !resolve()));
+  const completion = queue.startDownload(fixture.pack);
+  await secondRequest;
+  const killedFileSystem = createMemoryFileSystem(new Map(library.fileSystem.files));
+  await Promise.all([queue.pauseDownload('drums'), completion]);
+  fixture.interceptRequest = () => false;
+
+  for (const [fileSystem, expectedState] of [[killedFileSystem, 'done'], [library.fileSystem, 'paused']]) {
+    fixture.requestedOffsets = [];
+    const relaunchedLibrary = await relaunchLibrary(fileSystem);
+    const relaunchedQueue = await fixture.openQueue(relaunchedLibrary);
+    await relaunchedQueue.resumeInterruptedDownloads();
+    assert.equal(relaunchedQueue.getDownload().state, expectedState);
+    if (expectedState === 'paused') await relaunchedQueue.startDownload(fixture.pack);
+    assert.deepEqual(fixture.requestedOffsets, [SEGMENT_BYTES]);
+    await assertInstalled(relaunchedLibrary, relaunchedQueue);
+  }
+});
+
+test('cancelling a download leaves no file', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, largePack);
+  let removal;
+  fixture.interceptRequest = (offset) => offset > 0 && (removal = queue.removeDownload('drums'));
+  await queue.startDownload(fixture.pack);
+  await removal;
+  assert.deepEqual([queue.getState().size, library.fileSystem.files.size], [0, 0]);
+});
+
+test('an archive with a wrong size or content is not installed', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, buildTestPack());
+  const { archive, pack } = fixture;
+  const otherArchive = (await buildTestPack({ id: 'keys' })).archive;
+  for (const [servedArchive, sizeBytes, expectedMessage] of [
+    [archive, archive.length + 1, /expected size/],
+    [archive, archive.length - 1, /expected size/],
+    [new Uint8Array(100), 100, /can’t be unpacked/],
+    [otherArchive, otherArchive.length, /can’t be read/],
+  ]) {
+    fixture.archive = servedArchive;
+    await queue.startDownload({ ...pack, sizeBytes });
+    assert.match(queue.getDownload().error, expectedMessage);
+    assert.deepEqual([library.samples.getState().items.size, await listSegments(library)], [0, []]);
+  }
+});
+
+test('a full disk fails at once with the space that is needed', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, buildTestPack());
+  library.fileSystem.freeByteCount = 1000;
+  await queue.startDownload(fixture.pack);
+  assert.match(queue.getDownload().error, /needs at least \d+ KB, and this device has 1 KB free/);
+  assert.deepEqual(fixture.requestedOffsets, []);
+});
+
+test('a kill or a full disk at any write leaves complete kits, and a retry installs no sample twice', async (context) => {
+  const { fixture } = await createFixture(context, buildTestPack());
+  await forEachWriteFault(
+    createMemoryFileSystem(),
+    async (library) => (await fixture.openQueue(library)).startDownload(fixture.pack),
+    async (library) => {
+      const sampleIds = getSampleIds([...library.kits.getState().items.values()]);
+      assert.ok(sampleIds.every((id) => library.samples.getState().items.has(id)));
+      const queue = await fixture.openQueue(library);
+      await queue.startDownload(fixture.pack);
+      await assertInstalled(library, queue);
+    },
+  );
+});
+
+test('a new version replaces the kits and keeps the earlier sounds for projects', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, buildTestPack());
+  await queue.startDownload(fixture.pack);
+  fixture.archive = (await buildTestPack({ seed: 2 })).archive;
+  await queue.startDownload({ ...fixture.pack, version: 2, sizeBytes: fixture.archive.length });
+  assert.deepEqual([...library.kits.getState().items.keys()], queue.getDownload().kitIds);
+  assert.equal(library.samples.getState().items.size, 4);
+});
