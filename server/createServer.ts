@@ -29,7 +29,7 @@ export async function createServer(context: ServerContext, logLevel: LogLevel): 
       directives: {
         defaultSrc: ["'none'"],
         styleSrc: ["'self'"],
-        imgSrc: ['data:'],
+        imgSrc: ["'self'"],
         baseUri: ["'none'"],
         frameAncestors: ["'none'"],
       },

@@ -1,10 +1,12 @@
 import { and, eq, inArray, lt } from 'drizzle-orm';
 
+import { recheckPurchases } from './billing/purchases';
 import type { ServerContext } from './context';
 import { authorizationCodes, purchases, rateLimits, sessions, signInCodes } from './database/schema';
 
-/** Deletes expired rows and applies Google's refunds. It is idempotent, so every instance runs it. */
-export async function runMaintenance({ database, verifiers, getCurrentDate }: ServerContext): Promise<void> {
+/** Deletes expired rows, applies Google's refunds and settles pending orders. Every instance may run it. */
+export async function runMaintenance(context: ServerContext): Promise<void> {
+const { database, verifiers, getCurrentDate } = context;
   for (const table of [signInCodes, authorizationCodes, sessions, rateLimits]) {
     await database.delete(table).where(lt(table.expiresAt, getCurrentDate()));
   }
@@ -13,5 +15,8 @@ export async function runMaintenance({ database, verifiers, getCurrentDate }: Se
       .update(purchases)
       .set({ state: 'refunded' })
       .where(and(eq(purchases.store, 'google'), inArray(purchases.transactionKey, transactionKeys)));
-  }
+}
+// Google refunds an order that is not acknowledged within three days, and the app may stay closed for longer.
+const buyers = await database.selectDistinct({ userId: purchases.userId }).from(purchases).where(eq(purchases.state, 'pending'));
+for (const { userId } of buyers) if (userId) await recheckPurchases(context, userId);
 }

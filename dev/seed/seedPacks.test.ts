@@ -12,7 +12,10 @@ test('every seed pack fills a bank with distinct sounds that peak at −1 dBFS a
       const channels = processSound(synthesizeSound());
       const peak = Math.max(...channels.map((channel) => measurePeak(channel)));
       assert.ok(Math.abs(peak - 0.89) < 1e-3, pad.name);
-      assert.ok(channels.every((channel) => channel.every(Number.isFinite) && channel.at(-1) === 0), pad.name);
+      assert.ok(
+        channels.every((channel) => channel.every(Number.isFinite) && channel.at(-1) === 0),
+        pad.name,
+      );
       fingerprints.add(channels[0].subarray(500, 520).join());
     }
   }

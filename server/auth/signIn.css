@@ -117,23 +117,6 @@ button:active,
 .link:active {
   opacity: 0.6;
 }
-.pads {
-  display: grid;
-  grid: repeat(2, 34px) / repeat(2, 34px);
-  gap: 5px;
-  justify-content: center;
-  margin-bottom: 8px;
-}
-.pads i {
-  border-radius: 9px;
-  background: #40c8e0;
-}
-.pads i:nth-child(2) {
-  background: #ffd60a;
-}
-.pads i:nth-child(3) {
-  background: #ff453a;
-}
-.pads i:nth-child(4) {
-  background: #ff9f0a;
+img {
+  margin: 0 auto 8px;
 }

@@ -9,12 +9,12 @@ function renderPage(title: string, content: string): string {
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${title}</title>
-    <link rel="icon" href="data:,">
+    <link rel="icon" href="logo.png">
     <link rel="stylesheet" href="signIn.css">
   </head>
   <body>
     <main>
-      <div class="pads" aria-hidden="true"><i></i><i></i><i></i><i></i></div>
+      <img src="logo.png" alt="" width="80" height="80">
       <h1>${title}</h1>
       ${content}
     </main>

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -9,6 +11,9 @@ import { HttpError } from '../errors';
 import { prepareRefusal } from '../refusals';
 import { redeemSignInCode, sendSignInCode, type SignInAttempt } from './signInCodes';
 import { renderCodePage, renderEmailPage, renderFailurePage } from './signInPages';
+
+const PROJECT_DIRECTORY = join(__dirname, '../..');
+const ASSET_PATHS = { '/auth/signIn.css': 'server/auth/signIn.css', '/auth/logo.png': 'assets/images/splash-icon.png' };
 
 const formSchema = z.object({ email: z.string().catch(''), code: z.string().optional() }).catch({ email: '' });
 
@@ -40,9 +45,9 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
     return sendPage(reply, (code === undefined ? renderEmailPage : renderCodePage)(email, refusal.message));
   });
 
-  server.get('/auth/signIn.css', (_request, reply) =>
-    reply.header('Cache-Control', 'public, max-age=3600').sendFile('signIn.css', __dirname),
-  );
+  for (const [url, path] of Object.entries(ASSET_PATHS)) {
+server.get(url, (_request, reply) => reply.header('Cache-Control', 'public, max-age=3600').sendFile(path, PROJECT_DIRECTORY));
+}
 
   server.get(AUTHORIZATION_PATH, async (request, reply) => {
     parseQuery(request);

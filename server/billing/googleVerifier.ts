@@ -11,7 +11,6 @@ const REQUEST_TIMEOUT_MS = 8000;
 interface GoogleOptions extends Omit<androidpublisher_v3.Options, 'version'> {
   /** Required, because the client's default credentials query a metadata server. */
   auth: NonNullable<androidpublisher_v3.Options['auth']>;
-  
 }
 
 export function createGoogleVerifier(packageName: string, options: GoogleOptions): ReceiptVerifiers['google'] {

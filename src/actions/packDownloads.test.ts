@@ -55,7 +55,10 @@ const listSegments = (library) => listFilesRecursively(library.fileSystem, 'down
 async function assertInstalled(library, queue) {
   const kits = [...library.kits.getState().items.values()];
   assert.ok(isInstalled(queue.getDownload(), library.kits.getState().items), queue.getDownload().error);
-  assert.deepEqual(kits.map((kit) => `${kit.name} ${kit.source} ${kit.packId} ${kit.pads[0].muteGroup}`).sort(), ['Kick kit purchased drums 2', 'Snare kit purchased drums 2']);
+  assert.deepEqual(kits.map((kit) => `${kit.name} ${kit.source} ${kit.packId} ${kit.pads[0].muteGroup}`).sort(), [
+    'Kick kit purchased drums 2',
+    'Snare kit purchased drums 2',
+  ]);
   assert.deepEqual([...library.samples.getState().items.keys()].sort(), getSampleIds(kits).sort());
   assert.deepEqual(await listSegments(library), []);
 }
@@ -85,7 +88,10 @@ test('after a restart, a running download continues by itself and a paused one o
   await Promise.all([queue.pauseDownload('drums'), completion]);
   fixture.interceptRequest = () => false;
 
-  for (const [fileSystem, expectedState] of [[killedFileSystem, 'done'], [library.fileSystem, 'paused']]) {
+  for (const [fileSystem, expectedState] of [
+    [killedFileSystem, 'done'],
+    [library.fileSystem, 'paused'],
+  ]) {
     fixture.requestedOffsets = [];
     const relaunchedLibrary = await relaunchLibrary(fileSystem);
     const relaunchedQueue = await fixture.openQueue(relaunchedLibrary);

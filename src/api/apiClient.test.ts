@@ -21,4 +21,5 @@ for (const [description, code, sendResponse] of FAILURES) {
   });
 }
 
-test('a build without a server address refuses requests', () => assert.rejects(createApiClient(undefined).listPacks(), { code: 'no-server' }));
+test('a build without a server address refuses requests', () =>
+  assert.rejects(createApiClient(undefined).listPacks(), { code: 'no-server' }));

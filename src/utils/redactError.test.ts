@@ -17,7 +17,10 @@ test('a crash report keeps the type and frames, and drops addresses, tokens, aud
 
 test('an address is removed at any position of a long message', () => {
   fc.assert(
-    fc.property(fc.nat(320), (offset) => !redactError(new Error(`${' '.repeat(offset)}buyer@example.test`)).stack.includes('buyer')),
+    fc.property(
+      fc.nat(320),
+      (offset) => !redactError(new Error(`${' '.repeat(offset)}buyer@example.test`)).stack.includes('buyer'),
+    ),
     { seed: 7, numRuns: 500 },
   );
 });

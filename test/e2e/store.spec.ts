@@ -6,7 +6,10 @@ import { expect, test } from './support/fixtures';
 test.describe('without a server', () => {
   test.use({ allowedConsolePattern: /Failed to load resource/ });
 
-  test('no request is made unless Store or Account is opened, and both then offer a retry', async ({ page, baseURL }) => {
+  test('no request is made unless Store or Account is opened, and both then offer a retry', async ({
+    page,
+    baseURL,
+  }) => {
     const requestedPaths = [];
     await page.route(
       (url) => url.origin !== new URL(baseURL).origin,
@@ -41,7 +44,7 @@ test.describe('the error boundary', () => {
       window.removeFailure = () => Object.assign(Number.prototype, { toFixed });
       Object.assign(Number.prototype, {
         toFixed(digitCount) {
-          if (Number(this) === 97 && /NumberField|renderWithHooks/.test(new Error().stack)) throw new Error('Injected failure for buyer@example.test');
+          if (Number(this) === 97 && digitCount === 1) throw new Error('Injected failure for buyer@example.test');
           return toFixed.call(this, digitCount);
         },
       });

@@ -7,7 +7,15 @@ import { fakeVerifiers } from '@/dev/store/fakeVerifiers';
 import { createAppleVerifier } from '@/server/billing/appleVerifier';
 
 import { createAppleSigner } from './appleSigner';
-import { getArchiveStatus, listPurchaseStates, restoreReceipts, sendRequest, signIn, startServer, submitReceipt } from './requests';
+import {
+  getArchiveStatus,
+  listPurchaseStates,
+  restoreReceipts,
+  sendRequest,
+  signIn,
+  startServer,
+  submitReceipt,
+} from './requests';
 
 const signer = createAppleSigner();
 const APP = { bundleId: 'app.chopwax', environment: 'Production' };
@@ -15,7 +23,15 @@ const START_MS = Date.now();
 const REFUND = { revocationDate: START_MS + 1, signedDate: START_MS + 1 };
 
 const signTransaction = (changes, { signPayload } = signer) =>
-  signPayload({ ...APP, transactionId: '100', originalTransactionId: '100', productId: 'drums', purchaseDate: START_MS, signedDate: START_MS, ...changes });
+  signPayload({
+    ...APP,
+    transactionId: '100',
+    originalTransactionId: '100',
+    productId: 'drums',
+    purchaseDate: START_MS,
+    signedDate: START_MS,
+    ...changes,
+  });
 const createReceipt = (token, productId = 'drums') => ({ store: 'apple', productId, token });
 
 async function startAppleServer(context) {
@@ -38,7 +54,11 @@ async function startAppleServer(context) {
 }
 
 async function sendNotification(server, notificationType, changes, { signPayload } = signer) {
-  const data = { ...APP, environment: 'Sandbox', signedTransactionInfo: await signTransaction({ environment: 'Sandbox', ...changes }) };
+  const data = {
+    ...APP,
+    environment: 'Sandbox',
+    signedTransactionInfo: await signTransaction({ environment: 'Sandbox', ...changes }),
+  };
   const signedPayload = await signPayload({ notificationType, signedDate: START_MS, data });
   return (await sendRequest(server, 'POST /notifications/apple', { json: { signedPayload } })).status;
 }
@@ -65,7 +85,8 @@ test('a transaction of another chain, app or environment, or with a changed payl
     signTransaction({ environment: 'Xcode' }),
     signTransaction({ environment: 'LocalTesting' }),
   ]);
-  for (const token of invalidTokens) assert.equal((await submitReceipt(server, tokens, createReceipt(token))).status, 422);
+  for (const token of invalidTokens)
+    assert.equal((await submitReceipt(server, tokens, createReceipt(token))).status, 422);
   assert.deepEqual(await listPurchaseStates(server, tokens), []);
 });
 

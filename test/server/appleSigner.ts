@@ -27,7 +27,10 @@ export function createAppleSigner() {
     });
     const key = createPrivateKey(readFileSync(join(directory, 'leaf.key')));
     const x5c = certificates.map((certificate) => certificate.toString('base64')).reverse();
-    return { rootCertificate: certificates[0], signPayload: (payload) => new SignJWT(payload).setProtectedHeader({ alg: 'ES256', x5c }).sign(key) };
+    return {
+      rootCertificate: certificates[0],
+      signPayload: (payload) => new SignJWT(payload).setProtectedHeader({ alg: 'ES256', x5c }).sign(key),
+    };
   } finally {
     rmSync(directory, { recursive: true });
   }

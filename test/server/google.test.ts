@@ -17,12 +17,13 @@ const ORDER_PATH = `${PURCHASES_PATH}/products/drums/tokens/${RECEIPT.token}`;
 /** Starts the server with Google's client pointed at a loopback mock that knows one order. */
 async function startGoogleServer(context, purchaseState) {
   const order = { orderId: 'GPA.1', purchaseState, acknowledgementState: 0, purchaseTimeMillis: '1700000000000' };
-  const mock = { order, acknowledgementStatus: 200 };
+  const mock = { order, acknowledgementStatus: 200, voidedPurchases: [] };
   function createResponse({ url, headers }) {
     if (headers.authorization !== 'Bearer fixed-token') return [401];
     if (url === ORDER_PATH) return [200, order];
     if (url === `${PURCHASES_PATH}/voidedpurchases`) return [200, { tokenPagination: { nextPageToken: 'page2' } }];
-    if (url === `${PURCHASES_PATH}/voidedpurchases?token=page2`) return [200, { voidedPurchases: [{ purchaseToken: RECEIPT.token }] }];
+    if (url === `${PURCHASES_PATH}/voidedpurchases?token=page2`)
+      return [200, { voidedPurchases: mock.voidedPurchases }];
     if (url !== `${ORDER_PATH}:acknowledge` || order.acknowledgementState === 1) return [400];
     if (mock.acknowledgementStatus === 200) order.acknowledgementState = 1;
     return [mock.acknowledgementStatus];
@@ -64,7 +65,10 @@ test('an unknown token, and a token of another product, are refused', async (con
   }
 });
 
-for (const [purchaseState, expectedState] of [[0, 'refunded'], [2, 'failed']]) {
+for (const [purchaseState, expectedState] of [
+  [0, 'refunded'],
+  [2, 'failed'],
+]) {
   test(`an order that is canceled in purchaseState ${purchaseState} becomes ${expectedState}`, async (context) => {
     const { server, mock, tokens } = await startGoogleServer(context, purchaseState);
     await submitReceipt(server, tokens, RECEIPT);
@@ -74,8 +78,17 @@ for (const [purchaseState, expectedState] of [[0, 'refunded'], [2, 'failed']]) {
   });
 }
 
+test('an order that is paid while the app is closed is acknowledged by maintenance', async (context) => {
+const { server, mock, tokens } = await startGoogleServer(context, 2);
+await submitReceipt(server, tokens, RECEIPT);
+mock.order.purchaseState = 0;
+await runMaintenance(server.context);
+assert.deepEqual([await listPurchaseStates(server, tokens), mock.order.acknowledgementState], [['confirmed'], 1]);
+});
+
 test('a voided order stays refunded although Google still reports it as purchased', async (context) => {
-  const { server, tokens } = await startGoogleServer(context, 0);
+const { server, mock, tokens } = await startGoogleServer(context, 0);
+mock.voidedPurchases.push({ purchaseToken: RECEIPT.token });
   await submitReceipt(server, tokens, RECEIPT);
   await runMaintenance(server.context);
   await restoreReceipts(server, tokens, [RECEIPT]);

@@ -20,18 +20,30 @@ import { createAppleSigner } from './appleSigner';
 import { getArchiveStatus, sendRequest, signIn, startServer, submitOrder } from './requests';
 
 const getNodeArguments = (...scriptArguments) => ['--import', 'tsx', ...scriptArguments];
-const runScript = (env, ...scriptArguments) => spawnSync(process.execPath, getNodeArguments(...scriptArguments), { env, encoding: 'utf8' });
-const getStorageEnvironment = (server) => ({ DATABASE_URL: server.databaseUrl, PACK_DIRECTORY: server.context.packDirectory });
+const runScript = (env, ...scriptArguments) =>
+  spawnSync(process.execPath, getNodeArguments(...scriptArguments), { env, encoding: 'utf8' });
+const getStorageEnvironment = (server) => ({
+  DATABASE_URL: server.databaseUrl,
+  PACK_DIRECTORY: server.context.packDirectory,
+});
 
 test('the production entry refuses to start and names every missing variable', () => {
   const { status, stderr } = runScript({ TOKEN_SECRET: 'short', SMTP_URL: ' ' }, 'server/main.ts');
   assert.equal(status, 1);
-  for (const line of ['DATABASE_URL: is not set', 'SMTP_URL: is not set', 'APPLE_KEY_ID: is not set', 'TOKEN_SECRET: must have']) assert.ok(stderr.includes(line), stderr);
+  for (const line of [
+    'DATABASE_URL: is not set',
+    'SMTP_URL: is not set',
+    'APPLE_KEY_ID: is not set',
+    'TOKEN_SECRET: must have',
+  ])
+    assert.ok(stderr.includes(line), stderr);
 });
 
 test('the production entry serves the health check and stops on SIGTERM', async (context) => {
   const server = await startServer(context);
-  const [certificatePath, accountPath] = ['root.cer', 'account.json'].map((name) => join(server.context.packDirectory, name));
+  const [certificatePath, accountPath] = ['root.cer', 'account.json'].map((name) =>
+    join(server.context.packDirectory, name),
+  );
   await writeFile(certificatePath, createAppleSigner().rootCertificate);
   await writeFile(accountPath, JSON.stringify({ client_email: 'server@example.test', private_key: 'unused' }));
   const env = {
@@ -45,7 +57,10 @@ test('the production entry serves the health check and stops on SIGTERM', async 
     APPLE_ROOT_CERTIFICATE_PATH: certificatePath,
     GOOGLE_SERVICE_ACCOUNT_PATH: accountPath,
   };
-  const child = spawn(process.execPath, getNodeArguments('server/main.ts'), { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, getNodeArguments('server/main.ts'), {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   context.after(() => child.kill());
   const exit = once(child, 'exit');
   const [url] = /http:\/\/127\.0\.0\.1:\d+/.exec(await Promise.race([once(child.stdout, 'data'), exit]));
@@ -65,7 +80,8 @@ test('instances that start together migrate one database without a conflict', as
 
 test('the publish command adds a version only for changed content and keeps the earlier archive', async (context) => {
   const server = await startServer(context);
-  const publishSource = (options) => withPackSource(options, (directory) => runScript(getStorageEnvironment(server), 'server/publish.ts', directory));
+  const publishSource = (options) =>
+    withPackSource(options, (directory) => runScript(getStorageEnvironment(server), 'server/publish.ts', directory));
   assert.match((await publishSource({})).stdout, /drums is at version 1/);
   assert.match((await publishSource({ seed: 2 })).stdout, /drums is at version 2/);
   assert.match((await publishSource({ productId: 'other' })).stderr, /productId of drums must stay/);
@@ -77,7 +93,10 @@ test('the publish command adds a version only for changed content and keeps the 
 
 test('an invalid pack source is refused with the field or file that is wrong', async () => {
   await assert.rejects(buildTestPack({ priceMinor: 1.99 }), /priceMinor/);
-  await assert.rejects(buildTestPack({ kits: [{ name: 'Kit', pads: [{ name: 'Kick', file: '../Kick.wav' }] }] }), /without a directory/);
+  await assert.rejects(
+    buildTestPack({ kits: [{ name: 'Kit', pads: [{ name: 'Kick', file: '../Kick.wav' }] }] }),
+    /without a directory/,
+  );
   await withPackSource({}, async (directory) => {
     await writeFile(join(directory, 'Snare.wav'), 'not audio');
     await assert.rejects(buildPack(directory), /Snare\.wav is not a mono or stereo WAV file/);
@@ -88,11 +107,32 @@ test('no request body causes a server error', async (context) => {
   const server = await startServer(context);
   const tokens = await signIn(server);
   const value = fc.oneof(fc.string({ unit: 'binary' }), fc.jsonValue(), fc.constantFrom('apple', 'drums', '\0'));
-  const fields = ['code', 'codeVerifier', 'redirectUri', 'refreshToken', 'store', 'productId', 'token', 'receipts', 'signedPayload'];
+  const fields = [
+    'code',
+    'codeVerifier',
+    'redirectUri',
+    'refreshToken',
+    'store',
+    'productId',
+    'token',
+    'receipts',
+    'signedPayload',
+  ];
   const bodies = fc.oneof(fc.jsonValue(), fc.record(Object.fromEntries(fields.map((field) => [field, value]))));
-  const paths = fc.constantFrom('/auth/login', '/auth/refresh', '/auth/logout', '/purchases', '/purchases/restore', '/notifications/apple');
+  const paths = fc.constantFrom(
+    '/auth/login',
+    '/auth/refresh',
+    '/auth/logout',
+    '/purchases',
+    '/purchases/restore',
+    '/notifications/apple',
+  );
   await fc.assert(
-    fc.asyncProperty(paths, bodies, async (path, json) => (await sendRequest(server, `POST ${path}`, { ...tokens, json })).status < 500),
+    fc.asyncProperty(
+      paths,
+      bodies,
+      async (path, json) => (await sendRequest(server, `POST ${path}`, { ...tokens, json })).status < 500,
+    ),
     { seed: 7, numRuns: 200 },
   );
 });

@@ -5,12 +5,24 @@ import { decodeJwt } from 'jose';
 
 import { changeOrderState, createFakeOrder, createFakeReceipt } from '@/dev/store/fakeOrder';
 
-import { createAuthorization, getArchiveStatus, listPurchaseStates, restoreReceipts, sendRequest, signIn, startServer, submitOrder } from './requests';
+import {
+  createAuthorization,
+  getArchiveStatus,
+  listPurchaseStates,
+  restoreReceipts,
+  sendRequest,
+  signIn,
+  startServer,
+  submitOrder,
+} from './requests';
 
 test('the catalog and previews need no sign-in', async (context) => {
   const server = await startServer(context);
   const { body: packs } = await sendRequest(server, 'GET /packs');
-  assert.deepEqual(packs.map(({ id, sampleCount }) => `${id} ${sampleCount}`), ['keys 2', 'drums 2']);
+  assert.deepEqual(
+    packs.map(({ id, sampleCount }) => `${id} ${sampleCount}`),
+    ['keys 2', 'drums 2'],
+  );
   assert.equal((await sendRequest(server, 'GET /packs/drums/preview')).headers.get('content-type'), 'audio/mpeg');
   assert.equal((await sendRequest(server, 'GET /packs/missing/preview')).status, 404);
   assert.equal((await sendRequest(server, 'GET /packs/..%2Fdrums/preview')).status, 400);
@@ -43,9 +55,15 @@ test('one receipt grants one pack to one account, however it is sent to two inst
   const instances = [server, await server.startInstance()];
   const accounts = [await signIn(server), await signIn(server, 'other@example.test')];
   const order = createFakeOrder('drums', 'confirmed');
-  const responses = await Promise.all(Array.from({ length: 40 }, (_, index) => submitOrder(instances[index % 2], accounts[(index >> 1) % 2], order)));
-  assert.deepEqual([200, 409].map((expected) => responses.filter(({ status }) => status === expected).length), [20, 20]);
-  for (const tokens of accounts) assert.equal((await submitOrder(server, tokens, { ...order, productId: 'keys' })).status, 422);
+  const responses = await Promise.all(
+    Array.from({ length: 40 }, (_, index) => submitOrder(instances[index % 2], accounts[(index >> 1) % 2], order)),
+  );
+  assert.deepEqual(
+    [200, 409].map((expected) => responses.filter(({ status }) => status === expected).length),
+    [20, 20],
+  );
+  for (const tokens of accounts)
+    assert.equal((await submitOrder(server, tokens, { ...order, productId: 'keys' })).status, 422);
   const states = await Promise.all(accounts.map((tokens) => listPurchaseStates(server, tokens)));
   assert.deepEqual(states.flat(), ['confirmed']);
 });
@@ -78,9 +96,15 @@ test('restoring the original receipt does not undo a refund, and a new order gra
 test('a receipt belongs to the account that paid until that account is deleted', async (context) => {
   const server = await startServer(context);
   const [payer, otherUser] = [await signIn(server), await signIn(server, 'other@example.test')];
-  const receipts = [createFakeOrder('drums', 'confirmed', decodeJwt(payer.accessToken).sub), createFakeOrder('keys', 'confirmed')].map(createFakeReceipt);
+  const receipts = [
+    createFakeOrder('drums', 'confirmed', decodeJwt(payer.accessToken).sub),
+    createFakeOrder('keys', 'confirmed'),
+  ].map(createFakeReceipt);
   const { body } = await restoreReceipts(server, otherUser, receipts);
-  assert.deepEqual([body.purchases.map(({ packId }) => packId), body.refusals.map(({ code }) => code)], [['keys'], ['receipt-claimed']]);
+  assert.deepEqual(
+    [body.purchases.map(({ packId }) => packId), body.refusals.map(({ code }) => code)],
+    [['keys'], ['receipt-claimed']],
+  );
   assert.equal(await getArchiveStatus(server, payer), 200);
   await sendRequest(server, 'DELETE /account', payer);
   await restoreReceipts(server, otherUser, receipts);

@@ -17,7 +17,11 @@ export async function sendRequest(server, route, { accessToken, json, headers } 
   const response = await fetch(server.url + path, {
     method,
     body: JSON.stringify(json),
-    headers: { ...(accessToken && { authorization: `Bearer ${accessToken}` }), ...(json !== undefined && { 'content-type': 'application/json' }), ...headers },
+    headers: {
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...(json !== undefined && { 'content-type': 'application/json' }),
+      ...headers,
+    },
   });
   const bytes = Buffer.from(await response.arrayBuffer());
   const isJson = response.headers.get('content-type')?.includes('json');
@@ -40,9 +44,18 @@ export function createAuthorization(server, queryChanges) {
   });
 
   async function submitForm(fields, { instance = server, headers } = {}) {
-    const response = await fetch(`${instance.url}/auth/authorize?${query}`, { method: 'POST', body: new URLSearchParams(fields), headers, redirect: 'manual' });
+    const response = await fetch(`${instance.url}/auth/authorize?${query}`, {
+      method: 'POST',
+      body: new URLSearchParams(fields),
+      headers,
+      redirect: 'manual',
+    });
     const location = response.headers.get('location');
-    return { status: response.status, page: await response.text(), parameters: location && Object.fromEntries(new URL(location).searchParams) };
+    return {
+      status: response.status,
+      page: await response.text(),
+      parameters: location && Object.fromEntries(new URL(location).searchParams),
+    };
   }
 
   return {
@@ -54,7 +67,8 @@ export function createAuthorization(server, queryChanges) {
       await submitForm({ email });
       return (await submitForm({ email, code: server.mails.at(-1).code })).parameters;
     },
-    exchangeCode: (code, changes) => sendRequest(server, 'POST /auth/login', { json: { code, codeVerifier, redirectUri, ...changes } }),
+    exchangeCode: (code, changes) =>
+      sendRequest(server, 'POST /auth/login', { json: { code, codeVerifier, redirectUri, ...changes } }),
   };
 }
 
@@ -63,9 +77,14 @@ export async function signIn(server, email) {
   return (await authorization.exchangeCode((await authorization.completeForms(email)).code)).body;
 }
 
-export const submitReceipt = (server, tokens, receipt) => sendRequest(server, 'POST /purchases', { ...tokens, json: receipt });
+export const submitReceipt = (server, tokens, receipt) =>
+  sendRequest(server, 'POST /purchases', { ...tokens, json: receipt });
 export const submitOrder = (server, tokens, order) => submitReceipt(server, tokens, createFakeReceipt(order));
-export const restoreReceipts = (server, tokens, receipts = []) => sendRequest(server, 'POST /purchases/restore', { ...tokens, json: { receipts } });
-export const refreshTokens = (server, { refreshToken }) => sendRequest(server, 'POST /auth/refresh', { json: { refreshToken } });
-export const getArchiveStatus = async (server, tokens) => (await sendRequest(server, 'GET /packs/drums/archives/1', tokens)).status;
-export const listPurchaseStates = async (server, tokens) => (await sendRequest(server, 'GET /purchases', tokens)).body.map(({ state }) => state);
+export const restoreReceipts = (server, tokens, receipts = []) =>
+  sendRequest(server, 'POST /purchases/restore', { ...tokens, json: { receipts } });
+export const refreshTokens = (server, { refreshToken }) =>
+  sendRequest(server, 'POST /auth/refresh', { json: { refreshToken } });
+export const getArchiveStatus = async (server, tokens) =>
+  (await sendRequest(server, 'GET /packs/drums/archives/1', tokens)).status;
+export const listPurchaseStates = async (server, tokens) =>
+  (await sendRequest(server, 'GET /purchases', tokens)).body.map(({ state }) => state);

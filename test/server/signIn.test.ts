@@ -17,18 +17,31 @@ test('an address signs in to one account whatever its case and surrounding space
   const server = await startServer(context);
   const [first, second] = [await signIn(server, email), await signIn(server, ' \u00a0Buyer@Example.TEST ')];
   assert.equal(decodeJwt(first.accessToken).sub, decodeJwt(second.accessToken).sub);
-  assert.deepEqual(server.mails.map((mail) => mail.recipient), [email, email]);
+  assert.deepEqual(
+    server.mails.map((mail) => mail.recipient),
+    [email, email],
+  );
 });
 
 test('the form refuses bad addresses and links, and escapes what was typed', async (context) => {
   const server = await startServer(context);
-  for (const text of ['', 'buyer', `${email}, other@example.test`, `${email}\r\nBcc: other@example.test`, '"><script>']) {
+  for (const text of [
+    '',
+    'buyer',
+    `${email}, other@example.test`,
+    `${email}\r\nBcc: other@example.test`,
+    '"><script>',
+  ]) {
     const { status, page } = await createAuthorization(server).submitForm({ email: text });
     assert.equal(status, 400);
     assert.match(page, /Enter an e-mail address/);
     assert.doesNotMatch(page, /<script>/);
   }
-  for (const changes of [{ redirect_uri: 'other://callback' }, { code_challenge_method: 'plain' }, { code_challenge: '' }]) {
+  for (const changes of [
+    { redirect_uri: 'other://callback' },
+    { code_challenge_method: 'plain' },
+    { code_challenge: '' },
+  ]) {
     assert.match((await createAuthorization(server, changes).submitForm({ email })).page, /link isn’t valid/);
   }
   assert.match((await createAuthorization(server).submitForm({ email: REJECTED_ADDRESS })).page, /couldn’t be sent/);
@@ -52,7 +65,8 @@ test('a mailed code stops working after five wrong attempts or ten minutes', asy
   const authorization = createAuthorization(server);
   const submitMailedCode = () => authorization.submitForm({ email, code: server.mails.at(-1).code });
   await authorization.submitForm({ email });
-  for (let attempt = 0; attempt < 5; attempt++) assert.match((await authorization.submitForm({ email, code: '1' })).page, /isn’t right/);
+  for (let attempt = 0; attempt < 5; attempt++)
+    assert.match((await authorization.submitForm({ email, code: '1' })).page, /isn’t right/);
   assert.match((await submitMailedCode()).page, /no longer works/);
   await authorization.submitForm({ email });
   server.advanceClock(10);
@@ -65,7 +79,11 @@ test('mails and attempts are limited per address and per client for an hour', as
   const server = await startServer(context);
   async function countAcceptedRequests(requestCount, createFields) {
     const responses = await Promise.all(
-      Array.from({ length: requestCount }, (_, index) => createAuthorization(server).submitForm(createFields(index), { headers: { 'x-forwarded-for': `192.0.2.${index}` } })),
+      Array.from({ length: requestCount }, (_, index) =>
+        createAuthorization(server).submitForm(createFields(index), {
+          headers: { 'x-forwarded-for': `192.0.2.${index}` },
+        }),
+      ),
     );
     server.advanceClock(60);
     return responses.filter(({ status }) => status !== 429).length;

@@ -52,7 +52,9 @@ test('a redirect completes sign-in after a restart, once, and only with the stor
   const phone = await createPhone(await startServer(context));
   const parameters = await phone.authorization.completeForms();
   await phone.launchApp();
-  await assert.rejects(phone.signInFlow.completeSignIn({ ...parameters, state: 'other' }), { code: 'invalid-redirect' });
+  await assert.rejects(phone.signInFlow.completeSignIn({ ...parameters, state: 'other' }), {
+    code: 'invalid-redirect',
+  });
   await Promise.all([parameters, parameters].map(phone.signInFlow.completeSignIn));
   assert.equal(phone.session.getState().user.email, 'buyer@example.test');
 });
@@ -103,7 +105,10 @@ test('a cancelled or failed payment grants nothing', async (context) => {
 test('a payment that awaits approval stays in processing across a restart until its receipt arrives', async (context) => {
   const { phone } = await createSignedInPhone(context);
   let emitReceipt;
-  Object.assign(phone.services.billing, { requestPayment: async () => 'deferred', addReceiptListener: (listener) => (emitReceipt = listener) });
+  Object.assign(phone.services.billing, {
+    requestPayment: async () => 'deferred',
+    addReceiptListener: (listener) => (emitReceipt = listener),
+  });
   await phone.buyPack();
   await phone.launchApp();
   assert.equal(phone.getOwnership(), 'processing');

@@ -6,7 +6,9 @@ import { getDatabaseUrl, runServerStatement } from '@/dev/store/databases';
 export async function createTemporaryDatabase() {
   const name = `chopwax_test_${randomBytes(8).toString('hex')}`;
   await runServerStatement(`create database ${name}`).catch((cause: NodeJS.ErrnoException) => {
-    throw new Error(`Set DATABASE_URL to a PostgreSQL server and a role that may create databases (${cause.message || cause.code})`);
+    throw new Error(
+      `Set DATABASE_URL to a PostgreSQL server and a role that may create databases (${cause.message || cause.code})`,
+    );
   });
   return { url: getDatabaseUrl(name), dropDatabase: () => runServerStatement(`drop database ${name} with (force)`) };
 }

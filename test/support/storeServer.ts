@@ -25,7 +25,8 @@ export async function startStoreServer(packs, { previewPort = 8181, ...contextCh
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
-    onRcptTo: ({ address }, _session, respond) => respond(address === REJECTED_ADDRESS ? new Error('No such mailbox') : null),
+    onRcptTo: ({ address }, _session, respond) =>
+      respond(address === REJECTED_ADDRESS ? new Error('No such mailbox') : null),
     async onData(stream, { envelope }, respond) {
       mails.push({ recipient: envelope.rcptTo[0].address, code: /^\d{6}$/m.exec(await text(stream))[0] });
       respond();

@@ -76,7 +76,7 @@ const MOTIFS: Record<Pack['artwork']['motif'], (color: string) => ReactNode> = {
     )),
   sun: (color) => (
     <G>
-      <Circle cx={50} cy={44} r={29} fill={DARK_COLORS.highlight} />
+      <Path d="M30 65a29 29 0 1 1 40 0z" fill={DARK_COLORS.highlight} />
       {repeatShape(3, (index) => (
         <Rect key={index} y={44 + index * 7} width={100} height={1.4 + index} fill={color} />
       ))}

@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
 import type { Pack } from '@/src/api/contract';
+import { getOwnership } from '@/src/commerce/ownership';
 import { Button } from '@/src/components/Button';
 import { DownloadProgress } from '@/src/components/packs/DownloadProgress';
 import { Surface } from '@/src/components/Surface';
+import { showToast } from '@/src/components/Toast';
 import { isInstalled } from '@/src/downloads/download';
 import { useApplication } from '@/src/hooks/useApplication';
 import { usePackActions } from '@/src/hooks/usePackActions';
@@ -22,10 +25,18 @@ export function PackAction({ pack }: { pack: Pack }) {
   const isBuying = useStore(storefront.purchases, (state) => state.buyingPackId === pack.id);
   const download = useStore(storefront.downloads, (downloads) => downloads.get(pack.id));
   const kits = useStore(library.kits, (state) => state.items);
-  const startDownload = () => storefront.downloads.startDownload(pack);
+  const [isChecking, setIsChecking] = useState(false);
+const startDownload = () => storefront.downloads.startDownload(pack);
 
-  if (ownership === 'processing')
-    return <Button label="Processing" icon="clock" variant="secondary" disabled style={layout.fill} />;
+  async function checkPayment() {
+setIsChecking(true);
+await storefront.purchases.synchronizePurchases();
+setIsChecking(false);
+if (getOwnership(storefront.purchases.getState(), pack) === 'processing') showToast('Still processing');
+}
+
+if (ownership === 'processing' && !isBuying)
+    return <Button label="Check payment" icon="retry" variant="secondary" isBusy={isChecking} onPress={checkPayment} style={layout.fill} />;
   if (ownership !== 'owned')
     return <Button label={`Buy for ${price}`} isBusy={isBuying} onPress={() => buyPack(pack)} style={layout.fill} />;
   if (download && download.state !== 'done') {

@@ -61,7 +61,6 @@ function SoundRow({ sound, index }: { sound: Pack['sounds'][number]; index: numb
 }
 
 export function PackDetail({ pack }: { pack: Pack }) {
-  const { purchases } = useStorefront();
   const { ownership } = usePackStatus(pack);
   return (
     <View style={layout.fill}>
@@ -83,7 +82,7 @@ export function PackDetail({ pack }: { pack: Pack }) {
           <Notice
             tone="info"
             message="You can download this pack once the payment is confirmed."
-            action={{ label: 'Check again', onPress: purchases.synchronizePurchases }}
+            
           />
         )}
         {ownership === 'refunded' && (

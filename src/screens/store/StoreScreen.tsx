@@ -44,4 +44,4 @@ export function StoreScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingVertical: 6, gap: 4 } });
+const styles = StyleSheet.create({ header: { paddingVertical: 6 } });
