@@ -6,7 +6,7 @@ import { authorizationCodes, purchases, rateLimits, sessions, signInCodes } from
 
 /** Deletes expired rows, applies Google's refunds and settles pending orders. Every instance may run it. */
 export async function runMaintenance(context: ServerContext): Promise<void> {
-const { database, verifiers, getCurrentDate } = context;
+  const { database, verifiers, getCurrentDate } = context;
   for (const table of [signInCodes, authorizationCodes, sessions, rateLimits]) {
     await database.delete(table).where(lt(table.expiresAt, getCurrentDate()));
   }
@@ -15,8 +15,11 @@ const { database, verifiers, getCurrentDate } = context;
       .update(purchases)
       .set({ state: 'refunded' })
       .where(and(eq(purchases.store, 'google'), inArray(purchases.transactionKey, transactionKeys)));
-}
-// Google refunds an order that is not acknowledged within three days, and the app may stay closed for longer.
-const buyers = await database.selectDistinct({ userId: purchases.userId }).from(purchases).where(eq(purchases.state, 'pending'));
-for (const { userId } of buyers) if (userId) await recheckPurchases(context, userId);
+  }
+  // Google refunds an order that is not acknowledged within three days, and the app may stay closed for longer.
+  const buyers = await database
+    .selectDistinct({ userId: purchases.userId })
+    .from(purchases)
+    .where(eq(purchases.state, 'pending'));
+  for (const { userId } of buyers) if (userId) await recheckPurchases(context, userId);
 }

@@ -46,8 +46,10 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
   });
 
   for (const [url, path] of Object.entries(ASSET_PATHS)) {
-server.get(url, (_request, reply) => reply.header('Cache-Control', 'public, max-age=3600').sendFile(path, PROJECT_DIRECTORY));
-}
+    server.get(url, (_request, reply) =>
+      reply.header('Cache-Control', 'public, max-age=3600').sendFile(path, PROJECT_DIRECTORY),
+    );
+  }
 
   server.get(AUTHORIZATION_PATH, async (request, reply) => {
     parseQuery(request);

@@ -77,7 +77,7 @@ export function createPurchases(
       saveDeadlines({ ...approvalDeadlines, [receipt.productId]: undefined });
       // A receipt that cannot be finished is submitted again by the next synchronization.
       if (record.state !== 'pending') await billing.finishPurchase(receipt).catch(reportUnexpectedError);
-return record;
+      return record;
     } catch (error) {
       if (isReceiptRefusal(error)) updateState({ unverifiedProductIds: otherProductIds });
       throw error;
@@ -120,10 +120,13 @@ return record;
     else if (result === 'deferred')
       saveDeadlines({ ...store.getState().approvalDeadlines, [pack.productId]: Date.now() + APPROVAL_TIMEOUT_MS });
     else {
-// A paid pack stays in processing while the server cannot be reached.
-const record = await submitReceipt(result).catch((error) => (isPaid() ? updateState({ error }) : Promise.reject(error)));
-if (record?.state === 'failed') throw new UserError('payment-failed', 'The payment didn’t go through, so you weren’t charged.');
-}
+      // A paid pack stays in processing while the server cannot be reached.
+      const record = await submitReceipt(result).catch((error) =>
+        isPaid() ? updateState({ error }) : Promise.reject(error),
+      );
+      if (record?.state === 'failed')
+        throw new UserError('payment-failed', 'The payment didn’t go through, so you weren’t charged.');
+    }
     return getPackOwnership();
   }
 

@@ -4,6 +4,7 @@ import type { AssetReader, AudioSession, Device, HardwareKeyboard, KeyValueStore
 import type { Archiver, FilePicker, FileSharing } from './fileExchange';
 import type { FileSystem } from './fileSystem';
 import type { Mp3Encoder } from './mp3Encoder';
+import type { OnlineServices } from './online';
 import type { SamplingServices } from './sampling';
 
 /** What storage, import and export need. These also exist in Node, for the CLI and the tests. */
@@ -16,7 +17,7 @@ export interface CoreServices {
 }
 
 /** Everything that an entry point passes to the app. */
-export interface Services extends CoreServices, SamplingServices {
+export interface Services extends CoreServices, OnlineServices, SamplingServices {
   audioSession: AudioSession;
   filePicker: FilePicker;
   fileSharing: FileSharing;

@@ -142,8 +142,8 @@ test('a pending purchase shows Processing, and a refunded pack stays downloaded 
   await clickButton(page, 'Buy for $3.99');
   await clickMenuItem(page, 'Pending');
   await clickButton(page, 'Check payment');
-await expect(page.getByText('Still processing')).toBeVisible();
-await expect(getVisibleText(page, /^Processing$/)).toBeVisible();
+  await expect(page.getByText('Still processing')).toBeVisible();
+  await expect(getVisibleText(page, /^Processing$/)).toBeVisible();
 
   await restorePurchases(page, 'Confirmed');
   await getPackButton(page).click();

@@ -79,16 +79,16 @@ for (const [purchaseState, expectedState] of [
 }
 
 test('an order that is paid while the app is closed is acknowledged by maintenance', async (context) => {
-const { server, mock, tokens } = await startGoogleServer(context, 2);
-await submitReceipt(server, tokens, RECEIPT);
-mock.order.purchaseState = 0;
-await runMaintenance(server.context);
-assert.deepEqual([await listPurchaseStates(server, tokens), mock.order.acknowledgementState], [['confirmed'], 1]);
+  const { server, mock, tokens } = await startGoogleServer(context, 2);
+  await submitReceipt(server, tokens, RECEIPT);
+  mock.order.purchaseState = 0;
+  await runMaintenance(server.context);
+  assert.deepEqual([await listPurchaseStates(server, tokens), mock.order.acknowledgementState], [['confirmed'], 1]);
 });
 
 test('a voided order stays refunded although Google still reports it as purchased', async (context) => {
-const { server, mock, tokens } = await startGoogleServer(context, 0);
-mock.voidedPurchases.push({ purchaseToken: RECEIPT.token });
+  const { server, mock, tokens } = await startGoogleServer(context, 0);
+  mock.voidedPurchases.push({ purchaseToken: RECEIPT.token });
   await submitReceipt(server, tokens, RECEIPT);
   await runMaintenance(server.context);
   await restoreReceipts(server, tokens, [RECEIPT]);

@@ -26,17 +26,26 @@ export function PackAction({ pack }: { pack: Pack }) {
   const download = useStore(storefront.downloads, (downloads) => downloads.get(pack.id));
   const kits = useStore(library.kits, (state) => state.items);
   const [isChecking, setIsChecking] = useState(false);
-const startDownload = () => storefront.downloads.startDownload(pack);
+  const startDownload = () => storefront.downloads.startDownload(pack);
 
   async function checkPayment() {
-setIsChecking(true);
-await storefront.purchases.synchronizePurchases();
-setIsChecking(false);
-if (getOwnership(storefront.purchases.getState(), pack) === 'processing') showToast('Still processing');
-}
+    setIsChecking(true);
+    await storefront.purchases.synchronizePurchases();
+    setIsChecking(false);
+    if (getOwnership(storefront.purchases.getState(), pack) === 'processing') showToast('Still processing');
+  }
 
-if (ownership === 'processing' && !isBuying)
-    return <Button label="Check payment" icon="retry" variant="secondary" isBusy={isChecking} onPress={checkPayment} style={layout.fill} />;
+  if (ownership === 'processing' && !isBuying)
+    return (
+      <Button
+        label="Check payment"
+        icon="retry"
+        variant="secondary"
+        isBusy={isChecking}
+        onPress={checkPayment}
+        style={layout.fill}
+      />
+    );
   if (ownership !== 'owned')
     return <Button label={`Buy for ${price}`} isBusy={isBuying} onPress={() => buyPack(pack)} style={layout.fill} />;
   if (download && download.state !== 'done') {

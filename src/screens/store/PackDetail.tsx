@@ -79,11 +79,7 @@ export function PackDetail({ pack }: { pack: Pack }) {
         </View>
         <RefreshErrorNotice />
         {ownership === 'processing' && (
-          <Notice
-            tone="info"
-            message="You can download this pack once the payment is confirmed."
-            
-          />
+          <Notice tone="info" message="You can download this pack once the payment is confirmed." />
         )}
         {ownership === 'refunded' && (
           <Notice tone="info" message="This purchase was refunded. Anything you downloaded stays on this device." />
