@@ -2,7 +2,8 @@ import { CorruptZipError, type PickedFile, type ZipEntry } from '@/src/platform/
 import type { CoreServices } from '@/src/platform/services';
 import { UserError } from '@/src/utils/errors';
 import { isContainedPath, splitPath } from '@/src/utils/fileNames';
-import { throwIfAborted, type TaskOptions } from '@/src/utils/tasks';
+import { sumBy } from '@/src/utils/math';
+import type { TaskOptions } from '@/src/utils/tasks';
 import { formatByteCount, formatCount } from '@/src/utils/text';
 
 import { withTemporaryPath } from './files';
@@ -61,7 +62,7 @@ async function extractArchive(
   task: TaskOptions,
 ): Promise<void> {
   const entries = await archiver.listEntries(zip.path);
-  const byteCount = entries.reduce((total, entry) => total + entry.byteCount, 0);
+  const byteCount = sumBy(entries, (entry) => entry.byteCount);
   checkImportSize(zip.name, entries.length, byteCount, await fileSystem.getFreeByteCount());
   // Dropbox starts its zips with a directory entry named `/`.
   if (entries.some(({ path }) => path !== '/' && !isContainedPath(path))) {
@@ -94,7 +95,6 @@ export function withExtractedArchive<Result>(
     try {
       await extractArchive(services, zip, directory, task);
     } catch (cause) {
-      throwIfAborted(task.signal);
       if (!(cause instanceof CorruptZipError)) throw cause;
       throw new UserError(
         'damaged-zip',

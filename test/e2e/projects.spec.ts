@@ -1,5 +1,17 @@
-import { clickButton, clickMenuItem, createProject, enterNumber, getButton, submitPrompt } from './support/app';
+import {
+  chooseFiles,
+  clickButton,
+  clickMenuItem,
+  collectDownloads,
+  createProject,
+  enterNumber,
+  getButton,
+  getPad,
+  openDemo,
+  submitPrompt,
+} from './support/app';
 import { expect, test } from './support/fixtures';
+import { createUploads } from './support/kits';
 
 const getCard = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
 
@@ -38,4 +50,26 @@ test('a project is saved, renamed, duplicated, found and deleted', async ({ page
   await expect(page.getByText('No matches')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: /BPM/ })).toHaveCount(1);
+});
+
+test('a backup restores as a second project with its sounds, and a damaged one is refused', async ({ page }) => {
+  async function restoreBackup(bytes) {
+    await clickButton(page, 'More');
+    await chooseFiles(page, () => clickMenuItem(page, 'Restore backup'), createUploads({ 'Beat.chopwax': bytes }));
+  }
+  await openDemo(page);
+  await clickButton(page, 'Back');
+  await page.getByRole('button', { name: /^Options for / }).click();
+  await clickMenuItem(page, 'Back up');
+  const [{ name, bytes }] = await collectDownloads(page, () => clickButton(page, 'Share'));
+  expect(name).toMatch(/\.chopwax$/);
+
+  await restoreBackup(bytes.subarray(0, bytes.length >> 1));
+  await expect(page.getByRole('dialog')).toContainText('“Beat.chopwax” can’t be unpacked.');
+  await clickButton(page, 'OK');
+  await restoreBackup(bytes);
+  await expect(page.getByRole('button', { name: /BPM/ })).toHaveCount(2);
+  await page.reload();
+  await getCard(page, name.replace('.chopwax', ' 2')).click();
+  await expect(getPad(page, 'A01')).toHaveAccessibleName('Pad A01, Kick');
 });

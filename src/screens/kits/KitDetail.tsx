@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
-import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
 import { Notice } from '@/src/components/Notice';
 import { BankSelector } from '@/src/components/pads/BankSelector';
@@ -12,17 +11,17 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { Kit } from '@/src/model/kit';
+import { getBankIndex } from '@/src/model/pad';
 import { readImportReport } from '@/src/storage/importReports';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 
 import { describeKit, listUsedBanks, summarizeImportReport } from './kitText';
 import { LoadKitFooter } from './LoadKitFooter';
+import { PlayedPadCard } from './PlayedPadCard';
 import { showImportReport } from './showImportReport';
 import { useKitActions } from './useKitActions';
 import { useKitAudition } from './useKitAudition';
-
-const MAX_GRID_ASPECT_RATIO = 1.3;
 
 interface KitDetailProps {
   kit: Kit;
@@ -39,7 +38,16 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
     useCallback(() => readImportReport(fileSystem, kit.id), [fileSystem, kit.id]),
   );
   const { width, onLayout } = useLayoutSize();
-  const hint = listUsedBanks(kit).includes(bankIndex) ? 'Tap a pad to hear it.' : 'This bank is empty.';
+  const [playedIndex, setPlayedIndex] = useState<number>();
+  const bankPads = kit.pads.filter((pad) => getBankIndex(pad.index) === bankIndex);
+  const shownPad = bankPads.find((pad) => pad.index === playedIndex) ?? bankPads.find((pad) => pad.layers.length > 0);
+  const hint = !shownPad ? 'This bank is empty' : playedIndex === undefined ? 'Tap a pad to hear it' : null;
+
+  function handlePadDown(padIndex: number, velocity: number) {
+    const releasePad = triggerPad(padIndex, velocity);
+    setPlayedIndex(padIndex);
+    return releasePad;
+  }
 
   return (
     <>
@@ -61,20 +69,23 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
             />
           )
         )}
-        <BankSelector value={bankIndex} onChange={setBankIndex} />
+        <PlayedPadCard pad={shownPad ?? bankPads[0]} status={isLoading ? 'Loading sounds…' : hint} />
+        <BankSelector style={styles.banks} value={bankIndex} onChange={setBankIndex} />
         <PadGrid
           pads={kit.pads}
           bankIndex={bankIndex}
-          onPadDown={triggerPad}
-          style={[layout.fill, width > 0 && { maxHeight: (width - 2 * SCREEN_INSET) * MAX_GRID_ASPECT_RATIO }]}
+          isPadSelected={(index) => index === playedIndex}
+          onPadDown={handlePadDown}
+          style={[styles.grid, { flexBasis: Math.max(0, width - 2 * SCREEN_INSET) }]}
         />
-        <AppText variant="footnote" color="secondaryText" isCentered style={styles.hint}>
-          {isLoading ? 'Loading sounds…' : hint}
-        </AppText>
       </View>
       <LoadKitFooter kit={kit} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 4, paddingBottom: 0 }, hint: { marginTop: 4 } });
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingBottom: 2 },
+  banks: { marginVertical: -6 },
+  grid: { flexGrow: 1, flexShrink: 1, minHeight: 0 },
+});

@@ -30,11 +30,14 @@ export function LoadKitFooter({ kit }: { kit: Kit }) {
       showToast(`“${kit.name}” is on your pads`);
     });
 
+  function undoLoad() {
+    editor.song.undoEdit();
+    showToast('Your previous kit is back');
+  }
+
   return (
     <ScreenFooter>
-      {canUndo && (
-        <Button label="Undo" icon="undo" variant="secondary" onPress={editor.song.undoEdit} style={layout.fill} />
-      )}
+      {canUndo && <Button label="Undo" icon="undo" variant="secondary" onPress={undoLoad} style={layout.fill} />}
       {canUndo ? (
         <Button
           label="Go to pads"

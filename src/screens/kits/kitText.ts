@@ -29,7 +29,7 @@ export const FORMAT_LABELS: Record<KitExportFormat, string> = {
   mpc2000xl: 'MPC2000XL',
 };
 
-const SOURCE_LABELS: Partial<Record<Kit['source'], string>> = { factory: 'Built in', legacy: 'MPC program' };
+const SOURCE_LABELS: Partial<Record<Kit['source'], string>> = { factory: 'Built in', legacy: 'MPC' };
 
 export function listUsedBanks(kit: Kit): number[] {
   return [...new Set(kit.pads.filter((pad) => pad.layers.length > 0).map((pad) => getBankIndex(pad.index)))];

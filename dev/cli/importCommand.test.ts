@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { createTestDirectory, runCli } from '@/test/support/cli';
+
+test('a directory imports, exports as a program, and imports again with a report of its missing sample', (context) => {
+  const directory = createTestDirectory(context);
+  const readJson = (path) => JSON.parse(readFileSync(`${directory}/${path}`, 'utf8'));
+  assert.equal(runCli('import', 'assets/starter-kit', `${directory}/pack`).status, 0);
+  const refusal = runCli('export-kit', `${directory}/pack`, `${directory}/program`, 'mpc60');
+  assert.deepEqual([refusal.status, existsSync(`${directory}/program`)], [1, false]);
+  assert.equal(runCli('export-kit', `${directory}/pack`, `${directory}/program`, 'mpc2000xl').status, 0);
+
+  rmSync(`${directory}/program/KICK.WAV`);
+  assert.equal(runCli('import', `${directory}/program/STARTER-.PGM`, `${directory}/project`).status, 0);
+  assert.deepEqual(readJson('project/report.json').missingSampleNames, ['KICK']);
+  assert.equal(readJson('project/manifest.json').samples.length, 15);
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { TOUCH_TARGET } from '@/constants/dimensions';
+import { AppText } from '@/src/components/AppText';
+import { Surface } from '@/src/components/Surface';
+import { Waveform } from '@/src/components/Waveform';
+import { useSamples } from '@/src/hooks/useApplication';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useSampleOverview } from '@/src/hooks/useSampleOverview';
+import { getFirstSample, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
+import { getSampleSeconds } from '@/src/model/sample';
+import { getPadColor } from '@/src/theme/audioColors';
+import { layout } from '@/src/theme/layout';
+import { useColors } from '@/src/theme/useColors';
+import { formatSeconds } from '@/src/utils/text';
+
+const MIN_HEIGHT_WITH_WAVEFORM = 76;
+
+/** Shows the auditioned `pad` in the height that the grid leaves. `status` replaces the pad's length. */
+export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null }) {
+  const colors = useColors();
+  const samples = useSamples();
+  const sample = getFirstSample(pad, samples);
+  const peaks = useSampleOverview(sample);
+  const { height, onLayout } = useLayoutSize();
+  const name = getPadName(pad, samples);
+  const details = [
+    pad.muted && 'Muted',
+    pad.layers.length > 1 && `${pad.layers.length} layers`,
+    sample && formatSeconds(getSampleSeconds(sample)),
+  ];
+  return (
+    <Surface onLayout={onLayout} style={styles.card}>
+      <View style={[layout.row, styles.heading]}>
+        <AppText variant="captionStrong" numberOfLines={1} style={layout.fill}>
+          {`${getPadLabel(pad.index)} · ${name}`}
+        </AppText>
+        <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
+          {status ?? details.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      {sample && height >= MIN_HEIGHT_WITH_WAVEFORM && (
+        <Waveform peaks={peaks} color={getPadColor(colors, name, pad.index)} style={styles.waveform} />
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 2, minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
+  heading: { minHeight: TOUCH_TARGET },
+  waveform: { position: 'absolute', top: TOUCH_TARGET, bottom: 12, left: 12, right: 12 },
+});
