@@ -1,9 +1,8 @@
 import { UserError } from '@/src/utils/errors';
 
 import { createDataView, decodeLatin1 } from '../bytes';
+import { CHUNK_HEADER_BYTES, CHUNK_LENGTH_OFFSET, FILE_HEADER_BYTES } from './midiConstants';
 
-const CHUNK_HEADER_BYTES = 8;
-const FILE_HEADER_BYTES = 14;
 /** An RMID or MacBinary wrapper precedes the file header by less than this. */
 const MAX_WRAPPER_BYTES = 1024;
 
@@ -19,7 +18,7 @@ export function splitMidiChunks(bytes: Uint8Array): { headerChunk: Uint8Array; t
 
   function readChunk(): Uint8Array {
     const hasHeader = offset + CHUNK_HEADER_BYTES <= bytes.length;
-    const endOffset = hasHeader ? offset + CHUNK_HEADER_BYTES + view.getUint32(offset + 4) : Infinity;
+    const endOffset = hasHeader ? offset + CHUNK_HEADER_BYTES + view.getUint32(offset + CHUNK_LENGTH_OFFSET) : Infinity;
     if (endOffset > bytes.length) throw createDamagedMidiError('its end is missing');
     return bytes.subarray(offset, (offset = endOffset));
   }

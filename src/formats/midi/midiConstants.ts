@@ -4,3 +4,6 @@ export const CHANNELS_PER_PORT = 16;
 export const MICROSECONDS_PER_MINUTE = 60e6;
 /** Loops over events and notes check the time slice at this interval. */
 export const EVENTS_PER_YIELD = 500;
+export const FILE_HEADER_BYTES = 14;
+export const CHUNK_HEADER_BYTES = 8;
+export const CHUNK_LENGTH_OFFSET = 4;

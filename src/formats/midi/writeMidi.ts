@@ -10,10 +10,17 @@ import { getBarTicks, getTickRange, type TickRange } from '@/src/sequencing/tick
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { concatBytes, createDataView } from '../bytes';
-import { CHANNELS_PER_PORT, FIRST_PAD_NOTE, MICROSECONDS_PER_MINUTE } from './midiConstants';
+import {
+  CHANNELS_PER_PORT,
+  CHUNK_HEADER_BYTES,
+  CHUNK_LENGTH_OFFSET,
+  FILE_HEADER_BYTES,
+  FIRST_PAD_NOTE,
+  MICROSECONDS_PER_MINUTE,
+} from './midiConstants';
 
 const HEADER = { format: 1, numTracks: 0, ticksPerBeat: TICKS_PER_QUARTER } as const;
-const TRACK_COUNT_OFFSET = 10;
+const EVENTS_PER_BATCH = 64;
 const CLOCKS_PER_WHOLE_NOTE = 96;
 
 /* Until `encodeTrack` converts it, the `deltaTime` of an event holds its absolute tick. */
@@ -21,12 +28,29 @@ const CLOCKS_PER_WHOLE_NOTE = 96;
 /** midi-file writes one byte per character, so it is given the UTF-8 bytes as Latin-1 text. */
 const encodeText = (text: string) => strFromU8(strToU8(text), true);
 
-function encodeTrack(name: string, events: MidiEvent[], endTick: number): Uint8Array {
+const encodeFile = (tracks: MidiEvent[][]) => new Uint8Array(encodeMidiData({ header: HEADER, tracks }));
+
+/** Returns a track chunk. Events are encoded in batches, because the time that midi-file takes is quadratic in them. */
+async function encodeTrack(
+  name: string,
+  events: MidiEvent[],
+  endTick: number,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
   events.sort((first, second) => first.deltaTime - second.deltaTime);
   events.unshift({ type: 'trackName', deltaTime: 0, text: encodeText(name) });
   events.push({ type: 'endOfTrack', deltaTime: endTick });
   for (let index = events.length - 1; index > 0; index--) events[index].deltaTime -= events[index - 1].deltaTime;
-  return new Uint8Array(encodeMidiData({ header: HEADER, tracks: [events] }));
+  const parts = [encodeFile([[]]).subarray(FILE_HEADER_BYTES)];
+  for (let index = 0; index < events.length; index += EVENTS_PER_BATCH) {
+    await yieldIfDue(signal);
+    parts.push(
+      encodeFile([events.slice(index, index + EVENTS_PER_BATCH)]).subarray(FILE_HEADER_BYTES + CHUNK_HEADER_BYTES),
+    );
+  }
+  const chunk = concatBytes(...parts);
+  createDataView(chunk).setUint32(CHUNK_LENGTH_OFFSET, chunk.length - CHUNK_HEADER_BYTES);
+  return chunk;
 }
 
 function listTempoEvents({ bpm, timeSignature, sections }: Project, { fromBar, toBar }: BarRange): MidiEvent[] {
@@ -78,17 +102,13 @@ export async function writeMidi(
   const range = getTickRange(bars, project.timeSignature);
   const endTick = range.endTick - range.startTick;
   const audibleTracks = getAudibleTracks(tracks);
-  // Each track is encoded as a file of its own: midi-file copies everything before a chunk when it appends one.
-  const trackFiles = [encodeTrack(project.name, listTempoEvents(project, bars), endTick)];
+  const chunks = [await encodeTrack(project.name, listTempoEvents(project, bars), endTick)];
   for (const [index, track] of tracks.entries()) {
     const notes = audibleTracks.includes(track) ? getNotesInRange(getTrackNotes(song, track.id), range) : [];
     const events = listNoteEvents(project, notes, index % CHANNELS_PER_PORT, range);
     events.unshift({ type: 'portPrefix', deltaTime: 0, port: Math.floor(index / CHANNELS_PER_PORT) });
-    await yieldIfDue(task.signal);
-    trackFiles.push(encodeTrack(track.name, events, endTick));
+    chunks.push(await encodeTrack(track.name, events, endTick, task.signal));
     task.onProgress?.((index + 1) / tracks.length);
   }
-  const headerChunk = new Uint8Array(encodeMidiData({ header: HEADER, tracks: [] }));
-  createDataView(headerChunk).setUint16(TRACK_COUNT_OFFSET, trackFiles.length);
-  return concatBytes(headerChunk, ...trackFiles.map((file) => file.subarray(headerChunk.length)));
+  return concatBytes(encodeFile(chunks.map(() => [])).subarray(0, FILE_HEADER_BYTES), ...chunks);
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useSamples } from '@/src/hooks/useApplication';
@@ -8,10 +8,21 @@ import { getPadName } from '@/src/model/pad';
 import { getPadColor } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
 
-import { VELOCITY_LANE_HEIGHT } from './gridGeometry';
+import { VELOCITY_LANE_HEIGHT, type GridGeometry } from './gridGeometry';
 import { drawCells, drawNote, drawResizeHandle, drawVelocityBars } from './gridPaths';
 import { getGridStore } from './gridState';
 import type { GridView } from './gridTouches';
+
+const Cells = memo(function Cells({ geometry }: { geometry: GridGeometry }) {
+  const colors = useColors();
+  const [evenCells, oddCells] = drawCells(geometry);
+  return (
+    <>
+      <Path d={evenCells} fill={colors.controlFill} />
+      <Path d={oddCells} fill={colors.card} />
+    </>
+  );
+});
 
 /** Draws the visible cells, notes and velocity bars, with one path per color. */
 export function GridCanvas({ view: { editor, geometry, visibleNotes } }: { view: GridView }) {
@@ -41,26 +52,28 @@ export function GridCanvas({ view: { editor, geometry, visibleNotes } }: { view:
     ));
   }
 
-  const [evenCells, oddCells] = drawCells(geometry);
   const selectedNotes = visibleNotes.filter((note) => selectedIds.has(note.id));
   const boxXs = selectionBox?.map(({ tick }) => getX(tick));
   const boxYs = selectionBox?.map(({ row }) => getY(row));
   return (
     <>
       <Svg width={width} height={height}>
-        <Path d={evenCells} fill={colors.controlFill} />
-        <Path d={oddCells} fill={colors.card} />
+        <Cells geometry={geometry} />
         {renderByColor(
           visibleNotes.map((note) => drawNote(geometry, note)),
           0.5,
         )}
-        <Path
-          d={selectedNotes.map((note) => drawNote(geometry, note)).join('')}
-          fill="none"
-          stroke={colors.text}
-          strokeWidth={1.5}
-        />
-        <Path d={selectedNotes.map((note) => drawResizeHandle(geometry, note)).join('')} fill={colors.text} />
+        {selectedNotes.length > 0 && (
+          <>
+            <Path
+              d={selectedNotes.map((note) => drawNote(geometry, note)).join('')}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={1.5}
+            />
+            <Path d={selectedNotes.map((note) => drawResizeHandle(geometry, note)).join('')} fill={colors.text} />
+          </>
+        )}
         {pasteTick !== null && clipboard.length > 0 && (
           <Path d={`M${getX(pasteTick) + 1} 0V${height}`} stroke={colors.text} strokeWidth={2} strokeDasharray="4 4" />
         )}

@@ -16,15 +16,13 @@ import { ScrollIndicator } from './ScrollIndicator';
 
 const MIN_RULER_LABEL_PITCH = 44;
 
-const Label = memo(function Label({
-  text,
-  isStrong,
-  lineCount = 1,
-}: {
+interface LabelProps {
   text: string;
   isStrong: boolean;
   lineCount?: number;
-}) {
+}
+
+const Label = memo(function Label({ text, isStrong, lineCount = 1 }: LabelProps) {
   return (
     <AppText variant="tool" color={isStrong ? 'text' : 'secondaryText'} numberOfLines={lineCount}>
       {text}
@@ -32,8 +30,16 @@ const Label = memo(function Label({
   );
 });
 
+const RowLabel = memo(function RowLabel({ top, height, ...props }: LabelProps & { top: number; height: number }) {
+  return (
+    <View style={[useStyles().rowLabel, { top, height }]}>
+      <Label {...props} />
+    </View>
+  );
+});
+
 /** The pad names beside the rows, the title of the velocity lane, and the vertical scroll indicator. */
-export function RowLabels({ geometry }: { geometry: GridGeometry }) {
+export const RowLabels = memo(function RowLabels({ geometry }: { geometry: GridGeometry }) {
   const styles = useStyles();
   const samples = useSamples();
   const { pads } = useSelectedKit();
@@ -44,13 +50,14 @@ export function RowLabels({ geometry }: { geometry: GridGeometry }) {
     <>
       <View style={[styles.rowLabels, { height }]}>
         {visibleRows.map((row) => (
-          <View key={row} style={[styles.rowLabel, { top: geometry.getY(row + 1), height: rowHeight }]}>
-            <Label
-              text={getPadTitle(pads[rowPads[row]], samples)}
-              isStrong={rowPads[row] === selectedPadIndex}
-              lineCount={isRoll ? 1 : 2}
-            />
-          </View>
+          <RowLabel
+            key={row}
+            top={geometry.getY(row + 1)}
+            height={rowHeight}
+            text={getPadTitle(pads[rowPads[row]], samples)}
+            isStrong={rowPads[row] === selectedPadIndex}
+            lineCount={isRoll ? 1 : 2}
+          />
         ))}
       </View>
       <View style={[styles.rowLabel, styles.velocityLabel]}>
@@ -65,10 +72,10 @@ export function RowLabels({ geometry }: { geometry: GridGeometry }) {
       />
     </>
   );
-}
+});
 
 /** Bar and beat numbers above the cells, underlined where a section loops. */
-export function Ruler({ geometry }: { geometry: GridGeometry }) {
+export const Ruler = memo(function Ruler({ geometry }: { geometry: GridGeometry }) {
   const styles = useStyles();
   const { transport } = useEditor();
   const loopSectionId = useStore(transport, (state) => state.loopSectionId);
@@ -108,7 +115,7 @@ export function Ruler({ geometry }: { geometry: GridGeometry }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   rowLabels: { position: 'absolute', top: RULER_HEIGHT, left: 0, width: LABEL_WIDTH, overflow: 'hidden' },

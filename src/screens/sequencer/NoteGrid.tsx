@@ -1,3 +1,4 @@
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -5,19 +6,27 @@ import { getAdjustableProps } from '@/src/components/adjustableProps';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { formatPosition, getBarNumber } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
+import { createEmitter, type Emitter } from '@/src/utils/store';
 import { formatCount } from '@/src/utils/text';
 
 import { GridCanvas } from './GridCanvas';
 import { LABEL_WIDTH, RULER_HEIGHT, VELOCITY_LANE_HEIGHT } from './gridGeometry';
+import { createGridGesture, type GridTouchEvent } from './gridGesture';
 import { RowLabels, Ruler } from './GridLabels';
 import { updateGrid } from './gridState';
 import { Playhead } from './Playhead';
-import { useGridGesture } from './useGridGesture';
+import { useGridTouches } from './useGridTouches';
 import { useGridView } from './useGridView';
 
-function SizedNoteGrid({ cellsWidth, cellsHeight }: { cellsWidth: number; cellsHeight: number }) {
+interface GridContentProps {
+  cellsWidth: number;
+  cellsHeight: number;
+  touchEvents: Emitter<GridTouchEvent>;
+}
+
+function GridContent({ cellsWidth, cellsHeight, touchEvents }: GridContentProps) {
   const view = useGridView(cellsWidth, cellsHeight);
-  const gesture = useGridGesture(view);
+  useGridTouches(view, touchEvents);
   const { editor, geometry, visibleNotes } = view;
   const { project, scrollTick, visibleTicks } = geometry;
   const noteCount = visibleNotes.filter((note) => geometry.isTickVisible(note.tick)).length;
@@ -30,29 +39,33 @@ function SizedNoteGrid({ cellsWidth, cellsHeight }: { cellsWidth: number; cellsH
     onStep: (direction) => updateGrid(editor, { scrollTick: scrollTick + direction * visibleTicks }),
   });
   return (
-    <GestureDetector gesture={gesture}>
-      <View {...adjustableProps} collapsable={false} style={StyleSheet.absoluteFill}>
-        <View style={[layout.overlay, styles.content]}>
-          <Ruler geometry={geometry} />
-          <GridCanvas view={view} />
-          <RowLabels geometry={geometry} />
-          <Playhead geometry={geometry} />
-        </View>
+    <View {...adjustableProps} style={StyleSheet.absoluteFill}>
+      <View style={[layout.overlay, styles.content]}>
+        <Ruler geometry={geometry} />
+        <GridCanvas view={view} />
+        <RowLabels geometry={geometry} />
+        <Playhead geometry={geometry} />
       </View>
-    </GestureDetector>
+    </View>
   );
 }
 
 /** The step grid or piano roll of the selected track, with its ruler and velocity lane. It fills its parent. */
-export function NoteGrid() {
+export const NoteGrid = memo(function NoteGrid() {
   const { width, height, onLayout } = useLayoutSize();
+  const [touchEvents] = useState(createEmitter<GridTouchEvent>);
+  const [gesture] = useState(() => createGridGesture(touchEvents.emit));
   const cellsWidth = width - LABEL_WIDTH;
   const cellsHeight = height - RULER_HEIGHT - VELOCITY_LANE_HEIGHT;
   return (
-    <View onLayout={onLayout} style={layout.fill}>
-      {cellsWidth > 0 && cellsHeight > 0 && <SizedNoteGrid cellsWidth={cellsWidth} cellsHeight={cellsHeight} />}
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} onLayout={onLayout} style={layout.fill}>
+        {cellsWidth > 0 && cellsHeight > 0 && (
+          <GridContent cellsWidth={cellsWidth} cellsHeight={cellsHeight} touchEvents={touchEvents} />
+        )}
+      </View>
+    </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { paddingLeft: LABEL_WIDTH } });

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { memo, useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -15,7 +15,7 @@ import { getGridStore, updateGrid } from './gridState';
 const HIDDEN_X = -1;
 
 /** Moves by a shared value. While following, it turns the page when it leaves the view, which is the only render. */
-export function Playhead({ geometry }: { geometry: GridGeometry }) {
+export const Playhead = memo(function Playhead({ geometry }: { geometry: GridGeometry }) {
   const styles = useStyles();
   const editor = useEditor();
   const { transport } = editor;
@@ -57,7 +57,7 @@ export function Playhead({ geometry }: { geometry: GridGeometry }) {
       <View style={styles.head} />
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   line: {

@@ -40,9 +40,14 @@ export function useGridView(width: number, height: number): GridView {
   const { notes } = useGridNotes(editor);
   const { noteCountsByPad, maxDurationTicks } = useMemo(() => summarizeNotes(notes), [notes]);
   const minRowCount = state.viewMode === 'roll' ? PAD_COUNT : countVisibleRows(height, state.viewMode);
-  const rowPads = useMemo(() => listRowPads(pads, noteCountsByPad, minRowCount), [pads, noteCountsByPad, minRowCount]);
-  const geometry = createGridGeometry(useProject(), state, rowPads, width, height);
-  const { scrollTick, stepTicks, visibleRange, visibleRows, visibleRowCount } = geometry;
+  const project = useProject();
+  // Compared by value, so that a note edit keeps the geometry and redraws only the notes.
+  const rowPadsKey = listRowPads(pads, noteCountsByPad, minRowCount).join();
+  const geometry = useMemo(
+    () => createGridGeometry(project, state, rowPadsKey.split(',').map(Number), width, height),
+    [project, state, rowPadsKey, width, height],
+  );
+  const { rowPads, scrollTick, stepTicks, visibleRange, visibleRows, visibleRowCount } = geometry;
 
   const revealBusiestRows = useStableCallback(() => {
     const noteCounts = rowPads.map((_, row) =>

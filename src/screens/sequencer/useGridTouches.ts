@@ -1,27 +1,24 @@
-import { useMemo, useRef, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { getStep } from '@/src/sequencing/gridSteps';
 import { clamp } from '@/src/utils/math';
+import type { Emitter } from '@/src/utils/store';
 
 import { handleGridTap, startGridDrag } from './gridActions';
 import { LABEL_WIDTH, RULER_HEIGHT, type GridGeometry, type Point } from './gridGeometry';
+import type { GridTouchEvent } from './gridGesture';
 import { getGridStore, MAX_ZOOM, MIN_ZOOM, suspendFollowing, updateGrid, type GridState } from './gridState';
 import type { GridDrag, GridView } from './gridTouches';
 
-/** A touch that moves less than this is a tap. */
-const TAP_DISTANCE = 10;
 /** A released swipe travels as far as it would in this time at its last speed. */
 const MOMENTUM_SECONDS = 0.2;
 /** The part of the remaining distance that the momentum covers per frame. */
 const MOMENTUM_EASING = 0.2;
 const MAX_EDGE_SCROLL_POINTS = 8;
 
-type TouchPhase = 'down' | 'tap' | 'move' | 'release' | 'pinchStart' | 'pinch';
-type GridTouchEvent = Point & { velocityX?: number; velocityY?: number; scale?: number };
 type Scroll = Pick<GridState, 'scrollTick' | 'scrollRow'>;
 
 interface ActiveTouch {
@@ -30,28 +27,6 @@ interface ActiveTouch {
   initialGeometry: GridGeometry;
   initialZoom: number;
   drag?: GridDrag;
-}
-
-function createGridGesture(dispatchEvent: (phase: TouchPhase, event: GridTouchEvent) => void) {
-  return Gesture.Race(
-    Gesture.Pinch()
-      .runOnJS(true)
-      .onStart(({ focalX, focalY }) => dispatchEvent('pinchStart', { x: focalX, y: focalY }))
-      .onUpdate(({ focalX, focalY, scale }) => dispatchEvent('pinch', { x: focalX, y: focalY, scale })),
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .minDistance(TAP_DISTANCE)
-      .onBegin((event) => dispatchEvent('down', event))
-      .onStart((event) => dispatchEvent('move', event))
-      .onUpdate((event) => dispatchEvent('move', event))
-      .onEnd((event) => dispatchEvent('release', event)),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(TAP_DISTANCE)
-      .maxDuration(2000)
-      .onStart((event) => dispatchEvent('tap', event)),
-  );
 }
 
 /** Returns where a swipe comes to rest, on a whole step and row. An axis that the swipe did not move stays. */
@@ -66,14 +41,15 @@ function getRestingScroll(
   return initialGeometry.clampScroll({ tick: getStep(project, tick + stepTicks / 2).startTick, row: Math.round(row) });
 }
 
-/** Returns the tap, drag and pinch gesture of the note grid. */
-export function useGridGesture(view: GridView) {
+/** Turns the grid's touch events into edits, scrolling and zoom. */
+export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEvent>): void {
   const { editor, geometry } = view;
   const { playHaptic } = useApplication();
   const touch = useRef<ActiveTouch | null>(null);
   const [animation, setAnimation] = useState<Scroll | 'edge' | null>(null);
 
-  const dispatchEvent = useStableCallback((phase: TouchPhase, event: GridTouchEvent) => {
+  const handleEvent = useStableCallback((event: GridTouchEvent) => {
+    const { phase } = event;
     const point = { x: event.x - LABEL_WIDTH, y: event.y - RULER_HEIGHT };
     const state = getGridStore(editor).getState();
     if (phase === 'down' || phase === 'pinchStart') {
@@ -127,5 +103,5 @@ export function useGridGesture(view: GridView) {
     else if (animation && animation !== 'edge') scrollToward(animation);
   });
 
-  return useMemo(() => createGridGesture(dispatchEvent), [dispatchEvent]);
+  useEffect(() => touchEvents.addListener(handleEvent), [touchEvents, handleEvent]);
 }
