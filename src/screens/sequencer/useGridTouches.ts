@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
+import { useSelectedTrack } from '@/src/hooks/useEditor';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { getStep } from '@/src/sequencing/gridSteps';
 import { clamp } from '@/src/utils/math';
@@ -47,6 +48,14 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
   const { playHaptic } = useApplication();
   const touch = useRef<ActiveTouch | null>(null);
   const [animation, setAnimation] = useState<Scroll | 'edge' | null>(null);
+  const trackId = useSelectedTrack().id;
+
+  // A second finger can select another track during a drag, whose notes must not be written to that track.
+  useLayoutEffect(() => {
+    if (touch.current?.drag) editor.song.endMerge();
+    touch.current = null;
+    updateGrid(editor, { selectionBox: null, draggedVelocity: null });
+  }, [editor, trackId]);
 
   const handleEvent = useStableCallback((event: GridTouchEvent) => {
     const { phase } = event;

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { convertSongToManifest } from '@/src/model/archive';
+import { createTestDirectory, runCli } from '@/test/support/cli';
+import { NAMED_TRACKS } from '@/test/support/midiFiles';
+import { createTestSong } from '@/test/support/songs';
+
+function describeTracks({ tracks, noteEvents }) {
+  return tracks.map(({ id, name }) => [
+    name,
+    noteEvents.filter((note) => note.trackId === id).map((note) => [note.tick, note.padIndex, note.durationTicks]),
+  ]);
+}
+
+test('64 named tracks survive export-midi and import, and a truncated file exits 1 and writes nothing', (context) => {
+  const directory = createTestDirectory(context);
+  const midiPath = `${directory}/midi/song.mid`;
+  const manifest = convertSongToManifest(createTestSong({ tracks: NAMED_TRACKS }), []);
+  const readOutput = (name) => JSON.parse(readFileSync(`${directory}/copy/${name}`, 'utf8'));
+  writeFileSync(`${directory}/manifest.json`, JSON.stringify(manifest));
+  assert.equal(runCli('export-midi', directory, midiPath).stdout.trim(), midiPath);
+  assert.equal(runCli('import', midiPath, `${directory}/copy`).status, 0);
+  assert.deepEqual(describeTracks(readOutput('manifest.json')), describeTracks(manifest));
+  assert.equal(readOutput('report.json').trackCount, 64);
+
+  writeFileSync(midiPath, readFileSync(midiPath).subarray(0, -10));
+  const refusal = runCli('import', midiPath, `${directory}/refused`);
+  assert.deepEqual([refusal.status, existsSync(`${directory}/refused`)], [1, false]);
+  assert.match(refusal.stderr, /MIDI file is damaged/);
+});
