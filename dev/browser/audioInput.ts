@@ -10,11 +10,18 @@ declare class MediaStreamTrackProcessor {
 /** Buffers last 10 ms, so this many outlast a blocked main thread. */
 const MAX_QUEUED_BUFFER_COUNT = 3000;
 
+const hasErrorName = (error: unknown, name: string) => error instanceof DOMException && error.name === name;
 const queryPermission = () => navigator.permissions.query({ name: 'microphone' });
 
 async function openTrack(constraints: MediaTrackConstraints = {}): Promise<MediaStreamTrack> {
   const audio = { echoCancellation: false, noiseSuppression: false, autoGainControl: false, ...constraints };
-  return (await navigator.mediaDevices.getUserMedia({ audio })).getAudioTracks()[0];
+  try {
+    return (await navigator.mediaDevices.getUserMedia({ audio })).getAudioTracks()[0];
+  } catch (error) {
+    throw hasErrorName(error, 'NotFoundError')
+      ? new UserError('no-input-device', 'No microphone is connected.')
+      : error;
+  }
 }
 
 /** A track may ignore the requested `channelCount`. */
@@ -36,7 +43,7 @@ export const browserAudioInput: AudioInput = {
       (await openTrack()).stop();
       return true;
     } catch (error) {
-      if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
+      if (hasErrorName(error, 'NotAllowedError')) return false;
       throw error;
     }
   },

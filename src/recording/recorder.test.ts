@@ -8,6 +8,7 @@ import { deinterleaveChannels } from '@/src/dsp/deinterleave';
 import { measureBucketPeaks } from '@/src/dsp/peaks';
 import { PEAK_BUCKET_FRAMES } from '@/src/storage/sampleRepository';
 import { sumBy } from '@/src/utils/math';
+import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
 import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { decodeStereo } from '@/test/support/decodeAudio';
 import { createTestLibrary, forEachWriteFault, readSampleChannels, relaunchLibrary } from '@/test/support/library';
@@ -116,6 +117,19 @@ test('stops at exactly 10 minutes', async () => {
     ['length-limit'],
   );
   await assertStoredAudio(library, results[0].sample, [signal.subarray(0, 600_000)]);
+});
+
+test('buffers that arrive during a write are written together', async () => {
+  const fileSystem = createFaultyFileSystem(createMemoryFileSystem());
+  const library = await createTestLibrary({ fileSystem });
+  const { recorder, results } = createFixture(library);
+  const signal = createNoise(48_000);
+  recorder.armRecording();
+  for (let frame = 0; frame < signal.length; frame += 480)
+    recorder.processBuffer({ channels: [signal.subarray(frame, frame + 480)], sampleRate: SAMPLE_RATE });
+  await recorder.stopRecording('request');
+  assert.ok(fileSystem.getStepCount() < 20);
+  await assertStoredAudio(library, results[0].sample, [signal]);
 });
 
 test('a change of format ends the take', async () => {

@@ -1,6 +1,7 @@
 import { encodePcm } from '@/src/dsp/encodePcm';
 import { getBytesPerFrame, type PcmFormat } from '@/src/dsp/pcm';
 import { createWavHeader } from '@/src/formats/audio/wavChunks';
+import { concatBytes } from '@/src/formats/bytes';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
 import type { FileSystem, FileWriter } from '@/src/platform/fileSystem';
 import { writeFileBytes } from '@/src/storage/files';
@@ -36,6 +37,7 @@ export function createTakeWriter(
   const maxFrameCount = MAX_SAMPLE_SECONDS * format.sampleRate;
   const peaks = createPeakArray(maxFrameCount);
   const enqueueOperation = createSerialQueue();
+  const pendingChunks: Uint8Array[] = [];
   let writer: FileWriter | undefined;
   let frameCount = 0;
   let hasFailed = false;
@@ -45,14 +47,17 @@ export function createTakeWriter(
     return fileSystem.openWriter(getTakePath(takeId));
   }
 
-  async function writeFrames(channels: readonly Float32Array[], startFrame: number): Promise<void> {
-    if (hasFailed) return;
+  /** Writes all pending chunks together, so slow writes do not fall behind the input. */
+  async function flushChunks(): Promise<void> {
+    const bytes = concatBytes(...pendingChunks.splice(0));
+    if (hasFailed || bytes.length === 0) return;
+    const header = createWavHeader(format, frameCount);
+    const offset = header.length + frameCount * getBytesPerFrame(format) - bytes.length;
     try {
       writer ??= await openFile();
       // The header goes first: readers accept a truncated file, but ignore data past the declared size.
-      const header = createWavHeader(format, startFrame + channels[0].length);
       await writer.writeBytes(header, 0);
-      await writer.writeBytes(encodePcm(channels, format), header.length + startFrame * getBytesPerFrame(format));
+      await writer.writeBytes(bytes, offset);
     } catch (error) {
       hasFailed = true;
       onError(error);
@@ -69,7 +74,8 @@ export function createTakeWriter(
       if (channels[0].length === 0) return;
       frameCount += channels[0].length;
       addChunkPeaks(peaks, channels, startFrame);
-      void enqueueOperation(() => writeFrames(channels, startFrame));
+      pendingChunks.push(encodePcm(channels, format));
+      void enqueueOperation(flushChunks);
     },
     close: () =>
       enqueueOperation(async () => {

@@ -32,6 +32,8 @@ export function RecordButton({ session: { input, options, recorder, monitor } }:
   async function armRecording() {
     const freeByteCount = await library.fileSystem.getFreeByteCount();
     if (freeByteCount < LOW_STORAGE_BYTES && !(await confirmLowStorage(freeByteCount, 'Record anyway'))) return;
+    // The input may have been interrupted while the warning was shown.
+    if (input.getState().status !== 'listening') return;
     monitor.resetClip();
     recorder.armRecording();
   }

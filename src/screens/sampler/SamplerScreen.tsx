@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenHeader } from '@/src/components/Screen';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
@@ -16,10 +16,14 @@ import { RecentRecordings } from './RecentRecordings';
 import { SamplerControls } from './SamplerControls';
 import { useSamplerSession } from './useSamplerSession';
 
+/** In a shorter window the last recording would leave too little room for the waveform. */
+const TALL_WINDOW_HEIGHT = 760;
+
 export function SamplerScreen() {
   const session = useSamplerSession();
   const closeProject = useCloseProject();
   const isTwoPane = useIsTwoPane();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const status = useStore(session.input, (state) => state.status);
   const sampleRate = useStore(session.monitor, (state) => state.sampleRate);
   const isBusy = useStore(session.recorder, (state) => state.phase !== 'idle');
@@ -29,7 +33,7 @@ export function SamplerScreen() {
   const panel = (
     <>
       <InputSettings session={session} />
-      <RecentRecordings maxCount={isTwoPane ? 6 : 1} isDisabled={isBusy} />
+      {(isTwoPane || isTall) && <RecentRecordings maxCount={isTwoPane ? 6 : 1} isDisabled={isBusy} />}
     </>
   );
 
