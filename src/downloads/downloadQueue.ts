@@ -44,6 +44,9 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
   const enqueueRun = createSerialQueue();
   let activeRun: { packId: string; completion: Promise<void> } | undefined;
 
+  const deleteSegments = (packId: string) =>
+    fileSystem.deletePath(getSegmentsDirectory(packId)).catch(reportUnexpectedError);
+
   function updateDownload(packId: string, changes: Partial<Download>): void {
     const download = store.getState().get(packId);
     if (download) store.setState(new Map(store.getState()).set(packId, { ...download, ...changes }));
@@ -58,7 +61,7 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
 
   async function runDownload(pack: PackSummary, signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
-    const deleteSegments = () => fileSystem.deletePath(getSegmentsDirectory(pack.id)).catch(reportUnexpectedError);
+
     const onProgress = (bytesDone: number) => signal.aborted || updateDownload(pack.id, { bytesDone });
     updateDownload(pack.id, { state: 'downloading' });
     try {
@@ -67,13 +70,16 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
         await fetchArchive({ ...dependencies, pack, signal, onProgress }, archive.path);
         return installArchive(pack.id, archive, signal);
       });
-      await deleteSegments();
-      await saveDownload(pack.id, { state: 'done', kitIds });
+      // The record is stored first, so that a pack that has been shown as done is never fetched again.
+      const download: Download = { pack, kitIds, state: 'done', bytesDone: pack.sizeBytes };
+      await records.saveItem(pack.id, download);
+      await deleteSegments(pack.id);
+      updateDownload(pack.id, download);
     } catch (error) {
       if (signal.aborted) return;
       reportUnexpectedError(error);
       if (hasErrorCode(error, 'wrong-size', 'damaged-zip', 'invalid-pack')) {
-        await deleteSegments();
+        await deleteSegments(pack.id);
         onProgress(0);
       }
       await saveDownload(pack.id, { state: 'failed', error: getUserMessage(error) });
@@ -119,6 +125,9 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
     },
 
     async resumeInterruptedDownloads() {
+      for (const { pack, state } of store.getState().values()) {
+        if (state === 'done') void enqueueRun(() => deleteSegments(pack.id));
+      }
       const downloads = [...store.getState().values()].filter(
         (download) => isDownloadActive(download) && !runs.has(download.pack.id),
       );

@@ -6,7 +6,16 @@ import { SERVER_URL_KEY } from '@/dev/store/addresses';
 import { measurePeak } from '@/src/dsp/peaks';
 import { startStoreServer } from '@/test/support/storeServer';
 
-import { clickButton, clickMenuItem, getButton, getPad, selectOption, selectTab, waitForSounds } from './support/app';
+import {
+  clickButton,
+  clickMenuItem,
+  createProject,
+  getButton,
+  getPad,
+  selectOption,
+  selectTab,
+  waitForSounds,
+} from './support/app';
 import { test as baseTest, expect } from './support/fixtures';
 import { captureOutput, installOutputRecorder } from './support/liveOutput';
 
@@ -132,6 +141,22 @@ test('a buyer previews, buys, downloads and plays a pack, and gets it back on a 
   await newContext.close();
 });
 
+test('a pack bought from inside a project opens in a new project and closes the first', async ({ page, server }) => {
+  await createProject(page);
+  await selectTab(page, 'Kits');
+  await selectOption(page, 'Purchased');
+  await clickButton(page, 'Browse the store');
+  await getPackButton(page).click();
+  await clickButton(page, 'Buy for $3.99');
+  await signIn(page, server);
+  await clickMenuItem(page, 'Confirmed');
+  await waitForDownload(page);
+  await clickButton(page, 'Play in a new project');
+  await expect(getPad(page, 'A01')).toHaveAccessibleName(/Dust Kick/);
+  await clickButton(page, 'Back');
+  await expect(page.getByText(/120 BPM/)).toHaveCount(2);
+});
+
 test('a pending purchase shows Processing, and a refunded pack stays downloaded but is not owned', async ({
   page,
   server,
@@ -180,6 +205,7 @@ test.describe('with failing requests', () => {
       await selectOption(page, 'Purchased');
       await getPackButton(page).click();
       await clickButton(page, 'Load into project');
+      await clickButton(page, 'Go to pads');
       await expectAudibleKick(page);
     },
   );
