@@ -152,3 +152,11 @@ test('logout revokes one session and account deletion revokes all', async (conte
   assert.equal(await getAccessStatus(server, third), 401);
   assert.equal(await server.context.database.$count(users), 0);
 });
+
+test('the stylesheet and logo of the sign-in page are served', async (context) => {
+  const server = await startServer(context);
+  const { page } = await createAuthorization(server).submitForm({ email });
+  const names = page.match(/(?<=(href|src)=")[^"]+/g);
+  assert.equal(names.length, 3);
+  for (const name of names) assert.equal((await sendRequest(server, `GET /auth/${name}`)).status, 200);
+});
