@@ -17,6 +17,14 @@ import { showArrangeDialog } from './ArrangeDialog';
 import { showSectionList } from './SectionListDialog';
 import { showSectionMenu, toggleSectionLoop } from './sectionMenu';
 
+const MAX_CHIP_NAME_LENGTH = 16;
+
+/** A chip in a scrolling strip has no width limit at which its text would be cut. */
+function truncateName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_CHIP_NAME_LENGTH ? `${characters.slice(0, MAX_CHIP_NAME_LENGTH - 1).join('')}…` : name;
+}
+
 /** Returns the index of the region under the playhead. It renders only when that changes. */
 function useCurrentRegionIndex(regions: readonly Region[]): number {
   const { transport } = useEditor();
@@ -59,7 +67,7 @@ const RegionChip = memo(function RegionChip({ region, isCurrent, isLooped, onRev
   return (
     <View onLayout={({ nativeEvent }) => setX(nativeEvent.layout.x)} style={{ flexGrow: countBars(region) }}>
       <Pill
-        label={region.name}
+        label={truncateName(region.name)}
         aria-label={`${isSection ? 'Loop' : 'Edit'} ${region.name}`}
         icon={isLooped ? 'loop' : undefined}
         tone="highlight"

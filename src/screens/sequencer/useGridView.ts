@@ -35,7 +35,7 @@ function listRowPads(pads: readonly Pad[], noteCountsByPad: readonly number[], m
 export function useGridView(width: number, height: number): GridView {
   const editor = useEditor();
   const state = useStore(getGridStore(editor));
-  const { pads } = useSelectedKit();
+  const { pads, name: kitName } = useSelectedKit();
   const trackId = useSelectedTrack().id;
   const { notes } = useGridNotes(editor);
   const { noteCountsByPad, maxDurationTicks } = useMemo(() => summarizeNotes(notes), [notes]);
@@ -57,7 +57,7 @@ export function useGridView(width: number, height: number): GridView {
     if (maxCount > noteCounts[Math.round(geometry.scrollRow)])
       updateGrid(editor, { scrollRow: noteCounts.lastIndexOf(maxCount) });
   });
-  useLayoutEffect(revealBusiestRows, [revealBusiestRows, trackId, state.viewMode]);
+  useLayoutEffect(revealBusiestRows, [revealBusiestRows, trackId, kitName, state.viewMode]);
   // The track lanes read the scroll position, so it is stored as clamped.
   useLayoutEffect(() => updateGrid(editor, { scrollTick }), [editor, scrollTick, state.scrollTick]);
 
