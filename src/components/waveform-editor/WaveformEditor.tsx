@@ -8,19 +8,16 @@ import type { SampleAudio } from '@/src/actions/sampleAudio';
 import { getRangeLength, type FrameRange, type SampleEdit } from '@/src/dsp/sampleEdit';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
-import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 import { clamp } from '@/src/utils/math';
 
-import { Pill } from '../Pill';
 import { FLAG_WIDTH, MarkerView, type Marker } from './MarkerView';
 import { TimeRuler } from './TimeRuler';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useViewport } from './useViewport';
-import { WaveformOverview } from './WaveformOverview';
+import { ViewportControls } from './ViewportControls';
 import { ZoomedWaveform } from './ZoomedWaveform';
 
-const ZOOM_STEP = 3;
 const VERTICAL_PADDING = 10;
 
 export interface WaveformEditorProps {
@@ -72,11 +69,11 @@ export function WaveformEditor({
   }
 
   /** Centers on the last touched frame if it is in view, so that zooming in keeps the marker being placed. */
-  function stepZoom(factor: number) {
+  const stepZoom = useStableCallback((factor: number) => {
     const frame = lastTouchedFrame.current ?? activeRange.start;
     const isVisible = frame >= visibleRange.start && frame <= visibleRange.end;
     viewport.zoomBy(factor, isVisible ? frame : (visibleRange.start + visibleRange.end) / 2, 0.5);
-  }
+  });
 
   const stepMarker = useStableCallback((index: number, direction: number) => {
     moveMarker(index, markers[index].frame + direction * Math.ceil(1 / pointsPerFrame));
@@ -105,16 +102,7 @@ export function WaveformEditor({
   const [activeLeft, activeRight] = [activeRange.start, activeRange.end].map((frame) => clamp(getX(frame), 0, width));
   return (
     <View style={style}>
-      <View style={[layout.row, layout.inset, styles.controls]}>
-        <WaveformOverview audio={audio} edit={edit} viewport={viewport} />
-        <Pill
-          icon="zoomOut"
-          aria-label="Zoom out"
-          disabled={!viewport.canZoomOut}
-          onPress={() => stepZoom(1 / ZOOM_STEP)}
-        />
-        <Pill icon="zoomIn" aria-label="Zoom in" disabled={!viewport.canZoomIn} onPress={() => stepZoom(ZOOM_STEP)} />
-      </View>
+      <ViewportControls audio={audio} edit={edit} viewport={viewport} onZoom={stepZoom} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View role="group" aria-label="Waveform" onLayout={onLayout} style={styles.canvas}>
           {width > 0 && (
@@ -145,7 +133,6 @@ export function WaveformEditor({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  controls: { gap: 5, marginBottom: 4 },
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.card },
   plot: { position: 'absolute', left: TRIM_HANDLE_WIDTH, top: VERTICAL_PADDING, pointerEvents: 'none' },
   band: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },

@@ -15,16 +15,12 @@ export interface Viewport {
   zoomBy(factor: number, frame: number, position: number): void;
 }
 
-/** Holds the visible part of audio with `frameCount` frames. A change of `frameCount` shows all of it. */
-export function useViewport(frameCount: number): Viewport {
-  const fullRange = useMemo(() => ({ start: 0, end: frameCount }), [frameCount]);
-  const [state, setState] = useState({ fullRange, visibleRange: fullRange });
-  const visibleRange = state.fullRange === fullRange ? state.visibleRange : fullRange;
+function createViewport(frameCount: number, visibleRange: FrameRange, onChange: (range: FrameRange) => void): Viewport {
   const visibleLength = getRangeLength(visibleRange);
 
   function showRange(startFrame: number, length: number) {
     const start = clamp(startFrame, 0, frameCount - length);
-    setState({ fullRange, visibleRange: { start, end: Math.min(frameCount, start + length) } });
+    onChange({ start, end: Math.min(frameCount, start + length) });
   }
 
   return {
@@ -37,4 +33,15 @@ export function useViewport(frameCount: number): Viewport {
       showRange(frame - position * length, length);
     },
   };
+}
+
+/** Holds the visible part of audio with `frameCount` frames. A change of `frameCount` shows all of it. */
+export function useViewport(frameCount: number): Viewport {
+  const fullRange = useMemo(() => ({ start: 0, end: frameCount }), [frameCount]);
+  const [state, setState] = useState({ fullRange, range: fullRange });
+  const visibleRange = state.fullRange === fullRange ? state.range : fullRange;
+  return useMemo(
+    () => createViewport(fullRange.end, visibleRange, (range) => setState({ fullRange, range })),
+    [fullRange, visibleRange],
+  );
 }

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { PILL_RADIUS } from '@/constants/dimensions';
@@ -65,11 +65,13 @@ export function SliceGrid({
   ...props
 }: SharedProps & { slices: readonly FrameRange[]; selectedIndex: number }) {
   const styles = useStyles();
+  // Up to 64 thumbnails change at once, which must not delay a marker or a slider under the finger.
+  const shownSlices = useDeferredValue(slices);
   return (
     <View>
       <SectionLabel>{`${formatCount(slices.length, 'slice')} · Tap one to hear it`}</SectionLabel>
       <View style={styles.grid}>
-        {slices.map((slice, index) => (
+        {shownSlices.map((slice, index) => (
           <SliceTile key={index} {...props} {...slice} index={index} isSelected={index === selectedIndex} />
         ))}
       </View>
