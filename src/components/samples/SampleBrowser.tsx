@@ -5,11 +5,10 @@ import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Separator } from '@/src/components/ListSection';
 import { Surface } from '@/src/components/Surface';
 import { SearchField } from '@/src/components/TextField';
-import { useApplication } from '@/src/hooks/useApplication';
 import type { MediaPlayback } from '@/src/hooks/useMediaPlayback';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
-import { useStore } from '@/src/hooks/useStore';
 import type { Sample } from '@/src/model/sample';
+import type { CollectionState } from '@/src/storage/collection';
 import { layout } from '@/src/theme/layout';
 import { matchesQuery } from '@/src/utils/text';
 
@@ -18,6 +17,7 @@ import { SOURCE_LABELS } from './sampleText';
 import { sortNewestFirst } from './sortSamples';
 
 interface SampleBrowserProps {
+  listing: CollectionState<Sample>;
   playback: MediaPlayback;
   selectedId?: string;
   /** Lets the rows span the full width, for a parent that is a card itself. */
@@ -26,8 +26,8 @@ interface SampleBrowserProps {
 }
 
 /** A search field over a virtualized list of every stored sample. The search covers names and sources. */
-export function SampleBrowser({ playback, selectedId, isFullWidth, onSelect }: SampleBrowserProps) {
-  const { items, isLoaded } = useStore(useApplication().library.samples);
+export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSelect }: SampleBrowserProps) {
+  const { items, isLoaded } = listing;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
   const samples = useMemo(() => sortNewestFirst(items.values()), [items]);

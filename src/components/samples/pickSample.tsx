@@ -5,17 +5,17 @@ import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { DialogSurface } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
-import { useImportSounds } from '@/src/hooks/useImportSounds';
 import { useMediaPlayer } from '@/src/hooks/useMediaPlayback';
 import type { Sample } from '@/src/model/sample';
 import { layout } from '@/src/theme/layout';
 
 import { SampleBrowser } from './SampleBrowser';
+import { useSampleListing } from './useSampleListing';
 
 /** Built on `DialogSurface`, because a virtualized list cannot be nested in the scroll view of `Dialog`. */
 function SamplePickerDialog({ title, close }: { title: string; close(sample: Sample | null): void }) {
   const playback = useMediaPlayer();
-  const importSounds = useImportSounds();
+  const { listing, importSounds } = useSampleListing();
 
   async function importAndPick() {
     playback.stopMedia();
@@ -29,7 +29,7 @@ function SamplePickerDialog({ title, close }: { title: string; close(sample: Sam
         {title}
       </AppText>
       <View style={styles.browser}>
-        <SampleBrowser isFullWidth playback={playback} onSelect={close} />
+        <SampleBrowser isFullWidth listing={listing} playback={playback} onSelect={close} />
       </View>
       <View style={[layout.row, styles.buttons]}>
         <Button label="Cancel" variant="secondary" onPress={() => close(null)} style={layout.fill} />

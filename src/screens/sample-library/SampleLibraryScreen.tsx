@@ -5,10 +5,9 @@ import { Button } from '@/src/components/Button';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { EmptyState } from '@/src/components/EmptyState';
 import { SampleBrowser } from '@/src/components/samples/SampleBrowser';
+import { useSampleListing } from '@/src/components/samples/useSampleListing';
 import { navigateBack, Screen, ScreenFooter, ScreenHeader } from '@/src/components/Screen';
 import { showToast } from '@/src/components/Toast';
-import { useSamples } from '@/src/hooks/useApplication';
-import { useImportSounds } from '@/src/hooks/useImportSounds';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useMediaPlayback } from '@/src/hooks/useMediaPlayback';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
@@ -20,12 +19,12 @@ import { SampleDetail } from './SampleDetail';
 import { useSampleActions } from './useSampleActions';
 
 export function SampleLibraryScreen() {
-  const samples = useSamples();
+  const { listing, importSounds } = useSampleListing();
+  const samples = listing.items;
   const playback = useMediaPlayback();
   const isTwoPane = useIsTwoPane();
   const getProjectPath = useProjectPath();
   const listActions = useSampleActions();
-  const importSounds = useImportSounds();
   const [selectedId, setSelectedId] = useState('');
   const selectedSample = isTwoPane ? samples.get(selectedId) : undefined;
 
@@ -47,12 +46,17 @@ export function SampleLibraryScreen() {
     <Screen>
       <ScreenHeader
         title="Library"
-        subtitle={formatCount(samples.size, 'sound')}
+        subtitle={listing.isLoaded ? formatCount(samples.size, 'sound') : undefined}
         onBack={() => navigateBack(getProjectPath('sampler'))}
       />
       <View style={layout.panes}>
         <View style={layout.fill}>
-          <SampleBrowser playback={playback} selectedId={selectedSample?.id} onSelect={selectSample} />
+          <SampleBrowser
+            listing={listing}
+            playback={playback}
+            selectedId={selectedSample?.id}
+            onSelect={selectSample}
+          />
           <ScreenFooter>
             <Button label="Import sounds" icon="import" onPress={importAndSelect} style={layout.fill} />
           </ScreenFooter>
