@@ -1,4 +1,5 @@
 import type { PickedFile } from '@/src/platform/fileExchange';
+import { ARCHIVE_MANIFEST_NAME } from '@/src/storage/archiveManifest';
 import { withExtractedArchive } from '@/src/storage/extractArchive';
 import { withTemporaryPath } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
@@ -27,12 +28,11 @@ export function restoreProjectBackup(library: Library, file: PickedFile, task: T
       library,
       file,
       createSubtask(task, 0, 2),
-      async (directory) =>
-        readUnpackedArchive(
-          transaction,
-          (await findUnpackedArchive(library, directory)) ?? directory,
-          createSubtask(task, 1, 2),
-        ),
+      async (directory) => {
+        const hasRootManifest = await library.fileSystem.hasFile(`${directory}/${ARCHIVE_MANIFEST_NAME}`);
+        const subdirectory = hasRootManifest ? null : await findUnpackedArchive(library, directory);
+        return readUnpackedArchive(transaction, subdirectory ?? directory, createSubtask(task, 1, 2));
+      },
     );
     try {
       const storedSong = await addProject(library, song);

@@ -3,7 +3,7 @@ import type { CoreServices } from '@/src/platform/services';
 import { UserError } from '@/src/utils/errors';
 import { isContainedPath, splitPath } from '@/src/utils/fileNames';
 import { sumBy } from '@/src/utils/math';
-import type { TaskOptions } from '@/src/utils/tasks';
+import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { formatByteCount, formatCount } from '@/src/utils/text';
 
 import { withTemporaryPath } from './files';
@@ -38,21 +38,25 @@ export function checkImportSize(name: string, entryCount: number, byteCount: num
   }
 }
 
-/** Tests whether every file of `entries` can be created: its name fits and is not also the name of a directory. */
-function hasValidFilePaths(entries: readonly ZipEntry[]): boolean {
+/** Throws unless every file of `entries` can be created. */
+async function checkFilePaths(entries: readonly ZipEntry[], signal?: AbortSignal): Promise<void> {
   const encoder = new TextEncoder();
-  const files = entries.filter((entry) => !entry.isDirectory).map((entry) => splitPath(entry.path));
-  const filePaths = new Set(files.map((segments) => segments.join('/')));
-  return files.every(
-    (segments) =>
-      segments.length > 0 &&
-      encoder.encode(segments.join('/')).length <= MAX_PATH_BYTES &&
-      segments.every(
-        (segment, index) =>
-          encoder.encode(segment).length <= MAX_PATH_SEGMENT_BYTES &&
-          !filePaths.has(segments.slice(0, index).join('/')),
-      ),
-  );
+  const filePaths = new Set<string>();
+  for (const entry of entries.filter(({ isDirectory }) => !isDirectory)) {
+    await yieldIfDue(signal);
+    const segments = splitPath(entry.path);
+    const isTooLong =
+      encoder.encode(entry.path).length > MAX_PATH_BYTES ||
+      segments.some((segment) => encoder.encode(segment).length > MAX_PATH_SEGMENT_BYTES);
+    if (segments.length === 0 || isTooLong) throw new CorruptZipError(`The path "${entry.path}" is empty or too long`);
+    filePaths.add(segments.join('/'));
+  }
+  for (const path of filePaths) {
+    await yieldIfDue(signal);
+    for (let index = path.indexOf('/'); index >= 0; index = path.indexOf('/', index + 1)) {
+      if (filePaths.has(path.slice(0, index))) throw new CorruptZipError(`A directory of "${path}" is also a file`);
+    }
+  }
 }
 
 async function extractArchive(
@@ -77,7 +81,7 @@ async function extractArchive(
       `“${zip.name}” is protected by a password. Unzip it first, then import the folder.`,
     );
   }
-  if (!hasValidFilePaths(entries)) throw new CorruptZipError('A file path is empty, too long or also a directory');
+  await checkFilePaths(entries, task.signal);
   await archiver.extractZip(zip.path, directory, task);
 }
 

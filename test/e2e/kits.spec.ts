@@ -54,6 +54,7 @@ test(
     await expect(getSectionRows(page, 'Missing samples')).toHaveText(['hat', 'snare']);
     await clickButton(page, 'Done');
     await expect(page.getByText('2 samples are missing.')).toBeVisible();
+    await expect(page).toHaveURL(/\/kit\//);
 
     await page.reload();
     await clickButton(page, 'Import report');
@@ -130,6 +131,7 @@ test('the project’s kit is saved, renamed, duplicated, found and deleted', asy
   await clickMenuItem(page, 'Delete');
   await clickButton(page, 'Delete');
   await expect(page.getByText('No matches')).toBeVisible();
+  await expect(page).toHaveURL(/\/kits$/);
   await page.reload();
   await expect(page.getByRole('button', { name: /, 16 sounds/ })).toHaveText([/^Starter kit16/, /^Starter kit copy/]);
 });
@@ -165,4 +167,10 @@ test('a wide window shows the list beside the kit, with no serious accessibility
   await selectOption(page, 'Purchased');
   await expect(getButton(page, 'Browse the store')).toBeVisible();
   await expectAccessible(page);
+  await selectOption(page, 'Imported');
+  await clickButton(page, 'Load into project');
+  await clickButton(page, 'Go to pads');
+  await expect(getButton(page, 'BPM: 120.0')).toBeVisible();
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
 });

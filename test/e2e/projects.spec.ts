@@ -30,6 +30,8 @@ test('a project is saved, renamed, duplicated, found and deleted', async ({ page
   await submitPrompt(page, ' 93,7 ');
   await clickButton(page, 'Back');
   await expect(getCard(page, 'New beat')).toContainText('93.7 BPM');
+  // The router updates the address after it has rendered the screen.
+  await expect(page).toHaveURL('/');
   await page.reload();
 
   await getCard(page, 'New beat').click({ delay: 700 });

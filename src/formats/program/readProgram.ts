@@ -13,7 +13,6 @@ const MAX_PROGRAM_BYTES = 2 ** 14;
 const OTHER_LAYOUTS: [RegExp, string][] = [
   [/^\x07\x00/, 'an MPC3000 program'],
   [/^RIFF[^]{4}APRG/, 'an MPC4000 or S5000/S6000 program'],
-  [/MPC5000/, 'an MPC5000 program'],
   [/<\?xml|<MPCVObject/, 'an XPM program of a newer MPC'],
 ];
 

@@ -14,7 +14,7 @@ import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { formatSeconds } from '@/src/utils/text';
 
-const MIN_HEIGHT_WITH_WAVEFORM = 76;
+const MIN_HEIGHT_WITH_WAVEFORM = 68;
 
 /** Shows the auditioned `pad` in the height that the grid leaves. `status` replaces the pad's length. */
 export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null }) {
@@ -24,6 +24,7 @@ export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null
   const peaks = useSampleOverview(sample);
   const { height, onLayout } = useLayoutSize();
   const name = getPadName(pad, samples);
+  const fitsWaveform = height >= MIN_HEIGHT_WITH_WAVEFORM;
   const details = [
     pad.muted && 'Muted',
     pad.layers.length > 1 && `${pad.layers.length} layers`,
@@ -31,7 +32,7 @@ export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null
   ];
   return (
     <Surface onLayout={onLayout} style={styles.card}>
-      <View style={[layout.row, styles.heading]}>
+      <View style={[layout.row, styles.heading, !fitsWaveform && layout.fill]}>
         <AppText variant="captionStrong" numberOfLines={1} style={layout.fill}>
           {`${getPadLabel(pad.index)} · ${name}`}
         </AppText>
@@ -39,7 +40,7 @@ export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null
           {status ?? details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      {sample && height >= MIN_HEIGHT_WITH_WAVEFORM && (
+      {sample && fitsWaveform && (
         <Waveform peaks={peaks} color={getPadColor(colors, name, pad.index)} style={styles.waveform} />
       )}
     </Surface>
