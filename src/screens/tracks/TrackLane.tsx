@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,7 +11,7 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStore } from '@/src/hooks/useStore';
-import type { Track } from '@/src/model/project';
+import type { NoteEvent, Track } from '@/src/model/project';
 import { getTrackNotes } from '@/src/model/song';
 import { getNotesInRange } from '@/src/sequencing/notes';
 import { updateTrack } from '@/src/sequencing/songEdits';
@@ -28,6 +28,26 @@ export const LANE_HEIGHT = TOUCH_TARGET;
 const MARK_WIDTH = 3;
 const MIN_BAR_WIDTH = 64;
 
+interface OnsetMarksProps {
+  notes: readonly NoteEvent[];
+  startTick: number;
+  spanTicks: number;
+  width: number;
+  color: string;
+}
+
+const OnsetMarks = memo(function OnsetMarks({ notes, startTick, spanTicks, width, color }: OnsetMarksProps) {
+  const marks = getNotesInRange(notes, { startTick, endTick: startTick + spanTicks }).map(({ tick }) => {
+    const x = MARK_WIDTH / 2 + ((tick - startTick) / spanTicks) * (width - MARK_WIDTH);
+    return `M${x.toFixed(1)} 17v10`;
+  });
+  return (
+    <Svg width={width} height={LANE_HEIGHT} style={layout.overlay}>
+      <Path d={marks.join('')} stroke={color} strokeWidth={MARK_WIDTH} strokeLinecap="round" />
+    </Svg>
+  );
+});
+
 /** Draws one mark per onset for the bars in which the note grid starts: as many as fit, up to four. */
 const LaneMarks = memo(function LaneMarks({ trackId, color }: { trackId: string; color: string }) {
   const editor = useEditor();
@@ -39,15 +59,11 @@ const LaneMarks = memo(function LaneMarks({ trackId, color }: { trackId: string;
     ({ project }) => Math.min(barCount, project.lengthBars) * getBarTicks(project.timeSignature),
   );
   const startTick = useStore(getGridStore(editor), ({ scrollTick }) => Math.floor(scrollTick / spanTicks) * spanTicks);
-  const marks = getNotesInRange(notes, { startTick, endTick: startTick + spanTicks }).map(({ tick }) => {
-    const x = MARK_WIDTH / 2 + ((tick - startTick) / spanTicks) * (width - MARK_WIDTH);
-    return `M${x.toFixed(1)} 17v10`;
-  });
+  // All lanes change together. Deferred, they render in short tasks after the grid and do not hold up the scheduler.
+  const deferredProps = { notes: useDeferredValue(notes), startTick: useDeferredValue(startTick) };
   return (
     <View aria-hidden onLayout={onLayout} style={useStyles().marks}>
-      <Svg width={width} height={LANE_HEIGHT} style={layout.overlay}>
-        <Path d={marks.join('')} stroke={color} strokeWidth={MARK_WIDTH} strokeLinecap="round" />
-      </Svg>
+      {width > 0 && <OnsetMarks {...deferredProps} spanTicks={spanTicks} width={width} color={color} />}
     </View>
   );
 });

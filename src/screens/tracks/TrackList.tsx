@@ -55,7 +55,7 @@ export const TrackList = memo(function TrackList({ maxLaneCount }: { maxLaneCoun
           getItemLayout={getItemLayout}
           initialNumToRender={maxLaneCount}
           maxToRenderPerBatch={2}
-          windowSize={5}
+          windowSize={3}
           snapToInterval={LANE_HEIGHT}
           showsVerticalScrollIndicator={false}
           onScroll={({ nativeEvent }) => offsetStore.setState(nativeEvent.contentOffset.y)}
