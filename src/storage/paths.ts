@@ -4,6 +4,7 @@ export const PROJECTS_DIRECTORY = 'projects';
 export const KITS_DIRECTORY = 'kits';
 export const SAMPLES_DIRECTORY = 'samples';
 export const EXPORTS_DIRECTORY = 'exports';
+export const DOWNLOADS_DIRECTORY = 'downloads';
 /** Recordings in progress. A file that is still here at launch becomes a sample. */
 export const TAKES_DIRECTORY = 'takes';
 /** Deleted at every launch. */
@@ -18,3 +19,4 @@ export const getConvertedAudioPath = (sampleId: string, sampleRate: number) =>
   `${getSampleDirectory(sampleId)}/audio.${sampleRate}.wav`;
 export const getTakePath = (takeId: string) => `${TAKES_DIRECTORY}/${takeId}.wav`;
 export const getExportFilesDirectory = (jobId: string) => `${EXPORTS_DIRECTORY}/${jobId}/files`;
+export const getSegmentsDirectory = (packId: string) => `${DOWNLOADS_DIRECTORY}/${packId}/segments`;
