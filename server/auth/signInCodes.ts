@@ -2,7 +2,6 @@ import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 
 import type { LoginRequest } from '@/src/api/contract';
 
@@ -11,6 +10,7 @@ import { authorizationCodes, signInCodes, users } from '../database/schema';
 import { HttpError } from '../errors';
 import { enforceRateLimit } from './rateLimits';
 import { areSecretsEqual, hashSecret } from './secrets';
+import { extractDigits, parseEmail } from './signInFields';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const AUTHORIZATION_LIFETIME_MINUTES = 5;
@@ -24,13 +24,7 @@ export interface SignInAttempt {
   clientAddress: string;
 }
 
-function parseEmail(text: string): string {
-  const result = z.email().max(254).safeParse(text.normalize('NFKC').trim().toLowerCase());
-  if (!result.success) throw new HttpError('invalid-email');
-  return result.data;
-}
-
-/** Mails a new code, which replaces any earlier one of the same authorization request. */
+/** Mails a new code. Once it is sent, it replaces any earlier one of the same authorization request. */
 export async function sendSignInCode(context: ServerContext, attempt: SignInAttempt): Promise<void> {
   const { codeChallenge } = attempt;
   const email = parseEmail(attempt.email);
@@ -44,11 +38,11 @@ export async function sendSignInCode(context: ServerContext, attempt: SignInAtte
     attemptCount: 0,
     expiresAt: addMinutes(context.getCurrentDate(), CODE_LIFETIME_MINUTES),
   };
+  await context.mailer.sendSignInCode(email, code, CODE_LIFETIME_MINUTES);
   await context.database
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.codeChallenge, set: row });
-  await context.mailer.sendSignInCode(email, code, CODE_LIFETIME_MINUTES);
 }
 
 /** Consumes the mailed code, creates the account if it is new, and returns an authorization code. */
@@ -69,8 +63,7 @@ export async function redeemSignInCode(
     .returning();
   if (!row) throw new HttpError('expired-code');
   const { email, codeHash } = row;
-  const digits = typedCode.normalize('NFKC').replace(/\D/g, '');
-  if (!areSecretsEqual(codeHash, hashSecret(context, 'signIn', codeChallenge, email, digits)))
+  if (!areSecretsEqual(codeHash, hashSecret(context, 'signIn', codeChallenge, email, extractDigits(typedCode))))
     throw new HttpError('wrong-code');
   const { rowCount } = await database.delete(signInCodes).where(and(isRequestRow, eq(signInCodes.codeHash, codeHash)));
   if (rowCount === 0) throw new HttpError('expired-code');

@@ -1,4 +1,5 @@
 import { CODE_LIFETIME_MINUTES } from './signInCodes';
+import type { SignInForm } from './signInFields';
 
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
@@ -29,7 +30,7 @@ function renderField(name: string, label: string, attributes: string, error?: st
     ${error ? `<p id="error" role="alert">${escapeHtml(error)}</p>` : ''}`;
 }
 
-export function renderEmailPage(email: string, error?: string): string {
+export function renderEmailPage({ email }: SignInForm, error?: string): string {
   const attributes = `type="email" autocomplete="email" autocapitalize="none" maxlength="254" value="${escapeHtml(email)}"`;
   return renderPage(
     'Sign in to Chopwax',
@@ -41,11 +42,12 @@ export function renderEmailPage(email: string, error?: string): string {
   );
 }
 
-export function renderCodePage(email: string, error?: string): string {
+export function renderCodePage({ email, resend }: SignInForm, error?: string): string {
+  const codeDescription = resend && !error ? 'a new code' : 'a code';
   const emailField = `<input type="hidden" name="email" value="${escapeHtml(email)}">`;
   return renderPage(
     'Check your e-mail',
-    `<p>We sent a code to <strong>${escapeHtml(email.trim())}</strong>. It works for ${CODE_LIFETIME_MINUTES} minutes.</p>
+    `<p>We sent ${codeDescription} to <strong>${escapeHtml(email.trim())}</strong>. It works for ${CODE_LIFETIME_MINUTES} minutes.</p>
     <form method="post">
       ${emailField}
       ${renderField('code', 'Six-digit code', 'inputmode="numeric" autocomplete="one-time-code" maxlength="20"', error)}
@@ -53,7 +55,7 @@ export function renderCodePage(email: string, error?: string): string {
     </form>
     <form method="post">
       ${emailField}
-      <button class="link">Send a new code</button>
+      <button class="link" name="resend" value="true">Send a new code</button>
       <a class="link" href="">Use another address</a>
     </form>`,
   );

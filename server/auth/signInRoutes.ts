@@ -10,12 +10,11 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../errors';
 import { prepareRefusal } from '../refusals';
 import { redeemSignInCode, sendSignInCode, type SignInAttempt } from './signInCodes';
+import { signInFormSchema } from './signInFields';
 import { renderCodePage, renderEmailPage, renderFailurePage } from './signInPages';
 
 const PROJECT_DIRECTORY = join(__dirname, '../..');
 const ASSET_PATHS = { '/auth/signIn.css': 'server/auth/signIn.css', '/auth/logo.png': 'assets/images/splash-icon.png' };
-
-const formSchema = z.object({ email: z.string().catch(''), code: z.string().optional() }).catch({ email: '' });
 
 const sendPage = (reply: FastifyReply, page: string) => reply.type('text/html; charset=utf-8').send(page);
 
@@ -41,8 +40,9 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
   server.setErrorHandler((error: FastifyError, request, reply) => {
     const refusal = prepareRefusal(error, reply);
     if (refusal.code === 'invalid-link') return sendPage(reply, renderFailurePage(refusal.message));
-    const { email, code } = formSchema.parse(request.body);
-    return sendPage(reply, (code === undefined ? renderEmailPage : renderCodePage)(email, refusal.message));
+    const form = signInFormSchema.parse(request.body);
+    const renderForm = form.resend || form.code !== undefined ? renderCodePage : renderEmailPage;
+    return sendPage(reply, renderForm(form, refusal.message));
   });
 
   for (const [url, path] of Object.entries(ASSET_PATHS)) {
@@ -53,16 +53,17 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
 
   server.get(AUTHORIZATION_PATH, async (request, reply) => {
     parseQuery(request);
-    return sendPage(reply, renderEmailPage(''));
+    return sendPage(reply, renderEmailPage({ email: '' }));
   });
 
   server.post(AUTHORIZATION_PATH, async (request, reply) => {
     const { code_challenge: codeChallenge, redirect_uri: redirectUri, state } = parseQuery(request);
-    const { email, code } = formSchema.parse(request.body);
+    const form = signInFormSchema.parse(request.body);
+    const { email, code } = form;
     const attempt: SignInAttempt = { email, codeChallenge, redirectUri, clientAddress: request.ip };
     if (code === undefined) {
       await sendSignInCode(context, attempt);
-      return sendPage(reply, renderCodePage(email));
+      return sendPage(reply, renderCodePage(form));
     }
     const parameters = new URLSearchParams({ code: await redeemSignInCode(context, attempt, code), state });
     return reply.redirect(`${redirectUri}?${parameters}`, 303);

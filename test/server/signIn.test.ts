@@ -13,9 +13,9 @@ import { createAuthorization, refreshTokens, sendRequest, signIn, startServer } 
 const email = 'buyer@example.test';
 const getAccessStatus = async (server, tokens) => (await sendRequest(server, 'GET /purchases', tokens)).status;
 
-test('an address signs in to one account whatever its case and surrounding spaces', async (context) => {
+test('an address signs in to one account whatever its case, surrounding spaces and invisible characters', async (context) => {
   const server = await startServer(context);
-  const [first, second] = [await signIn(server, email), await signIn(server, ' \u00a0Buyer@Example.TEST ')];
+  const [first, second] = [await signIn(server, email), await signIn(server, ' \u00a0\u202aBuyer@Example.TEST\u200b ')];
   assert.equal(decodeJwt(first.accessToken).sub, decodeJwt(second.accessToken).sub);
   assert.deepEqual(
     server.mails.map((mail) => mail.recipient),
@@ -73,6 +73,29 @@ test('a mailed code stops working after five wrong attempts or ten minutes', asy
   assert.match((await submitMailedCode()).page, /no longer works/);
   await authorization.submitForm({ email });
   assert.equal((await submitMailedCode()).parameters.state, authorization.state);
+});
+
+test('a code is accepted in the digits of an Arabic, Persian or full-width keypad', async (context) => {
+  const server = await startServer(context);
+  const { submitForm } = createAuthorization(server);
+  for (const zeroCodePoint of [0x660, 0x6f0, 0xff10]) {
+    await submitForm({ email });
+    const code = server.mails
+      .at(-1)
+      .code.replace(/\d/g, (digit) => String.fromCodePoint(zeroCodePoint + Number(digit)));
+    assert.equal((await submitForm({ email, code })).status, 303);
+  }
+});
+
+test('a new code is announced, and the last one can still be entered if none can be sent', async (context) => {
+  const server = await startServer(context);
+  const { submitForm } = createAuthorization(server);
+  await submitForm({ email });
+  assert.match((await submitForm({ email, resend: 'true' })).page, /We sent a new code/);
+  context.mock.method(server.context.mailer, 'sendSignInCode', () => Promise.reject(new Error('SMTP failure')));
+  const { page } = await submitForm({ email, resend: 'true' });
+  assert.match(page, /name="code"[^]*role="alert"/);
+  assert.equal((await submitForm({ email, code: server.mails.at(-1).code })).status, 303);
 });
 
 test('mails and attempts are limited per address and per client for an hour', async (context) => {
