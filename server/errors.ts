@@ -35,6 +35,7 @@ export class HttpError extends Error {
 /** Returns log text for `error`, without query parameters, purchase tokens or e-mail addresses. */
 export function describeError(error: unknown): string {
   if (error instanceof DrizzleQueryError) return `Query failed: ${error.query}\n${describeError(error.cause)}`;
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('\n');
   if (error instanceof HttpError && error.cause) return describeError(error.cause);
   return String(error instanceof Error ? error.stack : error)
     .replace(/[^\s/@]+@[^\s/@]+/g, '[address]')

@@ -4,22 +4,32 @@ import { recheckPurchases } from './billing/purchases';
 import type { ServerContext } from './context';
 import { authorizationCodes, purchases, rateLimits, sessions, signInCodes } from './database/schema';
 
-/** Deletes expired rows, applies Google's refunds and settles pending orders. Every instance may run it. */
-export async function runMaintenance(context: ServerContext): Promise<void> {
-  const { database, verifiers, getCurrentDate } = context;
-  for (const table of [signInCodes, authorizationCodes, sessions, rateLimits]) {
-    await database.delete(table).where(lt(table.expiresAt, getCurrentDate()));
-  }
+async function applyGoogleRefunds({ database, verifiers }: ServerContext): Promise<void> {
   for await (const transactionKeys of verifiers.google.listVoidedKeys()) {
     await database
       .update(purchases)
       .set({ state: 'refunded' })
       .where(and(eq(purchases.store, 'google'), inArray(purchases.transactionKey, transactionKeys)));
   }
+}
+
+/**
+ * Deletes expired rows, applies Google's refunds and settles pending orders. Every instance may run it.
+ * A failed store request does not stop the others; all failures are thrown at the end.
+ */
+export async function runMaintenance(context: ServerContext): Promise<void> {
+  const { database, getCurrentDate } = context;
+  for (const table of [signInCodes, authorizationCodes, sessions, rateLimits]) {
+    await database.delete(table).where(lt(table.expiresAt, getCurrentDate()));
+  }
+  const errors: unknown[] = [];
+  const addError = (error: unknown) => errors.push(error);
+  await applyGoogleRefunds(context).catch(addError);
   // Google refunds an order that is not acknowledged within three days, and the app may stay closed for longer.
   const buyers = await database
     .selectDistinct({ userId: purchases.userId })
     .from(purchases)
     .where(eq(purchases.state, 'pending'));
-  for (const { userId } of buyers) if (userId) await recheckPurchases(context, userId);
+  for (const { userId } of buyers) if (userId) await recheckPurchases(context, userId).catch(addError);
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} maintenance steps failed`);
 }

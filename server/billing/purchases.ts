@@ -95,7 +95,11 @@ export async function recheckPurchases(context: ServerContext, userId: string): 
   await Promise.all(
     rows.map(async ({ store, transactionKey, productId }) => {
       const transaction = await context.verifiers[store].findTransaction(productId, transactionKey);
-      if (transaction) await recordTransaction(context, store, transaction, userId);
+      if (!transaction) return;
+      // The row stays pending until the acknowledgement succeeds, so that the next maintenance run retries it.
+      const { acknowledgePurchase, ...statement } = transaction;
+      if (statement.state === 'confirmed') await acknowledgePurchase?.();
+      await recordTransaction(context, store, statement, userId);
     }),
   );
 }

@@ -5,6 +5,7 @@ import { auth } from '@googleapis/androidpublisher';
 
 import { fakeVerifiers } from '@/dev/store/fakeVerifiers';
 import { createGoogleVerifier } from '@/server/billing/googleVerifier';
+import { describeError } from '@/server/errors';
 import { runMaintenance } from '@/server/maintenance';
 import { startHttpServer } from '@/test/support/httpServer';
 
@@ -83,6 +84,18 @@ test('an order that is paid while the app is closed is acknowledged by maintenan
   await submitReceipt(server, tokens, RECEIPT);
   mock.order.purchaseState = 0;
   await runMaintenance(server.context);
+  assert.deepEqual([await listPurchaseStates(server, tokens), mock.order.acknowledgementState], [['confirmed'], 1]);
+});
+
+test('maintenance retries a failed acknowledgement, also while the refund list is unavailable', async (context) => {
+  const { server, mock, tokens } = await startGoogleServer(context, 2);
+  await submitReceipt(server, tokens, RECEIPT);
+  mock.order.purchaseState = 0;
+  mock.acknowledgementStatus = 503;
+  await assert.rejects(runMaintenance(server.context), (error) => !describeError(error).includes(RECEIPT.token));
+  mock.acknowledgementStatus = 200;
+  context.mock.method(server.context.verifiers.google, 'listVoidedKeys', () => assert.fail('Quota exceeded'));
+  await assert.rejects(runMaintenance(server.context), (error) => describeError(error).includes('Quota exceeded'));
   assert.deepEqual([await listPurchaseStates(server, tokens), mock.order.acknowledgementState], [['confirmed'], 1]);
 });
 
