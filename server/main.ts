@@ -1,8 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
 import { auth } from '@googleapis/androidpublisher';
-import { z } from 'zod';
 
 import { createMailer } from './auth/mailer';
 import { createAppleVerifier } from './billing/appleVerifier';
@@ -16,20 +13,16 @@ import { describeError } from './errors';
 import { runMaintenance } from './maintenance';
 
 const MAINTENANCE_INTERVAL_MS = 15 * 60_000;
-const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 const environment = readEnvironment(serverEnvironmentSchema);
 
 function createVerifiers(): ReceiptVerifiers {
   const { APPLICATION_ID, APPLE_KEY_ID, APPLE_ISSUER_ID } = environment;
-  const appleKey = readFileSync(environment.APPLE_PRIVATE_KEY_PATH, 'utf8');
-  const serviceAccount = serviceAccountSchema.parse(
-    JSON.parse(readFileSync(environment.GOOGLE_SERVICE_ACCOUNT_PATH, 'utf8')),
-  );
+  const { APPLE_PRIVATE_KEY_PATH: appleKey, GOOGLE_SERVICE_ACCOUNT_PATH: serviceAccount } = environment;
   return {
     apple: createAppleVerifier({
       bundleId: APPLICATION_ID,
       appId: environment.APPLE_APP_ID,
-      rootCertificate: readFileSync(environment.APPLE_ROOT_CERTIFICATE_PATH),
+      rootCertificate: environment.APPLE_ROOT_CERTIFICATE_PATH,
       hasOnlineChecks: true,
       createClient: (storeEnvironment) =>
         new AppStoreServerAPIClient(appleKey, APPLE_KEY_ID, APPLE_ISSUER_ID, APPLICATION_ID, storeEnvironment),

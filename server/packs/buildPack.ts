@@ -77,15 +77,22 @@ async function encodePreview({ channelData, sampleRate }: Wav): Promise<Uint8Arr
   return Buffer.concat([Buffer.from(encoder.encode(channelData)), encoder.finalize()]);
 }
 
+async function readPackSource(path: string) {
+  // TextDecoder removes a byte order mark.
+  const text = new TextDecoder().decode(await readFile(path));
+  try {
+    return packSourceSchema.parse(JSON.parse(text));
+  } catch (error) {
+    throw new Error(`${path} is invalid:\n${error instanceof z.ZodError ? z.prettifyError(error) : error}`);
+  }
+}
+
 /** Validates a pack's source directory and builds its archive, preview and catalog entry. */
 export async function buildPack(sourceDirectory: string): Promise<BuiltPack> {
-  const sourcePath = join(sourceDirectory, PACK_MANIFEST_NAME);
-  // TextDecoder removes a byte order mark.
-  const source = packSourceSchema.safeParse(JSON.parse(new TextDecoder().decode(await readFile(sourcePath))));
-  if (!source.success) throw new Error(`${sourcePath} is invalid:\n${z.prettifyError(source.error)}`);
-  const { id, productId, kits, ...details } = source.data;
+  const source = await readPackSource(join(sourceDirectory, PACK_MANIFEST_NAME));
+  const { id, productId, kits, ...details } = source;
   const preview = await readWav(join(sourceDirectory, PREVIEW_SOURCE_NAME), MAX_PREVIEW_SECONDS);
-  const hash = createHash('sha256').update(JSON.stringify(source.data)).update(preview.bytes);
+  const hash = createHash('sha256').update(JSON.stringify(source)).update(preview.bytes);
 
   const entries: Record<string, Uint8Array> = {};
   const sounds: BuiltPack['listing']['sounds'] = [];

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { spawn, spawnSync } from 'node:child_process';
+import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -27,25 +28,37 @@ const getStorageEnvironment = (server) => ({
   PACK_DIRECTORY: server.context.packDirectory,
 });
 
-test('the production entry refuses to start and names every missing variable', () => {
-  const { status, stderr } = runScript({ TOKEN_SECRET: 'short', SMTP_URL: ' ' }, 'server/main.ts');
+test('the production entry refuses to start and names every missing or invalid variable', () => {
+  const env = {
+    TOKEN_SECRET: 'short',
+    SMTP_URL: ' ',
+    APPLE_PRIVATE_KEY_PATH: 'package.json',
+    APPLE_ROOT_CERTIFICATE_PATH: 'missing.cer',
+    GOOGLE_SERVICE_ACCOUNT_PATH: 'package.json',
+  };
+  const { status, stderr } = runScript(env, 'server/main.ts');
   assert.equal(status, 1);
   for (const line of [
     'DATABASE_URL: is not set',
     'SMTP_URL: is not set',
     'APPLE_KEY_ID: is not set',
     'TOKEN_SECRET: must have',
+    'APPLE_PRIVATE_KEY_PATH: must name a .p8 private key',
+    'APPLE_ROOT_CERTIFICATE_PATH: names a file that cannot be read (ENOENT)',
+    'GOOGLE_SERVICE_ACCOUNT_PATH: must name the JSON key',
   ])
     assert.ok(stderr.includes(line), stderr);
 });
 
 test('the production entry serves the health check and stops on SIGTERM', async (context) => {
   const server = await startServer(context);
-  const [certificatePath, accountPath] = ['root.cer', 'account.json'].map((name) =>
+  const [certificatePath, keyPath, accountPath] = ['root.cer', 'key.p8', 'account.json'].map((name) =>
     join(server.context.packDirectory, name),
   );
   await writeFile(certificatePath, createAppleSigner().rootCertificate);
-  await writeFile(accountPath, JSON.stringify({ client_email: 'server@example.test', private_key: 'unused' }));
+  const key = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({ type: 'pkcs8', format: 'pem' });
+  await writeFile(keyPath, key);
+  await writeFile(accountPath, JSON.stringify({ client_email: 'server@example.test', private_key: key }));
   const env = {
     ...getStorageEnvironment(server),
     ...Object.fromEntries(['APPLE_APP_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID'].map((name) => [name, '1'])),
@@ -53,7 +66,7 @@ test('the production entry serves the health check and stops on SIGTERM', async 
     TOKEN_SECRET: 's'.repeat(32),
     SMTP_URL: 'smtp://unused.invalid',
     MAIL_FROM: 'store@example.test',
-    APPLE_PRIVATE_KEY_PATH: accountPath,
+    APPLE_PRIVATE_KEY_PATH: keyPath,
     APPLE_ROOT_CERTIFICATE_PATH: certificatePath,
     GOOGLE_SERVICE_ACCOUNT_PATH: accountPath,
   };
@@ -100,6 +113,8 @@ test('an invalid pack source is refused with the field or file that is wrong', a
   await withPackSource({}, async (directory) => {
     await writeFile(join(directory, 'Snare.wav'), 'not audio');
     await assert.rejects(buildPack(directory), /Snare\.wav is not a mono or stereo WAV file/);
+    await writeFile(join(directory, 'pack.json'), '{ "id": "drums", }');
+    await assert.rejects(buildPack(directory), /pack\.json is invalid:\nSyntaxError/);
   });
 });
 
