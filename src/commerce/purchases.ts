@@ -100,10 +100,11 @@ export function createPurchases(
       unverifiedProductIds: receipts.map((receipt) => receipt.productId),
       approvalDeadlines: (await readStoredValue(keyValueStore, DEADLINES_KEY, deadlinesSchema)) ?? {},
     });
-    for (const receipt of receipts)
-      await submitReceipt(receipt).catch((error) => isReceiptRefusal(error) || Promise.reject(error));
+    // The records come first, so that a receipt that cannot be verified now hides no owned pack.
     const records = await session.withAccessToken(api.listPurchases);
     updateState({ records });
+    for (const receipt of receipts)
+      await submitReceipt(receipt).catch((error) => isReceiptRefusal(error) || Promise.reject(error));
     // A pending payment that was abandoned has no receipt; only the server can learn its state.
     if (records.some((record) => record.state === 'pending')) await restoreReceipts([]);
   }
@@ -116,7 +117,8 @@ export function createPurchases(
 
     const result = await billing.requestPayment(pack.productId, userId);
     if (result === 'cancelled') throw new CancellationError();
-    if (result === 'alreadyOwned') await restoreReceipts(await billing.restoreReceipts());
+    if (result === 'alreadyOwned')
+      await restoreReceipts((await billing.restoreReceipts()).filter(({ productId }) => productId === pack.productId));
     else if (result === 'deferred')
       saveDeadlines({ ...store.getState().approvalDeadlines, [pack.productId]: Date.now() + APPROVAL_TIMEOUT_MS });
     else {
@@ -136,7 +138,12 @@ export function createPurchases(
       .finally(() => (queuedSynchronization = null)));
   }
 
-  session.subscribe(() => getUserId() ?? store.setState(INITIAL_STATE));
+  session.subscribe(() => {
+    if (getUserId()) return;
+    store.setState(INITIAL_STATE);
+    // The next user must not share a synchronization whose result will be ignored.
+    queuedSynchronization = null;
+  });
   billing.addReceiptListener((receipt) => runExclusively(() => submitReceipt(receipt)).catch(reportUnexpectedError));
 
   return {

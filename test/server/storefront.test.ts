@@ -10,7 +10,7 @@ import { getOwnership } from '@/src/commerce/ownership';
 import { createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
 import { createTestLibrary } from '@/test/support/library';
 
-import { createAuthorization, sendRequest, signIn, startServer } from './requests';
+import { createAuthorization, sendRequest, signIn, startServer, submitReceipt } from './requests';
 
 /** The app's storefront on one simulated phone, against the real server. */
 async function createPhone(server) {
@@ -88,6 +88,40 @@ test('a purchase interrupted before verification is not charged again and comple
   await phone.launchApp();
   assert.deepEqual([phone.getOwnership(), await phone.buyPack(), mock.callCount()], ['owned', 'owned', 1]);
   assert.deepEqual(await phone.services.billing.listUnfinishedReceipts(), []);
+});
+
+test('a receipt that cannot be verified hides no owned pack', async (context) => {
+  const { server, phone } = await createSignedInPhone(context);
+  await phone.buyPack();
+  await phone.services.billing.requestPayment('drums', phone.session.getState().user.id);
+  context.mock.method(server.context.verifiers.google, 'verifyReceipt', () => assert.fail('Store outage'));
+  await phone.launchApp();
+  assert.deepEqual([phone.getOwnership(), phone.purchases.getState().error.code], ['owned', 'server-error']);
+});
+
+test('Buy restores a pack that is already paid for, although another pack belongs to another account', async (context) => {
+  const { server, phone } = await createSignedInPhone(context);
+  const { billing } = phone.services;
+  await submitReceipt(server, await signIn(server, 'other@example.test'), await billing.requestPayment('drums', null));
+  await billing.finishPurchase(await billing.requestPayment(phone.pack.productId, null));
+  assert.equal(await phone.buyPack(), 'owned');
+});
+
+test('a user who signs in during the slow request of the previous one gets their own purchases', async (context) => {
+  const { phone } = await createSignedInPhone(context);
+  await phone.buyPack();
+  const { records } = phone.purchases.getState();
+  const sendResponse = await new Promise((resolve) => {
+    context.mock.method(phone.api, 'listPurchases', () => new Promise(resolve), { times: 1 });
+    void phone.purchases.synchronizePurchases();
+  });
+  await phone.session.signOut();
+  await phone.signInFlow.startSignIn();
+  await phone.signInFlow.completeSignIn(await phone.authorization.completeForms('other@example.test'));
+  const synchronization = phone.purchases.synchronizePurchases();
+  sendResponse(records);
+  await synchronization;
+  assert.deepEqual(phone.purchases.getState().records, []);
 });
 
 test('a cancelled or failed payment grants nothing', async (context) => {
