@@ -3,11 +3,12 @@ import { test } from 'node:test';
 
 import { createFetchDownloader } from '@/dev/portable/fetchDownloader';
 import { createApiClient } from '@/src/api/apiClient';
-import { isInstalled } from '@/src/downloads/download';
+import { findInstallation } from '@/src/downloads/download';
 import { openDownloadQueue } from '@/src/downloads/downloadQueue';
 import { SEGMENT_BYTES } from '@/src/downloads/fetchArchive';
 import { getSampleIds } from '@/src/model/kit';
 import { listFilesRecursively } from '@/src/storage/files';
+import { getSegmentsDirectory } from '@/src/storage/paths';
 import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { startHttpServer } from '@/test/support/httpServer';
 import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
@@ -50,11 +51,11 @@ async function createFixture(context, builtPack) {
   return { fixture, library, queue: await fixture.openQueue(library) };
 }
 
-const listSegments = (library) => listFilesRecursively(library.fileSystem, 'downloads/drums/segments');
+const listSegments = (library) => listFilesRecursively(library.fileSystem, getSegmentsDirectory('drums'));
 
 async function assertInstalled(library, queue) {
   const kits = [...library.kits.getState().items.values()];
-  assert.ok(isInstalled(queue.getDownload(), library.kits.getState().items), queue.getDownload().error);
+  assert.ok(findInstallation(queue.getDownload(), library.kits.getState().items), queue.getDownload().error);
   assert.deepEqual(kits.map((kit) => `${kit.name} ${kit.source} ${kit.packId} ${kit.pads[0].muteGroup}`).sort(), [
     'Kick kit purchased drums 2',
     'Snare kit purchased drums 2',
@@ -105,10 +106,10 @@ test('after a restart, a running download continues by itself and a paused one o
 
 test('cancelling a download leaves no file', async (context) => {
   const { fixture, library, queue } = await createFixture(context, largePack);
-  let removal;
-  fixture.interceptRequest = (offset) => offset > 0 && (removal = queue.removeDownload('drums'));
+  let cancellation;
+  fixture.interceptRequest = (offset) => offset > 0 && (cancellation = queue.cancelDownload('drums'));
   await queue.startDownload(fixture.pack);
-  await removal;
+  await cancellation;
   assert.deepEqual([queue.getState().size, library.fileSystem.files.size], [0, 0]);
 });
 
@@ -152,11 +153,60 @@ test('a kill or a full disk at any write leaves complete kits, and a retry insta
   );
 });
 
-test('a new version replaces the kits and keeps the earlier sounds for projects', async (context) => {
+/** Installs version 1 and then serves version 2, whose catalog entry is `update`. */
+async function createUpdateFixture(context) {
   const { fixture, library, queue } = await createFixture(context, buildTestPack());
   await queue.startDownload(fixture.pack);
   fixture.archive = (await buildTestPack({ seed: 2 })).archive;
-  await queue.startDownload({ ...fixture.pack, version: 2, sizeBytes: fixture.archive.length });
-  assert.deepEqual([...library.kits.getState().items.keys()], queue.getDownload().kitIds);
+  return { fixture, library, queue, update: { ...fixture.pack, version: 2, sizeBytes: fixture.archive.length } };
+}
+
+test('a new version replaces the kits and keeps the earlier sounds for projects', async (context) => {
+  const { library, queue, update } = await createUpdateFixture(context);
+  await queue.startDownload(update);
+  assert.deepEqual([...library.kits.getState().items.keys()], queue.getDownload().installation.kitIds);
   assert.equal(library.samples.getState().items.size, 4);
+});
+
+test('the installed version stays playable when its update fails or is cancelled', async (context) => {
+  const { fixture, library, queue, update } = await createUpdateFixture(context);
+  const getInstalledVersion = (download) => findInstallation(download, library.kits.getState().items)?.pack.version;
+  fixture.interceptRequest = (_offset, response) => response.destroy();
+  await queue.startDownload(update);
+  assert.deepEqual([queue.getDownload().state, getInstalledVersion(queue.getDownload())], ['failed', 1]);
+  await queue.cancelDownload('drums');
+  const download = (await fixture.openQueue(await relaunchLibrary(library.fileSystem))).getDownload();
+  assert.deepEqual([download.state, getInstalledVersion(download)], ['done', 1]);
+});
+
+test('a kill or a full disk at any write of an update keeps a complete version, and a retry finishes it', async (context) => {
+  const { fixture, library: initialLibrary, update } = await createUpdateFixture(context);
+  await forEachWriteFault(
+    initialLibrary.fileSystem,
+    async (library) => (await fixture.openQueue(library)).startDownload(update),
+    async (library) => {
+      const kits = [...library.kits.getState().items.values()];
+      const sampleIds = [...getSampleIds(kits), ...initialLibrary.samples.getState().items.keys()];
+      assert.deepEqual(new Set(kits.map((kit) => kit.name)), new Set(['Kick kit', 'Snare kit']));
+      assert.ok(sampleIds.every((id) => library.samples.getState().items.has(id)));
+      const queue = await fixture.openQueue(library);
+      await queue.startDownload(update);
+      assert.deepEqual(new Set(library.kits.getState().items.keys()), new Set(queue.getDownload().installation.kitIds));
+      assert.deepEqual([library.samples.getState().items.size, await listSegments(library)], [4, []]);
+    },
+  );
+});
+
+test('a pause during the last steps of an installation does not undo it', async (context) => {
+  const { fixture, library, queue } = await createFixture(context, buildTestPack());
+  const { writeText } = library.fileSystem;
+  let pause;
+  library.fileSystem.writeText = (path, text) => {
+    if (text.includes('"done"')) pause ??= queue.pauseDownload('drums');
+    return writeText(path, text);
+  };
+  await queue.startDownload(fixture.pack);
+  assert.ok(pause);
+  await pause;
+  await assertInstalled(library, await fixture.openQueue(library));
 });

@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { packSchema } from '@/src/api/contract';
 
-export const DOWNLOADS_DIRECTORY = 'downloads';
-
 /** The part of the catalog entry that a download needs offline. */
 export const packSummarySchema = packSchema.pick({
   id: true,
@@ -14,23 +12,32 @@ export const packSummarySchema = packSchema.pick({
   version: true,
 });
 
+/** A version of a pack, and the kits that it added to the library. */
+const installationSchema = z.object({ pack: packSummarySchema, kitIds: z.array(z.guid()) });
+
 export const downloadSchema = z.object({
   pack: packSummarySchema,
   state: z.enum(['queued', 'downloading', 'paused', 'done', 'failed']),
   bytesDone: z.int().min(0),
   error: z.string().optional(),
-  /** The kits that a finished download added to the library. */
-  kitIds: z.array(z.guid()),
+  /** The result of the last finished download. It is kept while an update is unfinished. */
+  installation: installationSchema.optional(),
 });
 
 export type PackSummary = z.infer<typeof packSummarySchema>;
+export type Installation = z.infer<typeof installationSchema>;
 export type Download = z.infer<typeof downloadSchema>;
-
-export const getSegmentsDirectory = (packId: string) => `${DOWNLOADS_DIRECTORY}/${packId}/segments`;
 
 export const isDownloadActive = ({ state }: Download) => state === 'queued' || state === 'downloading';
 
-/** False once the user has deleted one of the pack's kits. */
-export function isInstalled(download: Download, kits: ReadonlyMap<string, unknown>): boolean {
-  return download.state === 'done' && download.kitIds.every((kitId) => kits.has(kitId));
+export function createFinishedDownload(installation: Installation): Download {
+  return { pack: installation.pack, state: 'done', bytesDone: installation.pack.sizeBytes, installation };
+}
+
+/** Returns null if no download has finished, or if the user has deleted one of the pack's kits. */
+export function findInstallation(
+  download: Download | undefined,
+  kits: ReadonlyMap<string, unknown>,
+): Installation | null {
+  return download?.installation?.kitIds.every((kitId) => kits.has(kitId)) ? download.installation : null;
 }

@@ -2,14 +2,14 @@ import { hasErrorCode } from '@/src/api/requestErrors';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import { openCollection } from '@/src/storage/collection';
 import { withTemporaryPath } from '@/src/storage/files';
+import { DOWNLOADS_DIRECTORY, getSegmentsDirectory } from '@/src/storage/paths';
 import { getUserMessage, reportUnexpectedError } from '@/src/utils/errors';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 import { createSerialQueue } from '@/src/utils/tasks';
 
 import {
-  DOWNLOADS_DIRECTORY,
+  createFinishedDownload,
   downloadSchema,
-  getSegmentsDirectory,
   isDownloadActive,
   packSummarySchema,
   type Download,
@@ -22,8 +22,8 @@ export interface DownloadQueue extends ReadableStore<ReadonlyMap<string, Downloa
   /** Starts, resumes or retries a download. Resolves when it has finished, failed or been paused. */
   startDownload(pack: PackSummary): Promise<void>;
   pauseDownload(packId: string): Promise<void>;
-  /** Stops a download and deletes its record and partial data. Installed kits stay. */
-  removeDownload(packId: string): Promise<void>;
+  /** Stops a download and deletes its partial data. An installed version stays. */
+  cancelDownload(packId: string): Promise<void>;
   /** Continues the downloads that were running when the app last stopped. */
   resumeInterruptedDownloads(): Promise<void>;
 }
@@ -71,10 +71,12 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
         return installArchive(pack.id, archive, signal);
       });
       // The record is stored first, so that a pack that has been shown as done is never fetched again.
-      const download: Download = { pack, kitIds, state: 'done', bytesDone: pack.sizeBytes };
+      const download = createFinishedDownload({ pack, kitIds });
       await records.saveItem(pack.id, download);
+      // A pause during that write has stored its own state after it.
+      if (signal.aborted) await saveDownload(pack.id, download);
+      else updateDownload(pack.id, download);
       await deleteSegments(pack.id);
-      updateDownload(pack.id, download);
     } catch (error) {
       if (signal.aborted) return;
       reportUnexpectedError(error);
@@ -106,7 +108,8 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
       const previous = store.getState().get(pack.id);
       if (previous && isDownloadActive(previous) && runs.has(pack.id)) return runs.get(pack.id)?.completion;
       const bytesDone = previous?.pack.version === pack.version && previous.state !== 'done' ? previous.bytesDone : 0;
-      store.setState(new Map(store.getState()).set(pack.id, { pack, state: 'queued', bytesDone, kitIds: [] }));
+      const download: Download = { pack, state: 'queued', bytesDone, installation: previous?.installation };
+      store.setState(new Map(store.getState()).set(pack.id, download));
       return scheduleRun(pack);
     },
 
@@ -117,11 +120,16 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
       await saveDownload(packId, { state: 'paused' });
     },
 
-    async removeDownload(packId) {
+    async cancelDownload(packId) {
       runs.get(packId)?.abortController.abort();
-      store.setState(new Map([...store.getState()].filter(([id]) => id !== packId)));
+      const installation = store.getState().get(packId)?.installation;
+      if (installation) await saveDownload(packId, createFinishedDownload(installation));
+      else store.setState(new Map([...store.getState()].filter(([id]) => id !== packId)));
       if (activeRun?.packId === packId) await activeRun.completion;
-      if (!store.getState().has(packId)) await records.deleteItem(packId).catch(reportUnexpectedError);
+      // The download may have been started again in the meantime.
+      const download = store.getState().get(packId);
+      if (!download) await records.deleteItem(packId).catch(reportUnexpectedError);
+      else if (download.state === 'done') await deleteSegments(packId);
     },
 
     async resumeInterruptedDownloads() {

@@ -5,10 +5,11 @@ import type { FileSystem } from '@/src/platform/fileSystem';
 import { HttpStatusError, type Downloader } from '@/src/platform/online';
 import { checkImportSize } from '@/src/storage/extractArchive';
 import { createFileAtomically, readFileBytes } from '@/src/storage/files';
+import { getSegmentsDirectory } from '@/src/storage/paths';
 import { UserError } from '@/src/utils/errors';
 import { raceWithAbort, throwIfAborted, withResource, yieldIfDue } from '@/src/utils/tasks';
 
-import { getSegmentsDirectory, type PackSummary } from './download';
+import type { PackSummary } from './download';
 
 /*
  * An archive is fetched in Range requests, and each complete segment is a file. That lets a download resume after a

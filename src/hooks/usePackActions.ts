@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { createProjectWithKit } from '@/src/actions/createProjectWithKit';
 import type { Pack } from '@/src/api/contract';
 import { runAction } from '@/src/components/dialogs/dialogs';
-import type { Download } from '@/src/downloads/download';
+import type { Installation } from '@/src/downloads/download';
 
 import { useApplication } from './useApplication';
 
@@ -20,7 +20,7 @@ export function usePackActions() {
       if (ownership === 'owned') await downloads.startDownload(pack);
     },
 
-    async playPack({ kitIds }: Download): Promise<void> {
+    async playPack({ kitIds }: Installation): Promise<void> {
       if (isOpeningProject.current) return;
       isOpeningProject.current = true;
       await runAction('Couldn’t create the project', async () => {

@@ -57,7 +57,7 @@ export function DownloadProgress({ download }: { download: Download }) {
         icon="close"
         color="secondaryText"
         label={`Cancel download of ${pack.name}`}
-        onPress={() => downloads.removeDownload(pack.id)}
+        onPress={() => downloads.cancelDownload(pack.id)}
       />
     </View>
   );

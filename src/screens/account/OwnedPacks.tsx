@@ -5,9 +5,9 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Notice } from '@/src/components/Notice';
 import { PackArtwork } from '@/src/components/packs/PackArtwork';
+import { RefreshErrorNotice } from '@/src/components/packs/RefreshErrorNotice';
 import { useStore } from '@/src/hooks/useStore';
 import { useIsOnline, useStorefront, useStorefrontRefresh } from '@/src/hooks/useStorefront';
-import { RefreshErrorNotice } from '@/src/components/packs/RefreshErrorNotice';
 import { formatCount } from '@/src/utils/text';
 
 export function OwnedPacks() {

@@ -11,7 +11,7 @@ import { DownloadProgress } from '@/src/components/packs/DownloadProgress';
 import { PackArtwork } from '@/src/components/packs/PackArtwork';
 import { Pill } from '@/src/components/Pill';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
-import { isInstalled } from '@/src/downloads/download';
+import { findInstallation } from '@/src/downloads/download';
 import { useApplication } from '@/src/hooks/useApplication';
 import { usePackActions } from '@/src/hooks/usePackActions';
 import { useStore } from '@/src/hooks/useStore';
@@ -29,10 +29,10 @@ function DownloadList() {
     compareNaturally(first.pack.name, second.pack.name),
   );
   const unfinishedDownloads = downloads.filter(({ state }) => state !== 'done');
-  const installedDownloads = downloads.filter((download) => isInstalled(download, kits.items));
+  const installations = downloads.flatMap((download) => findInstallation(download, kits.items) ?? []);
 
   if (!kits.isLoaded) return <LoadingState label="Loading downloads" />;
-  if (unfinishedDownloads.length + installedDownloads.length === 0) {
+  if (unfinishedDownloads.length + installations.length === 0) {
     return (
       <EmptyState
         icon="download"
@@ -65,20 +65,20 @@ function DownloadList() {
           </ListSection>
         </>
       )}
-      {installedDownloads.length > 0 && (
+      {installations.length > 0 && (
         <ListSection title="On this device" footer="In any project, these packs are in Kits, under Purchased.">
-          {installedDownloads.map((download) => (
+          {installations.map(({ pack, kitIds }) => (
             <ListRow
-              key={download.pack.id}
-              title={download.pack.name}
-              subtitle={formatByteCount(download.pack.sizeBytes)}
-              leading={<PackArtwork artwork={download.pack.artwork} size={40} />}
+              key={pack.id}
+              title={pack.name}
+              subtitle={formatByteCount(pack.sizeBytes)}
+              leading={<PackArtwork artwork={pack.artwork} size={40} />}
             >
               <Pill
                 icon="pads"
                 label="Play"
-                aria-label={`Play ${download.pack.name} in a new project`}
-                onPress={() => playPack(download)}
+                aria-label={`Play ${pack.name} in a new project`}
+                onPress={() => playPack({ pack, kitIds })}
               />
             </ListRow>
           ))}

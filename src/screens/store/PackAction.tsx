@@ -8,7 +8,7 @@ import { Button } from '@/src/components/Button';
 import { DownloadProgress } from '@/src/components/packs/DownloadProgress';
 import { Surface } from '@/src/components/Surface';
 import { showToast } from '@/src/components/Toast';
-import { isInstalled } from '@/src/downloads/download';
+import { findInstallation } from '@/src/downloads/download';
 import { useApplication } from '@/src/hooks/useApplication';
 import { usePackActions } from '@/src/hooks/usePackActions';
 import { useStore } from '@/src/hooks/useStore';
@@ -24,7 +24,7 @@ export function PackAction({ pack }: { pack: Pack }) {
   const { ownership, price } = usePackStatus(pack);
   const isBuying = useStore(storefront.purchases, (state) => state.buyingPackId === pack.id);
   const download = useStore(storefront.downloads, (downloads) => downloads.get(pack.id));
-  const kits = useStore(library.kits, (state) => state.items);
+  const installation = useStore(library.kits, ({ items }) => findInstallation(download, items));
   const [isChecking, setIsChecking] = useState(false);
   const startDownload = () => storefront.downloads.startDownload(pack);
 
@@ -46,8 +46,14 @@ export function PackAction({ pack }: { pack: Pack }) {
         style={layout.fill}
       />
     );
-  if (ownership !== 'owned')
-    return <Button label={`Buy for ${price}`} isBusy={isBuying} onPress={() => buyPack(pack)} style={layout.fill} />;
+  if (ownership !== 'owned') {
+    return (
+      <>
+        {installation && <Button label="Play" icon="pads" variant="secondary" onPress={() => playPack(installation)} />}
+        <Button label={`Buy for ${price}`} isBusy={isBuying} onPress={() => buyPack(pack)} style={layout.fill} />
+      </>
+    );
+  }
   if (download && download.state !== 'done') {
     return (
       <Surface style={styles.progress}>
@@ -55,7 +61,7 @@ export function PackAction({ pack }: { pack: Pack }) {
       </Surface>
     );
   }
-  if (!download || !isInstalled(download, kits)) {
+  if (!installation) {
     return (
       <Button
         label={`Download · ${formatByteCount(pack.sizeBytes)}`}
@@ -67,8 +73,10 @@ export function PackAction({ pack }: { pack: Pack }) {
   }
   return (
     <>
-      {download.pack.version < pack.version && <Button label="Update" variant="secondary" onPress={startDownload} />}
-      <Button label="Play in a new project" icon="pads" onPress={() => playPack(download)} style={layout.fill} />
+      {installation.pack.version < pack.version && (
+        <Button label="Update" variant="secondary" onPress={startDownload} />
+      )}
+      <Button label="Play in a new project" icon="pads" onPress={() => playPack(installation)} style={layout.fill} />
     </>
   );
 }

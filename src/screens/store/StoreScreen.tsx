@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
+import { RefreshErrorNotice } from '@/src/components/packs/RefreshErrorNotice';
 import { navigateBack, Screen } from '@/src/components/Screen';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { layout } from '@/src/theme/layout';
@@ -30,11 +31,22 @@ export function StoreScreen() {
       </View>
       <CatalogLoader>
         {(packs) => {
-          if (!isTwoPane) return <PackGrid packs={packs} onSelect={(packId) => router.navigate(`/store/${packId}`)} />;
+          if (!isTwoPane) {
+            return (
+              <>
+                <View style={layout.inset}>
+                  <RefreshErrorNotice />
+                </View>
+                <PackGrid packs={packs} onSelect={(packId) => router.navigate(`/store/${packId}`)} />
+              </>
+            );
+          }
           const selectedPack = packs.find((pack) => pack.id === selectedId) ?? packs[0];
           return (
             <View style={layout.panes}>
-              <PackGrid packs={packs} selectedId={selectedPack.id} onSelect={setSelectedId} />
+              <View style={styles.gridPane}>
+                <PackGrid packs={packs} selectedId={selectedPack.id} onSelect={setSelectedId} />
+              </View>
               <PackDetail key={selectedPack.id} pack={selectedPack} />
             </View>
           );
@@ -44,4 +56,4 @@ export function StoreScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingVertical: 6 } });
+const styles = StyleSheet.create({ header: { paddingVertical: 6 }, gridPane: { width: '43%' } });
