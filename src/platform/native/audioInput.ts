@@ -5,14 +5,11 @@ import { AudioManager } from 'react-native-audio-api';
 import { deinterleaveChannels } from '@/src/dsp/deinterleave';
 
 import type { AudioInput, InputStream } from '../audioInput';
+import { activateRecordingSession } from './audioSession';
 
-/**
- * iOS lists inputs only in a recording session and stops a stream whose route changes, so the source is selected first.
- * The options equal those that expo-audio sets, which keeps the pad engine from restoring its own.
- */
+/** iOS lists inputs only in a recording session and stops a stream whose route changes, so this precedes its start. */
 async function selectSource(sourceId: string | null): Promise<Omit<InputStream, 'close'>> {
-  AudioManager.setAudioSessionOptions({ iosCategory: 'record', iosMode: 'measurement' });
-  await AudioManager.setAudioSessionActivity(true);
+  await activateRecordingSession();
   const { availableInputs, currentInputs } = await AudioManager.getDevicesInfo();
   // Android reports no current input and routes the input itself.
   if (currentInputs.length === 0) return { sources: [], activeSourceId: null };

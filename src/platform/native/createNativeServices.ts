@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { AudioBuffer, AudioContext, OfflineAudioContext } from 'react-native-audio-api';
 
 import { openMp3Stream } from '@/modules/mp3-encoder';
 
-import { createAudioBackend } from '../audioBackend';
 import type { Services } from '../services';
 import { nativeArchiver } from './archiver';
+import { createNativeAudioBackend } from './audioBackend';
 import { nativeAudioSession } from './audioSession';
 import { nativeDevice } from './device';
 import { nativeFilePicker } from './filePicker';
@@ -24,7 +23,7 @@ async function readAsset(assetModule: number | string): Promise<Uint8Array> {
 export function createNativeServices(): Services {
   return {
     fileSystem: nativeFileSystem,
-    audioBackend: createAudioBackend({ AudioBuffer, AudioContext, OfflineAudioContext }),
+    audioBackend: createNativeAudioBackend(),
     mp3Encoder: { openStream: openMp3Stream },
     archiver: nativeArchiver,
     audioSession: nativeAudioSession,

@@ -26,7 +26,14 @@ export const nativeDevice: Device = {
   },
 
   addForegroundListener(listener) {
-    const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    // On iOS, `inactive` is a permission prompt, a banner or Control Center over the app, which keeps running.
+    let wasForeground = AppState.currentState !== 'background';
+    const subscription = AppState.addEventListener('change', (state) => {
+      const isForeground = state === 'active';
+      if (state === 'inactive' || isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
+    });
     return () => subscription.remove();
   },
 
