@@ -2,12 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 
 import { getPickedFilePath, type ExternalFile, type FilePicker, type PickedFile } from '../fileExchange';
-import { pickDirectory } from './fileSharing';
+import { getEntryName, listNamedEntries, pickDirectory } from './externalDirectories';
 import { prepareFile } from './fileSystem';
 
 function* listFiles(directory: Directory, pathPrefix = ''): Iterable<ExternalFile> {
-  for (const entry of directory.list()) {
-    const relativePath = pathPrefix + entry.name;
+  for (const { name, entry } of listNamedEntries(directory)) {
+    const relativePath = pathPrefix + name;
     if (entry instanceof Directory) yield* listFiles(entry, `${relativePath}/`);
     else yield { relativePath, byteCount: entry.size, copyTo: (targetPath) => entry.copy(prepareFile(targetPath)) };
   }
@@ -16,13 +16,7 @@ function* listFiles(directory: Directory, pathPrefix = ''): Iterable<ExternalFil
 export const nativeFilePicker: FilePicker = {
   async pickDirectory() {
     const directory = await pickDirectory();
-    // On Android, the name of a top-level directory starts with the id of its volume.
-    return (
-      directory && {
-        name: directory.name.replace(/^(primary|[\dA-F]{4}-[\dA-F]{4}):/, ''),
-        listFiles: () => listFiles(directory),
-      }
-    );
+    return directory && { name: getEntryName(directory), listFiles: () => listFiles(directory) };
   },
   async pickFiles({ targetDirectory, allowsMultiple }) {
     const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });

@@ -1,9 +1,9 @@
-import { Directory } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 
 import { createNameDeduplicator, splitExtension } from '@/src/utils/fileNames';
 
 import type { FileSharing } from '../fileExchange';
+import { getEntryName, pickDirectory } from './externalDirectories';
 import { resolveFile } from './fileSystem';
 
 const CONTENT_TYPES = new Map<string, SharingOptions>([
@@ -14,16 +14,6 @@ const CONTENT_TYPES = new Map<string, SharingOptions>([
 ]);
 const DEFAULT_CONTENT_TYPE: SharingOptions = { mimeType: 'application/octet-stream', UTI: 'public.data' };
 
-/** Returns null if the user cancels, which expo-file-system reports as a rejection. */
-export async function pickDirectory(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && /CANCELLED/.test(String(error.code))) return null;
-    throw error;
-  }
-}
-
 export const nativeFileSharing: FileSharing = {
   shareFile: (path) =>
     shareAsync(resolveFile(path).uri, CONTENT_TYPES.get(splitExtension(path).extension) ?? DEFAULT_CONTENT_TYPE),
@@ -32,7 +22,7 @@ export const nativeFileSharing: FileSharing = {
     const parentDirectory = await pickDirectory();
     if (!parentDirectory) return false;
     const deduplicateName = createNameDeduplicator();
-    for (const entry of parentDirectory.list()) deduplicateName(entry.name);
+    for (const entry of parentDirectory.list()) deduplicateName(getEntryName(entry));
     const outputDirectory = parentDirectory.createDirectory(deduplicateName(directoryName));
     try {
       for (const path of paths) await resolveFile(path).copy(outputDirectory);

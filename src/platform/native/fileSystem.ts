@@ -1,20 +1,36 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { excludeFromBackup } from '@/modules/backup-exclusion';
+import { getDirectoryPrefix } from '@/src/utils/fileNames';
+
 import type { FileSystem } from '../fileSystem';
+import { encodePath, findBackupExclusion } from './storagePaths';
+
+/** Ends with `/`. */
+const ROOT_URI = Paths.document.uri;
+
+const resolveUri = (path: string) => ROOT_URI + encodePath(path);
+
+function applyBackupExclusion(path: string): void {
+  const excludedPath = findBackupExclusion(path);
+  if (excludedPath) excludeFromBackup(resolveUri(excludedPath));
+}
 
 export function resolveFile(path: string): File {
-  return new File(Paths.document, path);
+  return new File(resolveUri(path));
 }
 
 export function resolveDirectory(path: string): Directory {
-  return new Directory(Paths.document, path);
+  return new Directory(resolveUri(path));
 }
 
 /** Resolves `path` and creates its parent directory. */
 export function prepareFile(path: string): File {
-  const file = resolveFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  // `File.parentDirectory` would undo `encodePath`.
+  const directoryPath = getDirectoryPrefix(path);
+  resolveDirectory(directoryPath).create({ intermediates: true, idempotent: true });
+  applyBackupExclusion(directoryPath);
+  return resolveFile(path);
 }
 
 export const nativeFileSystem: FileSystem = {
@@ -56,10 +72,13 @@ export const nativeFileSystem: FileSystem = {
   },
 
   hasFile: async (path) => resolveFile(path).exists,
-  moveFile: async (sourcePath, targetPath) => resolveFile(sourcePath).move(prepareFile(targetPath)),
+  async moveFile(sourcePath, targetPath) {
+    await resolveFile(sourcePath).move(prepareFile(targetPath));
+    applyBackupExclusion(targetPath);
+  },
 
   async deletePath(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    const { exists, isDirectory } = Paths.info(resolveUri(path));
     if (exists) (isDirectory ? resolveDirectory(path) : resolveFile(path)).delete();
   },
 
