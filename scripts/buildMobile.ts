@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } f
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import { checkPermissions } from './checkPermissions';
 import { runExpo } from './runExpo';
 
 const BUNDLE_DIRECTORY = 'build/mobile';
@@ -47,7 +48,8 @@ function generateNativeProjects(): void {
     }
     symlinkSync(resolve('node_modules'), join(directory, 'node_modules'));
     runExpo(directory, 'prebuild', '--no-install');
-    console.log('Generated the iOS and Android projects');
+    checkPermissions(directory);
+    console.log('Generated the iOS and Android projects, with the expected permissions and no background mode');
   } finally {
     rmSync(directory, { recursive: true, force: true });
   }
