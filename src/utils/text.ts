@@ -61,16 +61,25 @@ export function foldCase(text: string): string {
   return text.normalize('NFC').toUpperCase().toLowerCase();
 }
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+/** ASCII text skips Unicode normalization, which dominates the cost of a search. */
+function foldAccents(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
+  return foldCase(text.normalize('NFKC'))
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+/** A search passes the same query for every item. */
+let lastSearch = { query: '', words: [''] };
+
 /** Tests whether `text` contains every word of `query`, ignoring case and accents. */
 export function matchesQuery(text: string, query: string): boolean {
-  const foldAccents = (value: string) =>
-    foldCase(value)
-      .normalize('NFKD')
-      .replace(/[\u0300-\u036f]/g, '');
+  if (query === '') return true;
+  if (query !== lastSearch.query) lastSearch = { query, words: foldAccents(query).split(/\s+/) };
   const foldedText = foldAccents(text);
-  return foldAccents(query)
-    .split(/\s+/)
-    .every((word) => foldedText.includes(word));
+  return lastSearch.words.every((word) => foldedText.includes(word));
 }
 
 /** Orders `kick 2` before `Kick 10`. */

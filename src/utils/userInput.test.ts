@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { createNameDeduplicator, isContainedPath, sanitizeFileName } from './fileNames';
-import { compareNaturally, parseDecimal } from './text';
+import { compareNaturally, matchesQuery, parseDecimal } from './text';
 
 test('parseDecimal reads numbers as people type them and rejects the rest', () => {
   for (const text of ['93.7', '93,7', ' 93.70 ', '+93.7', '93.7 BPM', '９３．７', '\u00a093,7bpm'])
@@ -42,6 +42,13 @@ test('isContainedPath rejects absolute and ascending paths', () => {
   assert.deepEqual(['a/b..c.wav', '../a', 'a/../../b', 'a\\..\\b', '/a', 'C:a'].filter(isContainedPath), [
     'a/b..c.wav',
   ]);
+});
+
+test('matchesQuery finds every word in any order, ignoring case, accents and character width', () => {
+  const names = ['Café Kick', 'Cafe\u0301 kick 2', 'ＣＡＦＥ KICK', 'cafe kick', 'Cafe snare', '太鼓'];
+  const searchNames = (query) => names.filter((name) => matchesQuery(name, query));
+  for (const query of ['kick cafe', ' CAFÉ\u00a0ki ']) assert.deepEqual(searchNames(query), names.slice(0, 4));
+  assert.deepEqual(['', ' ', '鼓', 'kick snare'].map(searchNames), [names, names, ['太鼓'], []]);
 });
 
 test('compareNaturally orders numbers by value', () => {
