@@ -10,17 +10,27 @@ const INPUT_PATH = 'assets/starter-kit/clap.wav';
 
 test('an imported sound exports unchanged, and a refusal exits 1 and writes nothing', (context) => {
   const directory = createTestDirectory(context);
-  const runExport = () => runCli('export', `${directory}/project`, `${directory}/output`, '{"toBar":1}');
+  const runExport = (options = '{"toBar":1,"bitrate":null}') =>
+    runCli('export', `${directory}/project`, `${directory}/output`, options);
   assert.equal(runCli('import', INPUT_PATH, `${directory}/project`).status, 0);
   const refusal = runExport();
   assert.deepEqual([refusal.status, existsSync(`${directory}/output`)], [1, false]);
   assert.match(refusal.stderr, /nothing to hear/);
+  assert.match(runExport('{toBar:1}').stderr, /^optionsJson is not valid JSON/);
 
   const manifestPath = `${directory}/project/manifest.json`;
   const manifest = JSON.parse(readFileSync(manifestPath, 'utf8'));
   manifest.noteEvents.push(
-    createNote({ trackId: manifest.tracks[0].id, tick: 0, padIndex: 0, velocity: 127, durationTicks: 1 }),
+    createNote({
+      trackId: manifest.tracks[0].id,
+      tick: 0,
+      padIndex: 0,
+      velocity: 127,
+      durationTicks: 1,
+      bypassSwing: null,
+    }),
   );
+  manifest.project.sections = manifest.kits[0].pads[0].name = null;
   writeFileSync(manifestPath, `\ufeff${JSON.stringify(manifest)}`);
   const outputPath = runExport().stdout.trim();
   const expected = decodeStereo(readFileSync(INPUT_PATH)).right;

@@ -2,6 +2,17 @@ import type { z } from 'zod';
 
 import { UserError } from '@/src/utils/errors';
 
+/** Parses JSON from another program, which may write an absent optional field as null. Throws a `UserError`. */
+export function parseExternalJson(text: string, code: string, message: string): unknown {
+  // A reviver slows the parser down, and the notes that the app writes contain no null.
+  const omitNulls = text.includes('null') ? (_key: string, value: unknown) => value ?? undefined : undefined;
+  try {
+    return JSON.parse(text.trim(), omitNulls);
+  } catch (cause) {
+    throw new UserError(code, message, { cause });
+  }
+}
+
 /** Parses `value`, or throws a `UserError` made of `messagePrefix` and the path and message of the first issue. */
 export function parseOrRefuse<Output>(
   schema: z.ZodType<Output>,

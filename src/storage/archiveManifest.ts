@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { archiveManifestSchema, type ArchiveManifest } from '@/src/model/archive';
 import { noteEventSchema, type NoteEvent } from '@/src/model/project';
-import { parseOrRefuse } from '@/src/model/validation';
+import { parseExternalJson, parseOrRefuse } from '@/src/model/validation';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { UserError } from '@/src/utils/errors';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
@@ -19,12 +19,11 @@ const NOTE_LIST_START = /"noteEvents"\s*:\s*\[/;
 const noteBatchSchema = z.object({ noteEvents: z.array(noteEventSchema) });
 
 function parseJson<Output>(schema: z.ZodType<Output>, text: string): Output {
-  let json: unknown;
-  try {
-    json = JSON.parse(text.trim());
-  } catch (cause) {
-    throw new UserError('damaged-archive', `${DAMAGED_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`, { cause });
-  }
+  const json = parseExternalJson(
+    text,
+    'damaged-archive',
+    `${DAMAGED_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`,
+  );
   return parseOrRefuse(schema, json, 'damaged-archive', DAMAGED_MESSAGE);
 }
 
