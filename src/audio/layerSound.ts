@@ -10,6 +10,8 @@ export interface LoopRegion {
   introStartFrame: number;
   startFrame: number;
   endFrame: number;
+  /** The length of one cycle. It is fractional if the sample's rate differs from that of the first layer. */
+  periodFrames: number;
 }
 
 /** Describes the audio buffer that a layer plays. Equal `key`s mean equal content. */
@@ -73,7 +75,13 @@ function getLoopRegion(pad: Pad, layer: Layer, sample: Sample, firstSampleRate: 
   if (endFrame - startFrame < Math.max(2, Math.floor((MIN_LOOP_FRAMES * sample.sampleRate) / firstSampleRate)))
     return null;
   const introStartFrame = pad.loopMode === 'reverse' ? startFrame : Math.min(layer.offsetSamples, startFrame);
-  return { mode: pad.loopMode, introStartFrame, startFrame, endFrame };
+  const getPeriodFrames = (loopFrames: number) => (pad.loopMode === 'alternate' ? 2 * loopFrames - 2 : loopFrames);
+  const layerRatio = sample.sampleRate / firstSampleRate;
+  const isClamped = Math.round(pad.loopEnd * layerRatio) > sample.frames;
+  const periodFrames = isClamped
+    ? getPeriodFrames(endFrame - startFrame)
+    : getPeriodFrames(pad.loopEnd - pad.loopStart) * layerRatio;
+  return { mode: pad.loopMode, introStartFrame, startFrame, endFrame, periodFrames };
 }
 
 function resolvePlayback(layer: Layer, sample: Sample, loopRegion: LoopRegion | null, sampleRate: number) {
@@ -88,8 +96,8 @@ function resolvePlayback(layer: Layer, sample: Sample, loopRegion: LoopRegion | 
       correctionCents: 0,
     };
   }
-  const { mode, introStartFrame, startFrame, endFrame } = loopRegion;
-  const exactCycleFrames = (mode === 'alternate' ? 2 * (endFrame - startFrame) - 2 : endFrame - startFrame) * rateRatio;
+  const { mode, introStartFrame, startFrame, endFrame, periodFrames } = loopRegion;
+  const exactCycleFrames = periodFrames * rateRatio;
   const cycleFrames = Math.max(1, Math.round(exactCycleFrames));
   // Rounding the converted cycle to whole frames changes its pitch; detuning by the same ratio restores it.
   const errorCents = CENTS_PER_OCTAVE * Math.log2(cycleFrames / exactCycleFrames);
@@ -97,7 +105,9 @@ function resolvePlayback(layer: Layer, sample: Sample, loopRegion: LoopRegion | 
   const startsAtOffset = mode !== 'reverse' && layer.offsetSamples < endFrame;
   return {
     buffer: { key, sample, sampleRate, frameCount: loopStartFrame + cycleFrames, loopRegion, loopStartFrame },
-    offsetFrame: startsAtOffset ? Math.floor((layer.offsetSamples - introStartFrame) * rateRatio) : 0,
+    offsetFrame: startsAtOffset
+      ? Math.min(loopStartFrame + cycleFrames - 1, Math.floor((layer.offsetSamples - introStartFrame) * rateRatio))
+      : 0,
     correctionCents: Math.abs(errorCents) < MIN_LOOP_CORRECTION_CENTS ? 0 : errorCents,
   };
 }

@@ -242,3 +242,12 @@ for (const loopMode of ['forward', 'alternate']) {
     assertClose(left[48_000 + (loopMode === 'forward' ? 84_000 : 168_000)], 0.25, 1e-4);
   });
 }
+
+test('a layer of another sample rate loops at the pitch of the first layer', async () => {
+  const layers = [
+    { audio: createSine(1000, 4800), velMax: 1 },
+    { audio: createSine(1000, 2205, 22050), sampleRate: 22050 },
+  ];
+  const { left } = await renderPad({ layers, loopMode: 'forward', loopStart: 490, loopEnd: 538 });
+  assertClose(measureFrequency(left.subarray(1000, 90_000)), 1000, 0.06);
+});

@@ -35,8 +35,8 @@ export async function buildSong(library, { sampleRate = 48000, pads, ...descript
   const builtPads = [];
   for (const [index, { audio, layers = [{ audio }], filter, lfo, ...fields }] of pads.entries()) {
     const pad = createEmptyPad(index);
-    for (const { audio: layerAudio, ...layerFields } of layers) {
-      const sample = await addTestSample(library, layerAudio, sampleRate, `Sound ${index + 1}`);
+    for (const { audio: layerAudio, sampleRate: layerRate = sampleRate, ...layerFields } of layers) {
+      const sample = await addTestSample(library, layerAudio, layerRate, `Sound ${index + 1}`);
       pad.loopEnd ||= sample.frames;
       pad.layers.push({ ...createLayer(sample.id), ...layerFields });
     }
