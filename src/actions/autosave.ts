@@ -1,7 +1,6 @@
 import type { Song } from '@/src/model/song';
 import type { ProjectRepository } from '@/src/storage/projectRepository';
 import { createStore, type ReadableStore } from '@/src/utils/store';
-import { createSerialQueue } from '@/src/utils/tasks';
 
 /** The timer is not restarted by further edits, so continuous editing is also saved at this interval. */
 const SAVE_DELAY_MS = 400;
@@ -11,31 +10,41 @@ export interface Autosave {
   error: ReadableStore<unknown>;
   /** Saves pending changes now. Resolves with false if that fails. */
   flushChanges(): Promise<boolean>;
+  /** Saves pending changes and ignores later edits, which would overwrite a reopened project or restore a deleted one. */
+  close(): Promise<boolean>;
 }
 
 export function startAutosave(songStore: ReadableStore<Song>, projects: ProjectRepository): Autosave {
   const error = createStore<unknown>(null);
-  const enqueueSave = createSerialQueue();
-  let savedSong = songStore.getState();
+  /** The song of `lastSave`, or null if that save has failed. */
+  let submittedSong: Song | null = songStore.getState();
+  let lastSave = Promise.resolve(true);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function saveChanges(): Promise<boolean> {
-    clearTimeout(timer);
-    timer = undefined;
-    const song = songStore.getState();
+  async function saveSong(song: Song): Promise<boolean> {
+    submittedSong = song;
     try {
-      if (song !== savedSong)
-        await projects.saveSong({ ...song, project: { ...song.project, updatedAt: new Date().toISOString() } });
-      savedSong = song;
+      await projects.saveSong({ ...song, project: { ...song.project, updatedAt: new Date().toISOString() } });
       error.setState(null);
       return true;
     } catch (cause) {
+      if (submittedSong === song) submittedSong = null;
       error.setState(cause);
       return false;
     }
   }
 
-  const flushChanges = () => enqueueSave(saveChanges);
-  songStore.subscribe(() => (timer ??= setTimeout(flushChanges, SAVE_DELAY_MS)));
-  return { error, flushChanges };
+  /** Submits the song synchronously, so that a later `loadSong` is queued behind its save. */
+  function flushChanges(): Promise<boolean> {
+    clearTimeout(timer);
+    timer = undefined;
+    if (songStore.getState() !== submittedSong) lastSave = saveSong(songStore.getState());
+    return lastSave;
+  }
+
+  // Waiting for `lastSave` keeps saves from piling up on slow storage.
+  const unsubscribe = songStore.subscribe(
+    () => (timer ??= setTimeout(() => lastSave.then(flushChanges), SAVE_DELAY_MS)),
+  );
+  return { error, flushChanges, close: () => flushChanges().finally(unsubscribe) };
 }

@@ -22,7 +22,7 @@ type ReleasePad = () => void;
 /** Sounds a pad of the kit of `track` now, and records it if the transport is recording. Returns its note-off. */
 export type PadTrigger = (track: Track, padIndex: number, velocity: number) => ReleasePad;
 
-interface PerformerOptions {
+interface PadTriggerOptions {
   song: EditHistory<Song>;
   engine: LiveEngine;
   transport: Transport;
@@ -30,7 +30,7 @@ interface PerformerOptions {
   onError(error: unknown): void;
 }
 
-export function createPadTrigger({ song, engine, transport, settings, onError }: PerformerOptions): PadTrigger {
+export function createPadTrigger({ song, engine, transport, settings, onError }: PadTriggerOptions): PadTrigger {
   const heldNoteReleases = new Set<ReleasePad>();
   let wasRecording = false;
 

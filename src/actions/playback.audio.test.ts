@@ -183,6 +183,37 @@ for (const [name, initialFields, getChanges, expectedRms] of LIVE_SWEEPS) {
   });
 }
 
+for (const [changes, expectedLevel] of [
+  [{ level: 0.5 }, 0.125],
+  [{ pan: -1 }, 0.25 * Math.SQRT2],
+]) {
+  test(`${JSON.stringify(changes)} reaches a voice that waits to start, from its first frame`, async () => {
+    const { left } = await recordSong(
+      { pads: [{ audio: createConstant(0.25, 1000) }], tracks: [{ notes: [0] }] },
+      { frameCount: 8 * STEP_FRAMES, actions: { 0: startPlayback, [STEP_FRAMES]: editPad(changes) } },
+    );
+    assert.deepEqual(findOnsets(left), [START_FRAME]);
+    assertConstant(left.subarray(START_FRAME, START_FRAME + 1000), expectedLevel, 1e-6);
+  });
+}
+
+test('a hit before its sound has loaded is silent, and the next hit sounds', async () => {
+  const library = await createTestLibrary();
+  const [{ pads }] = (await buildSong(library, { pads: [impulsePad] })).kits;
+  const { left } = await recordLiveOutput(library, await buildSong(library, { pads: [impulsePad] }), {
+    frameCount: 4 * STEP_FRAMES,
+    actions: {
+      async 0(editor) {
+        editPad({ layers: pads[0].layers })(editor);
+        hitPad(editor);
+        await waitUntilLoaded(editor);
+      },
+      [2 * STEP_FRAMES]: hitPad,
+    },
+  });
+  assert.deepEqual(findOnsets(left), [2 * STEP_FRAMES]);
+});
+
 test('a mono pad cuts off its previous hit, and a poly pad overlaps it', async () => {
   for (const [voiceMode, expectedLevel] of [
     ['mono', 0.2],

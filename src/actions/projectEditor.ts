@@ -105,7 +105,7 @@ export async function openProjectEditor(
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       transport.stopPlayback();
-      await Promise.all([autosave.flushChanges(), engine.close()]);
+      await Promise.all([autosave.close(), engine.close()]);
     },
   };
 }

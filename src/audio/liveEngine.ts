@@ -1,3 +1,4 @@
+import { getSampleIds } from '@/src/model/kit';
 import type { Pad } from '@/src/model/pad';
 import { getProjectSampleRate, type Song } from '@/src/model/song';
 import type { EngineNode, LiveContext } from '@/src/platform/audioBackend';
@@ -62,12 +63,16 @@ export function createLiveEngine(
   let output = createOutput();
   let isSessionActive = false;
   let latestLoadId = 0;
+  /** A context reports `running` until its `close` has completed. */
+  let closingContext: LiveContext | null = null;
+  let sampleRateChange = Promise.resolve();
 
   function getLayerSounds(pad: Pad): (LayerSound | null)[] {
     const sounds =
       soundsByPad.get(pad) ??
       resolveLayerSounds(pad, { samples: getSamples(), sampleRate: output.context.sampleRate, bpm: song.project.bpm });
-    soundsByPad.set(pad, sounds);
+    // The manifest of a missing sample may still be read by `loadSounds`.
+    if (!sounds.includes(null)) soundsByPad.set(pad, sounds);
     return sounds;
   }
 
@@ -90,13 +95,16 @@ export function createLiveEngine(
     };
   }
 
-  const getRunningOutput = () => (isSessionActive && output.context.state === 'running' ? output : null);
+  const getRunningOutput = () =>
+    isSessionActive && output.context !== closingContext && output.context.state === 'running' ? output : null;
 
   async function resumeOutput(): Promise<LiveOutput> {
     if (getRunningOutput()) return output;
     await audioSession.activatePlayback();
     isSessionActive = true;
     await enqueueContextChange(async () => output.context.state === 'closed' || output.context.resume());
+    // A change that was queued meanwhile replaces `output`.
+    await Promise.allSettled([sampleRateChange]);
     return output;
   }
 
@@ -104,10 +112,10 @@ export function createLiveEngine(
   async function matchProjectSampleRate(): Promise<void> {
     const sampleRate = getProjectSampleRate(song.kits, getSamples());
     if (sampleRate === requestedSampleRate || processListeners.size > 0) return;
-    const previousContext = output.context;
+    closingContext = output.context;
     requestedSampleRate = sampleRate;
     // The phone has one audio driver, which the previous context must release first.
-    await previousContext.close();
+    await closingContext.close().finally(() => (closingContext = null));
     output = createOutput();
     soundsByPad = new WeakMap();
     if (isSessionActive) await output.context.resume();
@@ -117,7 +125,10 @@ export function createLiveEngine(
     const loadId = ++latestLoadId;
     let error: unknown = null;
     try {
-      await enqueueContextChange(matchProjectSampleRate);
+      await library.samples.loadItems(getSampleIds(song.kits));
+      if (loadId !== latestLoadId) return;
+      sampleRateChange = enqueueContextChange(matchProjectSampleRate);
+      await sampleRateChange;
       if (loadId !== latestLoadId) return;
       const specs = song.kits.flatMap((kit) =>
         kit.pads.flatMap((pad) => getLayerSounds(pad).flatMap((sound) => sound?.buffer ?? [])),

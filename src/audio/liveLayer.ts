@@ -65,7 +65,7 @@ export function createLiveLayer(context: EngineContext, options: LiveLayerOption
       }
       sound = next.sound;
       graph.rampParameters(sound, gain, startFrame, endFrame);
-      if (position.bufferFrame < sound.buffer.frameCount) {
+      if (position.bufferFrame < sound.buffer.frameCount || soundEndFrame === Infinity) {
         const remainingEndFrame = positionFrame + getMaxFrameCount({ ...sound, offsetFrame: position.bufferFrame });
         // `position` ignores a pitch LFO, so a finite bound is never lowered.
         soundEndFrame = Number.isFinite(soundEndFrame) ? Math.max(soundEndFrame, remainingEndFrame) : remainingEndFrame;

@@ -9,7 +9,7 @@ import { COMMAND_LEAD_FRAMES, convertFrameToTime, getCurrentFrame } from './cont
 import { createLiveLayer, type LiveLayer, type LoadedSound } from './liveLayer';
 import type { PadGraph } from './padGraph';
 
-export const MAX_POLYPHONY = 96;
+const MAX_POLYPHONY = 96;
 const PARAMETER_RAMP_MS = 15;
 
 /** The voices that sound on a live context. Frames are context frames. */

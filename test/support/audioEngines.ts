@@ -36,6 +36,14 @@ function loadPhoneEngine() {
   };
 }
 
+/** Returns a view of `context` in which the members of `overrides` take precedence. */
+export function overrideMembers(context, overrides) {
+  return new Proxy(context, {
+    get: (target, name) =>
+      overrides[name] ?? (typeof target[name] === 'function' ? target[name].bind(target) : target[name]),
+  });
+}
+
 /** node-web-audio-api has no manual clock, so an offline context that suspends at each step acts as the live context. */
 function loadNodeEngine() {
   return {
@@ -43,10 +51,7 @@ function loadNodeEngine() {
     createManualContext(frameCount, sampleRate) {
       const offlineContext = nodeAudioBackend.createOfflineContext(frameCount, sampleRate);
       const overrides = { state: 'running', resume: async () => undefined, close: async () => undefined };
-      const context = new Proxy(offlineContext, {
-        get: (target, name) =>
-          overrides[name] ?? (typeof target[name] === 'function' ? target[name].bind(target) : target[name]),
-      });
+      const context = overrideMembers(offlineContext, overrides);
       async function renderSteps(stepFrames, handleStep) {
         const steps = [];
         for (let frame = stepFrames; frame < frameCount - RENDER_QUANTUM_FRAMES; frame += stepFrames) {
