@@ -8,8 +8,7 @@ import { createEqualCuts, getSliceRanges } from '@/src/dsp/slices';
 import { createKit } from '@/src/model/kit';
 import { createSamplePad, getPadLabel } from '@/src/model/pad';
 import { sumBy } from '@/src/utils/math';
-import { createTestLibrary, forEachWriteFault } from '@/test/support/library';
-import { readSampleChannels } from '@/test/support/sampleChannels';
+import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 import { createNoise } from '@/test/support/signals';
 import { addTestSample } from '@/test/support/songs';
 
@@ -77,7 +76,7 @@ test('cancelling deletes the slices that were already stored', async () => {
   assert.equal(library.samples.getState().items.size, 1);
 });
 
-test('a kill or a full disk leaves the original and only complete slices', async () => {
+test('a kill or a full disk leaves the original and all slices or none', async () => {
   const { library, request } = await createFixture(2, 0);
   await forEachWriteFault(
     library.fileSystem,
@@ -85,7 +84,7 @@ test('a kill or a full disk leaves the original and only complete slices', async
     async (relaunched, hasSucceeded) => {
       const { items, damagedIds } = relaunched.samples.getState();
       assert.deepEqual(damagedIds, []);
-      assert.ok(!hasSucceeded || items.size === 3);
+      assert.equal(items.size, hasSucceeded ? 3 : 1);
       assert.deepEqual(await readSampleChannels(relaunched, request.sample.id), [noise]);
       for (const { id, frames } of items.values())
         assert.equal((await readSampleChannels(relaunched, id))[0].length, frames);

@@ -35,7 +35,7 @@ async function storeFile(library, name, bytes) {
 async function importBytes(name, bytes) {
   const library = await createTestLibrary();
   const sample = await importAudioFile(library, await storeFile(library, name, bytes));
-  return { sample, channels: await readSampleChannels(library, sample) };
+  return { sample, channels: await readSampleChannels(library, sample.id) };
 }
 
 for (const [description, sampleRate, ...options] of [
@@ -116,7 +116,7 @@ test('a write fault leaves a complete sample or none', async () => {
     async (library, hasSucceeded) => {
       const samples = [...library.samples.getState().items.values()];
       assert.ok(hasSucceeded ? samples.length === 1 : samples.length <= 1);
-      for (const sample of samples) assert.equal((await readSampleChannels(library, sample))[0].length, 44100);
+      for (const sample of samples) assert.equal((await readSampleChannels(library, sample.id))[0].length, 44100);
     },
   );
 });

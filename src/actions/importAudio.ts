@@ -4,11 +4,13 @@ import type { FilePicker, PickedFile } from '@/src/platform/fileExchange';
 import { withAudioFile } from '@/src/storage/audioFiles';
 import { decodeAudioFile } from '@/src/storage/decodeAudioFile';
 import { withTemporaryPath } from '@/src/storage/files';
+import { createImportJournal } from '@/src/storage/importJournal';
 import type { Library } from '@/src/storage/library';
 import type { SampleFields } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 import { splitExtension } from '@/src/utils/fileNames';
 import type { TaskOptions } from '@/src/utils/tasks';
+import { createUuid } from '@/src/utils/uuid';
 
 /**
  * Stores the sound of `file` as a new sample, by default named after the file and with the source `imported`. WAV and
@@ -46,14 +48,19 @@ export function withPickedFiles<Result>(
   });
 }
 
-/** Runs `operation` on a view of `library` whose new samples are deleted again if the operation fails or is cancelled. */
+/**
+ * Runs `operation` on a view of `library` whose new samples are deleted again if the operation fails or is cancelled.
+ * If the process is killed, the next launch deletes those that no kit or project uses.
+ */
 export async function withSampleRollback<Result>(
   library: Library,
   operation: (library: Library) => Promise<Result>,
 ): Promise<Result> {
   const createdIds: string[] = [];
-  const createSample: Library['samples']['createSample'] = async (...parameters) => {
-    const sample = await library.samples.createSample(...parameters);
+  const journal = createImportJournal(library.fileSystem);
+  const createSample: Library['samples']['createSample'] = async (fields, audio, task, id = createUuid()) => {
+    await journal.addSampleId(id);
+    const sample = await library.samples.createSample(fields, audio, task, id);
     createdIds.push(sample.id);
     return sample;
   };
@@ -62,5 +69,7 @@ export async function withSampleRollback<Result>(
   } catch (error) {
     for (const id of createdIds) await library.samples.deleteItem(id);
     throw error;
+  } finally {
+    await journal.deleteJournal();
   }
 }

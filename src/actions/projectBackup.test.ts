@@ -132,6 +132,8 @@ test('a write fault during backup or restore leaves only complete projects', asy
     async ({ projects, samples }, hasSucceeded) => {
       const { items, damagedIds } = projects.getState();
       assert.ok(damagedIds.length === 0 && items.has(song.project.id) && (!hasSucceeded || items.size === 2));
+      const usedIds = [...items.values()].flatMap((summary) => summary.sampleIds);
+      assert.deepEqual(new Set(samples.getState().items.keys()), new Set(usedIds));
       for (const [id, { sampleIds }] of items) {
         assert.deepEqual((await projects.loadSong(id)).notesByTrackId, song.notesByTrackId);
         assert.ok(samples.getState().items.has(sampleIds[0]));

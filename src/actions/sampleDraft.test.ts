@@ -7,8 +7,7 @@ import { createMemorySource } from '@/src/dsp/pcm';
 import { measurePeak } from '@/src/dsp/peaks';
 import { applySampleEdit } from '@/src/dsp/sampleEdit';
 import { convertGainToDecibels } from '@/src/utils/math';
-import { createTestLibrary, forEachWriteFault } from '@/test/support/library';
-import { readSampleChannels } from '@/test/support/sampleChannels';
+import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createNoise, createSine, LSB_24 } from '@/test/support/signals';
 import { addTestSample } from '@/test/support/songs';
 

@@ -13,7 +13,7 @@ const BASS = { muteGroup: 2, voiceMode: 'mono' } as const;
 const KEYS = { muteGroup: 3, voiceMode: 'mono' } as const;
 
 /** The bundled sounds in pad order, by asset name. scripts/generateStarterKit.ts synthesizes them. */
-export const STARTER_PADS = {
+const STARTER_PADS = {
   kick: { name: 'Kick', level: 0.8 },
   snare: { name: 'Snare', level: 0.65 },
   closedHat: { name: 'Closed Hat', level: 0.35, pan: 0.15, ...HAT },
@@ -46,6 +46,7 @@ export function installStarterKit(
     await library.kits.loadItems([STARTER_KIT_ID]);
     const installedKit = library.kits.getState().items.get(STARTER_KIT_ID);
     if (installedKit) return installedKit;
+    if (library.kits.getState().damagedIds.includes(STARTER_KIT_ID)) await library.kits.deleteItem(STARTER_KIT_ID);
 
     const files = await Promise.all(STARTER_SOUND_IDS.map(readSound));
     return withSampleRollback(library, async ({ samples, kits }) => {

@@ -39,7 +39,7 @@ function createFixture(library, thresholdGain = null) {
 }
 
 async function assertStoredAudio(library, sample, expectedChannels) {
-  const channels = await readSampleChannels(library, sample);
+  const channels = await readSampleChannels(library, sample.id);
   assert.deepEqual([sample.channels, sample.frames], [expectedChannels.length, expectedChannels[0].length]);
   expectedChannels.forEach((expected, index) => assertSignalsClose(channels[index], expected, LSB_24));
   assertSignalsClose(
@@ -209,7 +209,11 @@ test('a fault at any write step keeps every frame that reached the disk', async 
       assert.ok(samples.length <= 1 && (samples[0]?.frames ?? 0) >= writtenFrameCount);
       assert.deepEqual(await library.fileSystem.listDirectory('takes'), []);
       for (const sample of samples) {
-        assertSignalsClose((await readSampleChannels(library, sample))[0], signal.subarray(0, sample.frames), LSB_24);
+        assertSignalsClose(
+          (await readSampleChannels(library, sample.id))[0],
+          signal.subarray(0, sample.frames),
+          LSB_24,
+        );
         assert.equal(
           (await library.samples.readPeaks(sample.id)).length,
           Math.ceil(sample.frames / PEAK_BUCKET_FRAMES),

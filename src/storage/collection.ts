@@ -40,7 +40,7 @@ export async function openCollection<Item extends object>(
   const store = createStore<CollectionState<Item>>(createState());
 
   async function readItem(id: string): Promise<void> {
-    const result = await readManifest(fileSystem, getDirectory(id), schema);
+    const result = await readManifest(fileSystem, getDirectory(id), (json) => schema.parse(json));
     if (result.status === 'valid') items.set(id, result.manifest);
     else if (result.status === 'damaged') damagedIds.add(id);
     else await fileSystem.deletePath(getDirectory(id));

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { createNote, insertNote } from '@/src/sequencing/notes';
 import { updateProject } from '@/src/sequencing/songEdits';
+import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
 import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
 import { createNoise } from '@/test/support/signals';
 import { addTestSample, createTestSong } from '@/test/support/songs';
@@ -62,18 +63,60 @@ test('a save rewrites only the note pages that changed', async () => {
   const { projects, fileSystem } = await createStoredLibrary();
   const previousPaths = [...fileSystem.files.keys()];
   await projects.saveSong(newSong);
-  assert.deepEqual([fileSystem.files.size, previousPaths.filter((path) => fileSystem.files.has(path)).length], [4, 2]);
+  const newPaths = [...fileSystem.files.keys()].filter((path) => !previousPaths.includes(path));
+  assert.deepEqual(
+    newPaths.map((path) => path.includes('/notes/')),
+    [true, false],
+  );
 });
+
+test('a save that fails on a full disk leaves none of its pages', async () => {
+  const fileSystem = createFaultyFileSystem((await createStoredLibrary()).fileSystem);
+  const previousPaths = [...fileSystem.files.keys()];
+  const { projects } = await relaunchLibrary(fileSystem);
+  fileSystem.injectFault('diskFull', 2);
+  await assert.rejects(projects.saveSong(newSong), /ENOSPC/);
+  assert.deepEqual([...fileSystem.files.keys()], previousPaths);
+});
+
+const POWER_LOSS_EFFECTS = {
+  'empties every recent file': (files, path) => files.set(path, new Uint8Array(0)),
+  'zero-fills the recent note pages': (files, path) => path.includes('/notes/') && files.get(path).fill(0),
+  'drops the recent note pages': (files, path) => path.includes('/notes/') && files.delete(path),
+};
+
+for (const [description, damageFile] of Object.entries(POWER_LOSS_EFFECTS)) {
+  test(`a power loss that ${description} returns the project to a recent revision`, async (context) => {
+    let nowMs = Date.now();
+    context.mock.method(Date, 'now', () => nowMs);
+    const { projects, fileSystem } = await createStoredLibrary();
+    const createVersion = (tick) => insertNote(oldSong, { ...addedNote, tick });
+    const listManifestPaths = () => [...fileSystem.files.keys()].filter((path) => path.includes('/manifest.'));
+    let durablePaths;
+    // One save every 10 s. Those of the last 30 s have not been written back.
+    for (let saveIndex = 0; saveIndex <= 20; saveIndex++, nowMs += 10_000) {
+      await projects.saveSong(createVersion(saveIndex));
+      if (saveIndex === 17) durablePaths = new Set(fileSystem.files.keys());
+    }
+    assert.deepEqual([listManifestPaths().length, fileSystem.files.size], [3, 8]);
+    for (const path of [...fileSystem.files.keys()]) if (!durablePaths.has(path)) damageFile(fileSystem.files, path);
+
+    assert.deepEqual(await (await relaunchLibrary(fileSystem)).projects.loadSong(projectId), createVersion(15));
+    assert.equal(listManifestPaths().length, 2);
+  });
+}
 
 for (const text of ['{"schemaVersion":1,', '{"schemaVersion":2}']) {
   test(`the manifest ${text} is listed as damaged and never overwritten`, async () => {
     const { fileSystem } = await createStoredLibrary();
     const path = `projects/${projectId}/manifest.1.json`;
     await fileSystem.writeText(path, text);
+    const previousPaths = [...fileSystem.files.keys()];
     const { projects } = await relaunchLibrary(fileSystem);
     assert.deepEqual(projects.getState().damagedIds, [projectId]);
     await assert.rejects(projects.loadSong(projectId), { code: 'damaged-project' });
     await assert.rejects(projects.saveSong(newSong));
     assert.equal(await fileSystem.readText(path), text);
+    assert.ok(previousPaths.every((previousPath) => fileSystem.files.has(previousPath)));
   });
 }

@@ -3,6 +3,7 @@ import { kitSchema, type Kit } from '@/src/model/kit';
 import type { CoreServices } from '@/src/platform/services';
 
 import { openCollection, type Collection } from './collection';
+import { rollBackUnfinishedImports } from './importJournal';
 import { EXPORTS_DIRECTORY, KITS_DIRECTORY, TEMPORARY_DIRECTORY } from './paths';
 import { openProjectRepository, type ProjectRepository } from './projectRepository';
 import { openSampleRepository, type SampleRepository } from './sampleRepository';
@@ -16,15 +17,16 @@ export interface Library extends CoreServices {
   exportJobs: Collection<ExportJob>;
 }
 
-/** Deletes the temporary files of the previous launch and lists the stored entities without reading them. */
+/** Deletes the temporary files and unfinished imports of the previous launch, and lists the stored entities. */
 export async function openLibrary(services: CoreServices): Promise<Library> {
   const { fileSystem, audioBackend, audioDecoder, mp3Encoder, archiver } = services;
-  const [projects, kits, samples, exportJobs] = await Promise.all([
+  const [projects, kits, exportJobs] = await Promise.all([
     openProjectRepository(fileSystem),
     openCollection(fileSystem, KITS_DIRECTORY, kitSchema),
-    openSampleRepository(fileSystem),
     openCollection(fileSystem, EXPORTS_DIRECTORY, exportJobSchema),
     fileSystem.deletePath(TEMPORARY_DIRECTORY),
   ]);
+  await rollBackUnfinishedImports(fileSystem, projects, kits);
+  const samples = await openSampleRepository(fileSystem);
   return { fileSystem, audioBackend, audioDecoder, mp3Encoder, archiver, projects, kits, samples, exportJobs };
 }

@@ -5,6 +5,8 @@ import type { FileSystem } from '@/src/platform/fileSystem';
 import { yieldIfDue } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
+import { IncompleteRevisionError } from './manifests';
+
 /* Notes are stored in immutable files of limited size, so that a save writes only what changed, in short tasks. */
 
 const MAX_NOTES_PER_PAGE = 1000;
@@ -24,7 +26,10 @@ export async function readNotePages(
 ): Promise<NotePage[]> {
   const pages: NotePage[] = [];
   for (const id of pageIds) {
-    const text = await fileSystem.readText(`${directory}/${getPageFileName(id)}`);
+    const path = `${directory}/${getPageFileName(id)}`;
+    const text = await fileSystem.readText(path).catch(async (cause: unknown) => {
+      throw (await fileSystem.hasFile(path)) ? cause : new IncompleteRevisionError(`${path} does not exist`, { cause });
+    });
     pages.push({ id, notes: pageSchema.parse(JSON.parse(text)) });
     await yieldIfDue();
   }
@@ -58,9 +63,9 @@ export async function writeNotePages(
 export async function deleteUnreferencedPages(
   fileSystem: FileSystem,
   directory: string,
-  pages: readonly NotePage[],
+  referencedIds: readonly string[],
 ): Promise<void> {
-  const referencedNames = new Set(pages.map((page) => getPageFileName(page.id)));
+  const referencedNames = new Set(referencedIds.map(getPageFileName));
   for (const { name } of await fileSystem.listDirectory(directory)) {
     if (!referencedNames.has(name)) await fileSystem.deletePath(`${directory}/${name}`);
   }

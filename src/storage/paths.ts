@@ -7,6 +7,8 @@ export const EXPORTS_DIRECTORY = 'exports';
 export const DOWNLOADS_DIRECTORY = 'downloads';
 /** Recordings in progress. A file that is still here at launch becomes a sample. */
 export const TAKES_DIRECTORY = 'takes';
+/** Journals of the imports in progress. The unused samples that are still listed here at launch are deleted. */
+export const IMPORTS_DIRECTORY = 'imports';
 /** Deleted at every launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 

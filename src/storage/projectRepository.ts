@@ -5,11 +5,11 @@ import { projectSchema, trackSchema, type NoteEvent } from '@/src/model/project'
 import { getTrackNotes, hasValidKitReferences, type Song } from '@/src/model/song';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { createPatternOverview, findDensestRange, patternOverviewSchema } from '@/src/sequencing/patternOverview';
-import { UserError } from '@/src/utils/errors';
+import { reportUnexpectedError, UserError } from '@/src/utils/errors';
 import { createSerialQueue } from '@/src/utils/tasks';
 
 import { openCollection, type Collection } from './collection';
-import { readManifest } from './manifests';
+import { readAllRevisions, readManifest } from './manifests';
 import { deleteUnreferencedPages, readNotePages, writeNotePages, type NotePage } from './notePages';
 import { getNotesDirectory, getProjectDirectory, PROJECTS_DIRECTORY } from './paths';
 
@@ -20,8 +20,10 @@ const summarySchema = z.object({
   sampleIds: z.array(z.string()),
 });
 
+const pageListSchema = z.object({ notePageIds: z.array(z.guid()) });
+
 const manifestSchema = summarySchema
-  .extend({ kits: z.array(kitSchema), tracks: z.array(trackSchema).min(1), notePageIds: z.array(z.guid()) })
+  .extend({ kits: z.array(kitSchema), tracks: z.array(trackSchema).min(1), ...pageListSchema.shape })
   .refine(hasValidKitReferences, 'kitId must refer to an entry of kits');
 
 export type ProjectSummary = z.infer<typeof summarySchema>;
@@ -52,12 +54,15 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
     if (!items.has(projectId) && !damagedIds.includes(projectId)) {
       throw new UserError('missing-project', 'This project is no longer on this device.');
     }
-    const result = await readManifest(fileSystem, getProjectDirectory(projectId), manifestSchema);
-    if (result.status !== 'valid') throw createDamagedProjectError(result);
-    const { project, kits, tracks, notePageIds } = result.manifest;
-    const pages = await readNotePages(fileSystem, getNotesDirectory(projectId), notePageIds).catch((cause: unknown) => {
-      throw createDamagedProjectError(cause);
+    const result = await readManifest(fileSystem, getProjectDirectory(projectId), async (json) => {
+      const manifest = manifestSchema.parse(json);
+      return {
+        ...manifest,
+        pages: await readNotePages(fileSystem, getNotesDirectory(projectId), manifest.notePageIds),
+      };
     });
+    if (result.status !== 'valid') throw createDamagedProjectError(result);
+    const { project, kits, tracks, pages } = result.manifest;
     pageCache = { projectId, pages };
     const notesByTrackId: Record<string, NoteEvent[]> = {};
     for (const { notes } of pages) (notesByTrackId[notes[0].trackId] ??= []).push(...notes);
@@ -84,7 +89,13 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
     });
     await summaries.saveItem(project.id, manifest);
     pageCache = { projectId: project.id, pages };
-    await deleteUnreferencedPages(fileSystem, notesDirectory, pages);
+  }
+
+  /** Deletes the pages of deleted revisions and of failed saves. While any revision is unreadable, it deletes none. */
+  async function deleteUnusedPages(projectId: string): Promise<void> {
+    const revisions = await readAllRevisions(fileSystem, getProjectDirectory(projectId), pageListSchema);
+    const pageIds = revisions.flatMap((revision) => revision.notePageIds);
+    await deleteUnreferencedPages(fileSystem, getNotesDirectory(projectId), pageIds);
   }
 
   return {
@@ -92,7 +103,10 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
     subscribe: summaries.subscribe,
     loadAll: summaries.loadAll,
     loadSong: (projectId) => enqueueOperation(() => loadSong(projectId)),
-    saveSong: (song) => enqueueOperation(() => saveSong(song)),
+    saveSong: (song) =>
+      enqueueOperation(() =>
+        saveSong(song).finally(() => deleteUnusedPages(song.project.id).catch(reportUnexpectedError)),
+      ),
     deleteProject: (projectId) =>
       enqueueOperation(() => {
         pageCache = null;

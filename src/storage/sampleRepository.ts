@@ -30,7 +30,7 @@ export type SampleFields = Pick<Sample, 'name' | 'source' | 'parentId'>;
 /** The sample library. A sample's audio never changes; an edit creates a new sample. */
 export interface SampleRepository extends Collection<Sample> {
   /** Stores `audio` as a new sample. A failure or cancellation leaves nothing behind. */
-  createSample(fields: SampleFields, audio: PcmSource, task?: TaskOptions): Promise<Sample>;
+  createSample(fields: SampleFields, audio: PcmSource, task?: TaskOptions, id?: string): Promise<Sample>;
   /**
    * Makes the mono or stereo WAV file at `path` the sample `id` without copying it. The file is moved last, so after a
    * failure it is still at `path` and the call can be repeated. Passing `knownPeaks` avoids reading the audio.
@@ -105,11 +105,15 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     await collection.saveItem(sample.id, sample);
   }
 
-  async function createSample(fields: SampleFields, audio: PcmSource, task: TaskOptions = {}): Promise<Sample> {
+  async function createSample(
+    fields: SampleFields,
+    audio: PcmSource,
+    task: TaskOptions = {},
+    id = createUuid(),
+  ): Promise<Sample> {
     if (audio.frameCount > MAX_SAMPLE_SECONDS * audio.sampleRate)
       throw createAudioFileError('audio-too-long', fields.name);
     const source = downmixToStereo(audio);
-    const id = createUuid();
     const sample = describeSample(id, fields, source);
     const peaks = createPeakArray(source.frameCount);
     try {
@@ -137,6 +141,7 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     }));
     // The first read deletes the directory of an interrupted attempt, so it must precede the writes.
     await collection.loadItems([id]);
+    if (collection.getState().damagedIds.includes(id)) await collection.deleteItem(id);
     await saveMetadata(sample, peaks);
     await fileSystem.moveFile(path, sample.filePath);
     return sample;

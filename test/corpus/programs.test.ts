@@ -10,8 +10,8 @@ import { mpc1000File } from '@/src/formats/program/mpc1000Layout';
 import { decodeMpc2000File, encodeMpc2000File, mpc2000Body } from '@/src/formats/program/mpc2000Layout';
 import { openSnd } from '@/src/formats/program/openSnd';
 import { decodeRecord, encodeRecord } from '@/src/formats/program/records';
-import { addPickedFiles, createWavBytes, getSampleNamesByPad, readSampleChannels } from '@/test/support/kitFiles';
-import { createTestLibrary } from '@/test/support/library';
+import { addPickedFiles, createWavBytes, getSampleNamesByPad } from '@/test/support/kitFiles';
+import { createTestLibrary, readSampleChannels } from '@/test/support/library';
 import { assertSignalsClose, measureRms } from '@/test/support/signals';
 
 import { listCorpusEntries } from './corpus';

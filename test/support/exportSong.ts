@@ -17,7 +17,7 @@ export function createTestRenderer(library, memoryLimitBytes = undefined) {
 }
 
 /** Returns the job's file entries, each with its `bytes` and the decoded `left` and `right` channels. */
-export function decodeJobFiles(library, job) {
+function decodeJobFiles(library, job) {
   return Promise.all(
     job.files.map(async (file, index) => {
       const bytes = await readFileBytes(library.fileSystem, job.outputPaths[index]);

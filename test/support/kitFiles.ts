@@ -74,8 +74,3 @@ export function getSampleNamesByPad(library, kit) {
     kit.pads.filter((pad) => pad.layers.length > 0).map((pad) => [pad.index, pad.layers.map(getName)]),
   );
 }
-
-export function readSampleChannels({ samples }, sampleId) {
-  const sample = samples.getState().items.get(sampleId);
-  return samples.withAudio(sample, sample.sampleRate, (source) => source.readFrames(0, source.frameCount));
-}

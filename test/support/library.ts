@@ -42,7 +42,7 @@ export async function forEachWriteFault(initialFileSystem, operation, assertStat
     faultyFileSystem.injectFault(kind, stepIndex);
     const [{ status }] = await Promise.allSettled([operation(library)]);
     const relaunchedLibrary = await relaunchLibrary(fileSystem);
-    assert.deepEqual(await fileSystem.listDirectory('temporary'), []);
+    for (const directory of ['temporary', 'imports']) assert.deepEqual(await fileSystem.listDirectory(directory), []);
     await assertState(relaunchedLibrary, status === 'fulfilled');
     return { status, stepCount: faultyFileSystem.getStepCount() };
   }
@@ -55,6 +55,7 @@ export async function forEachWriteFault(initialFileSystem, operation, assertStat
   }
 }
 
-export function readSampleChannels(library, sample) {
-  return library.samples.withAudio(sample, sample.sampleRate, (source) => source.readFrames(0, source.frameCount));
+export function readSampleChannels({ samples }, sampleId) {
+  const sample = samples.getState().items.get(sampleId);
+  return samples.withAudio(sample, sample.sampleRate, (source) => source.readFrames(0, source.frameCount));
 }

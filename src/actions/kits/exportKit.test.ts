@@ -3,8 +3,8 @@ import { basename } from 'node:path';
 import { test } from 'node:test';
 
 import { HARDWARE_MODELS } from '@/src/formats/program/planKitExport';
-import { addPickedFiles, createWavBytes, readSampleChannels } from '@/test/support/kitFiles';
-import { createTestLibrary, forEachWriteFault } from '@/test/support/library';
+import { addPickedFiles, createWavBytes } from '@/test/support/kitFiles';
+import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createNoise, createSine, measureFrequency } from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 

@@ -5,14 +5,8 @@ import { getSampleIds } from '@/src/model/kit';
 import { writeFileBytes } from '@/src/storage/files';
 import { readImportReport } from '@/src/storage/importReports';
 import { transcodeAudio } from '@/test/support/decodeAudio';
-import {
-  addPickedFiles,
-  createWavBytes,
-  createZipBytes,
-  getSampleNamesByPad,
-  readSampleChannels,
-} from '@/test/support/kitFiles';
-import { createTestLibrary, forEachWriteFault } from '@/test/support/library';
+import { addPickedFiles, createWavBytes, createZipBytes, getSampleNamesByPad } from '@/test/support/kitFiles';
+import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 
 import { importKitDirectory, importKitFiles } from './importKits';
 
@@ -114,7 +108,7 @@ test('a pack without sounds and an endless directory are refused', async () => {
   assert.deepEqual(listStoredPaths(library), []);
 });
 
-test('a write fault leaves only complete kits, and a full disk leaves nothing', async () => {
+test('a write fault leaves only complete kits and their samples, and a full disk leaves nothing', async () => {
   const initialLibrary = await createTestLibrary();
   const files = addPickedFiles(initialLibrary, { 'A.zip': createZipBytes(createSounds(1)), 'rim.wav': SOUND });
   let isDiskFull = false;
@@ -127,7 +121,7 @@ test('a write fault leaves only complete kits, and a full disk leaves nothing', 
       }),
     async (library, hasSucceeded) => {
       const { items, damagedIds } = library.kits.getState();
-      assert.deepEqual(damagedIds, []);
+      assert.deepEqual([damagedIds, library.samples.getState().items.size], [[], items.size]);
       if (hasSucceeded) assert.equal(items.size, 2);
       else if (isDiskFull) assert.deepEqual(listStoredPaths(library), []);
       for (const kit of items.values()) {

@@ -7,9 +7,8 @@ import {
   createSndBytes,
   createWavBytes,
   getSampleNamesByPad,
-  readSampleChannels,
 } from '@/test/support/kitFiles';
-import { createTestLibrary } from '@/test/support/library';
+import { createTestLibrary, readSampleChannels } from '@/test/support/library';
 import { assertMutationsHandled } from '@/test/support/mutations';
 import { createNoise } from '@/test/support/signals';
 
