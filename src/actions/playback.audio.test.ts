@@ -44,6 +44,7 @@ const EQUIVALENCE_CASES = [
   ...['forward', 'reverse', 'alternate'].map((loopMode) => ({ loopMode, loopStart: 1000, loopEnd: 4321 })),
   ...['lowpass', 'highpass', 'bandpass'].map((type) => ({ filter: { ...filter, type } })),
   ...['pitch', 'cutoff', 'level'].map((target) => ({ filter, lfo: { target, rateHz: 5, depth: 0.4 } })),
+  { filter, lfo: { shape: 'square', target: 'cutoff', rateHz: 5, depth: 0.4 } },
   { playMode: 'gate', attackMs: 400, releaseMs: 300, pan: 0.5, tune: -3 },
   // node-web-audio-api misorders events after cancelAndHoldAtTime inside a ramp, so only the phone's engine chokes one.
   { voiceMode: 'mono', attackMs: isPhoneEngine ? 400 : 0 },

@@ -198,6 +198,17 @@ test('a full-depth cutoff LFO near the Nyquist frequency stays bounded', async (
   assert.ok(peak > 0.05 && peak < 0.6, `peak is ${peak}`);
 });
 
+for (const shape of ['square', 'saw', 'random']) {
+  test(`the steps of a full-depth ${shape} cutoff LFO do not make the filter overshoot`, async () => {
+    const { peak } = await renderPad({
+      audio: createSine(1000, 90_000, 48000, 0.1),
+      filter: { type: 'lowpass', cutoffHz: 320 },
+      lfo: { shape, target: 'cutoff', rateHz: 7, depth: 1 },
+    });
+    assertClose(peak, 0.1, 0.04);
+  });
+}
+
 const LOOP_FRAME_SEQUENCES = {
   forward: (index) => (index < 20 ? index : 20 + ((index - 20) % 30)),
   reverse: (index) => 49 - (index % 30),

@@ -26,6 +26,9 @@ export interface PadGraph {
 
 type ParameterValues = ReturnType<typeof getParameterValues>;
 
+const CUTOFF_SMOOTHING_HZ = 40;
+const CRITICALLY_DAMPED_Q = 0.5;
+
 const generatedBuffers = new Map<string, EngineBuffer>();
 
 function getGeneratedBuffer(
@@ -47,6 +50,18 @@ function getGeneratedBuffer(
 
 function getLfoBuffer(context: EngineContext, { shape, seed }: LfoParameters): EngineBuffer {
   return getGeneratedBuffer(context, `${shape}:${seed}`, 1, () => createLfoTable(shape, seed));
+}
+
+/** A biquad whose cutoff drops in one step overshoots by up to 28 dB, so these LFOs are smoothed. */
+export function hasCutoffSteps({ target, shape }: Pick<LfoParameters, 'target' | 'shape'>): boolean {
+  return target === 'cutoff' && shape !== 'sine' && shape !== 'triangle';
+}
+
+function createSmoothingFilter(context: EngineContext): EngineNode {
+  const filter = context.createBiquadFilter();
+  filter.frequency.value = CUTOFF_SMOOTHING_HZ;
+  filter.Q.value = convertGainToDecibels(CRITICALLY_DAMPED_Q);
+  return filter;
 }
 
 function getParameterValues({ buffer, detuneCents, pan, filter, lfo }: LayerSound, gain: number) {
@@ -146,7 +161,8 @@ export function createPadGraph(context: EngineContext, options: PadGraphOptions)
     const table = getLfoBuffer(context, sound.lfo);
     const oscillator = createSource(table, (position.lfoCycles * LFO_CYCLE_FRAMES) % table.length, 0);
     bindParam('lfoPlaybackRate', oscillator.playbackRate);
-    const amplitude = connectNodes(oscillator, context.createGain());
+    const modulator = hasCutoffSteps(sound.lfo) ? connectNodes(oscillator, createSmoothingFilter(context)) : oscillator;
+    const amplitude = connectNodes(modulator, context.createGain());
     bindParam('lfoAmplitude', amplitude.gain);
     connectNodes(amplitude, lfoDestination);
   }

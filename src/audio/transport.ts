@@ -8,6 +8,7 @@ import { createEmitter, createStore, patchState, type Emitter, type ReadableStor
 
 import { getCurrentFrame } from './contextTime';
 import type { LiveEngine, LiveOutput } from './liveEngine';
+import { hasCutoffSteps } from './padGraph';
 
 const LOOKAHEAD_MS = 200;
 /** Leaves time for the five batches that 64 fully processed voices on the first tick need. */
@@ -64,7 +65,8 @@ interface Run {
 
 /** Returns an upper bound of the control events that creating the nodes of `voice` sends to the audio thread. */
 function estimateEventCount({ pad }: Voice): number {
-  return 6 + pad.layers.length * (16 + (pad.filter.type === 'off' ? 0 : 22) + (pad.lfo.depth === 0 ? 0 : 18));
+  const lfoEventCount = pad.lfo.depth === 0 ? 0 : hasCutoffSteps(pad.lfo) ? 28 : 18;
+  return 6 + pad.layers.length * (16 + (pad.filter.type === 'off' ? 0 : 22) + lfoEventCount);
 }
 
 function getFrameFromNow({ context }: LiveOutput, offsetMs: number): number {
