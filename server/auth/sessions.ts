@@ -15,7 +15,7 @@ import { areSecretsEqual, hashSecret } from './secrets';
 
 const ACCESS_LIFETIME_MINUTES = 15;
 const SESSION_LIFETIME_DAYS = 180;
-/** For this long, repeating a refresh returns the same successor: its response may have been lost. */
+/** A refresh's response can be lost, so repeating it returns the same successor until this long after its first use. */
 const ROTATION_GRACE_MINUTES = 1;
 
 const getSigningKey = (context: ServerContext) => Buffer.from(hashSecret(context, 'access'), 'base64url');
@@ -32,13 +32,13 @@ function parseRefreshToken(context: ServerContext, refreshToken: string): { id: 
 }
 
 function createRotation(now: Date, generation: number) {
-  return { generation, rotatedAt: now, expiresAt: addDays(now, SESSION_LIFETIME_DAYS) };
+  return { generation, firstUsedAt: null, expiresAt: addDays(now, SESSION_LIFETIME_DAYS) };
 }
 
 async function issueTokens(context: ServerContext, session: typeof sessions.$inferSelect): Promise<Tokens> {
   const [user] = await context.database.select().from(users).where(eq(users.id, session.userId));
   if (!user) throw new HttpError('unauthorized');
-  const accessToken = await new SignJWT({ sid: session.id, email: user.email })
+  const accessToken = await new SignJWT({ sid: session.id, generation: session.generation, email: user.email })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(user.id)
     .setAudience(CLIENT_ID)
@@ -64,7 +64,8 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     .set(createRotation(now, token.generation + 1))
     .where(and(isActiveSession, eq(sessions.generation, token.generation)));
   const [session] = await context.database.select().from(sessions).where(isActiveSession);
-  if (session?.generation === token.generation + 1 && now < addMinutes(session.rotatedAt, ROTATION_GRACE_MINUTES)) {
+  const isSuccessor = session?.generation === token.generation + 1;
+  if (isSuccessor && now < addMinutes(session.firstUsedAt ?? now, ROTATION_GRACE_MINUTES)) {
     return issueTokens(context, session);
   }
   await revokeSession(context, refreshToken);
@@ -85,6 +86,13 @@ export async function authenticateRequest(context: ServerContext, request: Fasti
     currentDate: context.getCurrentDate(),
   }).catch((cause) => Promise.reject(new HttpError('unauthorized', { cause })));
   const { sid, sub } = accessClaimsSchema.parse(payload);
-  if ((await context.database.$count(sessions, eq(sessions.id, sid))) === 0) throw new HttpError('unauthorized');
+  const [session] = await context.database.select().from(sessions).where(eq(sessions.id, sid));
+  if (!session) throw new HttpError('unauthorized');
+  if (!session.firstUsedAt && session.generation === payload.generation) {
+    await context.database
+      .update(sessions)
+      .set({ firstUsedAt: context.getCurrentDate() })
+      .where(and(eq(sessions.id, sid), eq(sessions.generation, session.generation)));
+  }
   return sub;
 }

@@ -38,7 +38,8 @@ export const sessions = pgTable(
     userId: defineOwner(),
     /** The number of rotations of the refresh token. */
     generation: integer().notNull(),
-    rotatedAt: defineTimestamp(),
+    /** When an access token of this generation was first used, which proves that the client received it. */
+    firstUsedAt: timestamp({ withTimezone: true }),
     expiresAt: defineTimestamp(),
   },
   (table) => [index('sessions_user_index').on(table.userId)],

@@ -165,6 +165,15 @@ test('concurrent refreshes get one successor, and a later replay revokes the ses
   assert.equal(await getAccessStatus(server, successor), 401);
 });
 
+test('a refresh whose response was lost can be repeated a day later', async (context) => {
+  const server = await startServer(context);
+  const tokens = await signIn(server);
+  await refreshTokens(server, tokens);
+  assert.equal(await getAccessStatus(server, tokens), 200);
+  server.advanceClock(24 * 60);
+  assert.equal(await getAccessStatus(server, (await refreshTokens(server, tokens)).body), 200);
+});
+
 test('logout revokes one session and account deletion revokes all', async (context) => {
   const server = await startServer(context);
   const [first, second, third] = [await signIn(server), await signIn(server), await signIn(server)];
