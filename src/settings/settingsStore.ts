@@ -7,6 +7,13 @@ import { createStore, patchState, type ReadableStore } from '@/src/utils/store';
 const STORAGE_KEY = 'chopwax.settings';
 export const MAX_LATENCY_OFFSET_MS = 500;
 
+const samplerOptionsSchema = z.object({
+  sourceId: z.string().nullable().catch(null),
+  channelCount: z.literal([1, 2]).catch(1),
+  /** Null until a sampler option is changed. */
+  thresholdDecibels: z.int().negative().nullable().catch(null),
+});
+
 /** A missing or invalid value takes its default without affecting the others. */
 const settingsSchema = z.object({
   isMetronomeEnabled: z.boolean().catch(true),
@@ -14,6 +21,7 @@ const settingsSchema = z.object({
   isHapticsEnabled: z.boolean().catch(true),
   isFullLevel: z.boolean().catch(false),
   latencyOffsetMs: z.number().min(0).max(MAX_LATENCY_OFFSET_MS).catch(0),
+  samplerOptions: samplerOptionsSchema.catch(() => samplerOptionsSchema.parse({})),
   exportPreferences: exportPreferencesSchema.catch(() => exportPreferencesSchema.parse({ format: 'mp3' })),
 });
 

@@ -1,6 +1,7 @@
 import { measurePeak } from '@/src/dsp/peaks';
 import { createSine, measureFrequency } from '@/test/support/signals';
 
+import { expectAccessible } from './support/accessibility';
 import {
   clickButton,
   clickMenuItem,
@@ -111,6 +112,26 @@ test('records both channels from 100 ms before the threshold and shows clipping'
   expect(measureFrequency(left, sampleRate)).toBeCloseTo(440, 0);
   expect(measureFrequency(right, sampleRate)).toBeCloseTo(660, 0);
   expect(measurePeak(right)).toBeCloseTo(0.25, 2);
+});
+
+test('the channels and the threshold survive a relaunch', async ({ page }) => {
+  await openSampler(page);
+  await selectOption(page, 'Stereo');
+  await page.getByRole('slider', { name: 'Threshold' }).press('ArrowRight');
+  await expect(getButton(page, 'Arm')).toBeEnabled();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Stereo' })).toBeChecked();
+  await expect(page.getByRole('slider', { name: 'Threshold' })).toHaveAttribute('aria-valuetext', '−59 dB');
+  await expect(getButton(page, 'Arm')).toBeEnabled();
+  await expectAccessible(page);
+});
+
+test('opening the Sampler stops the beat and says so', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await createProject(page);
+  await clickButton(page, 'Play');
+  await selectTab(page, 'Sampler');
+  await expect(page.getByText('The beat stops while you sample')).toBeVisible();
 });
 
 test('warns before recording with under 200 MB free', async ({ page }) => {

@@ -39,7 +39,13 @@ export function SamplerControls({ session }: { session: SamplerSession }) {
 
   return (
     <View style={styles.controls}>
-      <SideButton icon="import" label="Import file" disabled={isBusy} onPress={importAndOpen} />
+      <SideButton
+        icon="import"
+        label="File or video"
+        aria-label="Import a file or video"
+        disabled={isBusy}
+        onPress={importAndOpen}
+      />
       <RecordButton session={session} />
       <SideButton
         icon="waveform"
@@ -56,10 +62,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    gap: 32,
+    gap: 24,
     paddingTop: 4,
     paddingBottom: 10,
   },
-  sideButton: { width: 80, alignItems: 'center', gap: 11 },
+  sideButton: { width: 96, alignItems: 'center', gap: 11 },
   circle: { width: 50, height: 50, borderRadius: 25 },
 });

@@ -10,17 +10,9 @@ import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
 import { getProjectSampleRate } from '@/src/model/song';
 import type { TakeResult } from '@/src/recording/recorder';
-import {
-  createSamplerSession,
-  MIN_INPUT_DECIBELS,
-  type SamplerOptions,
-  type SamplerSession,
-} from '@/src/recording/samplerSession';
+import { createSamplerSession, type SamplerSession } from '@/src/recording/samplerSession';
 import { getUserMessage, reportUnexpectedError } from '@/src/utils/errors';
-import { createStore } from '@/src/utils/store';
-
-/** Outlives the screen, which is unmounted between takes. */
-const options = createStore<SamplerOptions>({ sourceId: null, channelCount: 1, thresholdDecibels: MIN_INPUT_DECIBELS });
+import { useSamplerOptions } from './useSamplerOptions';
 
 function announceTake({ sample, reason, error }: TakeResult, isFocused: boolean): void {
   if (error !== null) {
@@ -39,6 +31,7 @@ export function useSamplerSession(): SamplerSession {
   const { library, services } = useApplication();
   const editor = useEditor();
   const getProjectPath = useProjectPath();
+  const options = useSamplerOptions();
   const isFocused = useRef(false);
 
   const onTakeEnd = useStableCallback((result: TakeResult) => {
@@ -55,12 +48,15 @@ export function useSamplerSession(): SamplerSession {
         onTakeEnd,
         getSampleRate: () => getProjectSampleRate(editor.song.getState().kits, library.samples.getState().items),
         suspendPlayback() {
-          if (editor.transport.getState().isPlaying) editor.transport.stopPlayback();
+          if (editor.transport.getState().isPlaying) {
+            editor.transport.stopPlayback();
+            showToast('The beat stops while you sample');
+          }
           editor.engine.interruptOutput();
         },
         resumePlayback: () => editor.engine.resumeOutput().catch(editor.outputError.setState),
       }),
-    [library, services, editor, onTakeEnd],
+    [library, services, editor, options, onTakeEnd],
   );
 
   useFocusEffect(
