@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -16,11 +16,18 @@ import { getScalePosition, getScaleValue, type ValueScale } from './valueScale';
 
 const THUMB_SIZE = 28;
 const KEYBOARD_STEP_COUNT = 100;
+const SNAP_DISTANCE = 6;
+/** A shorter drag does not snap, so that the values beside a snap value can be reached. */
+const MIN_SNAPPING_DRAG_DISTANCE = 16;
 
 export interface SliderProps extends ValueScale {
   label: string;
   value: number;
   step: number;
+  /** Values that a nearby tap or drag lands on exactly. The default is zero, for a range that spans it. */
+  snapValues?: readonly number[];
+  /** A small control that shares the label's column. */
+  labelAccessory?: ReactNode;
   formatValue(value: number): string;
   onChange(value: number): void;
   /** Runs at the end of a drag, tap or key press. */
@@ -28,21 +35,38 @@ export interface SliderProps extends ValueScale {
 }
 
 /** The left column of a slider row. The control beside it carries the accessible label. */
-export function SliderLabel({ children }: { children: string }) {
+export function SliderLabel({ children, accessory }: { children: string; accessory?: ReactNode }) {
   return (
-    <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={useStyles().label}>
-      {children}
-    </AppText>
+    <View style={useStyles().label}>
+      <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1}>
+        {children}
+      </AppText>
+      {accessory}
+    </View>
   );
 }
 
 /** A labeled slider row. A range that spans zero fills from zero. */
-export function Slider({ label, value, min, max, step, scale, formatValue, onChange, onChangeEnd }: SliderProps) {
+export function Slider({
+  label,
+  value,
+  min,
+  max,
+  step,
+  scale,
+  snapValues = min < 0 ? [0] : [],
+  labelAccessory,
+  formatValue,
+  onChange,
+  onChangeEnd,
+}: SliderProps) {
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
   const travel = Math.max(1, width - THUMB_SIZE);
   const getOffset = (position: number) => travel * getScalePosition({ min, max, scale }, position);
   const getValue = (offset: number) => getScaleValue({ min, max, scale }, offset / travel);
+  const getSnappedValue = (offset: number) =>
+    snapValues.find((snapValue) => Math.abs(getOffset(snapValue) - offset) <= SNAP_DISTANCE) ?? getValue(offset);
   const thumbOffset = getOffset(value);
   const grabOffset = useRef(0);
 
@@ -54,11 +78,14 @@ export function Slider({ label, value, min, max, step, scale, formatValue, onCha
   const isOnThumb = (x: number) => Math.abs(x - thumbOffset - THUMB_SIZE / 2) <= TOUCH_TARGET / 2;
   const drag = useDragGesture('x', {
     onBegin: ({ x }) => (grabOffset.current = isOnThumb(x) ? x - thumbOffset : THUMB_SIZE / 2),
-    onMove: ({ x }) => changeValue(getValue(x - grabOffset.current)),
+    onMove: ({ x, startX }) => {
+      const offset = x - grabOffset.current;
+      changeValue(Math.abs(x - startX) < MIN_SNAPPING_DRAG_DISTANCE ? getValue(offset) : getSnappedValue(offset));
+    },
     onEnd: () => onChangeEnd?.(),
   });
   const handleTap = useStableCallback(({ x }: { x: number }) => {
-    if (!isOnThumb(x)) changeValue(getValue(x - THUMB_SIZE / 2));
+    if (!isOnThumb(x)) changeValue(getSnappedValue(x - THUMB_SIZE / 2));
     onChangeEnd?.();
   });
   const gesture = useMemo(() => Gesture.Race(drag, createTapGesture(handleTap)), [drag, handleTap]);
@@ -72,7 +99,7 @@ export function Slider({ label, value, min, max, step, scale, formatValue, onCha
   const originOffset = getOffset(0);
   return (
     <View style={layout.row}>
-      <SliderLabel>{label}</SliderLabel>
+      <SliderLabel accessory={labelAccessory}>{label}</SliderLabel>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           {...getAdjustableProps({ label, value, min, max, valueText: formatValue(value), onStep: handleStep })}
@@ -106,7 +133,7 @@ export function Slider({ label, value, min, max, step, scale, formatValue, onCha
 }
 
 const useStyles = createStylesHook((colors) => ({
-  label: { minWidth: 88 },
+  label: { minWidth: 88, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   value: { minWidth: 68, textAlign: 'right', fontVariant: ['tabular-nums'] },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.sliderTrack },

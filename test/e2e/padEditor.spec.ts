@@ -1,6 +1,7 @@
 import { measurePeak } from '@/src/dsp/peaks';
 import { createConstant, createRamp, createSine, measureFrequency, measureMaxDifference } from '@/test/support/signals';
 
+import { expectAccessible } from './support/accessibility';
 import {
   clickButton,
   clickMenuItem,
@@ -67,6 +68,21 @@ test('a long press opens the editor every time, but not while recording', async 
   await clickSwitch(page, 'Record');
   await captureHeldSound(page, getPad(page, 'A01'), 1);
   await expect(getPad(page, 'A01')).toBeVisible();
+});
+
+test('undo stops at the edits made before the editor opened, and every tool is accessible', async ({ page }) => {
+  await openPads(page, { pads: [{ audio: createRamp(4800) }] });
+  await enterNumber(page, 'BPM', 93);
+  await clickButton(page, 'Edit');
+  await clickSwitch(page, 'Mute');
+  await clickButton(page, 'Undo');
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await clickButton(page, 'Redo');
+  await expect(getButton(page, 'A01 is muted')).toBeVisible();
+  for (const toolName of ['Layers', 'Mix', 'Envelope', 'Filter', 'LFO', 'Loop']) {
+    await selectTab(page, toolName);
+    await expectAccessible(page);
+  }
 });
 
 test('a second finger changes the tune of a held pad', async ({ page }) => {

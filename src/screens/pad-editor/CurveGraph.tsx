@@ -13,7 +13,7 @@ import { clamp } from '@/src/utils/math';
 
 const HANDLE_SIZE = 22;
 const PADDING = 16;
-const LABEL_HEIGHT = 24;
+const LABEL_HEIGHT = 30;
 const LABEL_WIDTH = 80;
 
 /** Both coordinates run from 0 to 1, with the origin at the bottom left. */
@@ -107,7 +107,6 @@ const useStyles = createStylesHook((colors) => ({
   graph: {
     flexGrow: 1,
     minHeight: 100,
-    maxHeight: 300,
     marginBottom: 6,
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 
 import { getLfoRateHz } from '@/src/audio/layerSound';
 import { AppText } from '@/src/components/AppText';
@@ -11,7 +10,6 @@ import { createLfoTable, LFO_CYCLE_FRAMES } from '@/src/dsp/lfo';
 import { useProject } from '@/src/hooks/useEditor';
 import { MAX_LFO_RATE_HZ, MIN_LFO_RATE_HZ } from '@/src/model/limits';
 import { LFO_SYNC_VALUES, type Pad } from '@/src/model/pad';
-import { layout } from '@/src/theme/layout';
 import { roundToStep } from '@/src/utils/math';
 import { formatPercent } from '@/src/utils/text';
 
@@ -95,23 +93,22 @@ export function LfoPanel({ pad, changePad, endChange, commitChange }: PadEditing
         onChange={(shape) => commitLfo({ shape })}
         isStretched
       />
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Slider
-            {...rateScale}
-            {...rate}
-            label="Rate"
-            onChange={(value) => changeLfo(getRateChanges(value))}
-            onChangeEnd={endChange}
+
+      <Slider
+        {...rateScale}
+        {...rate}
+        label="Rate"
+        onChange={(value) => changeLfo(getRateChanges(value))}
+        onChangeEnd={endChange}
+        labelAccessory={
+          <Pill
+            label="Sync"
+            aria-label="Sync to tempo"
+            isSelected={Boolean(lfo.sync)}
+            onPress={() => commitLfo({ sync: lfo.sync ? null : '1/4' })}
           />
-        </View>
-        <Pill
-          label="Sync"
-          aria-label="Sync to tempo"
-          isSelected={Boolean(lfo.sync)}
-          onPress={() => commitLfo({ sync: lfo.sync ? null : '1/4' })}
-        />
-      </View>
+        }
+      />
       <Slider
         label="Depth"
         value={lfo.depth}

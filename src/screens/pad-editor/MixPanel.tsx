@@ -1,4 +1,5 @@
 import { AppText } from '@/src/components/AppText';
+import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { Slider } from '@/src/components/Slider';
 import { useSelectedKit } from '@/src/hooks/useEditor';
 import { MAX_MUTE_GROUP, MAX_TUNE_SEMITONES } from '@/src/model/limits';
@@ -24,7 +25,7 @@ function describeChokes(pad: Pad, pads: readonly Pad[]): string {
   const labels = pads
     .filter((other) => other.muteGroup === pad.muteGroup && other.index !== pad.index)
     .map((other) => getPadLabel(other.index));
-  return `${voiceText} ${labels.length > 0 ? `It also cuts off ${labels.join(', ')}.` : 'No other pad is in this mute group.'}`;
+  return `${voiceText} ${labels.length > 0 ? `It also cuts off ${formatPadRanges(labels)}.` : 'No other pad is in this mute group.'}`;
 }
 
 export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing) {
@@ -57,6 +58,7 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
       />
       <Slider
         label="Tune"
+        snapValues={[-12, 0, 12]}
         value={semitones}
         min={-MAX_TUNE_SEMITONES}
         max={MAX_TUNE_SEMITONES}

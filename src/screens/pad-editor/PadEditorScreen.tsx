@@ -4,15 +4,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CARD_RADIUS, SCREEN_INSET } from '@/constants/dimensions';
 import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
-import { IconButton } from '@/src/components/IconButton';
 import { Notice } from '@/src/components/Notice';
-import { navigateBack, Screen, ScreenHeader } from '@/src/components/Screen';
+import { Screen } from '@/src/components/Screen';
 import { ToolStrip, type Tool } from '@/src/components/ToolStrip';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
-import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStore } from '@/src/hooks/useStore';
-import { getPadLabel, getPadName, type Pad } from '@/src/model/pad';
+import { getPadLabel, type Pad } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 
@@ -24,7 +22,7 @@ import { LayerWaveform } from './LayerWaveform';
 import { LfoPanel } from './LfoPanel';
 import { LoopPanel, LoopWaveform } from './LoopPanel';
 import { MixPanel } from './MixPanel';
-import { PadActions, showPadMenu } from './PadActions';
+import { PadEditorHeader } from './PadEditorHeader';
 import { TriggerRow } from './TriggerRow';
 import { useLayerActions } from './useLayerActions';
 import { usePadEditing } from './usePadEditing';
@@ -38,6 +36,8 @@ const PANELS = {
   loop: LoopPanel,
 };
 type ToolId = keyof typeof PANELS;
+/** These panels have a graph that grows to fill a pane. */
+const GRAPH_TOOL_IDS: readonly ToolId[] = ['envelope', 'filter', 'lfo'];
 
 /** Below this window height, the waveform and the trigger pad shrink to leave room for the panel. */
 const COMPACT_WINDOW_HEIGHT = 740;
@@ -58,7 +58,6 @@ export function PadEditorScreen() {
   const { pad, samples, color } = editing;
   const { addLayer } = useLayerActions(editing);
   const loadingError = useStore(useEditor().engine.loading, (state) => state.error);
-  const getProjectPath = useProjectPath();
   const isTwoPane = useIsTwoPane();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [toolId, setToolId] = useState<ToolId>('layers');
@@ -67,21 +66,17 @@ export function PadEditorScreen() {
   const isLoopTool = toolId === 'loop';
 
   function renderPanes() {
-    const waveformStyle = isTwoPane ? styles.waveformCard : { height: isCompact ? 64 : 150 };
+    const isSideBySide = isTwoPane && GRAPH_TOOL_IDS.includes(toolId);
+    const isWaveformFlexible = isLoopTool || (isTwoPane && !isSideBySide);
+    const stackedStyle = isWaveformFlexible ? styles.flexibleWaveform : { height: isCompact ? 56 : 150 };
     return (
-      <View style={isTwoPane && !isLoopTool ? layout.panes : layout.fill}>
-        <View style={(isTwoPane || isLoopTool) && layout.fill}>
-          {isLoopTool ? (
-            <LoopWaveform {...editing} />
-          ) : (
-            <View style={waveformStyle}>
-              <LayerWaveform {...editing} />
-            </View>
-          )}
+      <View style={isSideBySide ? layout.panes : layout.fill}>
+        <View style={isSideBySide ? styles.waveformCard : stackedStyle}>
+          {isLoopTool ? <LoopWaveform {...editing} /> : <LayerWaveform {...editing} />}
         </View>
         <ScrollView
           key={toolId}
-          style={isLoopTool ? styles.loopPanel : layout.fill}
+          style={isWaveformFlexible ? styles.fittedPanel : layout.fill}
           contentContainerStyle={[layout.column, styles.panel]}
         >
           {loadingError !== null && <Notice tone="warning" message={getUserMessage(loadingError)} />}
@@ -93,15 +88,7 @@ export function PadEditorScreen() {
 
   return (
     <Screen>
-      <ScreenHeader
-        title={`${label} · ${getPadName(pad, samples)}`}
-        subtitle="Pad Editor"
-        left={<IconButton icon="more" label="Pad menu" onPress={() => showPadMenu(editing)} />}
-        right={
-          <IconButton icon="check" label="Done" variant="accent" onPress={() => navigateBack(getProjectPath('pads'))} />
-        }
-      />
-      <PadActions {...editing} />
+      <PadEditorHeader {...editing} />
       {pad.layers.length > 0 ? (
         renderPanes()
       ) : (
@@ -129,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
   },
-  loopPanel: { flexGrow: 0, minHeight: 142 },
+  flexibleWaveform: { flex: 1, minHeight: 96 },
+  fittedPanel: { flexGrow: 0, minHeight: 142 },
   panel: { flexGrow: 1, gap: 0, paddingTop: 10, paddingBottom: 4 },
 });

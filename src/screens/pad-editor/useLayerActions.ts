@@ -23,7 +23,7 @@ export function useLayerActions({ pad, selectLayer, commitChange }: PadEditing) 
   }
 
   async function replaceSample(layerIndex: number) {
-    const sample = await pickSample('Replace sound');
+    const sample = await pickSample('Replace sample');
     if (!sample) return;
     // A pad's own name described its only sound.
     const name = pad.layers.length === 1 ? undefined : pad.name;
@@ -35,7 +35,7 @@ export function useLayerActions({ pad, selectLayer, commitChange }: PadEditing) 
     const openSampleScreen = (route: string) => router.push(getProjectPath(`samples/${sampleId}/${route}`));
     const otherLayers = pad.layers.filter((_, index) => index !== layerIndex);
     return showActionMenu(`Layer ${layerIndex + 1}`, [
-      { label: 'Replace sound', icon: 'reverse', onSelect: () => replaceSample(layerIndex) },
+      { label: 'Replace sample', icon: 'reverse', onSelect: () => replaceSample(layerIndex) },
       { label: 'Edit sample', icon: 'waveform', onSelect: () => openSampleScreen(`edit?layer=${layerIndex}`) },
       { label: 'Slice sample', icon: 'cut', onSelect: () => openSampleScreen('slice') },
       {

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/src/components/IconButton';
+import { Pill } from '@/src/components/Pill';
+import { navigateBack, ScreenHeader } from '@/src/components/Screen';
+import { useEditor } from '@/src/hooks/useEditor';
+import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { useStore } from '@/src/hooks/useStore';
+import { getPadLabel, getPadName } from '@/src/model/pad';
+import { layout } from '@/src/theme/layout';
+
+import { showPadMenu } from './showPadMenu';
+import type { PadEditing } from './usePadEditing';
+import { useScreenHistory } from './useScreenHistory';
+
+/** The title and the controls that apply in every panel. */
+export function PadEditorHeader(editing: PadEditing) {
+  const { pad, samples, commitChange } = editing;
+  const { song, transport, outputError } = useEditor();
+  const getProjectPath = useProjectPath();
+  const isPlaying = useStore(transport, (state) => state.isPlaying);
+  const { canUndo, canRedo } = useScreenHistory(song);
+  return (
+    <>
+      <ScreenHeader
+        title={`${getPadLabel(pad.index)} · ${getPadName(pad, samples)}`}
+        subtitle="Pad Editor"
+        left={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={song.undoEdit} />}
+        right={
+          <IconButton icon="check" label="Done" variant="accent" onPress={() => navigateBack(getProjectPath('pads'))} />
+        }
+      />
+      <View style={[layout.inset, styles.row]}>
+        <Pill
+          icon={isPlaying ? 'stop' : 'play'}
+          label={isPlaying ? 'Stop beat' : 'Play beat'}
+          onPress={() => (isPlaying ? transport.stopPlayback() : transport.startPlayback().catch(outputError.setState))}
+        />
+        <Pill icon="mute" label="Mute" isSelected={pad.muted} onPress={() => commitChange({ muted: !pad.muted })} />
+        <View style={layout.fill} />
+        {canRedo && <Pill icon="redo" label="Redo" onPress={song.redoEdit} style={layout.shrink} />}
+        <Pill icon="more" aria-label="Pad menu" onPress={() => showPadMenu(editing)} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 5, paddingVertical: 2 } });

@@ -1,0 +1,39 @@
+import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { promptName } from '@/src/components/dialogs/prompts';
+import { showToast } from '@/src/components/Toast';
+import { createEmptyPad, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
+
+import type { PadEditing } from './usePadEditing';
+
+/** Outlives the screen, so that a pad can be pasted into another kit or project. */
+let copiedPad: Pad | null = null;
+
+export function showPadMenu({ pad, samples, commitChange }: PadEditing): Promise<void> {
+  const label = getPadLabel(pad.index);
+  const isEmpty = pad.layers.length === 0;
+  const canPaste = copiedPad?.layers.every((layer) => samples.has(layer.sampleId));
+  const replacePad = (replacement: Pad) => commitChange({ name: undefined, ...replacement });
+
+  async function renamePad() {
+    const name = await promptName('Rename pad', getPadName(pad, samples));
+    if (name !== null) commitChange({ name });
+  }
+
+  function copyPad() {
+    copiedPad = pad;
+    showToast(`Copied ${label}`);
+  }
+
+  return showActionMenu(`Pad ${label}`, [
+    { label: 'Rename pad', icon: 'edit', isDisabled: isEmpty, onSelect: renamePad },
+    { label: 'Copy pad', icon: 'copy', isDisabled: isEmpty, onSelect: copyPad },
+    { label: 'Paste pad', icon: 'paste', isDisabled: !canPaste, onSelect: () => copiedPad && replacePad(copiedPad) },
+    {
+      label: 'Clear pad',
+      icon: 'delete',
+      isDisabled: isEmpty,
+      isDestructive: true,
+      onSelect: () => replacePad(createEmptyPad(pad.index)),
+    },
+  ]);
+}
