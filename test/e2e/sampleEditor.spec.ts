@@ -1,6 +1,7 @@
 import { measurePeak } from '@/src/dsp/peaks';
 import { createConstant, createRamp, measureMaxDifference } from '@/test/support/signals';
 
+import { expectAccessible } from './support/accessibility';
 import { clickButton, dragBy, enterNumber, getButton, getPad, selectTab, waitForSounds } from './support/app';
 import { captureSound, captureTrigger, getSlider, getSliderValue, openLayerSample, openPads } from './support/editors';
 import { expect, test } from './support/fixtures';
@@ -53,6 +54,7 @@ test('trim, normalize, gain and undo are heard in the audition and in the saved 
   await selectTab(page, 'Gain');
   await dragBy(page, getSlider(page, 'Gain'), 30);
   await expect(page.getByText('Loud parts will clip')).toBeVisible();
+  await expectAccessible(page);
   await clickButton(page, 'Undo');
 
   const expected = ramp.slice(startFrame, 6000).map((value) => (value / 0.125) * 10 ** (-0.1 / 20));

@@ -1,6 +1,7 @@
 import { createDrumLoop } from '@/test/support/drumLoops';
 import { createConstant, createRamp, measureMaxDifference } from '@/test/support/signals';
 
+import { expectAccessible } from './support/accessibility';
 import { clickButton, dragBy, getButton, getPad, selectOption } from './support/app';
 import { captureSound, getSlider, getSliderValue, openLayerSample, openPads } from './support/editors';
 import { expect, test } from './support/fixtures';
@@ -71,6 +72,33 @@ test('transients follow the sensitivity; too few pads and occupied pads are repo
   await clickButton(page, 'Undo');
   await expect(getPad(page, 'A01')).toHaveAccessibleName('Pad A01, Sound 1');
   await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, empty');
+});
+
+test('edited markers survive a tap on the current mode, and leaving with them asks first', async ({ page }) => {
+  await openSlicer(page, createRamp(32_000));
+  await clickButton(page, 'Add marker');
+  await selectOption(page, 'Equal');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Keep editing');
+  await expect(getTiles(page)).toHaveCount(9);
+  await expectAccessible(page);
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
+  await expect(page.getByText('Pad Editor')).toBeVisible();
+});
+
+test('the slice count snaps to 32, and a short drag reaches the counts beside it', async ({ page }) => {
+  await openSlicer(page, createRamp(32_000));
+  const slider = getSlider(page, 'Slices');
+  const { x, y, width } = await slider.boundingBox();
+  // The thumb is 28 points wide, and 32 is at four fifths of the logarithmic range from 2 to 64.
+  const thumbX = 14 + 0.8 * (width - 28);
+  await slider.click({ position: { x: thumbX + 4, y: 22 } });
+  await expect(getTiles(page)).toHaveCount(32);
+  await page.mouse.down();
+  await page.mouse.move(x + thumbX + 9, y + 22, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(() => getSliderValue(page, 'Slices')).toBeGreaterThan(32);
 });
 
 test('equal slices range from 2 to 64, and silence has no transients', async ({ page }) => {

@@ -59,7 +59,10 @@ export const MarkerView = memo(function MarkerView({
     return <TrimHandle {...adjustableProps} style={[styles.marker, styles[kind], { left }]} />;
   }
   return (
-    <View {...adjustableProps} style={[styles.marker, styles.line, { left: x - LINE_WIDTH / 2 }]}>
+    <View
+      {...adjustableProps}
+      style={[styles.marker, styles.line, hasFlag && styles.flaggedLine, { left: x - LINE_WIDTH / 2 }]}
+    >
       {hasFlag && (
         <View style={styles.flag}>
           <AppText variant="tool" color="onHighlight" style={styles.number}>
@@ -75,7 +78,9 @@ const useStyles = createStylesHook((colors) => ({
   marker: { position: 'absolute', top: 0, bottom: 0 },
   start: { borderTopLeftRadius: 10, borderBottomLeftRadius: 10 },
   end: { borderTopRightRadius: 10, borderBottomRightRadius: 10 },
-  line: { width: LINE_WIDTH, backgroundColor: colors.highlight },
+  /** Markers too close for a flag are thinner, so that they do not hide the waveform. */
+  line: { width: LINE_WIDTH / 2, backgroundColor: colors.highlight },
+  flaggedLine: { width: LINE_WIDTH, zIndex: 1 },
   flag: {
     width: FLAG_WIDTH,
     height: FLAG_WIDTH,

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -60,6 +60,8 @@ export function WaveformEditor({
   const originX = TRIM_HANDLE_WIDTH - visibleRange.start * pointsPerFrame;
   const getX = (frame: number) => originX + frame * pointsPerFrame;
   const lastTouchedFrame = useRef<number | null>(null);
+  // Up to 63 markers are added at once, so they mount in an interruptible render.
+  const mountedMarkerCount = useDeferredValue(markers.length);
 
   function moveMarker(index: number, frame: number) {
     const marker = markers[index];
@@ -116,10 +118,11 @@ export function WaveformEditor({
                   height={Math.max(1, height - 2 * VERTICAL_PADDING)}
                 />
               </View>
-              {markers.map((marker, index) => {
+              {markers.slice(0, mountedMarkerCount).map((marker, index) => {
                 const x = getX(marker.frame);
                 if (x < 0 || x > width) return null;
-                const hasFlag = index === markers.length - 1 || getX(markers[index + 1].frame) - x >= FLAG_WIDTH - 2;
+                const nextX = getX(markers[index + 1]?.frame ?? getRangeLength(edit.range));
+                const hasFlag = marker.frame === activeRange.start || nextX - x >= FLAG_WIDTH - 2;
                 return <MarkerView key={index} {...marker} index={index} x={x} hasFlag={hasFlag} onStep={stepMarker} />;
               })}
             </>

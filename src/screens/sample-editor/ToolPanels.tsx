@@ -47,6 +47,7 @@ function PeakStatus({ audio, draft }: Omit<ToolPanelProps, 'history'>) {
   } = getSelectedEdit(draft);
   const { value } = useAsyncValue(useCallback(() => measureRangePeak(audio, { start, end }), [audio, start, end]));
   if (value === undefined) return <StatusLine text="" />;
+  if (value === 0) return <StatusLine text="Silent" />;
   const isClipping = gain !== 1 && value * gain > 1;
   return (
     <StatusLine

@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { saveSampleEdit } from '@/src/actions/sampleDraft';
 import { Dialog } from '@/src/components/dialogs/Dialog';
-import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
+import { runAction } from '@/src/components/dialogs/dialogs';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { runTask } from '@/src/components/dialogs/runTask';
+import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import { createIdentityEdit, isSameEdit, type SampleEdit } from '@/src/dsp/sampleEdit';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useAssignToPad } from '@/src/hooks/useAssignToPad';
@@ -21,7 +21,7 @@ function requestNextStep(sample: Sample, assignLabel: string) {
   return presentDialog<'assign' | 'slice' | 'done'>((close) => (
     <Dialog
       title="Sample saved"
-      message={`“${sample.name}” is in your sample library.`}
+      message={`“${sample.name}” is in your library.`}
       buttons={[
         { label: 'Done', variant: 'secondary', onPress: () => close('done') },
         { label: 'Slice', icon: 'cut', variant: 'secondary', onPress: () => close('slice') },
@@ -38,7 +38,6 @@ function requestNextStep(sample: Sample, assignLabel: string) {
 export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => void) {
   const { samples } = useApplication().library;
   const { song } = useEditor();
-  const navigation = useNavigation();
   const getProjectPath = useProjectPath();
   const assignToPad = useAssignToPad();
   const kit = useSelectedKit();
@@ -47,18 +46,13 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
   const isLayerSample = pad.layers[layerIndex]?.sampleId === parent.id;
   const [savedVersions, setSavedVersions] = useState([{ edit: createIdentityEdit(parent.frames), sample: parent }]);
   const savedSample = savedVersions.find((version) => isSameEdit(version.edit, edit))?.sample;
-  const isSaving = useRef(false);
+  const [isSaving, setIsSaving] = useState(false);
 
-  usePreventRemove(!savedSample, async ({ data }) => {
-    if (isSaving.current) return;
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your edits?',
-      message: `“${parent.name}” stays in your sample library as it was.`,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useDiscardConfirmation({
+    hasUnsavedEdits: !savedSample,
+    isSaving,
+    title: 'Discard your edits?',
+    message: `“${parent.name}” stays in your library as it was.`,
   });
 
   async function writeSample(): Promise<Sample> {
@@ -75,8 +69,8 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
   }
 
   async function saveSample(): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
+    if (isSaving) return;
+    setIsSaving(true);
     await runAction('Couldn’t save the sample', async () => {
       const sample = savedSample ?? (await writeSample());
       const nextStep = await requestNextStep(
@@ -87,7 +81,7 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
       if (nextStep === 'slice') router.replace(getProjectPath(`samples/${sample.id}/slice`));
       if (nextStep === 'done') onDone();
     });
-    isSaving.current = false;
+    setIsSaving(false);
   }
 
   return { hasUnsavedEdits: !savedSample, saveSample };

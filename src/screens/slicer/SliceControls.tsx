@@ -30,6 +30,7 @@ export function SliceControls({ slicing }: { slicing: Slicing }) {
           min={2}
           max={PAD_COUNT}
           scale="logarithmic"
+          snapValues={[4, 8, 16, 32]}
           onChange={slicing.setEqualCount}
         />
       ) : (

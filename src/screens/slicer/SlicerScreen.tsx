@@ -4,8 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { Button } from '@/src/components/Button';
 import { IconButton } from '@/src/components/IconButton';
-import { ListRow } from '@/src/components/ListRow';
-import { ListSection } from '@/src/components/ListSection';
 import { ScreenFooter, ScreenHeader } from '@/src/components/Screen';
 import type { Marker } from '@/src/components/waveform-editor/MarkerView';
 import { SampleScreen, type SampleContentProps } from '@/src/components/waveform-editor/SampleScreen';
@@ -46,7 +44,11 @@ function Slicer({ audio, onBack }: SampleContentProps) {
   const edit = useMemo(() => createFullHeightEdit(audio), [audio]);
   const slicing = useSlicing(sample);
   const { slices, selectedIndex } = slicing;
-  const { startPadIndex, isApplying, chooseStartPad, applySlices } = useApplySlices(sample, slices);
+  const { startPadIndex, isApplying, chooseStartPad, applySlices } = useApplySlices(
+    sample,
+    slices,
+    slicing.hasManualEdits,
+  );
   const { isPlaying, playheadFrame, playRange, stopAudition } = useAudition(audio.source);
 
   const playSliceAt = useStableCallback((frame: number) => {
@@ -91,20 +93,11 @@ function Slicer({ audio, onBack }: SampleContentProps) {
         onMarkerChange={slicing.moveSliceStart}
         onChangeEnd={slicing.history.endMerge}
         onTap={playSliceAt}
-        style={{ height: isTwoPane ? '46%' : '38%' }}
+        style={styles.waveform}
       />
-      <View style={layout.panes}>
+      <View style={styles.panes}>
         <ScrollView style={layout.fill} contentContainerStyle={styles.pane}>
           <SliceControls slicing={slicing} />
-          <ListSection>
-            <ListRow
-              title="Start pad"
-              aria-label={`Start pad: ${getPadLabel(startPadIndex)}`}
-              value={getPadLabel(startPadIndex)}
-              hasChevron
-              onPress={chooseStartPad}
-            />
-          </ListSection>
           {!isTwoPane && grid}
         </ScrollView>
         {isTwoPane && (
@@ -114,6 +107,12 @@ function Slicer({ audio, onBack }: SampleContentProps) {
         )}
       </View>
       <ScreenFooter>
+        <Button
+          label={`Start pad: ${getPadLabel(startPadIndex)}`}
+          variant="secondary"
+          onPress={chooseStartPad}
+          style={layout.fill}
+        />
         <Button label="Apply to pads" isBusy={isApplying} onPress={applySlices} style={layout.fill} />
       </ScreenFooter>
     </>
@@ -126,5 +125,8 @@ export function SlicerScreen({ sampleId }: { sampleId: string }) {
 
 const useStyles = createStylesHook((colors) => ({
   selectedSlice: { backgroundColor: colors.accentTint },
-  pane: { paddingHorizontal: SCREEN_INSET, paddingVertical: 6, gap: 10 },
+  waveform: { flexGrow: 2, flexBasis: 200 },
+  /** The basis fits the controls and two rows of slices. */
+  panes: { flexGrow: 1, flexShrink: 1, flexBasis: 308, flexDirection: 'row' },
+  pane: { paddingHorizontal: SCREEN_INSET, paddingVertical: 4, gap: 4 },
 }));

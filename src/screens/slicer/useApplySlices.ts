@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { createSlicePads, findStartPadIndex, getTargetPads } from '@/src/actions/applySlices';
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { pickPad } from '@/src/components/pads/pickPad';
+import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { showToast } from '@/src/components/Toast';
+import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import type { FrameRange } from '@/src/dsp/sampleEdit';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
@@ -21,21 +23,36 @@ async function confirmReplacement(targetPads: readonly Pad[]): Promise<boolean> 
   if (labels.length === 0) return true;
   return requestConfirmation({
     title: `Replace ${formatCount(labels.length, 'pad')}?`,
-    message: `The slices replace what’s on ${labels.join(', ')}. You can undo this.`,
+    message: `The slices replace what’s on ${formatPadRanges(labels)}. You can undo this.`,
     confirmLabel: 'Replace',
     isDestructive: true,
   });
 }
 
-/** The start pad, which defaults to the first run of empty pads that fits, and the action that fills the pads. */
-export function useApplySlices(sample: Sample, slices: readonly FrameRange[]) {
+/**
+ * The start pad, which defaults to the first run of empty pads that fits, and the action that fills the pads. With
+ * `hasManualEdits`, leaving before that action asks first.
+ */
+export function useApplySlices(sample: Sample, slices: readonly FrameRange[], hasManualEdits: boolean) {
   const { library } = useApplication();
   const { song, selection } = useEditor();
   const kit = useSelectedKit();
-  const getProjectPath = useProjectPath();
+  const padsPath = useProjectPath()('pads');
   const [chosenPadIndex, setChosenPadIndex] = useState<number | null>(null);
   const [isApplying, setIsApplying] = useState(false);
+  const [isApplied, setIsApplied] = useState(false);
   const startPadIndex = chosenPadIndex ?? findStartPadIndex(kit, slices.length);
+
+  useDiscardConfirmation({
+    hasUnsavedEdits: hasManualEdits && !isApplied,
+    isSaving: isApplying,
+    title: 'Discard your markers?',
+    message: 'These slices aren’t on your pads yet.',
+  });
+  // Navigation must follow the render that turns the confirmation off.
+  useEffect(() => {
+    if (isApplied) router.dismissTo(padsPath);
+  }, [isApplied, padsPath]);
 
   async function chooseStartPad() {
     const padIndex = await pickPad({
@@ -58,7 +75,7 @@ export function useApplySlices(sample: Sample, slices: readonly FrameRange[]) {
       song.applyEdit((current) => setPads(current, kit.id, pads));
       patchState(selection, { padIndex: startPadIndex });
       if (pads[0].muteGroup === 0) showToast('Every mute group is in use, so these slices don’t cut each other off.');
-      router.dismissTo(getProjectPath('pads'));
+      setIsApplied(true);
     });
     setIsApplying(false);
   }

@@ -20,6 +20,8 @@ interface SlicingState {
   cuts: readonly number[];
   /** Whether `sensitivity` finds more hits than there are pads. */
   hasOmittedHits: boolean;
+  /** Whether a marker was moved, added or removed since `cuts` was computed. */
+  hasManualEdits: boolean;
 }
 
 export type Slicing = ReturnType<typeof useSlicing>;
@@ -34,6 +36,7 @@ export function useSlicing(sample: Sample) {
       sensitivity: DEFAULT_SENSITIVITY,
       cuts: createEqualCuts(sample.frames, DEFAULT_EQUAL_COUNT),
       hasOmittedHits: false,
+      hasManualEdits: false,
     }),
   );
   const state = useStore(history);
@@ -43,26 +46,40 @@ export function useSlicing(sample: Sample) {
   const selectedIndex = findSliceIndex(slices, selectedFrame);
   const selectedSlice = slices[selectedIndex];
   const transients = useRef<Transient[] | null>(null);
+  const isDetecting = useRef(false);
 
   const changeState = (changes: Partial<SlicingState>, mergeKey?: string) =>
     history.applyEdit((current) => ({ ...current, ...changes }), mergeKey);
 
   function setEqualCount(equalCount: number) {
     changeState(
-      { mode: 'equal', equalCount, cuts: createEqualCuts(sample.frames, equalCount), hasOmittedHits: false },
+      {
+        mode: 'equal',
+        equalCount,
+        cuts: createEqualCuts(sample.frames, equalCount),
+        hasOmittedHits: false,
+        hasManualEdits: false,
+      },
       'equalCount',
     );
   }
 
   function setSensitivity(sensitivity: number) {
     changeState(
-      { mode: 'transients', sensitivity, ...selectTransientCuts(transients.current ?? [], sensitivity, PAD_COUNT - 1) },
+      {
+        mode: 'transients',
+        sensitivity,
+        hasManualEdits: false,
+        ...selectTransientCuts(transients.current ?? [], sensitivity, PAD_COUNT - 1),
+      },
       'sensitivity',
     );
   }
 
-  const setMode = (mode: SlicingState['mode']) =>
-    runAction('Couldn’t find the hits', async () => {
+  async function setMode(mode: SlicingState['mode']) {
+    if (mode === state.mode || isDetecting.current) return;
+    isDetecting.current = true;
+    await runAction('Couldn’t find the hits', async () => {
       if (mode === 'equal') {
         setEqualCount(state.equalCount);
       } else {
@@ -73,9 +90,17 @@ export function useSlicing(sample: Sample) {
       }
       history.endMerge();
     });
+    isDetecting.current = false;
+  }
+
+  const editCuts = (nextCuts: readonly number[], mergeKey?: string) =>
+    changeState({ cuts: nextCuts, hasManualEdits: true }, mergeKey);
 
   function moveSliceStart(sliceIndex: number, frame: number) {
-    changeState({ cuts: cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)) }, 'cut');
+    editCuts(
+      cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)),
+      'cut',
+    );
     selectFrame(frame);
   }
 
@@ -83,7 +108,7 @@ export function useSlicing(sample: Sample) {
   function addCut() {
     const { start, end } = selectedSlice;
     const frame = selectedFrame > start ? selectedFrame : Math.floor((start + end) / 2);
-    changeState({ cuts: insertCut(cuts, frame) });
+    editCuts(insertCut(cuts, frame));
     selectFrame(frame);
   }
 
@@ -100,6 +125,6 @@ export function useSlicing(sample: Sample) {
     moveSliceStart,
     addCut,
     /** Joins the selected slice to the one before it. */
-    removeCut: () => changeState({ cuts: cuts.filter((cut) => cut !== selectedSlice.start) }),
+    removeCut: () => editCuts(cuts.filter((cut) => cut !== selectedSlice.start)),
   };
 }
