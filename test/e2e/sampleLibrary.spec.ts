@@ -1,10 +1,14 @@
+import { unzipSync } from 'fflate';
+
 import { encodeCompressed, VIDEO_ARGUMENTS } from '@/test/support/compressedFiles';
 import { createSine, measureFrequency, measureRms } from '@/test/support/signals';
 
+import { expectAccessible } from './support/accessibility';
 import {
   chooseFiles,
   clickButton,
   clickMenuItem,
+  collectDownloads,
   createProject,
   createWavFile,
   getButton,
@@ -64,12 +68,24 @@ test('imports the sound of compressed files and videos, and names a silent video
   }
 });
 
-test('a file imported in the Sampler opens in the Sample Editor', async ({ page }) => {
+test('a video imported in the Sampler is edited, sliced and exported for an MPC1000', async ({ page }) => {
   await createProject(page);
   await selectTab(page, 'Sampler');
-  await chooseFiles(page, () => clickButton(page, 'Import file'), [createCompressedFile('Break.mp3', 300)]);
+  await chooseFiles(page, () => clickButton(page, 'Import a file or video'), [
+    createCompressedFile('ドラム.mp4', 300, ...VIDEO_ARGUMENTS),
+  ]);
   await expect(page).toHaveURL(/\/edit$/);
   expect(page.url()).toContain((await readStoredSamples(page))[0].id);
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Slice');
+  await clickButton(page, 'Apply to pads');
+  await selectTab(page, 'Kits');
+  await clickButton(page, 'Export the project’s kit');
+  await clickMenuItem(page, 'MPC1000');
+  const [{ name, bytes }] = await collectDownloads(page, () => clickButton(page, 'Share ZIP'));
+  expect(name).toBe('New beat kit_MPC1000.zip');
+  const extensions = Object.keys(unzipSync(bytes)).map((path) => path.slice(-3).toUpperCase());
+  expect(extensions.sort()).toEqual(['PGM', ...Array(8).fill('WAV')]);
 });
 
 test('searches, auditions, renames and assigns a sound', async ({ page }) => {
@@ -94,6 +110,8 @@ test('searches, auditions, renames and assigns a sound', async ({ page }) => {
 test('deletes a sound only while nothing uses it', async ({ page }) => {
   await importToLibrary(page, [createToneFile('Kick.wav', 100), createToneFile('Snare.wav', 200)]);
   await expect(getRow(page, 'Snare')).toBeVisible();
+  await expect(page.getByText('Imported 2 sounds')).toBeHidden();
+  await expectAccessible(page);
   await clickButton(page, 'Back');
   await selectTab(page, 'Pads');
   await getPad(page, 'A02').click();

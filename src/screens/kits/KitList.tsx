@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
-import { EmptyState } from '@/src/components/EmptyState';
+import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { SectionLabel } from '@/src/components/ListSection';
 import type { Kit } from '@/src/model/kit';
 import { layout } from '@/src/theme/layout';
@@ -16,6 +16,8 @@ interface KitListProps {
   entries: readonly (Kit | string)[];
   category: KitCategory;
   query: string;
+  /** Whether the starter kit is still being installed. */
+  isInstalling: boolean;
   selectedKitId?: string;
   onOpen(kit: Kit): void;
   onImport(): void;
@@ -25,7 +27,7 @@ function StoreButton({ variant }: { variant: 'primary' | 'secondary' }) {
   return <Button label="Browse the store" icon="store" variant={variant} onPress={() => router.push('/store')} />;
 }
 
-export function KitList({ entries, category, query, selectedKitId, onOpen, onImport }: KitListProps) {
+export function KitList({ entries, category, query, isInstalling, selectedKitId, onOpen, onImport }: KitListProps) {
   if (entries.length === 0 && query !== '')
     return (
       <EmptyState
@@ -81,6 +83,7 @@ export function KitList({ entries, category, query, selectedKitId, onOpen, onImp
           </View>
         ) : null
       }
+      ListEmptyComponent={isInstalling ? <LoadingState label="Loading kits" /> : null}
       ListFooterComponent={category === 'purchased' ? <StoreButton variant="secondary" /> : null}
       ListFooterComponentStyle={styles.footer}
     />

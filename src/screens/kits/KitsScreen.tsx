@@ -56,7 +56,6 @@ export function KitsScreen() {
     [items, category, query],
   );
   const selectedKit = isTwoPane ? (kits.find((kit) => kit.id === selectedKitId) ?? kits.at(0)) : undefined;
-  const isLoading = preparation.isPending && (!isLoaded || (category === 'own' && kits.length === 0));
   const openKit = useStableCallback((kit: Kit) =>
     isTwoPane ? setSelectedKitId(kit.id) : router.navigate(getProjectPath(`kit/${kit.id}`)),
   );
@@ -88,13 +87,14 @@ export function KitsScreen() {
             <Notice tone="error" message={`Some kits couldn’t be loaded. ${getUserMessage(preparation.error)}`} />
           )}
         </View>
-        {isLoading ? (
+        {preparation.isPending && !isLoaded ? (
           <LoadingState label="Loading kits" />
         ) : (
           <KitList
-            entries={category === 'own' && query === '' ? [...kits, ...damagedIds] : kits}
+            entries={category === 'own' && query.trim() === '' ? [...kits, ...damagedIds] : kits}
             category={category}
             query={query.trim()}
+            isInstalling={preparation.isPending}
             selectedKitId={selectedKit?.id}
             onOpen={openKit}
             onImport={startImport}
@@ -106,11 +106,7 @@ export function KitsScreen() {
           {selectedKit ? (
             <KitDetail key={selectedKit.id} kit={selectedKit} />
           ) : (
-            <EmptyState
-              icon="pads"
-              title="No kit selected"
-              message="Choose a kit to play its pads before you load it."
-            />
+            <EmptyState icon="pads" title="No kit selected" message="Choose a kit to try its pads." />
           )}
         </View>
       )}

@@ -1,9 +1,10 @@
-import { IconButton } from '@/src/components/IconButton';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Pill } from '@/src/components/Pill';
-import { useSelectedKit } from '@/src/hooks/useEditor';
+import { useProject, useSelectedKit } from '@/src/hooks/useEditor';
 import { getSampleIds } from '@/src/model/kit';
+import { createName } from '@/src/model/names';
 import { formatCount } from '@/src/utils/text';
 
 import { KitThumbnail } from './KitThumbnail';
@@ -15,6 +16,8 @@ export function ProjectKitCard() {
   const kit = useSelectedKit();
   const { saveProjectKit } = useKitActions();
   const showExportMenu = useKitExport();
+  // Every project's kit starts with the same name, so its copies and files are named after the project.
+  const namedKit = { ...kit, name: createName(useProject().name, ' kit') };
   const soundCount = getSampleIds([kit]).length;
   return (
     <ListSection title="On your pads">
@@ -24,17 +27,14 @@ export function ProjectKitCard() {
         leading={<KitThumbnail kit={kit} />}
       >
         {soundCount > 0 && (
-          <>
-            <Pill label="Save" aria-label="Save to My kits" onPress={() => saveProjectKit(kit)} />
-            <IconButton
-              icon="share"
-              label="Export the project’s kit"
-              variant="plain"
-              onPress={() => showExportMenu(kit)}
-            />
-          </>
+          <View style={styles.actions}>
+            <Pill label="Save" aria-label="Save to My kits" onPress={() => saveProjectKit(namedKit)} />
+            <Pill label="Export" aria-label="Export the project’s kit" onPress={() => showExportMenu(namedKit)} />
+          </View>
         )}
       </ListRow>
     </ListSection>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: 5, paddingRight: 8 } });

@@ -6,6 +6,7 @@ import { AppText } from '@/src/components/AppText';
 import { Icon, type IconName } from '@/src/components/Icon';
 import { Separator } from '@/src/components/ListSection';
 import { Pill } from '@/src/components/Pill';
+import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import type { PadIssue, ParameterReport } from '@/src/model/kitReport';
 import { layout } from '@/src/theme/layout';
 
@@ -72,7 +73,10 @@ export function ReportSection({ title, icon, color = 'accent', explanation, rows
 }
 
 export function ParameterSections({ report }: { report: ParameterReport }) {
-  const createRow = ({ description, padLabels }: PadIssue) => ({ text: description, detail: padLabels.join(', ') });
+  const createRow = ({ description, padLabels }: PadIssue) => ({
+    text: description,
+    detail: formatPadRanges(padLabels),
+  });
   return (
     <>
       <ReportSection

@@ -13,7 +13,7 @@ import { useKitExport } from './useKitExport';
 
 const SOUNDS_DELETED_MESSAGE = 'Its sounds are deleted too, except those that a project or another kit uses.';
 const DELETION_MESSAGES: Record<KitCategory, string> = {
-  own: 'Its sounds stay in the sample library, and your projects don’t change.',
+  own: 'Its sounds stay in your library, and your projects don’t change.',
   imported: SOUNDS_DELETED_MESSAGE,
   purchased: `${SOUNDS_DELETED_MESSAGE} You can download packs that you own again.`,
 };
@@ -66,9 +66,7 @@ export function useKitActions() {
   return {
     showKitMenu,
     saveProjectKit: (kit: Kit) =>
-      runAction('Couldn’t save the kit', async () =>
-        saveCopy(kit, await promptName('Save to My kits', createName(song.getState().project.name, ' kit'))),
-      ),
+      runAction('Couldn’t save the kit', async () => saveCopy(kit, await promptName('Save to My kits', kit.name))),
     deleteDamagedKit: (kitId: string) =>
       runAction('Couldn’t delete the kit', async () => {
         if (await confirmDeletion('Damaged kit', 'own')) await library.kits.deleteItem(kitId);
