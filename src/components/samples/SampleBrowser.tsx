@@ -43,7 +43,13 @@ export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSe
 
   if (!isLoaded) return <LoadingState label="Loading sounds" />;
   if (samples.length === 0)
-    return <EmptyState icon="waveform" title="No sounds yet" message="Everything you record or import is kept here." />;
+    return (
+      <EmptyState
+        icon="waveform"
+        title="No sounds yet"
+        message="Record in the Sampler, or import audio files and the sound of videos."
+      />
+    );
   return (
     <View style={styles.browser}>
       <View style={layout.inset}>
@@ -57,6 +63,8 @@ export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSe
             <FlatList
               data={matches}
               initialNumToRender={14}
+              maxToRenderPerBatch={3}
+              updateCellsBatchingPeriod={16}
               windowSize={5}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"

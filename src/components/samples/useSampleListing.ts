@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { useApplication } from '@/src/hooks/useApplication';
@@ -20,5 +20,6 @@ export function useSampleListing() {
     return importPickedSounds().finally(() => setSnapshot(null));
   }
 
-  return { listing: useStore(samples, (state) => snapshot ?? state), importSounds };
+  // An import mounts a screen of rows at once, which takes too long for a blocking render.
+  return { listing: useDeferredValue(useStore(samples, (state) => snapshot ?? state)), importSounds };
 }

@@ -73,8 +73,8 @@ export function SampleDetail({ sample, playback, actions }: SampleDetailProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingLeft: 0 },
-  card: { padding: SCREEN_INSET, gap: SCREEN_INSET },
+  content: { flexGrow: 1, paddingLeft: 0, paddingBottom: 10 },
+  card: { flexGrow: 1, padding: SCREEN_INSET, gap: SCREEN_INSET },
   heading: { gap: 12 },
-  waveform: { height: 200 },
+  waveform: { flexGrow: 1, minHeight: 120 },
 });

@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
-import { EmptyState } from '@/src/components/EmptyState';
 import { SampleBrowser } from '@/src/components/samples/SampleBrowser';
+import { sortNewestFirst } from '@/src/components/samples/sortSamples';
 import { useSampleListing } from '@/src/components/samples/useSampleListing';
 import { navigateBack, Screen, ScreenFooter, ScreenHeader } from '@/src/components/Screen';
 import { showToast } from '@/src/components/Toast';
@@ -26,7 +26,10 @@ export function SampleLibraryScreen() {
   const getProjectPath = useProjectPath();
   const listActions = useSampleActions();
   const [selectedId, setSelectedId] = useState('');
-  const selectedSample = isTwoPane ? samples.get(selectedId) : undefined;
+  const selectedSample = useMemo(
+    () => (isTwoPane ? (samples.get(selectedId) ?? sortNewestFirst(samples.values()).at(0)) : undefined),
+    [isTwoPane, samples, selectedId],
+  );
 
   function selectSample(sample: Sample) {
     playback.stopMedia();
@@ -61,17 +64,9 @@ export function SampleLibraryScreen() {
             <Button label="Import sounds" icon="import" onPress={importAndSelect} style={layout.fill} />
           </ScreenFooter>
         </View>
-        {isTwoPane && samples.size > 0 && (
+        {selectedSample && (
           <View style={layout.fill}>
-            {selectedSample ? (
-              <SampleDetail sample={selectedSample} playback={playback} actions={listActions(selectedSample)} />
-            ) : (
-              <EmptyState
-                icon="waveform"
-                title="No sound selected"
-                message="Choose a sound to edit it, slice it or put it on a pad."
-              />
-            )}
+            <SampleDetail sample={selectedSample} playback={playback} actions={listActions(selectedSample)} />
           </View>
         )}
       </View>
