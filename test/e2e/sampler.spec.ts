@@ -131,7 +131,7 @@ test('opening the Sampler stops the beat and says so', async ({ page, context })
   await createProject(page);
   await clickButton(page, 'Play');
   await selectTab(page, 'Sampler');
-  await expect(page.getByText('The beat stops while you sample')).toBeVisible();
+  await expect(page.getByText('Sampling stops the beat')).toBeVisible();
 });
 
 test('warns before recording with under 200 MB free', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { getSampleSeconds, type Sample } from '@/src/model/sample';
-import { formatSeconds } from '@/src/utils/text';
+import { formatClockTime, formatSampleRate, formatSeconds } from '@/src/utils/text';
 
 export const SOURCE_LABELS: Record<Sample['source'], string> = {
   recorded: 'Recorded',
@@ -12,4 +12,14 @@ export const SOURCE_LABELS: Record<Sample['source'], string> = {
 
 export function formatSampleSummary(sample: Sample): string {
   return `${formatSeconds(getSampleSeconds(sample))} · ${SOURCE_LABELS[sample.source]}`;
+}
+
+export function describeSampleFormat({ sampleRate, channels }: Sample): string {
+  return `${formatSampleRate(sampleRate)} · ${channels === 1 ? 'Mono' : 'Stereo'}`;
+}
+
+/** Formats `m:ss` with `decimalCount` decimals, which must be at least 1. */
+export function formatPreciseTime(seconds: number, decimalCount: number): string {
+  const [wholeSeconds, decimals] = seconds.toFixed(decimalCount).split('.');
+  return `${formatClockTime(Number(wholeSeconds))}.${decimals}`;
 }

@@ -4,15 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
 import { layout } from '@/src/theme/layout';
 import { clamp } from '@/src/utils/math';
-import { formatClockTime } from '@/src/utils/text';
 
 import { AppText } from '../AppText';
-
-/** Formats `m:ss` with `decimalCount` decimals, which must be at least 1. */
-export function formatPreciseTime(seconds: number, decimalCount: number): string {
-  const [wholeSeconds, decimals] = seconds.toFixed(decimalCount).split('.');
-  return `${formatClockTime(Number(wholeSeconds))}.${decimals}`;
-}
+import { formatPreciseTime } from '../samples/sampleText';
 
 /** The times at the left edge, middle and right edge of a waveform. */
 export const TimeRuler = memo(function TimeRuler({ range, sampleRate }: { range: FrameRange; sampleRate: number }) {

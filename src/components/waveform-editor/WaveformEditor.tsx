@@ -19,6 +19,7 @@ import { ViewportControls } from './ViewportControls';
 import { ZoomedWaveform } from './ZoomedWaveform';
 
 const VERTICAL_PADDING = 10;
+const MIN_FLAG_SPACING = FLAG_WIDTH - 2;
 
 export interface WaveformEditorProps {
   audio: SampleAudio;
@@ -122,7 +123,9 @@ export function WaveformEditor({
                 const x = getX(marker.frame);
                 if (x < 0 || x > width) return null;
                 const nextX = getX(markers[index + 1]?.frame ?? getRangeLength(edit.range));
-                const hasFlag = marker.frame === activeRange.start || nextX - x >= FLAG_WIDTH - 2;
+                const isUnderActiveFlag = x > activeLeft && x < activeLeft + MIN_FLAG_SPACING;
+                const hasFlag =
+                  marker.frame === activeRange.start || (nextX - x >= MIN_FLAG_SPACING && !isUnderActiveFlag);
                 return <MarkerView key={index} {...marker} index={index} x={x} hasFlag={hasFlag} onStep={stepMarker} />;
               })}
             </>

@@ -25,7 +25,7 @@ function describeChokes(pad: Pad, pads: readonly Pad[]): string {
   const labels = pads
     .filter((other) => other.muteGroup === pad.muteGroup && other.index !== pad.index)
     .map((other) => getPadLabel(other.index));
-  return `${voiceText} ${labels.length > 0 ? `It also cuts off ${formatPadRanges(labels)}.` : 'No other pad is in this mute group.'}`;
+  return `${voiceText}\n${labels.length > 0 ? `It also cuts off ${formatPadRanges(labels)}.` : 'No other pad is in this mute group.'}`;
 }
 
 export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing) {

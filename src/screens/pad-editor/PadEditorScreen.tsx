@@ -55,7 +55,7 @@ function listTools(pad: Pad): Tool<ToolId>[] {
 
 export function PadEditorScreen() {
   const editing = usePadEditing();
-  const { pad, samples, color } = editing;
+  const { pad, color } = editing;
   const { addLayer } = useLayerActions(editing);
   const loadingError = useStore(useEditor().engine.loading, (state) => state.error);
   const isTwoPane = useIsTwoPane();

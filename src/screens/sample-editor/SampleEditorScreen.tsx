@@ -5,18 +5,17 @@ import { createEditHistory } from '@/src/actions/editHistory';
 import { createDraft, getSelectedEdit, getVisibleEdit } from '@/src/actions/sampleDraft';
 import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
+import { describeSampleFormat, formatPreciseTime } from '@/src/components/samples/sampleText';
 import { ScreenHeader } from '@/src/components/Screen';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
 import { RangeEditor } from '@/src/components/waveform-editor/RangeEditor';
 import { SampleScreen, type SampleContentProps } from '@/src/components/waveform-editor/SampleScreen';
-import { formatPreciseTime } from '@/src/components/waveform-editor/TimeRuler';
 import { applySampleEdit, getRangeLength } from '@/src/dsp/sampleEdit';
 import { useAudition } from '@/src/hooks/useAudition';
 import { useStore } from '@/src/hooks/useStore';
 import { getAudioColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
-import { formatSampleRate } from '@/src/utils/text';
 
 import { SampleTools } from './SampleTools';
 import { useSaveSample } from './useSaveSample';
@@ -69,7 +68,7 @@ function SampleEditor({ audio, onBack }: SampleContentProps) {
             {formatPreciseTime(getRangeLength(selection) / sample.sampleRate, 3)}
           </AppText>
           <AppText variant="tool" color="secondaryText" numberOfLines={1}>
-            {formatSampleRate(sample.sampleRate)} · {sample.channels === 1 ? 'Mono' : 'Stereo'}
+            {describeSampleFormat(sample)}
           </AppText>
         </View>
         <IconButton

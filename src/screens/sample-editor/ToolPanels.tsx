@@ -16,7 +16,7 @@ import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { Slider } from '@/src/components/Slider';
-import { RangeFields } from '@/src/components/waveform-editor/RangeEditor';
+import { RangeFields } from '@/src/components/waveform-editor/RangeFields';
 import { getRangeLength } from '@/src/dsp/sampleEdit';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { convertDecibelsToGain } from '@/src/utils/math';

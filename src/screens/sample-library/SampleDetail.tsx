@@ -6,13 +6,13 @@ import type { MenuItem } from '@/src/components/dialogs/ActionMenu';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { formatSampleSummary } from '@/src/components/samples/sampleText';
+import { describeSampleFormat, formatSampleSummary } from '@/src/components/samples/sampleText';
 import { SampleWaveform } from '@/src/components/samples/SampleWaveform';
 import { Surface } from '@/src/components/Surface';
 import type { MediaPlayback } from '@/src/hooks/useMediaPlayback';
 import type { Sample } from '@/src/model/sample';
 import { layout } from '@/src/theme/layout';
-import { formatSampleRate, formatTimestamp } from '@/src/utils/text';
+import { formatTimestamp } from '@/src/utils/text';
 
 interface SampleDetailProps {
   sample: Sample;
@@ -23,12 +23,7 @@ interface SampleDetailProps {
 /** The second pane of the library. */
 export function SampleDetail({ sample, playback, actions }: SampleDetailProps) {
   const isPlaying = playback.activeLocation === sample.filePath;
-  const facts = [
-    formatSampleSummary(sample),
-    sample.channels === 1 ? 'Mono' : 'Stereo',
-    formatSampleRate(sample.sampleRate),
-    formatTimestamp(sample.createdAt),
-  ];
+  const facts = [formatSampleSummary(sample), describeSampleFormat(sample), formatTimestamp(sample.createdAt)];
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.content]}>
       <Surface style={styles.card}>

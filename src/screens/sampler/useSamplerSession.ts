@@ -50,7 +50,7 @@ export function useSamplerSession(): SamplerSession {
         suspendPlayback() {
           if (editor.transport.getState().isPlaying) {
             editor.transport.stopPlayback();
-            showToast('The beat stops while you sample');
+            showToast('Sampling stops the beat');
           }
           editor.engine.interruptOutput();
         },

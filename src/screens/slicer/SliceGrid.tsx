@@ -9,6 +9,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { Waveform } from '@/src/components/Waveform';
 import { measureBars } from '@/src/components/waveform-editor/waveformData';
 import type { FrameRange, SampleEdit } from '@/src/dsp/sampleEdit';
+import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { PAD_COUNT } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
@@ -32,8 +33,9 @@ const SliceTile = memo(function SliceTile({
   index,
   start,
   end,
+  columnCount,
   isSelected,
-}: SharedProps & FrameRange & { index: number; isSelected: boolean }) {
+}: SharedProps & FrameRange & { index: number; columnCount: number; isSelected: boolean }) {
   const styles = useStyles();
   const colors = useColors();
   const peaks = useMemo(() => {
@@ -44,7 +46,7 @@ const SliceTile = memo(function SliceTile({
   const hasPad = startPadIndex + index < PAD_COUNT;
   const target = hasPad ? getPadLabel(startPadIndex + index) : 'no pad';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Touchable
         aria-label={`Slice ${index + 1}, ${target}`}
         onPress={() => onPlay(start)}
@@ -65,6 +67,7 @@ export function SliceGrid({
   ...props
 }: SharedProps & { slices: readonly FrameRange[]; selectedIndex: number }) {
   const styles = useStyles();
+  const columnCount = useIsTwoPane() ? 8 : 4;
   // Up to 64 thumbnails change at once, which must not delay a marker or a slider under the finger.
   const shownSlices = useDeferredValue(slices);
   return (
@@ -72,7 +75,14 @@ export function SliceGrid({
       <SectionLabel>{`${formatCount(slices.length, 'slice')} · Tap one to hear it`}</SectionLabel>
       <View style={styles.grid}>
         {shownSlices.map((slice, index) => (
-          <SliceTile key={index} {...props} {...slice} index={index} isSelected={index === selectedIndex} />
+          <SliceTile
+            key={index}
+            {...props}
+            {...slice}
+            index={index}
+            columnCount={columnCount}
+            isSelected={index === selectedIndex}
+          />
         ))}
       </View>
     </View>

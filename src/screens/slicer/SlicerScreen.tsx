@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { Button } from '@/src/components/Button';
@@ -12,7 +12,6 @@ import { WaveformEditor } from '@/src/components/waveform-editor/WaveformEditor'
 import type { FrameRange } from '@/src/dsp/sampleEdit';
 import { findSliceIndex } from '@/src/dsp/slices';
 import { useAudition } from '@/src/hooks/useAudition';
-import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { getPadLabel } from '@/src/model/pad';
 import { getSampleSeconds } from '@/src/model/sample';
@@ -39,7 +38,6 @@ function createMarkers(slices: readonly FrameRange[]): Marker[] {
 function Slicer({ audio, onBack }: SampleContentProps) {
   const styles = useStyles();
   const colors = useColors();
-  const isTwoPane = useIsTwoPane();
   const { sample } = audio;
   const edit = useMemo(() => createFullHeightEdit(audio), [audio]);
   const slicing = useSlicing(sample);
@@ -56,16 +54,6 @@ function Slicer({ audio, onBack }: SampleContentProps) {
     slicing.selectFrame(frame);
   });
 
-  const grid = (
-    <SliceGrid
-      audio={audio}
-      edit={edit}
-      slices={slices}
-      selectedIndex={selectedIndex}
-      startPadIndex={startPadIndex}
-      onPlay={playSliceAt}
-    />
-  );
   return (
     <>
       <ScreenHeader
@@ -95,17 +83,17 @@ function Slicer({ audio, onBack }: SampleContentProps) {
         onTap={playSliceAt}
         style={styles.waveform}
       />
-      <View style={styles.panes}>
-        <ScrollView style={layout.fill} contentContainerStyle={styles.pane}>
-          <SliceControls slicing={slicing} />
-          {!isTwoPane && grid}
-        </ScrollView>
-        {isTwoPane && (
-          <ScrollView style={layout.fill} contentContainerStyle={styles.pane}>
-            {grid}
-          </ScrollView>
-        )}
-      </View>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+        <SliceControls slicing={slicing} />
+        <SliceGrid
+          audio={audio}
+          edit={edit}
+          slices={slices}
+          selectedIndex={selectedIndex}
+          startPadIndex={startPadIndex}
+          onPlay={playSliceAt}
+        />
+      </ScrollView>
       <ScreenFooter>
         <Button
           label={`Start pad: ${getPadLabel(startPadIndex)}`}
@@ -113,7 +101,7 @@ function Slicer({ audio, onBack }: SampleContentProps) {
           onPress={chooseStartPad}
           style={layout.fill}
         />
-        <Button label="Apply to pads" isBusy={isApplying} onPress={applySlices} style={layout.fill} />
+        <Button label="Apply to pads" disabled={isApplying} onPress={applySlices} style={layout.fill} />
       </ScreenFooter>
     </>
   );
@@ -125,8 +113,8 @@ export function SlicerScreen({ sampleId }: { sampleId: string }) {
 
 const useStyles = createStylesHook((colors) => ({
   selectedSlice: { backgroundColor: colors.accentTint },
-  waveform: { flexGrow: 2, flexBasis: 200 },
+  waveform: { flexGrow: 4, flexBasis: 200 },
   /** The basis fits the controls and two rows of slices. */
-  panes: { flexGrow: 1, flexShrink: 1, flexBasis: 308, flexDirection: 'row' },
-  pane: { paddingHorizontal: SCREEN_INSET, paddingVertical: 4, gap: 4 },
+  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 296 },
+  panelContent: { paddingHorizontal: SCREEN_INSET, paddingVertical: 4, gap: 4 },
 }));
