@@ -1,18 +1,23 @@
+import { memo, useDeferredValue } from 'react';
+
 import type { EditHistory } from '@/src/actions/editHistory';
 import { useStore } from '@/src/hooks/useStore';
 
 import { Pill } from './Pill';
+
+const MemoizedPill = memo(Pill);
 
 export function UndoRedoButtons({
   history,
 }: {
   history: Pick<EditHistory<unknown>, 'availability' | 'undoEdit' | 'redoEdit'>;
 }) {
-  const { canUndo, canRedo } = useStore(history.availability);
+  // Deferred, so that the result of an edit is drawn before these buttons change.
+  const { canUndo, canRedo } = useDeferredValue(useStore(history.availability));
   return (
     <>
-      <Pill icon="undo" aria-label="Undo" disabled={!canUndo} onPress={history.undoEdit} />
-      <Pill icon="redo" aria-label="Redo" disabled={!canRedo} onPress={history.redoEdit} />
+      <MemoizedPill icon="undo" aria-label="Undo" disabled={!canUndo} onPress={history.undoEdit} />
+      <MemoizedPill icon="redo" aria-label="Redo" disabled={!canRedo} onPress={history.redoEdit} />
     </>
   );
 }

@@ -13,6 +13,9 @@ import { drawCells, drawNote, drawResizeHandle, drawVelocityBars } from './gridP
 import { getGridStore } from './gridState';
 import type { GridView } from './gridTouches';
 
+/** An edit changes the path of one color and leaves the others. */
+const MemoizedPath = memo(Path);
+
 const Cells = memo(function Cells({ geometry }: { geometry: GridGeometry }) {
   const colors = useColors();
   const [evenCells, oddCells] = drawCells(geometry);
@@ -48,7 +51,7 @@ export function GridCanvas({ view: { editor, geometry, visibleNotes } }: { view:
       pathsByColor.set(padColors[padIndex], (pathsByColor.get(padColors[padIndex]) ?? '') + paths[index]),
     );
     return [...pathsByColor].map(([color, path]) => (
-      <Path key={color} d={path} fill={color} stroke={colors.background} strokeWidth={outlineWidth} />
+      <MemoizedPath key={color} d={path} fill={color} stroke={colors.background} strokeWidth={outlineWidth} />
     ));
   }
 

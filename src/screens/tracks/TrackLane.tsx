@@ -74,8 +74,7 @@ interface TrackLaneProps {
   isAudible: boolean;
 }
 
-/** A tap selects the track; a tap on the selected track or a long press opens its menu. */
-export const TrackLane = memo(function TrackLane({ track, isSelected, isAudible }: TrackLaneProps) {
+function LaneContent({ track, isSelected, isAudible }: TrackLaneProps) {
   const styles = useStyles();
   const colors = useColors();
   const editor = useEditor();
@@ -125,6 +124,14 @@ export const TrackLane = memo(function TrackLane({ track, isSelected, isAudible 
       <View style={styles.separator} />
     </View>
   );
+}
+
+/** A tap selects the track; a tap on the selected track or a long press opens its menu. */
+export const TrackLane = memo(function TrackLane(props: TrackLaneProps) {
+  const styles = useStyles();
+  // The list mounts lanes inside a scroll event. Their content follows in a render that yields to the scheduler.
+  const hasContent = useDeferredValue(true, false);
+  return hasContent ? <LaneContent {...props} /> : <View style={styles.lane} />;
 });
 
 const useStyles = createStylesHook((colors) => ({
