@@ -101,6 +101,17 @@ test('Loop: a range set by handle and by number has its exact length', async ({ 
   expect(bytes.includes('smpl')).toBe(true);
 });
 
+test('a range over the whole song grows with the song', async ({ page }) => {
+  await openDemoExport(page);
+  await enterNumber(page, 'Last bar', 32);
+  await selectTab(page, 'Pads');
+  await clickButton(page, /^Position/);
+  await enterNumber(page, 'Length in bars', 40);
+  await clickButton(page, 'Done');
+  await selectTab(page, 'Export');
+  await expect(getButton(page, 'Last bar: 40')).toBeVisible();
+});
+
 test('a bounce puts the range on a pad', async ({ page }) => {
   await openDemoExport(page);
   await enterNumber(page, 'Last bar', 1);

@@ -15,7 +15,7 @@ import { layout } from '@/src/theme/layout';
 import { sumBy } from '@/src/utils/math';
 import { formatByteCount, formatCount, formatTimestamp } from '@/src/utils/text';
 
-import { getJobByteCount, getJobKind } from './jobText';
+import { formatJobBars, getJobByteCount, getJobKind } from './jobText';
 import { useJobActions } from './useJobActions';
 
 const STATE_LABELS = { queued: 'Exporting…', rendering: 'Exporting…', failed: 'Failed', cancelled: 'Cancelled' };
@@ -61,7 +61,7 @@ export function ExportHistoryScreen() {
                 icon={getJobIcon(job)}
                 title={title}
                 titleColor={job.state === 'failed' ? 'destructive' : undefined}
-                subtitle={`${formatTimestamp(job.createdAt)} · ${status}`}
+                subtitle={`${job.fromBar === job.toBar ? 'Bar' : 'Bars'} ${formatJobBars(job)} · ${status}\n${formatTimestamp(job.createdAt)}`}
                 onPress={() => router.push(getProjectPath(`exports/${job.id}`))}
               >
                 {job.state === 'done' && (

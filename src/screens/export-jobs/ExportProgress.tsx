@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -14,9 +14,13 @@ import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { formatCount, formatPercent } from '@/src/utils/text';
 
+import { getFileTitle } from './jobText';
 import { useFilePicture } from './useFilePicture';
 
 const NO_PEAKS: number[] = [];
+const ROW_HEIGHT = 56;
+/** The finished rows that stay in view above the one being written. */
+const VISIBLE_DONE_ROW_COUNT = 3;
 
 function describeProgress({ progress, outputs, remainingSeconds }: ActiveExport): string {
   if (progress.phase !== 'files') return progress.phase === 'sounds' ? 'Preparing sounds' : 'Checking levels';
@@ -41,7 +45,7 @@ const OutputRow = memo(function OutputRow({ output, waveform, status }: OutputRo
   return (
     <View accessible role="img" aria-label={`${output.name}, ${status}`} style={[layout.row, layout.inset, styles.row]}>
       <AppText variant="caption" numberOfLines={1} style={styles.name}>
-        {output.name}
+        {getFileTitle(output)}
       </AppText>
       <Waveform peaks={peaks} color={status === 'waiting' ? colors.separator : color} style={styles.waveform} />
       <View aria-hidden style={styles.status}>
@@ -60,9 +64,15 @@ const OutputRow = memo(function OutputRow({ output, waveform, status }: OutputRo
 
 export function ExportProgress() {
   const activeExport = useStore(useApplication().exportRunner);
+  const currentIndex = (activeExport?.waveforms.length ?? 0) - 1;
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: Math.max(0, currentIndex - VISIBLE_DONE_ROW_COUNT) * ROW_HEIGHT });
+  }, [currentIndex]);
+
   if (!activeExport) return null;
   const { outputs, waveforms, fraction } = activeExport;
-  const currentIndex = waveforms.length - 1;
+
   return (
     <>
       <View style={[layout.column, styles.summary]}>
@@ -74,7 +84,7 @@ export function ExportProgress() {
         </AppText>
         <ProgressBar label="Export progress" fraction={fraction} />
       </View>
-      <ScrollView tabIndex={0} contentContainerStyle={layout.column}>
+      <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={layout.column}>
         <ListSection>
           {outputs.map((output, index) => (
             <OutputRow
@@ -93,8 +103,8 @@ export function ExportProgress() {
 const styles = StyleSheet.create({
   summary: { paddingTop: 24, paddingBottom: 20, gap: 0 },
   description: { marginBottom: 18 },
-  row: { height: 56 },
-  name: { width: 76 },
+  row: { height: ROW_HEIGHT },
+  name: { width: '34%' },
   waveform: { flex: 1, height: 32 },
   status: { width: 24, alignItems: 'center' },
 });

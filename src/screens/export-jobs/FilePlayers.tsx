@@ -11,6 +11,7 @@ import { PlaybackWaveform } from '@/src/components/PlaybackWaveform';
 import { Surface } from '@/src/components/Surface';
 import { Touchable } from '@/src/components/Touchable';
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
+import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { ExportedFile } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
@@ -31,6 +32,7 @@ export interface FilePlayerProps {
 
 export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay, onStop }: FilePlayerProps) {
   const picture = useFilePicture(file);
+  const waveformHeight = useIsTwoPane() ? 180 : 72;
   const { width, onLayout } = useLayoutSize();
   const [wholeSeconds, setWholeSeconds] = useState(0);
   const isPlaying = positionSeconds !== null;
@@ -73,7 +75,7 @@ export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay,
             {...picture}
             positionSeconds={positionSeconds}
             durationSeconds={durationSeconds}
-            style={styles.cardWaveform}
+            style={{ height: waveformHeight }}
           />
         </View>
       </GestureDetector>
@@ -112,7 +114,7 @@ export function StemRow({ file, durationSeconds, positionSeconds, onPlay, onStop
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: 12 },
-  cardWaveform: { height: 72 },
+
   row: { minHeight: 60, paddingHorizontal: 14 },
   rowText: { width: '30%' },
   rowWaveform: { flex: 1, height: 34 },

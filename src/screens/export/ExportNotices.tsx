@@ -6,6 +6,7 @@ import { useEditor } from '@/src/hooks/useEditor';
 import { getSoloedTracks } from '@/src/model/song';
 import { clearSolo } from '@/src/sequencing/songEdits';
 import { layout } from '@/src/theme/layout';
+import { createStylesHook } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
 import { formatByteCount } from '@/src/utils/text';
 
@@ -14,29 +15,35 @@ import type { ExportSetup } from './useExportSetup';
 
 /** What the Export button will produce, with any warning or refusal. It stays visible above the button. */
 export function ExportNotices({ setup: { song, plan, refusal } }: { setup: ExportSetup }) {
+  const styles = useStyles();
   const editor = useEditor();
   const soloedTracks = getSoloedTracks(song.tracks);
   const soloSubject = soloedTracks.length === 1 ? `“${soloedTracks[0].name}” is` : `${soloedTracks.length} tracks are`;
   return (
-    <View style={[layout.column, styles.notices]}>
-      {soloedTracks.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`${soloSubject} soloed, so the other tracks are left out.`}
-          action={{ label: 'Export all', onPress: () => editor.song.applyEdit(clearSolo) }}
-        />
-      )}
-      {refusal !== undefined && <Notice tone="error" message={getUserMessage(refusal)} />}
-      {plan?.isStorageLow && (
-        <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
-      )}
-      {refusal === undefined && (
-        <AppText variant="footnote" color="secondaryText" isCentered>
-          {plan ? describePlan(plan) : 'Measuring…'}
-        </AppText>
-      )}
+    <View style={styles.container}>
+      <View style={[layout.column, styles.notices]}>
+        {soloedTracks.length > 0 && (
+          <Notice
+            tone="warning"
+            message={`${soloSubject} soloed, so the other tracks are left out.`}
+            action={{ label: 'Export all', onPress: () => editor.song.applyEdit(clearSolo) }}
+          />
+        )}
+        {refusal !== undefined && <Notice tone="error" message={getUserMessage(refusal)} />}
+        {plan?.isStorageLow && (
+          <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
+        )}
+        {refusal === undefined && (
+          <AppText variant="footnote" color="secondaryText" isCentered>
+            {plan ? describePlan(plan) : 'Measuring…'}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: 6, paddingTop: 8, paddingBottom: 0 } });
+const useStyles = createStylesHook((colors) => ({
+  container: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
+  notices: { gap: 6, paddingTop: 8, paddingBottom: 0 },
+}));

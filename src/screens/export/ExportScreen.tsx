@@ -35,16 +35,17 @@ export function ExportScreen() {
   const getProjectPath = useProjectPath();
   const closeProject = useCloseProject();
 
-  const rangeContent = (
+  const audioSections = (
     <>
       <ExportPresets setup={setup} />
       <ExportRange setup={setup} />
+      <FormatSection setup={setup} />
     </>
   );
-  const optionsContent = (
+  const outputSections = (
     <>
-      <FormatSection setup={setup} />
       <FilesSection setup={setup} />
+      <BounceSection setup={setup} />
     </>
   );
   return (
@@ -60,18 +61,16 @@ export function ExportScreen() {
       {useIsTwoPane() ? (
         <View style={layout.panes}>
           <ScrollView style={layout.fill} contentContainerStyle={layout.column}>
-            {rangeContent}
-            <BounceSection setup={setup} />
+            {audioSections}
           </ScrollView>
           <ScrollView style={layout.fill} contentContainerStyle={layout.column}>
-            {optionsContent}
+            {outputSections}
           </ScrollView>
         </View>
       ) : (
         <ScrollView contentContainerStyle={[layout.column, styles.column]}>
-          {rangeContent}
-          {optionsContent}
-          <BounceSection setup={setup} />
+          {audioSections}
+          {outputSections}
         </ScrollView>
       )}
       <ExportNotices setup={setup} />

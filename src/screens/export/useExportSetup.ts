@@ -8,6 +8,7 @@ import { useEditor } from '@/src/hooks/useEditor';
 import { useSetting } from '@/src/hooks/useSetting';
 import { useStore } from '@/src/hooks/useStore';
 import type { ExportPreferences } from '@/src/model/exportJob';
+import { MAX_BAR_COUNT } from '@/src/model/limits';
 import type { BarRange } from '@/src/model/project';
 import { patchState } from '@/src/utils/store';
 
@@ -37,12 +38,18 @@ export function useExportSetup() {
     useCallback((signal) => planExport(library, planInputs.song, planInputs.options, signal), [library, planInputs]),
   );
 
+  /** A range over the whole song stays the whole song when that gets longer. */
+  function setRange(range: BarRange | null) {
+    const isWholeSong = range?.fromBar === 1 && range.toBar === song.project.lengthBars;
+    patchState(editor.selection, { exportRange: isWholeSong ? { fromBar: 1, toBar: MAX_BAR_COUNT } : range });
+  }
+
   return {
     song,
     options,
     plan: planning.value,
     refusal: planning.error,
     updatePreferences: (changes: Partial<ExportPreferences>) => setPreferences({ ...preferences, ...changes }),
-    setRange: (exportRange: BarRange | null) => patchState(editor.selection, { exportRange }),
+    setRange,
   };
 }

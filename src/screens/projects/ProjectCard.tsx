@@ -7,6 +7,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { PatternOverview } from '@/src/components/PatternOverview';
 import { Surface } from '@/src/components/Surface';
 import { Touchable } from '@/src/components/Touchable';
+import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import type { ProjectSummary } from '@/src/storage/projectRepository';
 import { layout } from '@/src/theme/layout';
 import { formatCount, formatTimestamp } from '@/src/utils/text';
@@ -18,6 +19,7 @@ interface ProjectCardProps {
 }
 
 export function ProjectCard({ summary: { project, overview }, onOpen, onShowMenu }: ProjectCardProps) {
+  const patternStyle = [styles.pattern, useIsTwoPane() && styles.tallPattern];
   const details = `${project.bpm} BPM · ${formatCount(project.lengthBars, 'bar')} · ${formatTimestamp(project.updatedAt)}`;
   return (
     <Surface>
@@ -34,9 +36,9 @@ export function ProjectCard({ summary: { project, overview }, onOpen, onShowMenu
           {details}
         </AppText>
         {overview.length > 0 ? (
-          <PatternOverview lanes={overview} style={styles.pattern} />
+          <PatternOverview lanes={overview} style={patternStyle} />
         ) : (
-          <View style={[styles.pattern, layout.center]}>
+          <View style={[patternStyle, layout.center]}>
             <AppText variant="footnote" color="secondaryText">
               Nothing recorded yet
             </AppText>
@@ -80,5 +82,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: SCREEN_INSET, paddingVertical: 12, gap: 2 },
   title: { marginRight: 36 },
   pattern: { height: 54, marginTop: 6 },
+  tallPattern: { height: 96 },
   menuButton: { position: 'absolute', top: 4, right: 4 },
 });
