@@ -10,6 +10,8 @@ import { Icon, type IconName } from './Icon';
 import { OptionGroup, type OptionGroupProps } from './OptionGroup';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const ROW_END_INSET = 10;
+
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
@@ -73,23 +75,24 @@ export function ListRow({
   );
 }
 
-/** A row whose options move to a second line when they do not fit beside the label. */
+/** A row whose options move to a second line when they do not fit beside the label, or with `isStretched`. */
 export function OptionRow<const Value>(props: OptionGroupProps<Value>) {
   return (
     <View style={[styles.row, styles.optionRow]}>
       <AppText aria-hidden style={styles.optionLabel}>
         {props.label}
       </AppText>
-      <OptionGroup {...props} style={layout.shrink} />
+      <OptionGroup {...props} style={props.isStretched ? styles.stretchedOptions : layout.shrink} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: SCREEN_INSET, paddingRight: 10 },
+  row: { paddingLeft: SCREEN_INSET, paddingRight: ROW_END_INSET },
   content: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1, minWidth: 0, paddingVertical: 8, gap: 1 },
   value: { maxWidth: '55%', marginRight: 2 },
   optionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 8 },
+  stretchedOptions: { width: '100%', paddingRight: SCREEN_INSET - ROW_END_INSET },
   optionLabel: { flexGrow: 1, paddingVertical: 8 },
 });

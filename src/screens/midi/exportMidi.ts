@@ -1,5 +1,5 @@
 import type { ProjectEditor } from '@/src/actions/projectEditor';
-import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { chooseDelivery } from '@/src/components/dialogs/chooseDelivery';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import { getExportBaseName } from '@/src/export/exportOutputs';
@@ -17,18 +17,12 @@ export async function exportMidi({ fileSystem, fileSharing }: Services, editor: 
   if (!getAudibleTracks(song.tracks).some(({ id }) => getTrackNotes(song, id)[0]?.tick < getSongTicks(project))) {
     throw new UserError('nothing-audible', 'There are no notes to export. Add some, or check your mutes and solos.');
   }
-  const writeFile = () =>
-    runTask('Exporting MIDI', async (task) =>
-      exportMidiFile(fileSystem, song, await resetShareDirectory(fileSystem), task),
-    );
-
-  async function saveFile() {
-    if (await fileSharing.saveFiles([await writeFile()], `${getExportBaseName(project)}_MIDI`))
-      showToast('MIDI file saved');
-  }
-
-  await showActionMenu(getMidiFileName(project), [
-    { label: 'Share', icon: 'share', onSelect: async () => fileSharing.shareFile(await writeFile()) },
-    { label: 'Save to Files', icon: 'directory', onSelect: saveFile },
-  ]);
+  const path = await runTask('Exporting MIDI', async (task) =>
+    exportMidiFile(fileSystem, song, await resetShareDirectory(fileSystem), task),
+  );
+  const message = `“${getMidiFileName(project)}” has the notes and the tempo, but no sounds.`;
+  const delivery = await chooseDelivery('MIDI ready', message, 'Share');
+  if (delivery === 'share') await fileSharing.shareFile(path);
+  if (delivery === 'save' && (await fileSharing.saveFiles([path], `${getExportBaseName(project)}_MIDI`)))
+    showToast('MIDI file saved');
 }

@@ -10,6 +10,7 @@ import { SectionLabel } from '@/src/components/ListSection';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
 import { showToast } from '@/src/components/Toast';
+import { MAX_BAR_COUNT } from '@/src/model/limits';
 import { getTrackNotes, type Song } from '@/src/model/song';
 import {
   arrangeLoop,
@@ -39,6 +40,8 @@ function ArrangeDialog({ song, close }: { song: Song; close(arrangement: Arrange
   const [verseCount, setVerseCount] = useState(() => suggestVerseCount(project));
   const [introTrackIds, setIntroTrackIds] = useState(() => tracks.map(({ id }) => id));
   const parts = planArrangement(project, verseCount);
+  const lengthBars = countArrangementBars(parts);
+  const isTooLong = lengthBars > MAX_BAR_COUNT;
   const toggleTrack = (trackId: string) =>
     setIntroTrackIds((ids) => (ids.includes(trackId) ? ids.filter((id) => id !== trackId) : [...ids, trackId]));
   return (
@@ -47,7 +50,7 @@ function ArrangeDialog({ song, close }: { song: Song; close(arrangement: Arrange
       message={`Repeats your ${project.lengthBars}-bar loop as an intro, verses, hooks and an outro that you can change one by one.`}
       buttons={[
         { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
-        { label: 'Arrange', onPress: () => close({ parts, introTrackIds }) },
+        { label: 'Arrange', disabled: isTooLong, onPress: () => close({ parts, introTrackIds }) },
       ]}
     >
       <View aria-hidden style={[layout.inset, styles.timeline]}>
@@ -59,8 +62,10 @@ function ArrangeDialog({ song, close }: { song: Song; close(arrangement: Arrange
           </View>
         ))}
       </View>
-      <AppText variant="captionStrong" isCentered style={styles.length}>
-        {describeSongLength({ ...project, lengthBars: countArrangementBars(parts) })}
+      <AppText variant="captionStrong" color={isTooLong ? 'destructive' : 'text'} isCentered style={styles.length}>
+        {isTooLong
+          ? `That makes ${lengthBars} bars, and a song holds up to ${MAX_BAR_COUNT}.`
+          : describeSongLength({ ...project, lengthBars })}
       </AppText>
       <SectionLabel>Verses</SectionLabel>
       <OptionGroup
