@@ -10,6 +10,7 @@ import { resumeStorefront } from './actions/storefront';
 import { Button } from './components/Button';
 import { DialogHost } from './components/dialogs/DialogHost';
 import { runAction } from './components/dialogs/dialogs';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { EmptyState } from './components/EmptyState';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Screen } from './components/Screen';
@@ -37,6 +38,7 @@ function RunningApp({ application }: { application: Application }) {
         </DialogHost>
       </ErrorBoundary>
       <ToastHost />
+      <DoubleTapGuard />
     </ApplicationContext>
   );
 }

@@ -26,17 +26,26 @@ export const browserAudioSession: AudioSession = {
     nativeDevice.addForegroundListener((isForeground) => isForeground || listener()),
 };
 
+let isFocusFromKeyboard = false;
+addKeyEventListener('keydown', ({ code }) => (isFocusFromKeyboard ||= code === 'Tab'));
+window.addEventListener('pointerdown', () => (isFocusFromKeyboard = false), true);
+
 export const browserKeyboard: HardwareKeyboard = {
   addKeyListener(listener) {
+    let isKeyHandled = false;
     const removeListeners = [
       addKeyEventListener('keyup', (event) => listener(event.code, false)),
       addKeyEventListener('keydown', (event) => {
         const { target, code } = event;
         // Space activates a control that was focused with the keyboard.
         const isForTarget =
-          target instanceof HTMLInputElement || (code === 'Space' && target instanceof HTMLButtonElement);
-        if (isForTarget || event.repeat || event.metaKey || event.ctrlKey || event.altKey) return;
-        if (listener(code, true)) event.preventDefault();
+          target instanceof HTMLInputElement ||
+          (code === 'Space' && isFocusFromKeyboard && target instanceof HTMLButtonElement);
+        if (isForTarget || event.metaKey || event.ctrlKey || event.altKey) return;
+        if (!event.repeat) isKeyHandled = listener(code, true);
+        if (!isKeyHandled) return;
+        event.preventDefault();
+        event.stopPropagation();
       }),
     ];
     return () => removeListeners.forEach((removeListener) => removeListener());

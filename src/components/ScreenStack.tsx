@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { DARK_COLORS } from '@/constants/colors';
 import { useColors } from '@/src/theme/useColors';
 
+import { guardLastPress } from './DoubleTapGuard';
+
 interface ScreenStackProps {
   /** Turn it off where screens have horizontal drags, which compete with the iOS back gesture. */
   hasBackGesture: boolean;
@@ -16,6 +18,7 @@ export function ScreenStack({ hasBackGesture, children }: ScreenStackProps) {
   return (
     <ThemeProvider value={colors === DARK_COLORS ? DarkTheme : DefaultTheme}>
       <Stack
+        screenListeners={{ focus: guardLastPress }}
         screenOptions={{
           headerShown: false,
           gestureEnabled: hasBackGesture,

@@ -1,5 +1,7 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { recordPress } from './DoubleTapGuard';
+
 /** react-native-web otherwise delays `onPressIn` and the pressed state by 50 ms. */
 const WEB_PRESS_PROPS = { delayPressIn: 0 };
 
@@ -14,6 +16,10 @@ export function Touchable({ style, ...props }: TouchableProps) {
       role="button"
       {...WEB_PRESS_PROPS}
       {...props}
+      onPress={(event) => {
+        recordPress(event);
+        props.onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -15,6 +15,10 @@ export interface DialogEntry {
 export const dialogStack = createStore<readonly DialogEntry[]>([]);
 let lastDialogId = 0;
 
+export function dismissDialogs(): void {
+  dialogStack.getState().forEach((entry) => entry.dismiss?.());
+}
+
 /**
  * Shows `renderContent(close)` above every screen. Resolves with the value passed to `close`, or with null if the
  * dialog is dismissed. The content is outside the project's `EditorContext`; pass the editor as a prop.

@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { openProjectEditor } from '@/src/actions/projectEditor';
+import { dismissDialogs } from '@/src/components/dialogs/dialogStack';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
 import { ScreenStack } from '@/src/components/ScreenStack';
@@ -25,6 +26,8 @@ export function ProjectLayout({ projectId }: { projectId: string }) {
     [application, projectId],
   );
   const { value: editor, error } = useAsyncValue(openEditor);
+  // A dialog that outlived the project would edit a closed editor.
+  useEffect(() => dismissDialogs, []);
 
   if (editor) {
     return (

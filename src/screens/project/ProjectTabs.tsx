@@ -7,6 +7,7 @@ import { ToolStrip, type Tool } from '@/src/components/ToolStrip';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { layout } from '@/src/theme/layout';
 
+import { PlaybackNotice } from './PlaybackNotice';
 import { ProjectAlerts } from './ProjectAlerts';
 
 const TABS: Tool<string>[] = [
@@ -30,6 +31,7 @@ export function ProjectTabs() {
       <View style={layout.fill}>
         <Slot />
       </View>
+      {selectedId !== 'pads' && selectedId !== 'sequencer' && <PlaybackNotice />}
       <ProjectAlerts />
       <ToolStrip
         tools={TABS}

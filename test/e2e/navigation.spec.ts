@@ -1,0 +1,60 @@
+import { clickButton, clickSwitch, createProject, enterNumber, getButton, selectTab } from './support/app';
+import { expect, test } from './support/fixtures';
+
+/** Taps a button twice with the page's clock paused, so that a slow machine does not lengthen the interval. */
+async function doubleTapButton(page, name, expectFirstResult) {
+  await getButton(page, name).hover();
+  const { x, y, width, height } = await getButton(page, name).boundingBox();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await expectFirstResult();
+  await page.touchscreen.tap(x + width / 2 + 4, y + height / 2 + 4);
+  await page.clock.resume();
+}
+
+test('a double tap opens a menu once and goes back one screen', async ({ page }) => {
+  await page.clock.install();
+  await createProject(page);
+  const menu = page.getByRole('menu');
+  await doubleTapButton(page, 'Project menu', () => expect(menu).toBeVisible());
+  await menu.getByRole('menuitem', { name: 'Settings' }).click();
+  await expect(getButton(page, 'About Chopwax')).toBeVisible();
+  await doubleTapButton(page, 'Back', () => expect(getButton(page, 'Project menu')).toBeVisible());
+  await enterNumber(page, 'BPM', 90);
+  await expect(getButton(page, 'BPM: 90.0')).toBeVisible();
+});
+
+test('leaving a project closes its dialog', async ({ page }) => {
+  await createProject(page);
+  await expect(page).toHaveURL(/pads$/);
+  await clickButton(page, 'Project menu');
+  await page.goBack();
+  await expect(getButton(page, 'New project')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a tab without the transport ends recording and offers Stop', async ({ page }) => {
+  await createProject(page);
+  await clickSwitch(page, 'Record');
+  await selectTab(page, 'Export');
+  await expect(page.getByText('The song is playing.')).toBeVisible();
+  await selectTab(page, 'Pads');
+  await expect(page.getByRole('switch', { name: 'Record' })).not.toBeChecked();
+  await selectTab(page, 'Export');
+  await clickButton(page.getByRole('status'), 'Stop');
+  await expect(page.getByText('The song is playing.')).toBeHidden();
+});
+
+test('Space runs the transport after a click, and presses a button after Tab', async ({ page }) => {
+  await createProject(page);
+  await enterNumber(page, 'BPM', 90);
+  await enterNumber(page, 'BPM', 100);
+  await clickSwitch(page, 'Record');
+  await clickButton(page, 'Undo');
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('switch', { name: 'Record' })).not.toBeChecked();
+  await expect(getButton(page, 'BPM: 90.0')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Space');
+  await expect(getButton(page, 'BPM: 100.0')).toBeVisible();
+});
