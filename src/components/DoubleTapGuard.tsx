@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
 import { useStore } from '@/src/hooks/useStore';
@@ -18,9 +18,9 @@ interface Press {
 let lastPress: Press | null = null;
 const guardedPress = createStore<Press | null>(null);
 
-/** A press by keyboard or screen reader has no position and is never guarded. */
-export function recordPress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-  lastPress = pageX > 0 ? { x: pageX, y: pageY, expiryMs: Date.now() + DOUBLE_TAP_TIMEOUT_MS } : null;
+/** `x` and `y` are window coordinates. A press by keyboard or screen reader has none and is never guarded. */
+export function recordPress(x = 0, y = 0): void {
+  lastPress = x > 0 ? { x, y, expiryMs: Date.now() + DOUBLE_TAP_TIMEOUT_MS } : null;
 }
 
 /** Call it when a screen or dialog replaces the control that was just pressed. */

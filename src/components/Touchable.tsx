@@ -17,7 +17,8 @@ export function Touchable({ style, ...props }: TouchableProps) {
       {...WEB_PRESS_PROPS}
       {...props}
       onPress={(event) => {
-        recordPress(event);
+        // For Enter on a switch, radio or tab, react-native-web passes a DOM event, which has no `nativeEvent`.
+        recordPress(event.nativeEvent?.pageX, event.nativeEvent?.pageY);
         props.onPress?.(event);
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}

@@ -45,6 +45,13 @@ test('a tab without the transport ends recording and offers Stop', async ({ page
   await expect(page.getByText('The song is playing.')).toBeHidden();
 });
 
+test('Enter presses a switch', async ({ page }) => {
+  await createProject(page);
+  const fullLevelSwitch = page.getByRole('switch', { name: 'Full level' });
+  await fullLevelSwitch.press('Enter');
+  await expect(fullLevelSwitch).toBeChecked();
+});
+
 test('Space runs the transport after a click, and presses a button after Tab', async ({ page }) => {
   await createProject(page);
   await enterNumber(page, 'BPM', 90);

@@ -4,6 +4,8 @@ import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-g
 
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 
+import { recordPress } from '../DoubleTapGuard';
+
 /** Runs on touch-down, before any render, and returns the handler of that finger's release. */
 type TouchDownHandler = (x: number, y: number) => () => void;
 
@@ -14,7 +16,10 @@ function createTouchTracker(handleTouchDown: TouchDownHandler) {
     releasesByTouchId.delete(id);
   }
   const releaseTouches = ({ changedTouches }: GestureTouchEvent) =>
-    changedTouches.forEach(({ id }) => releaseTouch(id));
+    changedTouches.forEach(({ id, absoluteX, absoluteY }) => {
+      recordPress(absoluteX, absoluteY);
+      releaseTouch(id);
+    });
   const releaseAllTouches = () => [...releasesByTouchId.keys()].forEach(releaseTouch);
   const gesture = Gesture.Manual()
     .runOnJS(true)

@@ -11,11 +11,12 @@ import { useProject } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStore } from '@/src/hooks/useStore';
 import type { ExportJob } from '@/src/model/exportJob';
+import { formatBars } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
 import { sumBy } from '@/src/utils/math';
 import { formatByteCount, formatCount, formatTimestamp } from '@/src/utils/text';
 
-import { formatJobBars, getJobByteCount, getJobKind } from './jobText';
+import { getJobByteCount, getJobKind } from './jobText';
 import { useJobActions } from './useJobActions';
 
 const STATE_LABELS = { queued: 'Exporting…', rendering: 'Exporting…', failed: 'Failed', cancelled: 'Cancelled' };
@@ -61,7 +62,7 @@ export function ExportHistoryScreen() {
                 icon={getJobIcon(job)}
                 title={title}
                 titleColor={job.state === 'failed' ? 'destructive' : undefined}
-                subtitle={`${job.fromBar === job.toBar ? 'Bar' : 'Bars'} ${formatJobBars(job)} · ${status}\n${formatTimestamp(job.createdAt)}`}
+                subtitle={`${formatBars(job)} · ${status}\n${formatTimestamp(job.createdAt)}`}
                 onPress={() => router.push(getProjectPath(`exports/${job.id}`))}
               >
                 {job.state === 'done' && (

@@ -15,7 +15,7 @@ import { useColors } from '@/src/theme/useColors';
 import { formatCount, formatPercent } from '@/src/utils/text';
 
 import { getFileTitle } from './jobText';
-import { useFilePicture } from './useFilePicture';
+import { useFileWaveform } from './useFileWaveform';
 
 const NO_PEAKS: number[] = [];
 const ROW_HEIGHT = 56;
@@ -41,7 +41,7 @@ interface OutputRowProps {
 
 const OutputRow = memo(function OutputRow({ output, waveform, status }: OutputRowProps) {
   const colors = useColors();
-  const { peaks, color } = useFilePicture({ ...output, waveform });
+  const { peaks, color } = useFileWaveform({ ...output, waveform });
   return (
     <View accessible role="img" aria-label={`${output.name}, ${status}`} style={[layout.row, layout.inset, styles.row]}>
       <AppText variant="caption" numberOfLines={1} style={styles.name}>

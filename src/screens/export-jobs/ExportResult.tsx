@@ -12,7 +12,7 @@ import { formatByteCount, formatCount } from '@/src/utils/text';
 import { ListRow } from '@/src/components/ListRow';
 
 import { FilePlayerCard, StemRow, type FilePlayerProps } from './FilePlayers';
-import { formatJobBars, getJobByteCount, getJobSeconds } from './jobText';
+import { getJobByteCount, getJobSeconds } from './jobText';
 
 function describeLevels({ appliedGain, files }: ExportJob): NoticeProps {
   const formatAmount = (gain: number) => `${Math.max(0.1, Math.abs(convertGainToDecibels(gain))).toFixed(1)} dB`;
@@ -71,7 +71,7 @@ export function ExportResult({ job }: { job: ExportJob }) {
           footer={job.files.length === 1 ? job.files[0].fileName : 'All files start together and have the same length.'}
         >
           <ListRow title="Tempo" value={`${bpm} BPM · ${timeSignature.num}/${timeSignature.den}`} />
-          <ListRow title="Bars" value={`${formatJobBars(job)}${isLooping ? ', looped' : ''}`} />
+          <ListRow title="Bars" value={`${job.fromBar}–${job.toBar}${isLooping ? ', looped' : ''}`} />
           <ListRow title="Size" value={formatByteCount(getJobByteCount(job))} />
         </ListSection>
       </ScrollView>

@@ -19,7 +19,7 @@ import { clamp } from '@/src/utils/math';
 import { formatClockTime, formatGain } from '@/src/utils/text';
 
 import { getFileTitle } from './jobText';
-import { useFilePicture } from './useFilePicture';
+import { useFileWaveform } from './useFileWaveform';
 
 export interface FilePlayerProps {
   file: ExportedFile;
@@ -31,7 +31,7 @@ export interface FilePlayerProps {
 }
 
 export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay, onStop }: FilePlayerProps) {
-  const picture = useFilePicture(file);
+  const waveformProps = useFileWaveform(file);
   const waveformHeight = useIsTwoPane() ? 180 : 72;
   const { width, onLayout } = useLayoutSize();
   const [wholeSeconds, setWholeSeconds] = useState(0);
@@ -72,7 +72,7 @@ export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay,
       <GestureDetector gesture={seekGesture} touchAction="pan-y">
         <View {...seekProps} onLayout={onLayout}>
           <PlaybackWaveform
-            {...picture}
+            {...waveformProps}
             positionSeconds={positionSeconds}
             durationSeconds={durationSeconds}
             style={{ height: waveformHeight }}
@@ -84,7 +84,7 @@ export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay,
 }
 
 export function StemRow({ file, durationSeconds, positionSeconds, onPlay, onStop }: FilePlayerProps) {
-  const picture = useFilePicture(file);
+  const waveformProps = useFileWaveform(file);
   const isPlaying = positionSeconds !== null;
   const level = file.peak === 0 ? 'Silent' : formatGain(file.peak);
   return (
@@ -103,7 +103,7 @@ export function StemRow({ file, durationSeconds, positionSeconds, onPlay, onStop
         </AppText>
       </View>
       <PlaybackWaveform
-        {...picture}
+        {...waveformProps}
         positionSeconds={positionSeconds}
         durationSeconds={durationSeconds}
         style={styles.rowWaveform}

@@ -24,10 +24,6 @@ export function describeJobFormat(job: ExportJob): string {
   ].join(' · ');
 }
 
-export function formatJobBars({ fromBar, toBar }: ExportJob): string {
-  return fromBar === toBar ? String(fromBar) : `${fromBar}–${toBar}`;
-}
-
 export function getFileTitle({ stemLabel, name }: Pick<ExportedFile, 'stemLabel' | 'name'>): string {
   return stemLabel === null ? name : `${stemLabel} ${name}`;
 }

@@ -1,21 +1,14 @@
 import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { ListRow, OptionRow } from '@/src/components/ListRow';
 import { NumberField } from '@/src/components/NumberField';
-import { useStore } from '@/src/hooks/useStore';
 import { MAX_BAR_COUNT } from '@/src/model/limits';
-import { QUANTIZE_GRIDS, type Project, type QuantizeGrid } from '@/src/model/project';
-import { updateProject } from '@/src/sequencing/songEdits';
+import { QUANTIZE_GRIDS, type QuantizeGrid } from '@/src/model/project';
+
+import { useProjectSettings } from './useProjectSettings';
 
 export const formatGrid = (grid: QuantizeGrid) => (grid === 'off' ? 'Off' : grid);
 
 const QUANTIZE_OPTIONS = QUANTIZE_GRIDS.map((value) => ({ value, label: formatGrid(value) }));
-
-/** Returns the project of `editor` and an undoable setter. It needs no `EditorContext`, so dialogs can use it. */
-export function useProjectSettings({ song }: ProjectEditor) {
-  const changeProject = (changes: Partial<Project>, mergeKey?: string) =>
-    song.applyEdit((current) => updateProject(current, changes), mergeKey);
-  return [useStore(song, (state) => state.project), changeProject] as const;
-}
 
 export function LengthRow({ editor }: { editor: ProjectEditor }) {
   const [project, changeProject] = useProjectSettings(editor);

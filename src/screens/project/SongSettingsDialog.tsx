@@ -9,7 +9,8 @@ import { countNotesPastEnd } from '@/src/sequencing/noteEdits';
 import { getSongSeconds } from '@/src/sequencing/ticks';
 import { formatClockTime, formatCount } from '@/src/utils/text';
 
-import { LengthRow, useProjectSettings } from './ProjectSettingRows';
+import { LengthRow } from './ProjectSettingRows';
+import { useProjectSettings } from './useProjectSettings';
 import { showPanel } from './showPanel';
 
 const BEAT_UNIT_OPTIONS = BEAT_UNITS.map((value) => ({ value, label: String(value) }));

@@ -30,7 +30,7 @@ function SectionList({ editor }: { editor: ProjectEditor }) {
             variant="plain"
             icon="duplicate"
             label={`Duplicate ${region.name}`}
-            onPress={() => runAction('Duplicate', () => duplicateSection(editor, region))}
+            onPress={() => runAction('Couldn’t duplicate the section', () => duplicateSection(editor, region))}
           />
         </ListRow>
       ))}
@@ -38,7 +38,9 @@ function SectionList({ editor }: { editor: ProjectEditor }) {
         icon="add"
         title="Add empty section"
         titleColor="accent"
-        onPress={() => runAction('Add section', () => runSongEdit(editor, 'Adding a section', appendSection))}
+        onPress={() =>
+          runAction('Couldn’t add a section', () => runSongEdit(editor, 'Adding a section', appendSection))
+        }
       />
     </ListSection>
   );

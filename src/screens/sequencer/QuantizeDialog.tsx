@@ -13,7 +13,8 @@ import { getMeanGridDistance, quantizeNotes, unquantizeNotes } from '@/src/seque
 import { layout } from '@/src/theme/layout';
 import { formatCount, formatPercent } from '@/src/utils/text';
 
-import { QuantizeGridRow, useProjectSettings } from '../project/ProjectSettingRows';
+import { QuantizeGridRow } from '../project/ProjectSettingRows';
+import { useProjectSettings } from '../project/useProjectSettings';
 import { getGridStore, updateGrid } from './gridState';
 import { useGridNotes } from './useGridNotes';
 

@@ -11,7 +11,8 @@ import { MAX_SWING, MIN_SWING } from '@/src/model/limits';
 import { QUANTIZE_GRIDS } from '@/src/model/project';
 import { layout } from '@/src/theme/layout';
 
-import { formatGrid, useProjectSettings } from '../project/ProjectSettingRows';
+import { formatGrid } from '../project/ProjectSettingRows';
+import { useProjectSettings } from '../project/useProjectSettings';
 import { showPanel } from '../project/showPanel';
 import { showQuantizeDialog } from './QuantizeDialog';
 

@@ -67,7 +67,7 @@ export const TrackList = memo(function TrackList({ maxLaneCount }: { maxLaneCoun
               icon="add"
               title="Add track"
               titleColor="accent"
-              onPress={() => runAction('Add track', addAndSelectTrack)}
+              onPress={() => runAction('Couldn’t add a track', addAndSelectTrack)}
             />
           }
         />

@@ -5,10 +5,10 @@ import type { ExportedFile } from '@/src/model/exportJob';
 import { getAudioColor } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
 
-type PictureFields = Pick<ExportedFile, 'stemLabel' | 'name' | 'colorIndex'> & { waveform: readonly number[] };
+type WaveformFields = Pick<ExportedFile, 'stemLabel' | 'name' | 'colorIndex'> & { waveform: readonly number[] };
 
 /** Returns the color of a file and its waveform at full height, so that a quiet stem is still legible. */
-export function useFilePicture({ stemLabel, name, colorIndex, waveform }: PictureFields) {
+export function useFileWaveform({ stemLabel, name, colorIndex, waveform }: WaveformFields) {
   const colors = useColors();
   const peaks = useMemo(() => normalizePeaks(waveform), [waveform]);
   return { peaks, color: stemLabel === null ? colors.audio.blue : getAudioColor(colors, name, colorIndex) };
