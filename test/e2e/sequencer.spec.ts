@@ -78,7 +78,7 @@ test('a 4-bar loop becomes a three-minute song and exports as stems with MIDI', 
   test.slow();
   await createProject(page);
   await selectTab(page, 'Sequencer');
-  await clickButton(page, 'Add starter kit');
+  await clickButton(page, 'Load starter kit');
   await tapCell(page, 'Kick', 0);
   await tapCell(page, 'Snare', 4);
   await chooseTrackAction(page, 'Explode');

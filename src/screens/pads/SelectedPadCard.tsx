@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Pill } from '@/src/components/Pill';
@@ -27,7 +27,7 @@ export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIn
   const { song, engine } = useEditor();
   const samples = useSamples();
   const { isLoading, error } = useStore(engine.loading);
-  const { isKitEmpty, importSounds, loadStarterKit } = usePadSources();
+  const { isKitEmpty, isLoadingStarterKit, importSounds, loadStarterKit } = usePadSources();
   const getProjectPath = useProjectPath();
   const pad = kit.pads[padIndex];
   const sample = getFirstSample(pad, samples);
@@ -44,6 +44,8 @@ export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIn
           {hint}
         </AppText>
       );
+    if (isLoadingStarterKit)
+      return <ActivityIndicator aria-label="Loading the starter kit" color={colors.secondaryText} />;
     if (sample) return <Waveform peaks={peaks} color={getPadColor(colors, name, padIndex)} style={styles.waveform} />;
     return (
       <View style={layout.row}>

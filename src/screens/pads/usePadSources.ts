@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { importToPads } from '@/src/actions/importToPads';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
@@ -21,6 +22,7 @@ export function usePadSources() {
   const getProjectPath = useProjectPath();
   const getStarterKit = useStarterKit();
   const importPickedSounds = useImportSounds();
+  const [isLoadingStarterKit, setIsLoadingStarterKit] = useState(false);
   const isKitEmpty = kit.pads.every((pad) => pad.layers.length === 0);
 
   const importSounds = (padIndex: number) =>
@@ -30,11 +32,15 @@ export function usePadSources() {
       return result;
     });
 
-  const loadStarterKit = () =>
-    runAction('Couldn’t load the starter kit', async () => {
+  async function loadStarterKit() {
+    if (isLoadingStarterKit) return;
+    setIsLoadingStarterKit(true);
+    await runAction('Couldn’t load the starter kit', async () => {
       const starterKit = await getStarterKit();
       song.applyEdit((current) => replaceKit(current, kit.id, starterKit));
     });
+    setIsLoadingStarterKit(false);
+  }
 
   async function chooseFromLibrary(padIndex: number) {
     const sample = await pickSample(`Choose a sound for ${getPadLabel(padIndex)}`);
@@ -55,5 +61,5 @@ export function usePadSources() {
       isKitEmpty && { label: 'Load starter kit', icon: 'kits', onSelect: loadStarterKit },
     ]);
 
-  return { isKitEmpty, importSounds, loadStarterKit, showSourceMenu };
+  return { isKitEmpty, isLoadingStarterKit, importSounds, loadStarterKit, showSourceMenu };
 }

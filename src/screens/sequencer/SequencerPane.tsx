@@ -38,14 +38,16 @@ function SequencerNotice() {
     );
   }
   if (!isKitEmpty) return null;
-  return <Notice tone="info" message="No sounds yet." action={{ label: 'Add starter kit', onPress: loadStarterKit }} />;
+  return (
+    <Notice tone="info" message="No sounds yet." action={{ label: 'Load starter kit', onPress: loadStarterKit }} />
+  );
 }
 
 /** The track lanes above the note grid of the selected track. It fills its parent. */
 export function SequencerPane() {
   const editor = useEditor();
   const { height, onLayout } = useLayoutSize();
-  const { isKitEmpty, loadStarterKit } = usePadSources();
+  const { isKitEmpty, isLoadingStarterKit, loadStarterKit } = usePadSources();
   const trackId = useSelectedTrack().id;
   const hasNotes = useStore(editor.song, (song) => getTrackNotes(song, trackId).length > 0);
   const isSelecting = useStore(getGridStore(editor), (state) => state.tool === 'select');
@@ -68,8 +70,8 @@ export function SequencerPane() {
           </View>
         </>
       ) : (
-        <EmptyState icon="grid" title="No sounds yet" message="Each pad with a sound gets a row of steps here.">
-          <Button label="Add starter kit" onPress={loadStarterKit} />
+        <EmptyState icon="grid" title="No sounds yet" message="Each sound gets a row of steps here.">
+          <Button label="Load starter kit" isBusy={isLoadingStarterKit} onPress={loadStarterKit} />
         </EmptyState>
       )}
     </View>
