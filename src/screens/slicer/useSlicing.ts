@@ -10,6 +10,7 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
 import { PAD_COUNT } from '@/src/model/limits';
 import type { Sample } from '@/src/model/sample';
+import { yieldIfDue } from '@/src/utils/tasks';
 
 const DEFAULT_EQUAL_COUNT = 8;
 
@@ -83,9 +84,12 @@ export function useSlicing(sample: Sample) {
       if (mode === 'equal') {
         setEqualCount(state.equalCount);
       } else {
-        transients.current ??= await runTask('Finding hits', (task) =>
-          samples.withAudio(sample, sample.sampleRate, (source) => detectTransients(source, task)),
-        );
+        transients.current ??= await runTask('Finding hits', async (task) => {
+          const hits = await samples.withAudio(sample, sample.sampleRate, (source) => detectTransients(source, task));
+          // Ranking the hits of a long sample and rendering its slices must not share a JS task.
+          await yieldIfDue(task.signal);
+          return hits;
+        });
         setSensitivity(state.sensitivity);
       }
       history.endMerge();
