@@ -20,7 +20,11 @@ export function isYieldDue(): boolean {
 /** Yields to the event loop once per time slice, and throws `CancellationError` if `signal` is aborted. */
 export async function yieldIfDue(signal?: AbortSignal): Promise<void> {
   if (isYieldDue()) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await new Promise((resolve) => {
+      setTimeout(resolve, 0);
+      // React Native's timers wait for the next frame, and on Android they stop in the background, where a save must finish.
+      globalThis.requestIdleCallback?.(resolve);
+    });
     sliceStartMs = Date.now();
   }
   throwIfAborted(signal);
