@@ -4,7 +4,14 @@ import { createPlayCursor, type PlayCursor } from '@/src/sequencing/playCursor';
 import { getTickRange, type TickRange } from '@/src/sequencing/ticks';
 import { convertMsToFrames, type Voice } from '@/src/sequencing/voices';
 import type { Settings } from '@/src/settings/settingsStore';
-import { createEmitter, createStore, patchState, type Emitter, type ReadableStore } from '@/src/utils/store';
+import {
+  createEmitter,
+  createStore,
+  patchState,
+  waitForState,
+  type Emitter,
+  type ReadableStore,
+} from '@/src/utils/store';
 
 import { getCurrentFrame } from './contextTime';
 import type { LiveEngine, LiveOutput } from './liveEngine';
@@ -208,6 +215,9 @@ export function createTransport(
       patchState(store, { isPlaying: true, recordMode });
       if (wasPlaying) return;
       try {
+        // A note whose sound has not loaded would be silent.
+        await waitForState(engine.loading, (state) => !state.isLoading);
+        if (!store.getState().isPlaying) return;
         const output = await engine.resumeOutput();
         if (store.getState().isPlaying && !run)
           startRun(output, recordMode === 'off' ? 0 : settings.getState().countInBars);

@@ -43,3 +43,16 @@ export function createStore<State>(initialState: State): Store<State> {
 export function patchState<State extends object>(store: Store<State>, changes: Partial<State>): void {
   store.setState({ ...store.getState(), ...changes });
 }
+
+/** Resolves as soon as the state of `store` satisfies `isExpected`. */
+export function waitForState<State>(store: ReadableStore<State>, isExpected: (state: State) => boolean): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(resolveIfExpected);
+    function resolveIfExpected() {
+      if (!isExpected(store.getState())) return;
+      unsubscribe();
+      resolve();
+    }
+    resolveIfExpected();
+  });
+}

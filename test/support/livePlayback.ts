@@ -3,18 +3,16 @@ import { mock } from 'node:test';
 import { openProjectEditor } from '@/src/actions/projectEditor';
 import { LIVE_MASTER_GAIN } from '@/src/audio/liveEngine';
 import { openSettingsStore } from '@/src/settings/settingsStore';
+import { waitForState } from '@/src/utils/store';
 import { createFakeDeviceServices, createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
 
 import { testEngine } from './audioEngines';
 
 export const STEP_FRAMES = 1024;
 
-export function waitUntilLoaded({ engine }) {
-  return new Promise((resolve) => {
-    const resolveIfLoaded = () => engine.loading.getState().isLoading || resolve();
-    engine.loading.subscribe(resolveIfLoaded);
-    setTimeout(resolveIfLoaded, 0);
-  });
+export async function waitUntilLoaded({ engine }) {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForState(engine.loading, (state) => !state.isLoading);
 }
 
 /**
