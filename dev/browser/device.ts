@@ -7,10 +7,17 @@ function addKeyEventListener(type: 'keydown' | 'keyup', listener: (event: Keyboa
   return () => window.removeEventListener(type, listener, true);
 }
 
+/** As on Android, only the listener that was added last runs. */
+const backListeners = new Set<() => void>();
+addKeyEventListener('keydown', (event) => event.code === 'Escape' && [...backListeners].at(-1)?.());
+
 /** expo-haptics, expo-keep-awake and AppState work in a browser. Escape stands in for the back action. */
 export const browserDevice: Device = {
   ...nativeDevice,
-  interceptBackAction: (listener) => addKeyEventListener('keydown', (event) => event.code === 'Escape' && listener()),
+  interceptBackAction(listener) {
+    backListeners.add(listener);
+    return () => void backListeners.delete(listener);
+  },
 };
 
 /** A browser has no audio session; hiding the page stands in for an interruption. */

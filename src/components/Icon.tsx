@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
@@ -22,6 +22,8 @@ const isPathIcon = (name: IconName): name is keyof typeof ICON_PATHS => name in 
 /** A decorative icon; the control around it carries the label. */
 export const Icon = memo(function Icon({ name, color = 'text', size = ICON_SIZE }: IconProps) {
   const tintColor = useColors()[color];
+  // Android draws a symbol as text, which the system text size would scale out of its box.
+  const fontScale = PixelRatio.getFontScale();
   return (
     <View aria-hidden>
       {isPathIcon(name) ? (
@@ -31,7 +33,8 @@ export const Icon = memo(function Icon({ name, color = 'text', size = ICON_SIZE 
       ) : (
         <SymbolView
           name={{ ios: ICON_SYMBOLS[name][0], android: ICON_SYMBOLS[name][1], web: ICON_SYMBOLS[name][1] }}
-          size={size}
+          size={size / fontScale}
+          style={{ width: size, height: size }}
           tintColor={tintColor}
         />
       )}

@@ -21,9 +21,13 @@ export function Touchable({ style, ...props }: TouchableProps) {
         recordPress(event.nativeEvent?.pageX, event.nativeEvent?.pageY);
         props.onPress?.(event);
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [styles.control, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.35 } });
+const styles = StyleSheet.create({
+  control: { userSelect: 'none' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.35 },
+});

@@ -16,8 +16,9 @@ export function formatClockTime(seconds: number): string {
   return `${prefix}:${padNumber(total % 60)}`;
 }
 
-/** Formats `0.65 s` or `12.4 s` below one minute, and clock time from there. */
+/** Formats `2.3 ms`, `0.65 s` or `12.4 s` below one minute, and clock time from there. */
 export function formatSeconds(seconds: number): string {
+  if (seconds > 0 && seconds < 0.01) return `${Number((seconds * 1000).toPrecision(2))} ms`;
   return seconds < 60 ? `${seconds.toFixed(seconds < 10 ? 2 : 1)} s` : formatClockTime(seconds);
 }
 
@@ -49,9 +50,14 @@ export function formatTimestamp(timestamp: string): string {
   return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
 }
 
-/** Parses a typed number. Accepts a decimal comma, full-width digits and a trailing unit; returns null otherwise. */
+/** Parses a typed number. Accepts a decimal comma, full-width and Arabic digits and a trailing unit; returns null otherwise. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.normalize('NFKC').trim().replace(/^[−–]/, '-').replace(',', '.');
+  const normalizedText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/^[−–]/, '-')
+    .replace(/[,\u066b]/, '.');
   const match = /^([+-]?(?:\d+\.?\d*|\.\d+))\s*(?:bpm|bars?|s|sec|%)?$/i.exec(normalizedText);
   return match ? Number(match[1]) : null;
 }

@@ -7,7 +7,7 @@ import { createNameDeduplicator, isContainedPath, sanitizeFileName } from './fil
 import { compareNaturally, matchesQuery, parseDecimal } from './text';
 
 test('parseDecimal reads numbers as people type them and rejects the rest', () => {
-  for (const text of ['93.7', '93,7', ' 93.70 ', '+93.7', '93.7 BPM', '９３．７', '\u00a093,7bpm'])
+  for (const text of ['93.7', '93,7', '٩٣٫٧', '۹۳.۷', ' 93.70 ', '+93.7', '93.7 BPM', '９３．７', '\u00a093,7bpm'])
     assert.equal(parseDecimal(text), 93.7, text);
   for (const text of ['', 'fast', '1.2.3', '1,200.5', '1e2', '0x10', '9 3'])
     assert.equal(parseDecimal(text), null, text);

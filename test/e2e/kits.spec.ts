@@ -160,7 +160,7 @@ test('a wide window shows the list beside the kit, with no serious accessibility
   await clickButton(page, 'Done');
   await expect(getKitRow(page, 'Boom')).toHaveAccessibleName(/selected$/);
   await selectOption(page, 'Purchased');
-  await expect(getButton(page, 'Browse the store')).toBeVisible();
+  await expect(getButton(page, 'Browse the Store')).toBeVisible();
   await expectAccessible(page);
   await selectOption(page, 'Imported');
   await clickButton(page, 'Load into project');

@@ -139,7 +139,7 @@ test('a pack bought from inside a project opens in a new project and closes the 
   await createProject(page);
   await selectTab(page, 'Kits');
   await selectOption(page, 'Purchased');
-  await clickButton(page, 'Browse the store');
+  await clickButton(page, 'Browse the Store');
   await getPackButton(page).click();
   await clickButton(page, 'Buy for $3.99');
   await signIn(page, server);

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 
-import { dialogStack, type DialogEntry } from './dialogStack';
+import { dialogStack, runningTaskCount, type DialogEntry } from './dialogStack';
 
 function DialogLayer({ entries }: { entries: readonly DialogEntry[] }) {
   const styles = useStyles();
@@ -22,7 +22,9 @@ function DialogLayer({ entries }: { entries: readonly DialogEntry[] }) {
 
   useEffect(() => {
     // A dialog with a text field focuses that field itself.
-    if (topEntry.hasLightDismiss) layerRef.current?.focus();
+    if (!topEntry.hasLightDismiss) return;
+    Keyboard.dismiss();
+    layerRef.current?.focus();
   }, [topEntry]);
   useEffect(() => device.interceptBackAction(() => topEntry.dismiss?.()), [device, topEntry]);
 
@@ -61,6 +63,7 @@ function DialogLayer({ entries }: { entries: readonly DialogEntry[] }) {
  */
 export function DialogHost({ children }: { children: ReactNode }) {
   const entries = useStore(dialogStack);
+  const hasRunningTask = useStore(runningTaskCount, (count) => count > 0);
   const isOpen = entries.length > 0;
   // `inert` keeps keyboard focus out of the covered screen in a browser.
   const coveredProps = { 'aria-hidden': isOpen, inert: isOpen };
@@ -69,6 +72,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
       <View {...coveredProps} collapsable={false} style={layout.fill}>
         {children}
       </View>
+      {hasRunningTask && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {isOpen && <DialogLayer entries={entries} />}
     </>
   );

@@ -13,6 +13,8 @@ export interface DialogEntry {
 
 /** `DialogHost` shows the last entry. */
 export const dialogStack = createStore<readonly DialogEntry[]>([]);
+/** While it is above zero, `DialogHost` blocks touches, also before a task's dialog has appeared. */
+export const runningTaskCount = createStore(0);
 let lastDialogId = 0;
 
 export function dismissDialogs(): void {

@@ -102,7 +102,10 @@ export function promptNumber({ title, value, min, max, step }: NumberPromptOptio
     parseText(text) {
       const number = parseDecimal(text);
       const isValid =
-        number !== null && number >= min && number <= max && (!isInteger || !/[.,]\d{3}|[.,]\d*[1-9]/.test(text));
+        number !== null &&
+        number >= min &&
+        number <= max &&
+        (!isInteger || (Number.isInteger(number) && !/[.,]000/.test(text)));
       return isValid
         ? { value: roundToStep(number, step) }
         : { error: `Enter a ${isInteger ? 'whole ' : ''}number from ${min} to ${max}.` };

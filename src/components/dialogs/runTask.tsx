@@ -9,7 +9,7 @@ import { formatPercent } from '@/src/utils/text';
 
 import { ProgressBar } from '../ProgressBar';
 import { Dialog } from './Dialog';
-import { presentDialog } from './dialogStack';
+import { presentDialog, runningTaskCount } from './dialogStack';
 
 const DIALOG_DELAY_MS = 300;
 
@@ -55,9 +55,11 @@ export async function runTask<Result>(
       return <TaskDialog title={title} progress={progress} onCancel={() => abortController.abort()} />;
     }, 'none');
   }, DIALOG_DELAY_MS);
+  runningTaskCount.setState(runningTaskCount.getState() + 1);
   try {
     return await result;
   } finally {
+    runningTaskCount.setState(runningTaskCount.getState() - 1);
     clearTimeout(timer);
     closeDialog(null);
   }

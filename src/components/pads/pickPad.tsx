@@ -35,10 +35,12 @@ function PadPickerDialog({
   const pad = kit.pads[padIndex];
   const label = getPadLabel(padIndex);
   const isOccupied = pad.layers.length > 0;
+  const padStatus = isOccupied ? `${label} has “${getPadName(pad, samples)}” on it.` : `${label} is empty.`;
+  const lastIndex = Math.min(kit.pads.length, padIndex + (runLength ?? 1)) - 1;
   return (
     <Dialog
       title={title}
-      message={isOccupied ? `${label} has “${getPadName(pad, samples)}” on it.` : `${label} is empty.`}
+      message={lastIndex > padIndex ? `Fills ${label} to ${getPadLabel(lastIndex)}.` : padStatus}
       buttons={[
         { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
         { label: `${isOccupied && !runLength ? 'Replace' : 'Use'} ${label}`, onPress: () => close(padIndex) },
@@ -49,7 +51,7 @@ function PadPickerDialog({
         <PadGrid
           pads={kit.pads}
           bankIndex={bankIndex}
-          isPadSelected={(index) => index >= padIndex && index < padIndex + (runLength ?? 1)}
+          isPadSelected={(index) => index >= padIndex && index <= lastIndex}
           onPadDown={(index) => setPadIndex(index)}
           style={styles.grid}
         />

@@ -24,7 +24,7 @@ interface KitListProps {
 }
 
 function StoreButton({ variant }: { variant: 'primary' | 'secondary' }) {
-  return <Button label="Browse the store" icon="store" variant={variant} onPress={() => router.push('/store')} />;
+  return <Button label="Browse the Store" icon="store" variant={variant} onPress={() => router.push('/store')} />;
 }
 
 export function KitList({ entries, category, query, isInstalling, selectedKitId, onOpen, onImport }: KitListProps) {
