@@ -1,12 +1,12 @@
 export const SCREEN_INSET = 16;
 export const TOUCH_TARGET = 44;
-export const ICON_SIZE = 22;
+export const DEFAULT_ICON_SIZE = 22;
 export const CARD_RADIUS = 12;
 export const PILL_HEIGHT = 32;
 export const PILL_RADIUS = 10;
 export const TOOL_STRIP_HEIGHT = 56;
 export const TRIM_HANDLE_WIDTH = 16;
-export const WAVEFORM_BAR_WIDTH = 2;
+export const WAVEFORM_STROKE_WIDTH = 2;
 export const WAVEFORM_BAR_PITCH = 3;
 /** From this window width, screens use two panes. */
 export const TWO_PANE_WIDTH = 768;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createLayer, createSamplePad } from '@/src/model/pad';
+import { createSampleLayer, createSamplePad } from '@/src/model/pad';
 import { getLoopPoints, getReleaseChanges, replaceLayerSample, setLayers } from '@/src/sequencing/padEdits';
 import { createStore } from '@/src/utils/store';
 import { createTestSong } from '@/test/support/songs';
@@ -52,11 +52,10 @@ test('loop points follow the length of the first layer', () => {
       ['off', 0, 8],
     ],
   );
-  assert.deepEqual(describeLoop(setLayers(loopedPad, [...loopedPad.layers, createLayer(sampleList[3].id)], samples)), [
-    'forward',
-    400,
-    900,
-  ]);
+  assert.deepEqual(
+    describeLoop(setLayers(loopedPad, [...loopedPad.layers, createSampleLayer(sampleList[3].id)], samples)),
+    ['forward', 400, 900],
+  );
   assert.deepEqual(getLoopPoints({ loopStart: 0, loopEnd: 0 }, 500), { loopStart: 0, loopEnd: 500 });
 });
 

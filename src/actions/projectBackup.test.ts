@@ -146,9 +146,9 @@ test('a mutated manifest is read or refused', async () => {
   const library = await createTestLibrary();
   const { kits, ...entities } = convertSongToManifest(createTestSong({ tracks: [{ notes: [0, 1, 2] }] }), []);
   const bytes = Buffer.from(JSON.stringify({ ...entities, kits }));
-  const readManifest = (mutated) => {
+  const readLatestManifest = (mutated) => {
     library.fileSystem.files.set('archive/manifest.json', mutated);
     return readUnpackedArchive(library, 'archive');
   };
-  await assertMutationsHandled(bytes, readManifest, bytes.indexOf('"index":1'));
+  await assertMutationsHandled(bytes, readLatestManifest, bytes.indexOf('"index":1'));
 });

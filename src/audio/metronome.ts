@@ -9,7 +9,7 @@ const BEAT_HZ = 1175;
 
 export type Metronome = (startFrame: number, isDownbeat: boolean) => void;
 
-function createClickBuffer(context: EngineContext, frequencyHz: number): EngineBuffer {
+function synthesizeBeep(context: EngineContext, frequencyHz: number): EngineBuffer {
   const buffer = context.createBuffer(1, Math.round(CLICK_SECONDS * context.sampleRate), context.sampleRate);
   const values = buffer.getChannelData(0);
   for (let frame = 0; frame < values.length; frame++) {
@@ -23,8 +23,8 @@ function createClickBuffer(context: EngineContext, frequencyHz: number): EngineB
 
 /** Returns a function that schedules one click at a context frame. */
 export function createMetronome(context: EngineContext, destination: EngineNode): Metronome {
-  const downbeatBuffer = createClickBuffer(context, DOWNBEAT_HZ);
-  const beatBuffer = createClickBuffer(context, BEAT_HZ);
+  const downbeatBuffer = synthesizeBeep(context, DOWNBEAT_HZ);
+  const beatBuffer = synthesizeBeep(context, BEAT_HZ);
   const clicks: { source: EngineSource; disposalFrame: number }[] = [];
   return (startFrame, isDownbeat) => {
     while (clicks.length > 0 && clicks[0].disposalFrame < getCurrentFrame(context))

@@ -4,7 +4,7 @@ import { PixelRatio, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
-import { ICON_SIZE } from '@/constants/dimensions';
+import { DEFAULT_ICON_SIZE } from '@/constants/dimensions';
 import { useColors } from '@/src/theme/useColors';
 
 import { ICON_PATHS, ICON_SYMBOLS } from './iconSymbols';
@@ -20,7 +20,7 @@ interface IconProps {
 const isPathIcon = (name: IconName): name is keyof typeof ICON_PATHS => name in ICON_PATHS;
 
 /** A decorative icon; the control around it carries the label. */
-export const Icon = memo(function Icon({ name, color = 'text', size = ICON_SIZE }: IconProps) {
+export const Icon = memo(function Icon({ name, color = 'text', size = DEFAULT_ICON_SIZE }: IconProps) {
   const tintColor = useColors()[color];
   // Android draws a symbol as text, which the system text size would scale out of its box.
   const fontScale = PixelRatio.getFontScale();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useDragGesture } from '@/src/hooks/useDragGesture';
-import { clamp, roundToStep } from '@/src/utils/math';
+import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import { promptNumber, type NumberPromptOptions } from './dialogs/prompts';
 import { Pill } from './Pill';
@@ -39,7 +39,7 @@ export function NumberField({
     onMove({ x, y, startX, startY }) {
       drag.current.hasMoved = true;
       const change = dragStep * Math.trunc((x - startX - (y - startY)) / POINTS_PER_DRAG_STEP);
-      const nextValue = clamp(roundToStep(drag.current.startValue + change, step), min, max);
+      const nextValue = clamp(roundToMultiple(drag.current.startValue + change, step), min, max);
       if (nextValue !== value) onChange(nextValue);
     },
     onEnd: () => onChangeEnd?.(),

@@ -8,7 +8,7 @@ import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
-import { clamp, roundToStep } from '@/src/utils/math';
+import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import { getAdjustableProps } from './adjustableProps';
 import { AppText } from './AppText';
@@ -71,7 +71,7 @@ export function Slider({
   const grabOffset = useRef(0);
 
   function changeValue(nextValue: number) {
-    const steppedValue = clamp(roundToStep(nextValue, step), min, max);
+    const steppedValue = clamp(roundToMultiple(nextValue, step), min, max);
     if (steppedValue !== value) onChange(steppedValue);
   }
 

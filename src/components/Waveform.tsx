@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { WAVEFORM_BAR_PITCH, WAVEFORM_BAR_WIDTH } from '@/constants/dimensions';
+import { WAVEFORM_BAR_PITCH, WAVEFORM_STROKE_WIDTH } from '@/constants/dimensions';
 import { resizePeaks } from '@/src/dsp/peaks';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { layout } from '@/src/theme/layout';
@@ -22,7 +22,7 @@ const MIN_BAR_HEIGHT = 1.5;
 export function createBarSegments(peaks: readonly number[], height: number): string[] {
   return peaks.map((peak, index) => {
     const barHeight = clamp(peak * height, MIN_BAR_HEIGHT, height);
-    return `M${index * WAVEFORM_BAR_PITCH + WAVEFORM_BAR_WIDTH / 2} ${((height - barHeight) / 2).toFixed(1)}v${barHeight.toFixed(1)}`;
+    return `M${index * WAVEFORM_BAR_PITCH + WAVEFORM_STROKE_WIDTH / 2} ${((height - barHeight) / 2).toFixed(1)}v${barHeight.toFixed(1)}`;
   });
 }
 
@@ -37,7 +37,7 @@ export const Waveform = memo(function Waveform({ peaks, color, style }: Waveform
     <View aria-hidden onLayout={onLayout} style={style}>
       {width > 0 && (
         <Svg width={width} height={height} style={layout.overlay}>
-          <Path d={path} stroke={color} strokeWidth={WAVEFORM_BAR_WIDTH} />
+          <Path d={path} stroke={color} strokeWidth={WAVEFORM_STROKE_WIDTH} />
         </Svg>
       )}
     </View>

@@ -14,7 +14,6 @@ export const ICON_SYMBOLS = {
   chevronDown: ['chevron.down', 'keyboard_arrow_down'],
   chevronLeft: ['chevron.left', 'chevron_left'],
   chevronRight: ['chevron.right', 'chevron_right'],
-  chevronUp: ['chevron.up', 'keyboard_arrow_up'],
   clock: ['clock', 'schedule'],
   close: ['xmark', 'close'],
   copy: ['doc.on.doc', 'content_copy'],

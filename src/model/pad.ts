@@ -109,13 +109,13 @@ export function createEmptyPad(index: number): Pad {
   };
 }
 
-export function createLayer(sampleId: string): Layer {
+export function createSampleLayer(sampleId: string): Layer {
   return { sampleId, velMin: 1, velMax: MAX_VELOCITY, offsetSamples: 0 };
 }
 
 /** Creates a pad with default parameters that plays `sample`. */
 export function createSamplePad(index: number, sample: Sample): Pad {
-  return { ...createEmptyPad(index), layers: [createLayer(sample.id)], loopEnd: sample.frames };
+  return { ...createEmptyPad(index), layers: [createSampleLayer(sample.id)], loopEnd: sample.frames };
 }
 
 export function getBankIndex(padIndex: number): number {

@@ -1,5 +1,5 @@
 import { MAX_BPM, MIN_BPM } from '@/src/model/limits';
-import { clamp, roundToStep } from '@/src/utils/math';
+import { clamp, roundToMultiple } from '@/src/utils/math';
 
 const TAP_COUNT = 4;
 const RESET_INTERVAL_MS = 2000;
@@ -12,6 +12,6 @@ export function createTapTempoCounter(): (timeMs: number) => number | null {
     tapTimesMs = isNewSeries ? [timeMs] : [...tapTimesMs, timeMs].slice(-TAP_COUNT);
     if (isNewSeries) return null;
     const meanIntervalMs = (timeMs - tapTimesMs[0]) / (tapTimesMs.length - 1);
-    return roundToStep(clamp(60000 / meanIntervalMs, MIN_BPM, MAX_BPM), 0.1);
+    return roundToMultiple(clamp(60000 / meanIntervalMs, MIN_BPM, MAX_BPM), 0.1);
   };
 }

@@ -4,7 +4,7 @@ import type { FileSystem } from '@/src/platform/fileSystem';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 import { createSerialQueue, mapInBatches } from '@/src/utils/tasks';
 
-import { deleteEntityDirectory, readManifest, writeManifest } from './manifests';
+import { deleteEntityDirectory, readLatestManifest, writeManifestRevision } from './manifests';
 
 export interface CollectionState<Item> {
   items: ReadonlyMap<string, Item>;
@@ -40,7 +40,7 @@ export async function openCollection<Item extends object>(
   const store = createStore<CollectionState<Item>>(createState());
 
   async function readItem(id: string): Promise<void> {
-    const result = await readManifest(fileSystem, getDirectory(id), (json) => schema.parse(json));
+    const result = await readLatestManifest(fileSystem, getDirectory(id), (json) => schema.parse(json));
     if (result.status === 'valid') items.set(id, result.manifest);
     else if (result.status === 'damaged') damagedIds.add(id);
     else await fileSystem.deletePath(getDirectory(id));
@@ -73,7 +73,7 @@ export async function openCollection<Item extends object>(
         await readItemOnce(id);
         if (damagedIds.has(id)) throw new Error(`Refusing to overwrite the unreadable manifest in ${getDirectory(id)}`);
         const validItem = schema.parse(item);
-        await writeManifest(fileSystem, getDirectory(id), item);
+        await writeManifestRevision(fileSystem, getDirectory(id), item);
         items.set(id, validItem);
         store.setState(createState());
       }),

@@ -48,7 +48,7 @@ async function deleteRevisions(fileSystem: FileSystem, directory: string, revisi
 }
 
 /** Returns the newest complete revision, as converted by `parseManifest`, and deletes the torn revisions after it. */
-export async function readManifest<Manifest>(
+export async function readLatestManifest<Manifest>(
   fileSystem: FileSystem,
   directory: string,
   parseManifest: (json: unknown) => Manifest | Promise<Manifest>,
@@ -85,7 +85,11 @@ export async function readAllRevisions<Manifest>(
  * Keeps up to two earlier revisions against a power loss: the newest that has been written back, and the next that
  * will be. Calls for one `directory` must not overlap.
  */
-export async function writeManifest(fileSystem: FileSystem, directory: string, manifest: object): Promise<void> {
+export async function writeManifestRevision(
+  fileSystem: FileSystem,
+  directory: string,
+  manifest: object,
+): Promise<void> {
   const revisions = await listRevisions(fileSystem, directory);
   const nowMs = Date.now();
   const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...manifest });

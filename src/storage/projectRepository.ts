@@ -9,7 +9,7 @@ import { reportUnexpectedError, UserError } from '@/src/utils/errors';
 import { createSerialQueue } from '@/src/utils/tasks';
 
 import { openCollection, type Collection } from './collection';
-import { readAllRevisions, readManifest } from './manifests';
+import { readAllRevisions, readLatestManifest } from './manifests';
 import { deleteUnreferencedPages, readNotePages, writeNotePages, type NotePage } from './notePages';
 import { getNotesDirectory, getProjectDirectory, PROJECTS_DIRECTORY } from './paths';
 
@@ -54,7 +54,7 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
     if (!items.has(projectId) && !damagedIds.includes(projectId)) {
       throw new UserError('missing-project', 'This project is no longer on this device.');
     }
-    const result = await readManifest(fileSystem, getProjectDirectory(projectId), async (json) => {
+    const result = await readLatestManifest(fileSystem, getProjectDirectory(projectId), async (json) => {
       const manifest = manifestSchema.parse(json);
       return {
         ...manifest,

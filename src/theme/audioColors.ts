@@ -28,7 +28,7 @@ export function getPadColor(colors: Colors, padName: string, padIndex: number): 
 }
 
 /** `color` must have the form `#RRGGBB`. */
-export function applyOpacity(color: string, opacity: number): string {
+export function appendAlpha(color: string, opacity: number): string {
   return (
     color +
     Math.round(opacity * 255)

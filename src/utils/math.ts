@@ -3,7 +3,7 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function roundToStep(value: number, step: number): number {
+export function roundToMultiple(value: number, step: number): number {
   return Number((Math.round(value / step) * step).toFixed(6));
 }
 

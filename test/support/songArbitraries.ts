@@ -24,16 +24,14 @@ export const songArbitrary = fc
       lengthBars: fc.integer({ min: 1, max: 16 }),
       quantize: fc.constantFrom(...QUANTIZE_GRIDS),
       timeSignature: fc.constantFrom({ num: 4, den: 4 }, { num: 7, den: 8 }, { num: 3, den: 4 }, { num: 5, den: 16 }),
-      sections: fc
-        .array(fc.tuple(fc.integer({ min: 1, max: 18 }), fc.nat(6)), { maxLength: 4 })
-        .map((ranges) =>
-          ranges.map(([fromBar, extraBars], index) => ({
-            id: `s${index}`,
-            name: `S${index}`,
-            fromBar,
-            toBar: fromBar + extraBars,
-          })),
-        ),
+      sections: fc.array(fc.tuple(fc.integer({ min: 1, max: 18 }), fc.nat(6)), { maxLength: 4 }).map((ranges) =>
+        ranges.map(([fromBar, extraBars], index) => ({
+          id: `s${index}`,
+          name: `S${index}`,
+          fromBar,
+          toBar: fromBar + extraBars,
+        })),
+      ),
     }),
     tracks: fc.array(fc.record({ notes: fc.array(noteArbitrary, { minLength: 1, maxLength: 30, size: 'max' }) }), {
       minLength: 1,

@@ -1,6 +1,6 @@
 import { createMemorySource } from '@/src/dsp/pcm';
 import { createKit } from '@/src/model/kit';
-import { createEmptyPad, createLayer } from '@/src/model/pad';
+import { createEmptyPad, createSampleLayer } from '@/src/model/pad';
 import { createSong, createTrack } from '@/src/model/song';
 import { createNote } from '@/src/sequencing/notes';
 
@@ -38,7 +38,7 @@ export async function buildSong(library, { sampleRate = 48000, pads, ...descript
     for (const { audio: layerAudio, sampleRate: layerRate = sampleRate, ...layerFields } of layers) {
       const sample = await addTestSample(library, layerAudio, layerRate, `Sound ${index + 1}`);
       pad.loopEnd ||= sample.frames;
-      pad.layers.push({ ...createLayer(sample.id), ...layerFields });
+      pad.layers.push({ ...createSampleLayer(sample.id), ...layerFields });
     }
     builtPads.push({ ...pad, ...fields, filter: { ...pad.filter, ...filter }, lfo: { ...pad.lfo, ...lfo } });
   }

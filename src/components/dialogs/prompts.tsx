@@ -3,7 +3,7 @@ import { StyleSheet, View, type InputModeOptions } from 'react-native';
 
 import { nameSchema } from '@/src/model/names';
 import { layout } from '@/src/theme/layout';
-import { roundToStep } from '@/src/utils/math';
+import { roundToMultiple } from '@/src/utils/math';
 import { parseDecimal } from '@/src/utils/text';
 
 import { AppText } from '../AppText';
@@ -107,7 +107,7 @@ export function promptNumber({ title, value, min, max, step }: NumberPromptOptio
         number <= max &&
         (!isInteger || (Number.isInteger(number) && !/[.,]000/.test(text)));
       return isValid
-        ? { value: roundToStep(number, step) }
+        ? { value: roundToMultiple(number, step) }
         : { error: `Enter a ${isInteger ? 'whole ' : ''}number from ${min} to ${max}.` };
     },
   });

@@ -6,7 +6,7 @@ import { CARD_RADIUS } from '@/constants/dimensions';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { applyOpacity, getPadColor } from '@/src/theme/audioColors';
+import { appendAlpha, getPadColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import type { Emitter } from '@/src/utils/store';
@@ -53,8 +53,8 @@ export const PadCell = memo(function PadCell({
           borderStyle: isSelected ? ('solid' as const) : ('dashed' as const),
         }
       : {
-          borderColor: isSelected ? color : applyOpacity(color, 0.4),
-          backgroundColor: applyOpacity(color, isSelected ? 0.3 : 0.16),
+          borderColor: isSelected ? color : appendAlpha(color, 0.4),
+          backgroundColor: appendAlpha(color, isSelected ? 0.3 : 0.16),
         };
 
   function renderFace(isLit: boolean) {
@@ -104,7 +104,7 @@ export const PadCell = memo(function PadCell({
         style={[
           layout.overlay,
           styles.face,
-          { backgroundColor: color, boxShadow: `0 0 14px ${applyOpacity(color, 0.55)}` },
+          { backgroundColor: color, boxShadow: `0 0 14px ${appendAlpha(color, 0.55)}` },
           litStyle,
         ]}
       >

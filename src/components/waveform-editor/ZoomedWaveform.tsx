@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { WAVEFORM_BAR_PITCH, WAVEFORM_BAR_WIDTH } from '@/constants/dimensions';
+import { WAVEFORM_BAR_PITCH, WAVEFORM_STROKE_WIDTH } from '@/constants/dimensions';
 import type { SampleAudio } from '@/src/actions/sampleAudio';
 import type { PcmSource } from '@/src/dsp/pcm';
 import { getRangeLength, getSourceRange, type FrameRange, type SampleEdit } from '@/src/dsp/sampleEdit';
@@ -115,9 +115,9 @@ export function ZoomedWaveform({
       <Path
         d={[...segments.slice(0, firstBar), ...segments.slice(endBar)].join('')}
         stroke={color}
-        strokeWidth={WAVEFORM_BAR_WIDTH}
+        strokeWidth={WAVEFORM_STROKE_WIDTH}
       />
-      <Path d={segments.slice(firstBar, endBar).join('')} stroke={activeColor} strokeWidth={WAVEFORM_BAR_WIDTH} />
+      <Path d={segments.slice(firstBar, endBar).join('')} stroke={activeColor} strokeWidth={WAVEFORM_STROKE_WIDTH} />
     </Svg>
   );
 }

@@ -6,7 +6,7 @@ import { createNote } from '@/src/sequencing/notes';
 import { setTracks, updateProject } from '@/src/sequencing/songEdits';
 import { getBarTicks, getNoteValueTicks } from '@/src/sequencing/ticks';
 import { UserError } from '@/src/utils/errors';
-import { clamp, roundToStep, sumBy } from '@/src/utils/math';
+import { clamp, roundToMultiple, sumBy } from '@/src/utils/math';
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { formatCount } from '@/src/utils/text';
 
@@ -36,7 +36,7 @@ export function getMidiTiming({
 }: MidiSequence): Partial<Pick<Project, 'bpm' | 'timeSignature'>> {
   const timeSignature = timeSignatureSchema.safeParse(timeSignatures[0]?.value).data;
   return {
-    ...(tempos.length > 0 && { bpm: roundToStep(clamp(tempos[0].value, MIN_BPM, MAX_BPM), 0.01) }),
+    ...(tempos.length > 0 && { bpm: roundToMultiple(clamp(tempos[0].value, MIN_BPM, MAX_BPM), 0.01) }),
     ...(timeSignature && { timeSignature }),
   };
 }

@@ -2,7 +2,7 @@ import { createParameterReport, type ConversionIssues } from '@/src/model/kitRep
 import { MAX_MUTE_GROUP, MAX_TUNE_SEMITONES, MAX_VELOCITY, MIN_LOOP_FRAMES } from '@/src/model/limits';
 import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { clamp, roundToStep } from '@/src/utils/math';
+import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import type { SoundSettings } from './openSnd';
 import { placePads } from './padPlacement';
@@ -26,7 +26,7 @@ function createPad(
   const levels = layers.map((layer) => layer.level * layer.settings.level);
   const tunes = layers.map((layer) => (layer.tuneCents + layer.settings.tuneCents) / 100);
   const loudestIndex = levels.indexOf(Math.max(...levels));
-  const level = roundToStep(parameters.level * levels[loudestIndex], 0.0001);
+  const level = roundToMultiple(parameters.level * levels[loudestIndex], 0.0001);
   const tune = tunes[loudestIndex];
   const [
     {

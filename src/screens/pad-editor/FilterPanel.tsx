@@ -4,7 +4,7 @@ import { Slider } from '@/src/components/Slider';
 import { getScalePosition, getScaleValue, type ValueScale } from '@/src/components/valueScale';
 import { MAX_CUTOFF_HZ, MIN_CUTOFF_HZ } from '@/src/model/limits';
 import type { Pad } from '@/src/model/pad';
-import { convertGainToDecibels, roundToStep } from '@/src/utils/math';
+import { convertGainToDecibels, roundToMultiple } from '@/src/utils/math';
 import { formatPercent } from '@/src/utils/text';
 
 import { CurveGraph, sampleCurve, type GraphPoint } from './CurveGraph';
@@ -30,7 +30,7 @@ const GRID_LINES = [100, 1000, 10000].map((frequencyHz) => ({
   label: frequencyHz < 1000 ? String(frequencyHz) : `${frequencyHz / 1000}k`,
 }));
 
-const formatFrequency = (frequencyHz: number) =>
+const formatHertz = (frequencyHz: number) =>
   frequencyHz < 1000 ? `${Math.round(frequencyHz)} Hz` : `${(frequencyHz / 1000).toFixed(1)} kHz`;
 
 /** Returns the magnitude response of the two-pole analog prototype of the pad's biquad. */
@@ -48,7 +48,7 @@ export function FilterPanel({ pad: { filter }, changePad, endChange, commitChang
   const moveHandle = ({ x, y }: GraphPoint) =>
     changeFilter({
       cutoffHz: Math.round(getScaleValue(CUTOFF_SCALE, x)),
-      resonance: roundToStep(getScalePosition(HANDLE_SCALE, y), 0.01),
+      resonance: roundToMultiple(getScalePosition(HANDLE_SCALE, y), 0.01),
     });
 
   function selectType(type: Filter['type']) {
@@ -79,7 +79,7 @@ export function FilterPanel({ pad: { filter }, changePad, endChange, commitChang
         label="Cutoff"
         value={filter.cutoffHz}
         step={1}
-        formatValue={formatFrequency}
+        formatValue={formatHertz}
         onChange={(cutoffHz) => changeFilter({ cutoffHz })}
         onChangeEnd={endChange}
       />

@@ -10,7 +10,7 @@ import { createLfoTable, LFO_CYCLE_FRAMES } from '@/src/dsp/lfo';
 import { useProject } from '@/src/hooks/useEditor';
 import { MAX_LFO_RATE_HZ, MIN_LFO_RATE_HZ } from '@/src/model/limits';
 import { LFO_SYNC_VALUES, type Pad } from '@/src/model/pad';
-import { roundToStep } from '@/src/utils/math';
+import { roundToMultiple } from '@/src/utils/math';
 import { formatPercent } from '@/src/utils/text';
 
 import { CurveGraph, sampleCurve, type GraphPoint } from './CurveGraph';
@@ -69,8 +69,8 @@ export function LfoPanel({ pad, changePad, endChange, commitChange }: PadEditing
   const commitLfo = (changes: Partial<Lfo>) => commitChange({ lfo: { ...lfo, ...changes } });
   const moveHandle = ({ x, y }: GraphPoint) =>
     changeLfo({
-      ...getRateChanges(roundToStep(getScaleValue(rateScale, x), rate.step)),
-      depth: roundToStep(getScalePosition(CREST_SCALE, y), 0.01),
+      ...getRateChanges(roundToMultiple(getScaleValue(rateScale, x), rate.step)),
+      depth: roundToMultiple(getScalePosition(CREST_SCALE, y), 0.01),
     });
 
   return (

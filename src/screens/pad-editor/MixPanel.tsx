@@ -4,7 +4,7 @@ import { Slider } from '@/src/components/Slider';
 import { useSelectedKit } from '@/src/hooks/useEditor';
 import { MAX_MUTE_GROUP, MAX_TUNE_SEMITONES } from '@/src/model/limits';
 import { getPadLabel, type Pad } from '@/src/model/pad';
-import { clamp, roundToStep } from '@/src/utils/math';
+import { clamp, roundToMultiple } from '@/src/utils/math';
 import { formatGain } from '@/src/utils/text';
 
 import { LabeledOptions } from './LabeledOptions';
@@ -33,7 +33,7 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
   const semitones = Math.round(pad.tune);
   const cents = Math.round((pad.tune - semitones) * 100);
   const changeTune = (tune: number) =>
-    changePad({ tune: clamp(roundToStep(tune, 0.01), -MAX_TUNE_SEMITONES, MAX_TUNE_SEMITONES) });
+    changePad({ tune: clamp(roundToMultiple(tune, 0.01), -MAX_TUNE_SEMITONES, MAX_TUNE_SEMITONES) });
   return (
     <>
       <Slider

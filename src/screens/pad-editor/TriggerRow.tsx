@@ -12,7 +12,7 @@ import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_VELOCITY, PAD_COUNT } from '@/src/model/limits';
 import { getBankIndex, getPadLabel } from '@/src/model/pad';
-import { applyOpacity } from '@/src/theme/audioColors';
+import { appendAlpha } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { patchState } from '@/src/utils/store';
 
@@ -61,10 +61,10 @@ export function TriggerRow({ pad, color, height }: Pick<PadEditing, 'pad' | 'col
           layout.fill,
           layout.center,
           styles.pad,
-          { height, backgroundColor: applyOpacity(color, 0.2), borderColor: applyOpacity(color, 0.4) },
+          { height, backgroundColor: appendAlpha(color, 0.2), borderColor: appendAlpha(color, 0.4) },
         ]}
       >
-        <Animated.View style={[layout.overlay, { backgroundColor: applyOpacity(color, 0.45) }, litStyle]} />
+        <Animated.View style={[layout.overlay, { backgroundColor: appendAlpha(color, 0.45) }, litStyle]} />
         <AppText variant="header">{text}</AppText>
       </TouchSurface>
       <IconButton icon="chevronRight" label="Next pad" onPress={() => stepPad(1)} />

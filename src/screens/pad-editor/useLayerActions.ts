@@ -4,7 +4,7 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { pickSample } from '@/src/components/samples/pickSample';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
-import { createLayer, getPadLabel } from '@/src/model/pad';
+import { createSampleLayer, getPadLabel } from '@/src/model/pad';
 import { replaceLayerSample, setLayers } from '@/src/sequencing/padEdits';
 
 import type { PadEditing } from './usePadEditing';
@@ -18,7 +18,7 @@ export function useLayerActions({ pad, selectLayer, commitChange }: PadEditing) 
   async function addLayer() {
     const sample = await pickSample(`Add a sound to ${getPadLabel(pad.index)}`);
     if (!sample) return;
-    commitChange(setLayers(pad, [...pad.layers, createLayer(sample.id)], getSamples()));
+    commitChange(setLayers(pad, [...pad.layers, createSampleLayer(sample.id)], getSamples()));
     selectLayer(pad.layers.length);
   }
 

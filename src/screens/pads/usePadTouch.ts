@@ -11,7 +11,7 @@ import { patchState } from '@/src/utils/store';
 
 import { usePadSources } from './usePadSources';
 
-const LONG_PRESS_MS = 600;
+const LONG_PRESS_DELAY_MS = 600;
 
 /** Returns the touch-down handler of the pad grid. */
 export function usePadTouch(isMuteMode: boolean) {
@@ -46,7 +46,7 @@ export function usePadTouch(isMuteMode: boolean) {
     touches.current.heldCount++;
     // Holding a gated pad, or several pads, is playing.
     if (touches.current.heldCount === 1 && !isMuteMode && (isEmpty || !isGated(pad)))
-      touches.current.longPressTimer = setTimeout(handleLongPress, LONG_PRESS_MS);
+      touches.current.longPressTimer = setTimeout(handleLongPress, LONG_PRESS_DELAY_MS);
 
     return () => {
       touches.current.heldCount--;

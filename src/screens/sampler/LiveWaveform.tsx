@@ -6,7 +6,7 @@ import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStore } from '@/src/hooks/useStore';
 import { MONITOR_BAR_SECONDS } from '@/src/recording/inputMonitor';
 import { MIN_INPUT_DECIBELS, type SamplerSession } from '@/src/recording/samplerSession';
-import { applyOpacity } from '@/src/theme/audioColors';
+import { appendAlpha } from '@/src/theme/audioColors';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 import { convertDecibelsToGain } from '@/src/utils/math';
 
@@ -73,6 +73,6 @@ const useStyles = createStylesHook((colors) => ({
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.highlight,
-    backgroundColor: applyOpacity(colors.highlight, 0.1),
+    backgroundColor: appendAlpha(colors.highlight, 0.1),
   },
 }));

@@ -11,7 +11,7 @@ import { useStore } from '@/src/hooks/useStore';
 import type { SamplerSession } from '@/src/recording/samplerSession';
 import { layout } from '@/src/theme/layout';
 
-import { RecordButton } from './RecordButton';
+import { ArmButton } from './ArmButton';
 
 function SideButton({ icon, label, ...props }: TouchableProps & { icon: IconName; label: string }) {
   return (
@@ -46,7 +46,7 @@ export function SamplerControls({ session }: { session: SamplerSession }) {
         disabled={isBusy}
         onPress={importAndOpen}
       />
-      <RecordButton session={session} />
+      <ArmButton session={session} />
       <SideButton
         icon="waveform"
         label="Library"

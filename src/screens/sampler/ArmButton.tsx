@@ -15,7 +15,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 const TIMING = { duration: FADE_DURATION_MS };
 
-export function RecordButton({ session: { input, options, recorder, monitor } }: { session: SamplerSession }) {
+export function ArmButton({ session: { input, options, recorder, monitor } }: { session: SamplerSession }) {
   const styles = useStyles();
   const { library, playHaptic } = useApplication();
   const isListening = useStore(input, (state) => state.status === 'listening');
