@@ -133,7 +133,7 @@ export function Slider({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  label: { minWidth: 88, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  label: { minWidth: 94, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   value: { minWidth: 68, textAlign: 'right', fontVariant: ['tabular-nums'] },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.sliderTrack },
