@@ -5,9 +5,17 @@ export function splitPath(path: string): { directory: string; name: string } {
   return { directory: path.slice(0, Math.max(0, separatorIndex)), name: path.slice(separatorIndex + 1) };
 }
 
+/** Each lookup is a round trip to the browser process. A handle names a path, so it stays correct after a deletion. */
+const directoryHandles = new Map<string, FileSystemDirectoryHandle>();
+
 export async function getDirectoryHandle(path: string, create = false): Promise<FileSystemDirectoryHandle> {
-  let handle = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean)) handle = await handle.getDirectoryHandle(name, { create });
+  const cachedHandle = directoryHandles.get(path);
+  if (cachedHandle && (!create || path === '')) return cachedHandle;
+  const { directory, name } = splitPath(path);
+  const handle = await (path === ''
+    ? navigator.storage.getDirectory()
+    : (await getDirectoryHandle(directory, create)).getDirectoryHandle(name, { create }));
+  directoryHandles.set(path, handle);
   return handle;
 }
 

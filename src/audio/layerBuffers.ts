@@ -3,6 +3,7 @@ import { resampleCycle } from '@/src/dsp/resample';
 import { concatSources, reverseSource } from '@/src/dsp/sourceEdits';
 import { getBufferChannels, type EngineBuffer } from '@/src/platform/audioBackend';
 import type { Library } from '@/src/storage/library';
+import { mapInBatches } from '@/src/utils/tasks';
 
 import type { BufferSpec, LoopRegion } from './layerSound';
 
@@ -102,9 +103,12 @@ export function createLayerBufferCache(services: BufferServices): LayerBufferCac
     async retainBuffers(specs) {
       entries = new Map(specs.map(({ key }) => [key, entries.get(key) ?? {}]));
       const errors: unknown[] = [];
-      for (const spec of specs) {
-        if (entries.has(spec.key)) await loadBuffer(spec).catch((error: unknown) => errors.push(error));
-      }
+      await mapInBatches(
+        specs.filter(({ key }) => !entries.get(key)?.buffer),
+        async (spec) => {
+          if (entries.has(spec.key)) await loadBuffer(spec).catch((error: unknown) => errors.push(error));
+        },
+      );
       if (errors.length > 0) throw errors[0];
     },
   };
