@@ -1,9 +1,9 @@
 import type { FilePicker, PickedFile } from '@/src/platform/fileExchange';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { getPickedFilePath } from '@/src/platform/fileExchange';
-import { withResource } from '@/src/utils/tasks';
+import { writeByteSource } from '@/src/storage/files';
 
-const CHUNK_BYTES = 2 ** 23;
+import { createBlobSource } from '../portable/blobSource';
 
 function showFileDialog(attributes: { multiple: boolean } | { webkitdirectory: true }): Promise<File[]> {
   const input: HTMLInputElement = Object.assign(
@@ -19,14 +19,6 @@ function showFileDialog(attributes: { multiple: boolean } | { webkitdirectory: t
   }).finally(() => input.remove());
 }
 
-function copyFile(fileSystem: FileSystem, file: File, path: string): Promise<void> {
-  return withResource(fileSystem.openWriter(path), async (writer) => {
-    for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
-      await writer.writeBytes(new Uint8Array(await file.slice(offset, offset + CHUNK_BYTES).arrayBuffer()), offset);
-    }
-  });
-}
-
 export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
   return {
     async pickDirectory() {
@@ -37,7 +29,7 @@ export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
         files.map((file) => ({
           relativePath: file.webkitRelativePath.slice(name.length + 1),
           byteCount: file.size,
-          copyTo: (targetPath: string) => copyFile(fileSystem, file, targetPath),
+          copyTo: (targetPath: string) => writeByteSource(fileSystem, targetPath, createBlobSource(file)),
         }));
       return { name, listFiles };
     },
@@ -46,7 +38,7 @@ export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
       const pickedFiles: PickedFile[] = [];
       for (const file of await showFileDialog({ multiple: allowsMultiple })) {
         const path = getPickedFilePath(targetDirectory, pickedFiles.length, file.name);
-        await copyFile(fileSystem, file, path);
+        await writeByteSource(fileSystem, path, createBlobSource(file));
         pickedFiles.push({ name: file.name, path });
       }
       return pickedFiles;

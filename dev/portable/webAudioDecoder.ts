@@ -1,15 +1,8 @@
-import type { ByteSource } from '@/src/formats/bytes';
 import type { EngineBuffer } from '@/src/platform/audioBackend';
 import type { AudioDecoder, CompressedFile } from '@/src/platform/audioDecoder';
 
+import { createBlobSource } from './blobSource';
 import { readStreamInfo } from './streamInfo';
-
-function createBlobSource(blob: Blob): ByteSource {
-  return {
-    byteCount: blob.size,
-    readBytes: async (offset, byteCount) => new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
-  };
-}
 
 /** Web Audio resamples to the rate of the decoding context, so `decodeAudioData` is passed the file's own rate. */
 export function createWebAudioDecoder(

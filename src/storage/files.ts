@@ -1,3 +1,4 @@
+import type { ByteSource } from '@/src/formats/bytes';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { withResource, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
@@ -14,6 +15,22 @@ export function writeFileBytes(fileSystem: FileSystem, path: string, bytes: Uint
   return withResource(fileSystem.openWriter(path), (writer) => writer.writeBytes(bytes, 0));
 }
 
+/** Streams `source` to the file at `path`. */
+export function writeByteSource(
+  fileSystem: FileSystem,
+  path: string,
+  source: ByteSource,
+  task: TaskOptions = {},
+): Promise<void> {
+  return withResource(fileSystem.openWriter(path), async (writer) => {
+    for (let offset = 0; offset < source.byteCount; offset += COPY_CHUNK_BYTES) {
+      await yieldIfDue(task.signal);
+      await writer.writeBytes(await source.readBytes(offset, COPY_CHUNK_BYTES), offset);
+      task.onProgress?.(Math.min(1, (offset + COPY_CHUNK_BYTES) / source.byteCount));
+    }
+  });
+}
+
 export function copyFile(
   fileSystem: FileSystem,
   sourcePath: string,
@@ -21,13 +38,7 @@ export function copyFile(
   task: TaskOptions,
 ): Promise<void> {
   return withResource(fileSystem.openReader(sourcePath), (reader) =>
-    withResource(fileSystem.openWriter(targetPath), async (writer) => {
-      for (let offset = 0; offset < reader.byteCount; offset += COPY_CHUNK_BYTES) {
-        await yieldIfDue(task.signal);
-        await writer.writeBytes(await reader.readBytes(offset, COPY_CHUNK_BYTES), offset);
-        task.onProgress?.(Math.min(1, (offset + COPY_CHUNK_BYTES) / reader.byteCount));
-      }
-    }),
+    writeByteSource(fileSystem, targetPath, reader, task),
   );
 }
 
