@@ -1,5 +1,5 @@
 import { createLiveEngine, type LiveEngine } from '@/src/audio/liveEngine';
-import { createTransport, type Transport } from '@/src/audio/transport';
+import { createTransport, type RecordMode, type Transport } from '@/src/audio/transport';
 import { createLayerRenderer, type LayerRenderer } from '@/src/export/layerRenders';
 import { getSampleIds } from '@/src/model/kit';
 import type { BarRange, Track } from '@/src/model/project';
@@ -34,6 +34,9 @@ export interface ProjectEditor {
   layerRenderer: LayerRenderer;
   /** The last failure to start the audio output, or null. */
   outputError: Store<unknown>;
+  /** Starts the transport and reports a failure to `outputError`. */
+  startPlayback(recordMode?: RecordMode): void;
+  togglePlayback(): void;
   getSelectedTrack(): Track;
   /** Throws a `UserError` at the track limit. */
   addAndSelectTrack(): void;
@@ -67,6 +70,8 @@ export async function openProjectEditor(
   const transport = createTransport(engine, song, settings);
   const outputError = createStore<unknown>(null);
   const triggerPad = createPadTrigger({ song, engine, transport, settings, onError: outputError.setState });
+  const startPlayback = (recordMode?: RecordMode) =>
+    void transport.startPlayback(recordMode).catch(outputError.setState);
   const getCurrentTrack = () => getSelectedTrack(song.getState(), selection.getState().trackId);
 
   let releaseWakeLock: (() => void) | null = null;
@@ -95,6 +100,8 @@ export async function openProjectEditor(
     transport,
     outputError,
     layerRenderer: createLayerRenderer(library, engine.buffers),
+    startPlayback,
+    togglePlayback: () => (transport.getState().isPlaying ? transport.stopPlayback() : startPlayback()),
     getSelectedTrack: getCurrentTrack,
     addAndSelectTrack() {
       song.applyEdit(addTrack);

@@ -16,7 +16,7 @@ import { useScreenHistory } from './useScreenHistory';
 /** The title and the controls that apply in every panel. */
 export function PadEditorHeader(editing: PadEditing) {
   const { pad, samples, commitChange } = editing;
-  const { song, transport, outputError } = useEditor();
+  const { song, transport, togglePlayback } = useEditor();
   const getProjectPath = useProjectPath();
   const isPlaying = useStore(transport, (state) => state.isPlaying);
   const { canUndo, canRedo } = useScreenHistory(song);
@@ -34,7 +34,7 @@ export function PadEditorHeader(editing: PadEditing) {
         <Pill
           icon={isPlaying ? 'stop' : 'play'}
           label={isPlaying ? 'Stop beat' : 'Play beat'}
-          onPress={() => (isPlaying ? transport.stopPlayback() : transport.startPlayback().catch(outputError.setState))}
+          onPress={togglePlayback}
         />
         <Pill icon="mute" label="Mute" isSelected={pad.muted} onPress={() => commitChange({ muted: !pad.muted })} />
         <View style={layout.fill} />

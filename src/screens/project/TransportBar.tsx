@@ -21,7 +21,7 @@ import { useTransportKey } from './useTransportKey';
 export function TransportBar() {
   const styles = useStyles();
   const { playHaptic } = useApplication();
-  const { song, transport, outputError } = useEditor();
+  const { song, transport, startPlayback } = useEditor();
   const bpm = useStore(song, (state) => state.project.bpm);
   const { isPlaying, recordMode } = useStore(transport);
   const [countTap] = useState(createTapTempoCounter);
@@ -29,11 +29,10 @@ export function TransportBar() {
 
   const setBpm = (value: number | null) =>
     value && song.applyEdit((current) => updateProject(current, { bpm: value }), 'bpm');
-  const startPlayback = (mode: RecordMode) => transport.startPlayback(mode).catch(outputError.setState);
 
   function toggleRecording(mode: RecordMode, isActive: boolean) {
     playHaptic('medium');
-    void startPlayback(isActive ? 'off' : mode);
+    startPlayback(isActive ? 'off' : mode);
   }
 
   const isRecording = recordMode !== 'off';

@@ -8,17 +8,16 @@ import { useEditor } from '@/src/hooks/useEditor';
 /** Starts and stops playback with the space bar of a hardware keyboard while the screen has focus. */
 export function useTransportKey(): void {
   const { hardwareKeyboard } = useApplication().services;
-  const { transport, outputError } = useEditor();
+  const { togglePlayback } = useEditor();
   useFocusEffect(
     useCallback(
       () =>
         hardwareKeyboard?.addKeyListener((code, isDown) => {
           if (code !== 'Space' || !isDown || dialogStack.getState().length > 0) return false;
-          if (transport.getState().isPlaying) transport.stopPlayback();
-          else transport.startPlayback().catch(outputError.setState);
+          togglePlayback();
           return true;
         }),
-      [hardwareKeyboard, transport, outputError],
+      [hardwareKeyboard, togglePlayback],
     ),
   );
 }
