@@ -1,5 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import { sumBy } from '@/src/utils/math';
+
 /** Random access to a file. A read past the end returns fewer bytes. */
 export interface ByteSource {
   byteCount: number;
@@ -27,7 +29,7 @@ export function encodeLatin1(text: string): Uint8Array {
 
 /** Concatenates typed arrays as bytes. Multi-byte elements are little-endian on every supported platform. */
 export function concatBytes(...parts: ArrayBufferView[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.byteLength, 0));
+  const bytes = new Uint8Array(sumBy(parts, (part) => part.byteLength));
   let offset = 0;
   for (const part of parts) {
     bytes.set(new Uint8Array(part.buffer, part.byteOffset, part.byteLength), offset);

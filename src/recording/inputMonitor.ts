@@ -3,7 +3,7 @@ import type { InputBuffer } from '@/src/platform/audioInput';
 import { createStore, patchState, type ReadableStore } from '@/src/utils/store';
 
 export const MONITOR_BAR_SECONDS = 0.05;
-const MAX_BAR_COUNT = 400;
+const MAX_MONITOR_BAR_COUNT = 400;
 /** Just under the largest 16-bit value. */
 const CLIP_GAIN = 0.9999;
 
@@ -49,7 +49,7 @@ export function createInputMonitor(): InputMonitor {
     store.setState({
       channelPeaks,
       sampleRate,
-      barPeaks: [...barPeaks, ...newBarPeaks].slice(-MAX_BAR_COUNT),
+      barPeaks: [...barPeaks, ...newBarPeaks].slice(-MAX_MONITOR_BAR_COUNT),
       hasClipped: hasClipped || Math.max(...channelPeaks) >= CLIP_GAIN,
     });
     channelPeaks = [];

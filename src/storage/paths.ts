@@ -14,6 +14,7 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 
 export const getProjectDirectory = (projectId: string) => `${PROJECTS_DIRECTORY}/${projectId}`;
 export const getNotesDirectory = (projectId: string) => `${getProjectDirectory(projectId)}/notes`;
+export const getKitReportPath = (kitId: string) => `${KITS_DIRECTORY}/${kitId}/report.json`;
 export const getSampleDirectory = (sampleId: string) => `${SAMPLES_DIRECTORY}/${sampleId}`;
 export const getSampleAudioPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/audio.wav`;
 export const getSamplePeaksPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/peaks.bin`;

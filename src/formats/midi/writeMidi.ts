@@ -7,6 +7,7 @@ import { getAudibleTracks, getTrackNotes, type Song } from '@/src/model/song';
 import { getNotesInRange } from '@/src/sequencing/notes';
 import { createSwingMapping } from '@/src/sequencing/swing';
 import { getBarTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
+import { clamp } from '@/src/utils/math';
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { concatBytes, createDataView } from '../bytes';
@@ -77,7 +78,7 @@ function listNoteEvents(project: Project, notes: readonly NoteEvent[], channel: 
   for (const { tick, durationTicks, padIndex, velocity, bypassSwing } of notes) {
     const convertTick = (value: number) => Math.round(bypassSwing ? value : applySwing(value)) - range.startTick;
     const onTick = Math.min(convertTick(tick), lastTick - 1);
-    const offTick = Math.min(Math.max(onTick + 1, convertTick(tick + durationTicks)), lastTick);
+    const offTick = clamp(convertTick(tick + durationTicks), onTick + 1, lastTick);
     const noteNumber = FIRST_PAD_NOTE + padIndex;
     // The note-off of an overlapping note on the same pad would end this note in the receiver.
     const previousNoteOff = lastNoteOffs[padIndex];
