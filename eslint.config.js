@@ -5,11 +5,16 @@ const globals = require('globals');
 /** Directories of src/, highest layer first. A layer imports only from its own row and the rows below. */
 const LAYERS = [
   ['screens'],
-  ['components', 'hooks', 'theme'],
-  ['actions'],
-  ['export', 'recording', 'account', 'commerce', 'downloads'],
-  ['audio', 'storage', 'api', 'settings'],
+  ['components'],
+  ['hooks', 'theme'],
+  ['application'],
+  ['editor'],
+  ['library'],
+  ['store'],
+  ['export', 'recording'],
+  ['audio', 'storage', 'settings'],
   ['platform'],
+  ['edits'],
   ['sequencing', 'dsp', 'formats'],
   ['model'],
   ['utils'],
@@ -49,14 +54,14 @@ module.exports = defineConfig([
               message: 'Phone adapters are passed in by index.tsx.',
             },
             { target: ['./app', './src'], from: './server' },
-            { target: './server', from: './src', except: ['./api/contract.ts'] },
+            { target: './server', from: './src', except: ['./store/api/contract.ts'] },
           ],
         },
       ],
     },
   },
   {
-    files: LAYERS.slice(2)
+    files: LAYERS.slice(LAYERS.findIndex((layer) => layer.includes('application')))
       .flat()
       .map((directory) => `src/${directory}/**`),
     ignores: ['src/platform/native/**'],

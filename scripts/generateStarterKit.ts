@@ -1,6 +1,6 @@
 import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
-import type { StarterSoundId } from '@/src/actions/starterKit';
 import { createMemorySource } from '@/src/dsp/pcm';
+import type { StarterSoundId } from '@/src/library/kits/starterKit';
 import { writeWavFile } from '@/src/storage/audioFiles';
 
 import {

@@ -10,9 +10,9 @@ import { addAccountRoutes } from './auth/accountRoutes';
 import { addSignInRoutes } from './auth/signInRoutes';
 import { addPurchaseRoutes } from './billing/purchaseRoutes';
 import type { ServerContext } from './context';
+import { prepareErrorResponse } from './errorResponses';
 import { HttpError } from './errors';
 import { addPackRoutes } from './packs/packRoutes';
-import { prepareRefusal } from './refusals';
 
 export async function createServer(context: ServerContext, logLevel: LogLevel): Promise<FastifyInstance> {
   const server = createFastify({
@@ -43,7 +43,7 @@ export async function createServer(context: ServerContext, logLevel: LogLevel): 
 
   server.addHook('onRequest', async (_request, reply) => void reply.header('Cache-Control', 'no-store'));
   server.setErrorHandler((error: FastifyError, _request, reply) => {
-    const { code, message } = prepareRefusal(error, reply);
+    const { code, message } = prepareErrorResponse(error, reply);
     return reply.send({ code, message });
   });
   server.setNotFoundHandler(() => Promise.reject(new HttpError('not-found')));

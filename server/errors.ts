@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-const REFUSALS = {
+const ERROR_DEFINITIONS = {
   'invalid-request': [400, 'The store didn’t understand this request. Update Chopwax and try again.'],
   'invalid-link': [400, 'This sign-in link isn’t valid. Go back to Chopwax and start again.'],
   'invalid-email': [400, 'Enter an e-mail address like name@example.com.'],
@@ -19,16 +19,16 @@ const REFUSALS = {
   'mail-unavailable': [503, 'The e-mail couldn’t be sent. Check the address and try again.'],
 } as const satisfies Record<string, readonly [statusCode: number, message: string]>;
 
-/** A refusal whose `message` is written for the app's user. */
+/** An error whose `message` is written for the app's user. */
 export class HttpError extends Error {
   readonly statusCode: number;
 
   constructor(
-    readonly code: keyof typeof REFUSALS,
+    readonly code: keyof typeof ERROR_DEFINITIONS,
     options?: ErrorOptions,
   ) {
-    super(REFUSALS[code][1], options);
-    this.statusCode = REFUSALS[code][0];
+    super(ERROR_DEFINITIONS[code][1], options);
+    this.statusCode = ERROR_DEFINITIONS[code][0];
   }
 }
 

@@ -4,9 +4,10 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { openApplication, type Application } from './actions/application';
-import { runLaunchTasks } from './actions/launchTasks';
-import { resumeStorefront } from './actions/storefront';
+import { openApplication, type Application } from '@/src/application/application';
+import { runLaunchTasks } from '@/src/application/launchTasks';
+import { resumeStorefront } from '@/src/application/storefront';
+
 import { Button } from './components/Button';
 import { DialogHost } from './components/dialogs/DialogHost';
 import { runAction } from './components/dialogs/dialogs';

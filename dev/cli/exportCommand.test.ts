@@ -2,20 +2,20 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { createNote } from '@/src/sequencing/notes';
+import { createNote } from '@/src/edits/notes';
 import { createTestDirectory, runCli } from '@/test/support/cli';
 import { decodeStereo } from '@/test/support/decodeAudio';
 
 const INPUT_PATH = 'assets/starter-kit/clap.wav';
 
-test('an imported sound exports unchanged, and a refusal exits 1 and writes nothing', (context) => {
+test('an imported sound exports unchanged, and an error exits 1 and writes nothing', (context) => {
   const directory = createTestDirectory(context);
   const runExport = (options = '{"toBar":1,"bitrate":null}') =>
     runCli('export', `${directory}/project`, `${directory}/output`, options);
   assert.equal(runCli('import', INPUT_PATH, `${directory}/project`).status, 0);
-  const refusal = runExport();
-  assert.deepEqual([refusal.status, existsSync(`${directory}/output`)], [1, false]);
-  assert.match(refusal.stderr, /nothing to hear/);
+  const failure = runExport();
+  assert.deepEqual([failure.status, existsSync(`${directory}/output`)], [1, false]);
+  assert.match(failure.stderr, /nothing to hear/);
   assert.match(runExport('{toBar:1}').stderr, /^optionsJson is not valid JSON/);
 
   const manifestPath = `${directory}/project/manifest.json`;

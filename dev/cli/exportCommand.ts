@@ -1,10 +1,10 @@
 import { resolve } from 'node:path';
 
-import { readUnpackedArchive } from '@/src/actions/unpackedArchive';
 import { createLayerBufferCache } from '@/src/audio/layerBuffers';
 import { createLayerRenderer } from '@/src/export/layerRenders';
 import { planExport } from '@/src/export/planExport';
 import { renderExport } from '@/src/export/renderExport';
+import { readUnpackedArchive } from '@/src/library/backups/unpackedArchive';
 import { parseExternalJson } from '@/src/model/validation';
 
 import type { Command } from './command';

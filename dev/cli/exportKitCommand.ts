@@ -2,11 +2,11 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { exportKit } from '@/src/actions/kits/exportKit';
-import { readUnpackedArchive } from '@/src/actions/unpackedArchive';
 import { HARDWARE_MODELS } from '@/src/formats/program/planKitExport';
+import { readUnpackedArchive } from '@/src/library/backups/unpackedArchive';
+import { exportKit } from '@/src/library/kits/exportKit';
 import { getKit } from '@/src/model/song';
-import { parseOrRefuse } from '@/src/model/validation';
+import { parseOrThrow } from '@/src/model/validation';
 
 import type { Command } from './command';
 
@@ -14,7 +14,7 @@ export const exportKitCommand: Command = {
   parameters: ['<projectDirectory>', '<outputDirectory>', `<${HARDWARE_MODELS.join('|')}>`],
   getOutputDirectory: ([, outputDirectory]) => outputDirectory,
   async runCommand(library, stagingDirectory, [projectDirectory, , modelName]) {
-    const model = parseOrRefuse(
+    const model = parseOrThrow(
       z.enum(HARDWARE_MODELS),
       modelName.toLowerCase(),
       'usage',

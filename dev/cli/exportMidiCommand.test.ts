@@ -26,7 +26,7 @@ test('64 named tracks survive export-midi and import, and a truncated file exits
   assert.equal(readOutput('report.json').trackCount, 64);
 
   writeFileSync(midiPath, readFileSync(midiPath).subarray(0, -10));
-  const refusal = runCli('import', midiPath, `${directory}/refused`);
-  assert.deepEqual([refusal.status, existsSync(`${directory}/refused`)], [1, false]);
-  assert.match(refusal.stderr, /MIDI file is damaged/);
+  const failure = runCli('import', midiPath, `${directory}/rejected`);
+  assert.deepEqual([failure.status, existsSync(`${directory}/rejected`)], [1, false]);
+  assert.match(failure.stderr, /MIDI file is damaged/);
 });

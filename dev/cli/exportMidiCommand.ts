@@ -1,7 +1,7 @@
 import { basename, dirname, resolve } from 'node:path';
 
-import { readUnpackedArchive } from '@/src/actions/unpackedArchive';
 import { writeMidi } from '@/src/formats/midi/writeMidi';
+import { readUnpackedArchive } from '@/src/library/backups/unpackedArchive';
 import { writeFileBytes } from '@/src/storage/files';
 
 import type { Command } from './command';

@@ -8,8 +8,8 @@ test('a directory imports, exports as a program, and imports again with a report
   const directory = createTestDirectory(context);
   const readJson = (path) => JSON.parse(readFileSync(`${directory}/${path}`, 'utf8'));
   assert.equal(runCli('import', 'assets/starter-kit', `${directory}/pack`).status, 0);
-  const refusal = runCli('export-kit', `${directory}/pack`, `${directory}/program`, 'mpc60');
-  assert.deepEqual([refusal.status, existsSync(`${directory}/program`)], [1, false]);
+  const failure = runCli('export-kit', `${directory}/pack`, `${directory}/program`, 'mpc60');
+  assert.deepEqual([failure.status, existsSync(`${directory}/program`)], [1, false]);
   assert.equal(runCli('export-kit', `${directory}/pack`, `${directory}/program`, 'mpc2000xl').status, 0);
 
   rmSync(`${directory}/program/KICK.WAV`);

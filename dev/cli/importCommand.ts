@@ -1,11 +1,11 @@
 import { statSync } from 'node:fs';
 import { basename, dirname, resolve } from 'node:path';
 
-import { importMidiAsSong } from '@/src/actions/importMidi';
-import { importKitSource } from '@/src/actions/kits/importKits';
-import { detectFileKind, listImportSource, type ImportSource } from '@/src/actions/kits/importSources';
-import { restoreProjectBackup } from '@/src/actions/projectBackup';
-import { findUnpackedArchive, readUnpackedArchive, writeUnpackedArchive } from '@/src/actions/unpackedArchive';
+import { restoreProjectBackup } from '@/src/library/backups/projectBackup';
+import { findUnpackedArchive, readUnpackedArchive, writeUnpackedArchive } from '@/src/library/backups/unpackedArchive';
+import { importKitSource } from '@/src/library/kits/importKits';
+import { detectFileKind, listImportSource, type ImportSource } from '@/src/library/kits/importSources';
+import { importMidiAsSong } from '@/src/library/projects/importMidi';
 import { createSong, type Song } from '@/src/model/song';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import { withExtractedArchive } from '@/src/storage/extractArchive';

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 import { renderSound, SAMPLE_RATE } from '@/scripts/synthesis/signal';
 import { buildPack, PREVIEW_SOURCE_NAME, type BuiltPack, type PackSource } from '@/server/packs/buildPack';
-import { PACK_MANIFEST_NAME } from '@/src/api/contract';
 import { createMemorySource } from '@/src/dsp/pcm';
 import { writeWavFile } from '@/src/storage/audioFiles';
+import { PACK_MANIFEST_NAME } from '@/src/store/api/contract';
 
 import { createNodeFileSystem } from '../node/nodeFileSystem';
 import type { SeedPack } from './seedSounds';

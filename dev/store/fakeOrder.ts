@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { purchaseSchema, type Receipt } from '@/src/api/contract';
+import { purchaseSchema, type Receipt } from '@/src/store/api/contract';
 
 /** An order of the fake billing. Its receipt is the order as JSON, which only the fake verifier accepts. */
 export const fakeOrderSchema = z.object({

@@ -34,8 +34,8 @@ export function synthesizeSnare({ frequencyHz = 185, decaySeconds = 0.065, noise
   return renderSound(decaySeconds * 5.5, (seconds) => {
     const phase = advancePhase(frequencyHz * (1 + 0.5 * getDecay(seconds, 0.008)));
     const shell = (getSine(phase) + 0.5 * getSine(phase * 1.78)) * getDecay(seconds, decaySeconds * 0.55);
-    const wires = removeHighs(removeLows(getNoise(), 1100), brightnessHz) * getDecay(seconds, decaySeconds);
-    return Math.tanh(1.1 * shell + noiseLevel * wires);
+    const noise = removeHighs(removeLows(getNoise(), 1100), brightnessHz) * getDecay(seconds, decaySeconds);
+    return Math.tanh(1.1 * shell + noiseLevel * noise);
   });
 }
 

@@ -32,18 +32,20 @@ export function createNoise(seed: number): () => number {
 /** A trapezoidal state-variable filter. */
 export function createFilter(
   type: 'lowpass' | 'bandpass' | 'highpass',
-  q = Math.SQRT1_2,
+  qualityFactor = Math.SQRT1_2,
 ): (input: number, cutoffHz: number) => number {
   let bandState = 0;
   let lowState = 0;
   return (input, cutoffHz) => {
-    const g = Math.tan((Math.PI * Math.min(cutoffHz, 20000)) / SAMPLE_RATE);
-    const highpass = (input - (1 / q + g) * bandState - lowState) / (1 + g / q + g * g);
-    const band = g * highpass + bandState;
-    const lowpass = g * band + lowState;
-    bandState = g * highpass + band;
-    lowState = g * band + lowpass;
-    return type === 'lowpass' ? lowpass : type === 'highpass' ? highpass : band / q;
+    const integratorGain = Math.tan((Math.PI * Math.min(cutoffHz, 20000)) / SAMPLE_RATE);
+    const highpass =
+      (input - (1 / qualityFactor + integratorGain) * bandState - lowState) /
+      (1 + integratorGain / qualityFactor + integratorGain * integratorGain);
+    const band = integratorGain * highpass + bandState;
+    const lowpass = integratorGain * band + lowState;
+    bandState = integratorGain * highpass + band;
+    lowState = integratorGain * band + lowpass;
+    return type === 'lowpass' ? lowpass : type === 'highpass' ? highpass : band / qualityFactor;
   };
 }
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
-import { loginRequestSchema, refreshRequestSchema } from '@/src/api/contract';
+import { loginRequestSchema, refreshRequestSchema } from '@/src/store/api/contract';
 
 import type { ServerContext } from '../context';
 import { users } from '../database/schema';

@@ -6,7 +6,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 
-import { accessClaimsSchema, CLIENT_ID, type Tokens } from '@/src/api/contract';
+import { accessClaimsSchema, CLIENT_ID, type Tokens } from '@/src/store/api/contract';
 
 import type { ServerContext } from '../context';
 import { sessions, users } from '../database/schema';

@@ -3,7 +3,7 @@ import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
-import type { LoginRequest } from '@/src/api/contract';
+import type { LoginRequest } from '@/src/store/api/contract';
 
 import type { ServerContext } from '../context';
 import { authorizationCodes, signInCodes, users } from '../database/schema';

@@ -4,11 +4,11 @@ import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { AUTHORIZATION_PATH, CLIENT_ID } from '@/src/api/contract';
+import { AUTHORIZATION_PATH, CLIENT_ID } from '@/src/store/api/contract';
 
 import type { ServerContext } from '../context';
+import { prepareErrorResponse } from '../errorResponses';
 import { HttpError } from '../errors';
-import { prepareRefusal } from '../refusals';
 import { redeemSignInCode, sendSignInCode, type SignInAttempt } from './signInCodes';
 import { signInFormSchema } from './signInFields';
 import { renderCodePage, renderEmailPage, renderFailurePage } from './signInPages';
@@ -38,11 +38,11 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
   await server.register(formBody, { bodyLimit: 4096 });
 
   server.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = prepareRefusal(error, reply);
-    if (refusal.code === 'invalid-link') return sendPage(reply, renderFailurePage(refusal.message));
+    const errorResponse = prepareErrorResponse(error, reply);
+    if (errorResponse.code === 'invalid-link') return sendPage(reply, renderFailurePage(errorResponse.message));
     const form = signInFormSchema.parse(request.body);
     const renderForm = form.resend || form.code !== undefined ? renderCodePage : renderEmailPage;
-    return sendPage(reply, renderForm(form, refusal.message));
+    return sendPage(reply, renderForm(form, errorResponse.message));
   });
 
   for (const [url, path] of Object.entries(ASSET_PATHS)) {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { receiptSchema, restoreRequestSchema, type RestoreResponse } from '@/src/api/contract';
+import { receiptSchema, restoreRequestSchema, type RestoreResponse } from '@/src/store/api/contract';
 
 import { authenticateRequest } from '../auth/sessions';
 import type { ServerContext } from '../context';

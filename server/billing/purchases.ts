@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Purchase, Receipt } from '@/src/api/contract';
+import type { Purchase, Receipt } from '@/src/store/api/contract';
 
 import type { ServerContext } from '../context';
 import { packs, purchases, users } from '../database/schema';
@@ -30,13 +30,14 @@ export async function recordTransaction(
   { database }: ServerContext,
   store: Receipt['store'],
   transaction: StoreTransaction,
-  claimantId: string | null,
+  requestingUserId: string | null,
 ): Promise<PurchaseRow> {
   const { transactionKey, orderId, state, purchasedAt, reportedAt } = transaction;
   const [pack] = await database.select({ id: packs.id }).from(packs).where(eq(packs.productId, transaction.productId));
   if (!pack) throw new HttpError('not-found');
   const accountId = z.guid().safeParse(transaction.accountId).data;
-  const userId = accountId && (await database.$count(users, eq(users.id, accountId))) > 0 ? accountId : claimantId;
+  const userId =
+    accountId && (await database.$count(users, eq(users.id, accountId))) > 0 ? accountId : requestingUserId;
 
   const storedRow = await database.transaction(async (scope) => {
     // The update on conflict changes nothing; it locks the existing row and returns it.

@@ -1,4 +1,4 @@
-import type { Purchase } from '@/src/api/contract';
+import type { Purchase } from '@/src/store/api/contract';
 
 /** What an app store states about one purchase. */
 export interface StoreTransaction {
@@ -17,7 +17,7 @@ export interface StoreTransaction {
 }
 
 export interface ReceiptVerifier {
-  /** Throws the `invalid-receipt` refusal if the store did not issue `token`, and another error if it cannot tell. */
+  /** Throws the `invalid-receipt` error if the store did not issue `token`, and another error if it cannot tell. */
   verifyReceipt(productId: string, token: string): Promise<StoreTransaction>;
   /** Returns the present state of a purchase, or null if the store has no record of it. */
   findTransaction(productId: string, transactionKey: string): Promise<StoreTransaction | null>;

@@ -1,6 +1,6 @@
 import { index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-import type { Pack, Purchase, Receipt } from '@/src/api/contract';
+import type { Pack, Purchase, Receipt } from '@/src/store/api/contract';
 
 const defineTimestamp = () => timestamp({ withTimezone: true }).notNull();
 const defineOwner = () =>

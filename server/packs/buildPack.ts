@@ -13,7 +13,7 @@ import {
   packSchema,
   type PackManifest,
   type PackWaveform,
-} from '@/src/api/contract';
+} from '@/src/store/api/contract';
 
 import type { packs } from '../database/schema';
 

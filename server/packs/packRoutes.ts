@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { packIdSchema, type Pack } from '@/src/api/contract';
+import { packIdSchema, type Pack } from '@/src/store/api/contract';
 
 import { authenticateRequest } from '../auth/sessions';
 import { isPackOwned } from '../billing/purchases';

@@ -30,7 +30,7 @@ export interface FilterParameters {
   type: Exclude<Pad['filter']['type'], 'off'>;
   frequencyHz: number;
   /** Linear quality factor. */
-  q: number;
+  qualityFactor: number;
 }
 
 export interface LfoParameters extends Pick<Pad['lfo'], 'shape' | 'target' | 'rateHz'> {
@@ -128,7 +128,7 @@ function resolveModulation({ filter, lfo, index }: Pad, bpm: number): Pick<Layer
     filter:
       filter.type === 'off'
         ? null
-        : { type: filter.type, frequencyHz: Math.sqrt(lowHz * highHz), q: getFilterQ(filter.resonance) },
+        : { type: filter.type, frequencyHz: Math.sqrt(lowHz * highHz), qualityFactor: getFilterQ(filter.resonance) },
     lfo:
       amplitude === 0
         ? null
@@ -176,7 +176,9 @@ function getLfoRatio({ lfo }: LayerSound, target: LfoParameters['target']): numb
 export function getNominalFrameCount(sound: LayerSound): number {
   const { buffer, filter } = sound;
   if (buffer.loopRegion) return Infinity;
-  const timeConstantSeconds = filter ? (filter.q * getLfoRatio(sound, 'cutoff')) / (Math.PI * filter.frequencyHz) : 0;
+  const timeConstantSeconds = filter
+    ? (filter.qualityFactor * getLfoRatio(sound, 'cutoff')) / (Math.PI * filter.frequencyHz)
+    : 0;
   const tailFrames = FILTER_TAIL_TIME_CONSTANTS * timeConstantSeconds * buffer.sampleRate;
   return Math.ceil((buffer.frameCount - sound.offsetFrame) / getPlaybackRate(sound) + tailFrames);
 }

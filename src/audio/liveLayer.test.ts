@@ -23,7 +23,7 @@ test('a layer ends if its alternate loop is turned off during the backward pass'
     gain: 1,
     startFrame: 0,
     destination: context.destination,
-    retireGraph: () => undefined,
+    disposeGraph: () => undefined,
   });
   assert.equal(layer.getEndFrame(), Infinity);
   layer.updateSound(await loadSound('off'), 1, 1500, 1600);

@@ -23,11 +23,11 @@ interface LiveLayerOptions extends LoadedSound {
   startFrame: number;
   destination: EngineNode;
   /** Stops `graph` at `frame` and disconnects it once that frame has rendered. */
-  retireGraph(graph: PadGraph, frame: number): void;
+  disposeGraph(graph: PadGraph, frame: number): void;
 }
 
 export function createLiveLayer(context: EngineContext, options: LiveLayerOptions): LiveLayer {
-  const { destination, retireGraph } = options;
+  const { destination, disposeGraph } = options;
   let { sound } = options;
   let graph = createPadGraph(context, options);
   let positionFrame = options.startFrame;
@@ -60,7 +60,7 @@ export function createLiveLayer(context: EngineContext, options: LiveLayerOption
       // Nodes cannot be added to a sounding graph without a click, so a new topology is crossfaded in.
       if (getTopologyKey(next.sound) !== getTopologyKey(sound)) {
         graph.rampParameters(sound, 0, startFrame, endFrame);
-        retireGraph(graph, Math.max(endFrame, positionFrame));
+        disposeGraph(graph, Math.max(endFrame, positionFrame));
         graph = createPadGraph(context, { ...next, gain: 0, startFrame: positionFrame, destination, position });
       }
       sound = next.sound;
@@ -72,6 +72,6 @@ export function createLiveLayer(context: EngineContext, options: LiveLayerOption
       }
     },
 
-    stopLayer: (frame) => retireGraph(graph, frame),
+    stopLayer: (frame) => disposeGraph(graph, frame),
   };
 }

@@ -68,14 +68,14 @@ function getParameterValues({ buffer, detuneCents, pan, filter, lfo }: LayerSoun
   // StereoPannerNode attenuates a centered mono input by √2. Without the panner, mono is up-mixed at unity gain.
   const compensatedGain = pan !== 0 && buffer.sample.channels === 1 ? gain * Math.SQRT2 : gain;
   const levelAmplitude = lfo?.target === 'level' ? lfo.amplitude * compensatedGain : null;
-  const q = filter?.q ?? 1;
+  const qualityFactor = filter?.qualityFactor ?? 1;
   return {
     detuneCents,
     pan,
     level: compensatedGain - (levelAmplitude ?? 0),
     frequencyHz: filter?.frequencyHz ?? 0,
     // Web Audio takes the Q of low-pass and high-pass filters in decibels.
-    q: filter?.type === 'bandpass' ? q : convertGainToDecibels(q),
+    qualityFactor: filter?.type === 'bandpass' ? qualityFactor : convertGainToDecibels(qualityFactor),
     lfoPlaybackRate: ((lfo?.rateHz ?? 0) * LFO_CYCLE_FRAMES) / buffer.sampleRate,
     lfoAmplitude: levelAmplitude ?? lfo?.amplitude ?? 0,
   };
@@ -139,7 +139,7 @@ export function createPadGraph(context: EngineContext, options: PadGraphOptions)
     const filter = context.createBiquadFilter();
     filter.type = sound.filter.type;
     bindParam('frequencyHz', filter.frequency);
-    bindParam('q', filter.Q);
+    bindParam('qualityFactor', filter.Q);
     if (sound.lfo?.target === 'cutoff') lfoDestination = filter.detune;
     output = connectNodes(output, filter);
     // The phone's engine stops a filter together with its last input. A silent input lets it ring out.

@@ -58,7 +58,7 @@ export interface Transport extends ReadableStore<TransportState> {
   suppressNote(noteId: string, durationMs: number): void;
 }
 
-interface Run {
+interface Playback {
   output: LiveOutput;
   cursor: PlayCursor;
   /** Voices whose nodes have not been created yet. */
@@ -96,7 +96,7 @@ export function createTransport(
 ): Transport {
   const store = createStore<TransportState>({ isPlaying: false, recordMode: 'off', loopSectionId: null, cueTick: 0 });
   const voiceOnsets = createEmitter<Voice>();
-  let run: Run | null = null;
+  let playback: Playback | null = null;
 
   function getLoopRange(): TickRange {
     const { project } = songStore.getState();
@@ -110,38 +110,38 @@ export function createTransport(
   }
 
   function scheduleAhead(): void {
-    if (!run) return;
-    if (engine.getRunningOutput() !== run.output) return stopPlayback();
-    const { context, voicePool, metronome } = run.output;
+    if (!playback) return;
+    if (engine.getRunningOutput() !== playback.output) return stopPlayback();
+    const { context, voicePool, metronome } = playback.output;
     const currentFrame = getCurrentFrame(context);
-    const horizonFrame = getFrameFromNow(run.output, LOOKAHEAD_MS);
-    const earliestFrame = getFrameFromNow(run.output, -MAX_LATENESS_MS);
-    const { voices, clicks } = run.cursor.advanceCursor(songStore.getState(), getLoopRange(), horizonFrame);
+    const lookaheadEndFrame = getFrameFromNow(playback.output, LOOKAHEAD_MS);
+    const earliestFrame = getFrameFromNow(playback.output, -MAX_LATENESS_MS);
+    const { voices, clicks } = playback.cursor.advanceCursor(songStore.getState(), getLoopRange(), lookaheadEndFrame);
 
     const isMetronomeOn = settings.getState().isMetronomeEnabled && store.getState().recordMode !== 'off';
     for (const click of clicks) {
       if ((isMetronomeOn || click.isCountIn) && click.frame >= earliestFrame) metronome(click.frame, click.isDownbeat);
     }
 
-    const { suppressedUntilFrames, upcomingVoices } = run;
-    run.upcomingVoices = upcomingVoices.filter((voice) => voice.startFrame > currentFrame);
+    const { suppressedUntilFrames, upcomingVoices } = playback;
+    playback.upcomingVoices = upcomingVoices.filter((voice) => voice.startFrame > currentFrame);
     upcomingVoices.filter((voice) => voice.startFrame <= currentFrame).forEach(voiceOnsets.emit);
-    run.pendingVoices = run.pendingVoices
+    playback.pendingVoices = playback.pendingVoices
       .concat(voices)
       .filter((voice) => voice.startFrame >= Math.max(earliestFrame, suppressedUntilFrames.get(voice.noteId) ?? 0));
-    if (currentFrame === run.lastBatchFrame) return;
-    run.lastBatchFrame = currentFrame;
+    if (currentFrame === playback.lastBatchFrame) return;
+    playback.lastBatchFrame = currentFrame;
     for (let eventCount = 0; eventCount < MAX_EVENTS_PER_BATCH;) {
-      const voice = run.pendingVoices.shift();
+      const voice = playback.pendingVoices.shift();
       if (!voice) break;
       voice.startFrame = Math.max(voice.startFrame, currentFrame);
       voicePool.startVoice(voice);
-      run.upcomingVoices.push(voice);
+      playback.upcomingVoices.push(voice);
       eventCount += estimateEventCount(voice);
     }
   }
 
-  function startRun(output: LiveOutput, countInBars: number): void {
+  function startScheduling(output: LiveOutput, countInBars: number): void {
     const { sampleRate } = output.context;
     const startFrame = getCurrentFrame(output.context) + START_DELAY_FRAMES;
     const cursor = createPlayCursor(songStore.getState(), {
@@ -150,7 +150,7 @@ export function createTransport(
       startFrame,
       countInBars,
     });
-    run = {
+    playback = {
       output,
       cursor,
       pendingVoices: [],
@@ -162,32 +162,32 @@ export function createTransport(
     scheduleAhead();
   }
 
-  function stopRun(): void {
-    run?.removeListener();
-    run = null;
+  function stopScheduling(): void {
+    playback?.removeListener();
+    playback = null;
     engine.getRunningOutput()?.voicePool.stopVoices();
   }
 
   function stopPlayback(): void {
     const { isPlaying, cueTick } = store.getState();
-    stopRun();
+    stopScheduling();
     patchState(store, { isPlaying: false, recordMode: 'off', cueTick: isPlaying ? cueTick : 0 });
   }
 
   function seekToTick(cueTick: number): void {
     patchState(store, { cueTick });
-    const output = run?.output;
+    const output = playback?.output;
     if (!output) return;
-    stopRun();
-    startRun(output, 0);
+    stopScheduling();
+    startScheduling(output, 0);
   }
 
   function getPlayheadTick(delayMs = 0): number {
-    return run ? run.cursor.getTickAtFrame(getFrameFromNow(run.output, -delayMs)) : getStartTick();
+    return playback ? playback.cursor.getTickAtFrame(getFrameFromNow(playback.output, -delayMs)) : getStartTick();
   }
 
   function isCountingIn(delayMs = 0): boolean {
-    return run?.cursor.isBeforeStart(getFrameFromNow(run.output, -delayMs)) ?? false;
+    return playback?.cursor.isBeforeStart(getFrameFromNow(playback.output, -delayMs)) ?? false;
   }
 
   songStore.subscribe(() => {
@@ -219,8 +219,8 @@ export function createTransport(
         await waitForState(engine.loading, (state) => !state.isLoading);
         if (!store.getState().isPlaying) return;
         const output = await engine.resumeOutput();
-        if (store.getState().isPlaying && !run)
-          startRun(output, recordMode === 'off' ? 0 : settings.getState().countInBars);
+        if (store.getState().isPlaying && !playback)
+          startScheduling(output, recordMode === 'off' ? 0 : settings.getState().countInBars);
       } catch (error) {
         stopPlayback();
         throw error;
@@ -235,7 +235,7 @@ export function createTransport(
     },
 
     suppressNote(noteId, durationMs) {
-      run?.suppressedUntilFrames.set(noteId, getFrameFromNow(run.output, durationMs));
+      playback?.suppressedUntilFrames.set(noteId, getFrameFromNow(playback.output, durationMs));
     },
   };
 }

@@ -47,7 +47,7 @@ export function createVoicePool(
   let rampEndFrame = 0;
   const getCommandFrame = () => getCurrentFrame(context) + COMMAND_LEAD_FRAMES;
 
-  function retireGraph(graph: PadGraph, frame: number): void {
+  function disposeGraph(graph: PadGraph, frame: number): void {
     graph.stopSources(frame);
     disposals.push({ frame, disconnectNodes: graph.disconnectNodes });
   }
@@ -113,7 +113,7 @@ export function createVoicePool(
         gain: getVoiceGain(voice),
         startFrame,
         destination: entry.envelope,
-        retireGraph,
+        disposeGraph,
       };
       entry.layersByIndex.set(layerIndex, createLiveLayer(context, options));
     }

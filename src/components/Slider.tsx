@@ -68,7 +68,7 @@ export function Slider({
   const getSnappedValue = (offset: number) =>
     snapValues.find((snapValue) => Math.abs(getOffset(snapValue) - offset) <= SNAP_DISTANCE) ?? getValue(offset);
   const thumbOffset = getOffset(value);
-  const grabOffset = useRef(0);
+  const dragOffset = useRef(0);
 
   function changeValue(nextValue: number) {
     const steppedValue = clamp(roundToMultiple(nextValue, step), min, max);
@@ -77,9 +77,9 @@ export function Slider({
 
   const isOnThumb = (x: number) => Math.abs(x - thumbOffset - THUMB_SIZE / 2) <= TOUCH_TARGET / 2;
   const drag = useDragGesture('x', {
-    onBegin: ({ x }) => (grabOffset.current = isOnThumb(x) ? x - thumbOffset : THUMB_SIZE / 2),
+    onBegin: ({ x }) => (dragOffset.current = isOnThumb(x) ? x - thumbOffset : THUMB_SIZE / 2),
     onMove: ({ x, startX }) => {
-      const offset = x - grabOffset.current;
+      const offset = x - dragOffset.current;
       changeValue(Math.abs(x - startX) < MIN_SNAPPING_DRAG_DISTANCE ? getValue(offset) : getSnappedValue(offset));
     },
     onEnd: () => onChangeEnd?.(),

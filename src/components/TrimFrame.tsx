@@ -34,7 +34,7 @@ export function TrimHandle({ style, ...props }: ViewProps) {
   const styles = useStyles();
   return (
     <View {...props} style={[styles.handle, style]}>
-      <View style={styles.grip} />
+      <View style={styles.handleIndicator} />
     </View>
   );
 }
@@ -54,7 +54,7 @@ export function TrimFrame({
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
   const pointsPerUnit = Math.max(1, width - 2 * TRIM_HANDLE_WIDTH) / length;
-  const grab = useRef<{ edge: Edge; position: number }>({ edge: 'start', position: 0 });
+  const dragOrigin = useRef<{ edge: Edge; position: number }>({ edge: 'start', position: 0 });
 
   function moveEdge(edge: Edge, position: number) {
     const [min, max] = edge === 'start' ? [0, range.end - minLength] : [range.start + minLength, length];
@@ -65,9 +65,10 @@ export function TrimFrame({
   const gesture = useDragGesture('x', {
     onBegin({ x }) {
       const edge = (x - TRIM_HANDLE_WIDTH) / pointsPerUnit < (range.start + range.end) / 2 ? 'start' : 'end';
-      grab.current = { edge, position: range[edge] };
+      dragOrigin.current = { edge, position: range[edge] };
     },
-    onMove: ({ x, startX }) => moveEdge(grab.current.edge, grab.current.position + (x - startX) / pointsPerUnit),
+    onMove: ({ x, startX }) =>
+      moveEdge(dragOrigin.current.edge, dragOrigin.current.position + (x - startX) / pointsPerUnit),
     onEnd: () => onChangeEnd?.(),
   });
 
@@ -129,5 +130,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.highlight,
   },
-  grip: { width: 3, height: 20, borderRadius: 2, opacity: 0.45, backgroundColor: colors.onHighlight },
+  handleIndicator: { width: 3, height: 20, borderRadius: 2, opacity: 0.45, backgroundColor: colors.onHighlight },
 }));

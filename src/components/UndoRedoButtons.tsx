@@ -1,6 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 
-import type { EditHistory } from '@/src/actions/editHistory';
+import type { EditHistory } from '@/src/editor/editHistory';
 import { useStore } from '@/src/hooks/useStore';
 
 import { Pill } from './Pill';

@@ -21,28 +21,28 @@ function pack16(
   let max = 0;
   let min = 0;
   for (let index = 0, wordIndex = 0; index < length; index += stride) {
-    let a = first[index];
-    let b = second[index];
-    if (a > max) max = a;
-    else if (a < min) min = a;
-    if (b > max) max = b;
-    else if (b < min) min = b;
+    let sample0 = first[index];
+    let sample1 = second[index];
+    if (sample0 > max) max = sample0;
+    else if (sample0 < min) min = sample0;
+    if (sample1 > max) max = sample1;
+    else if (sample1 < min) min = sample1;
     // The difference of the two halves of a xorshift word has a triangular distribution of ±1 LSB.
-    if (a !== 0) {
+    if (sample0 !== 0) {
       noise ^= noise << 13;
       noise ^= noise >>> 17;
       noise ^= noise << 5;
-      a = a * scale + ((noise & 0xffff) - (noise >>> 16)) * ditherScale;
-      a = a >= 0x7fff ? 0x7fff : a <= -0x8000 ? 0x8000 : (a + 32768.5) ^ 0x8000;
+      sample0 = sample0 * scale + ((noise & 0xffff) - (noise >>> 16)) * ditherScale;
+      sample0 = sample0 >= 0x7fff ? 0x7fff : sample0 <= -0x8000 ? 0x8000 : (sample0 + 32768.5) ^ 0x8000;
     }
-    if (b !== 0) {
+    if (sample1 !== 0) {
       noise ^= noise << 13;
       noise ^= noise >>> 17;
       noise ^= noise << 5;
-      b = b * scale + ((noise & 0xffff) - (noise >>> 16)) * ditherScale;
-      b = b >= 0x7fff ? 0x7fff : b <= -0x8000 ? 0x8000 : (b + 32768.5) ^ 0x8000;
+      sample1 = sample1 * scale + ((noise & 0xffff) - (noise >>> 16)) * ditherScale;
+      sample1 = sample1 >= 0x7fff ? 0x7fff : sample1 <= -0x8000 ? 0x8000 : (sample1 + 32768.5) ^ 0x8000;
     }
-    words[wordIndex++] = a | (b << 16);
+    words[wordIndex++] = sample0 | (sample1 << 16);
   }
   return Math.max(max, -min);
 }
@@ -60,25 +60,25 @@ function pack24(
   let max = 0;
   let min = 0;
   for (let index = 0, wordIndex = 0; index < length; index += stride, wordIndex += 3) {
-    const a = first[index];
-    const b = second[index];
+    const sample0 = first[index];
+    const sample1 = second[index];
     index += stride;
-    const c = first[index];
-    const d = second[index];
-    if (a > max) max = a;
-    else if (a < min) min = a;
-    if (b > max) max = b;
-    else if (b < min) min = b;
-    if (c > max) max = c;
-    else if (c < min) min = c;
-    if (d > max) max = d;
-    else if (d < min) min = d;
+    const sample2 = first[index];
+    const sample3 = second[index];
+    if (sample0 > max) max = sample0;
+    else if (sample0 < min) min = sample0;
+    if (sample1 > max) max = sample1;
+    else if (sample1 < min) min = sample1;
+    if (sample2 > max) max = sample2;
+    else if (sample2 < min) min = sample2;
+    if (sample3 > max) max = sample3;
+    else if (sample3 < min) min = sample3;
     // Adding 2^23 + 0.5 makes truncation round to nearest; the XOR converts offset binary to two's complement.
-    const codeB = (b * scale + 8388608.5) ^ 0x800000;
-    const codeC = (c * scale + 8388608.5) ^ 0x800000;
-    words[wordIndex] = ((a * scale + 8388608.5) ^ 0x800000) | (codeB << 24);
-    words[wordIndex + 1] = (codeB >> 8) | (codeC << 16);
-    words[wordIndex + 2] = (codeC >> 16) | (((d * scale + 8388608.5) ^ 0x800000) << 8);
+    const code1 = (sample1 * scale + 8388608.5) ^ 0x800000;
+    const code2 = (sample2 * scale + 8388608.5) ^ 0x800000;
+    words[wordIndex] = ((sample0 * scale + 8388608.5) ^ 0x800000) | (code1 << 24);
+    words[wordIndex + 1] = (code1 >> 8) | (code2 << 16);
+    words[wordIndex + 2] = (code2 >> 16) | (((sample3 * scale + 8388608.5) ^ 0x800000) << 8);
   }
   return Math.max(max, -min);
 }
@@ -95,14 +95,14 @@ function pack32(
   let max = 0;
   let min = 0;
   for (let index = 0, valueIndex = 0; index < length; index += stride) {
-    const a = first[index];
-    const b = second[index];
-    if (a > max) max = a;
-    else if (a < min) min = a;
-    if (b > max) max = b;
-    else if (b < min) min = b;
-    values[valueIndex++] = a * gain;
-    values[valueIndex++] = b * gain;
+    const sample0 = first[index];
+    const sample1 = second[index];
+    if (sample0 > max) max = sample0;
+    else if (sample0 < min) min = sample0;
+    if (sample1 > max) max = sample1;
+    else if (sample1 < min) min = sample1;
+    values[valueIndex++] = sample0 * gain;
+    values[valueIndex++] = sample1 * gain;
   }
   return Math.max(max, -min);
 }

@@ -45,31 +45,31 @@ function addFourSegments(
   startIndex: number,
   endIndex: number,
 ): void {
-  const a = segments[firstIndex];
-  const b = segments[firstIndex + 1];
-  const c = segments[firstIndex + 2];
-  const d = segments[firstIndex + 3];
-  const { left: leftA, right: rightA, gainSlope: slopeA } = a;
-  const { left: leftB, right: rightB, gainSlope: slopeB } = b;
-  const { left: leftC, right: rightC, gainSlope: slopeC } = c;
-  const { left: leftD, right: rightD, gainSlope: slopeD } = d;
+  const segment0 = segments[firstIndex];
+  const segment1 = segments[firstIndex + 1];
+  const segment2 = segments[firstIndex + 2];
+  const segment3 = segments[firstIndex + 3];
+  const { left: left0, right: right0, gainSlope: slope0 } = segment0;
+  const { left: left1, right: right1, gainSlope: slope1 } = segment1;
+  const { left: left2, right: right2, gainSlope: slope2 } = segment2;
+  const { left: left3, right: right3, gainSlope: slope3 } = segment3;
   const frame = baseFrame + startIndex;
-  let gainA = getGainAt(a, frame);
-  let gainB = getGainAt(b, frame);
-  let gainC = getGainAt(c, frame);
-  let gainD = getGainAt(d, frame);
-  let indexA = (frame - a.originFrame) | 0;
-  let indexB = (frame - b.originFrame) | 0;
-  let indexC = (frame - c.originFrame) | 0;
-  let indexD = (frame - d.originFrame) | 0;
-  for (let index = startIndex; index < endIndex; index++, indexA++, indexB++, indexC++, indexD++) {
-    outputLeft[index] += leftA[indexA] * gainA + leftB[indexB] * gainB + leftC[indexC] * gainC + leftD[indexD] * gainD;
+  let gain0 = getGainAt(segment0, frame);
+  let gain1 = getGainAt(segment1, frame);
+  let gain2 = getGainAt(segment2, frame);
+  let gain3 = getGainAt(segment3, frame);
+  let index0 = (frame - segment0.originFrame) | 0;
+  let index1 = (frame - segment1.originFrame) | 0;
+  let index2 = (frame - segment2.originFrame) | 0;
+  let index3 = (frame - segment3.originFrame) | 0;
+  for (let index = startIndex; index < endIndex; index++, index0++, index1++, index2++, index3++) {
+    outputLeft[index] += left0[index0] * gain0 + left1[index1] * gain1 + left2[index2] * gain2 + left3[index3] * gain3;
     outputRight[index] +=
-      rightA[indexA] * gainA + rightB[indexB] * gainB + rightC[indexC] * gainC + rightD[indexD] * gainD;
-    gainA += slopeA;
-    gainB += slopeB;
-    gainC += slopeC;
-    gainD += slopeD;
+      right0[index0] * gain0 + right1[index1] * gain1 + right2[index2] * gain2 + right3[index3] * gain3;
+    gain0 += slope0;
+    gain1 += slope1;
+    gain2 += slope2;
+    gain3 += slope3;
   }
 }
 

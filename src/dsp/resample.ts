@@ -9,10 +9,10 @@ const KAISER_BETA = 9;
 const MAX_PHASE_COUNT = 8192;
 const FRAMES_PER_SLICE = 256;
 
-function computeBesselI0(x: number): number {
+function computeBesselI0(argument: number): number {
   let sum = 1;
   for (let order = 1, term = 1; term > sum * 1e-10; order++) {
-    term *= (x * x) / (4 * order * order);
+    term *= (argument * argument) / (4 * order * order);
     sum += term;
   }
   return sum;
@@ -55,11 +55,11 @@ async function readExtended(source: PcmSource, startFrame: number, frameCount: n
   for (let offset = 0; offset < frameCount;) {
     const periodIndex = Math.floor((startFrame + offset) / source.frameCount);
     const sourceFrame = startFrame + offset - periodIndex * source.frameCount;
-    const runLength = Math.min(frameCount - offset, source.frameCount - sourceFrame);
+    const chunkLength = Math.min(frameCount - offset, source.frameCount - sourceFrame);
     if (isPeriodic || periodIndex === 0) {
-      (await source.readFrames(sourceFrame, runLength)).forEach((run, index) => channels[index].set(run, offset));
+      (await source.readFrames(sourceFrame, chunkLength)).forEach((chunk, index) => channels[index].set(chunk, offset));
     }
-    offset += runLength;
+    offset += chunkLength;
   }
   return channels;
 }

@@ -80,7 +80,7 @@ for (const cancelledPath of ['audio.wav', '02_Track 2.wav']) {
 }
 
 const LONG_SONG = { bpm: 30, lengthBars: 999 };
-const REFUSALS = [
+const ERROR_CASES = [
   ['nothing-audible', { tracks: [{ notes: [0], muted: true }] }],
   ['nothing-audible', { pads: [{ ...noisePad, level: 0 }], tracks: [{ notes: [0] }] }],
   ['invalid-range', {}, { fromBar: 1, toBar: 2 }],
@@ -96,7 +96,7 @@ const REFUSALS = [
   ],
 ];
 
-for (const [code, description, request = {}] of REFUSALS) {
+for (const [code, description, request = {}] of ERROR_CASES) {
   test(`planExport refuses with ${code}`, async () => {
     const library = await createTestLibrary();
     await assert.rejects(planExport(library, await buildSong(library, { ...TWO_TRACKS, ...description }), request), {

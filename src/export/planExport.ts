@@ -6,7 +6,7 @@ import { LOW_STORAGE_BYTES } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
 import { getProjectSampleRate, type Song } from '@/src/model/song';
-import { parseOrRefuse } from '@/src/model/validation';
+import { parseOrThrow } from '@/src/model/validation';
 import type { Library } from '@/src/storage/library';
 import { createMissingSampleError } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
@@ -41,7 +41,7 @@ export function createNothingAudibleError(): UserError {
 /** Validates `request` and fills in the defaults that depend on the song. */
 export function resolveExportOptions(song: Song, samples: SampleMap, request: unknown): ExportOptions {
   const { lengthBars } = song.project;
-  const parsedRequest = parseOrRefuse(
+  const parsedRequest = parseOrThrow(
     exportRequestSchema,
     request,
     'invalid-export-options',
@@ -73,7 +73,7 @@ function estimateFileBytes(options: ExportOptions, frameCount: number): number {
   );
 }
 
-/** Schedules the job and runs every check that precedes rendering. Each refusal is a `UserError` with its own code. */
+/** Schedules the job and runs every check that precedes rendering. Each error is a `UserError` with its own code. */
 export async function planExport(
   library: Library,
   song: Song,

@@ -1,4 +1,4 @@
-import type { Application } from '@/src/actions/application';
+import type { Application } from '@/src/application/application';
 import type { SampleMap } from '@/src/model/sample';
 
 import { createRequiredContext } from './createRequiredContext';

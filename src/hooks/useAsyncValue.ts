@@ -12,11 +12,11 @@ export function useAsyncValue<Value>(loadValue: (signal: AbortSignal) => Promise
   const [result, setResult] = useState<{ source?: unknown; value?: Value; error?: unknown }>({});
   useEffect(() => {
     const abortController = new AbortController();
-    const settle = (outcome: typeof result) =>
+    const storeResult = (outcome: typeof result) =>
       abortController.signal.aborted || setResult({ ...outcome, source: loadValue });
     loadValue(abortController.signal).then(
-      (value) => settle({ value }),
-      (error: unknown) => settle({ error }),
+      (value) => storeResult({ value }),
+      (error: unknown) => storeResult({ error }),
     );
     return () => abortController.abort();
   }, [loadValue]);

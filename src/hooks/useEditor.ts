@@ -1,4 +1,4 @@
-import { getSelectedTrack, type ProjectEditor } from '@/src/actions/projectEditor';
+import { getSelectedTrack, type ProjectEditor } from '@/src/editor/projectEditor';
 import type { Kit } from '@/src/model/kit';
 import type { Project, Track } from '@/src/model/project';
 import { getKit } from '@/src/model/song';

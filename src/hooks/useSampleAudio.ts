@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { loadSampleAudio, type SampleAudio } from '@/src/actions/sampleAudio';
+import { loadSampleAudio, type SampleAudio } from '@/src/library/samples/sampleAudio';
 
 import { useApplication } from './useApplication';
 import { useAsyncValue } from './useAsyncValue';

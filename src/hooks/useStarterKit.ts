@@ -1,5 +1,5 @@
 import { STARTER_ASSETS } from '@/assets/starter-kit';
-import { installStarterKit } from '@/src/actions/starterKit';
+import { installStarterKit } from '@/src/library/kits/starterKit';
 import type { Kit } from '@/src/model/kit';
 
 import { useApplication } from './useApplication';

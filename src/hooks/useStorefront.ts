@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { refreshStorefront, type Storefront } from '@/src/actions/storefront';
+import { refreshStorefront, type Storefront } from '@/src/application/storefront';
 
 import { useApplication } from './useApplication';
 import { useStore } from './useStore';

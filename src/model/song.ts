@@ -88,11 +88,11 @@ export function hasValidKitReferences({ project, kits, tracks }: Omit<Song, 'not
 
 /** Returns 44100 or 48000, whichever covers more of the duration of the samples in `kits`. */
 export function getProjectSampleRate(kits: readonly Kit[], samples: SampleMap): 44100 | 48000 {
-  let balanceSeconds = 0;
+  let differenceSeconds = 0;
   for (const sampleId of getSampleIds(kits)) {
     const sample = samples.get(sampleId);
-    if (sample?.sampleRate === 48000) balanceSeconds += getSampleSeconds(sample);
-    if (sample?.sampleRate === 44100) balanceSeconds -= getSampleSeconds(sample);
+    if (sample?.sampleRate === 48000) differenceSeconds += getSampleSeconds(sample);
+    if (sample?.sampleRate === 44100) differenceSeconds -= getSampleSeconds(sample);
   }
-  return balanceSeconds > 0 ? 48000 : 44100;
+  return differenceSeconds > 0 ? 48000 : 44100;
 }

@@ -14,7 +14,7 @@ export function parseExternalJson(text: string, code: string, message: string): 
 }
 
 /** Parses `value`, or throws a `UserError` made of `messagePrefix` and the path and message of the first issue. */
-export function parseOrRefuse<Output>(
+export function parseOrThrow<Output>(
   schema: z.ZodType<Output>,
   value: unknown,
   code: string,

@@ -56,7 +56,7 @@ export class HttpStatusError extends Error {
 }
 
 export interface Downloader {
-  /** Writes the response body to `path`. Throws `HttpStatusError` for a refusal. A failure may leave a partial file. */
+  /** Writes the response body to `path`. Throws `HttpStatusError` for an error. A failure may leave a partial file. */
   downloadFile(url: string, path: string, options: DownloadOptions): Promise<void>;
 }
 

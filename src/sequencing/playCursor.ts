@@ -13,7 +13,7 @@ export interface Click {
 /** Walks a looping range of a song and maps it onto context frames. It takes time as an argument and has no timer. */
 export interface PlayCursor {
   /** Returns the events between the previous call and `horizonFrame`. Each stored tick is visited once per pass. */
-  advanceCursor(song: Song, loopRange: TickRange, horizonFrame: number): { voices: Voice[]; clicks: Click[] };
+  advanceCursor(song: Song, loopRange: TickRange, lookaheadEndFrame: number): { voices: Voice[]; clicks: Click[] };
   /** Returns the playhead tick at a recent or scheduled `frame`. During the count-in it is before the start tick. */
   getTickAtFrame(frame: number): number;
   /** Tests whether `frame` precedes the first pass. */
@@ -68,9 +68,9 @@ export function createPlayCursor(
   }
 
   return {
-    advanceCursor(song, loopRange, horizonFrame) {
+    advanceCursor(song, loopRange, lookaheadEndFrame) {
       const events: { voices: Voice[]; clicks: Click[] } = { voices: [], clicks: [] };
-      while (getContextFrame(cursorTick) < horizonFrame) {
+      while (getContextFrame(cursorTick) < lookaheadEndFrame) {
         if (isCountIn && cursorTick >= startTick) {
           isCountIn = false;
           firstPassFrame = getContextFrame(cursorTick);
@@ -84,7 +84,7 @@ export function createPlayCursor(
         }
         const horizonTick = Math.max(
           cursorTick + 1,
-          Math.ceil(anchor.timeline.getTick(horizonFrame - anchor.originFrame)),
+          Math.ceil(anchor.timeline.getTick(lookaheadEndFrame - anchor.originFrame)),
         );
         const range = {
           startTick: cursorTick,

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { updateProject } from '@/src/edits/songEdits';
 import { BEAT_UNITS } from '@/src/model/limits';
 import { assertClose } from '@/test/support/signals';
 import { createTestSong } from '@/test/support/songs';
 
 import { getRecordedTiming } from './recordedNotes';
-import { updateProject } from './songEdits';
 import { createSwingMapping } from './swing';
 import { createTapTempoCounter } from './tapTempo';
 import { getBarTicks, getNearestGridTick } from './ticks';

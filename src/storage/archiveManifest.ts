@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { archiveManifestSchema, type ArchiveManifest } from '@/src/model/archive';
 import { noteEventSchema, type NoteEvent } from '@/src/model/project';
-import { parseExternalJson, parseOrRefuse } from '@/src/model/validation';
+import { parseExternalJson, parseOrThrow } from '@/src/model/validation';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { UserError } from '@/src/utils/errors';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
@@ -11,7 +11,7 @@ import { formatByteCount } from '@/src/utils/text';
 /* The manifest is one JSON document. Its notes are encoded and parsed in batches, so that no step blocks the UI. */
 
 export const ARCHIVE_MANIFEST_NAME = 'manifest.json';
-const DAMAGED_MESSAGE = 'This project backup is damaged.';
+const CORRUPT_MESSAGE = 'This project backup is damaged.';
 /** About one million notes. */
 const MAX_MANIFEST_BYTES = 200e6;
 const NOTES_PER_BATCH = 200;
@@ -21,10 +21,10 @@ const noteBatchSchema = z.object({ noteEvents: z.array(noteEventSchema) });
 function parseJson<Output>(schema: z.ZodType<Output>, text: string): Output {
   const json = parseExternalJson(
     text,
-    'damaged-archive',
-    `${DAMAGED_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`,
+    'corrupt-archive',
+    `${CORRUPT_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`,
   );
-  return parseOrRefuse(schema, json, 'damaged-archive', DAMAGED_MESSAGE);
+  return parseOrThrow(schema, json, 'corrupt-archive', CORRUPT_MESSAGE);
 }
 
 /** Returns null if `directory` has no manifest. */
@@ -51,7 +51,7 @@ export async function readArchiveManifest(
 ): Promise<ArchiveManifest> {
   const text = await readManifestText(fileSystem, directory);
   if (text === null)
-    throw new UserError('damaged-archive', `This isn’t a Chopwax project: it has no ${ARCHIVE_MANIFEST_NAME}.`);
+    throw new UserError('corrupt-archive', `This isn’t a Chopwax project: it has no ${ARCHIVE_MANIFEST_NAME}.`);
   const listStart = NOTE_LIST_START.exec(text);
   const listOffset = listStart ? listStart.index + listStart[0].length : text.length;
   // Matches flat objects that a comma follows. The last note is parsed with the rest of the document.
@@ -70,7 +70,7 @@ export async function readArchiveManifest(
   for (const batch of [...batches, manifest.noteEvents]) {
     await yieldIfDue(signal);
     if (!batch.every((note) => trackIds.has(note.trackId)))
-      throw new UserError('damaged-archive', `${DAMAGED_MESSAGE} noteEvents: trackId must refer to an entry of tracks`);
+      throw new UserError('corrupt-archive', `${CORRUPT_MESSAGE} noteEvents: trackId must refer to an entry of tracks`);
     noteEvents.push(...batch);
   }
   return { ...manifest, noteEvents };

@@ -9,7 +9,7 @@ import { deleteEntityDirectory, readLatestManifest, writeManifestRevision } from
 export interface CollectionState<Item> {
   items: ReadonlyMap<string, Item>;
   /** Directories whose manifest is unreadable. They are never overwritten. */
-  damagedIds: readonly string[];
+  corruptIds: readonly string[];
   /** False until `loadAll` has finished; `items` is partial before that. */
   isLoaded: boolean;
 }
@@ -33,16 +33,16 @@ export async function openCollection<Item extends object>(
   const unreadIds = new Set(entries.filter((entry) => entry.isDirectory).map((entry) => entry.name));
   const pendingReads = new Map<string, Promise<void>>();
   const items = new Map<string, Item>();
-  const damagedIds = new Set<string>();
+  const corruptIds = new Set<string>();
   const enqueueWrite = createSerialQueue();
   const getDirectory = (id: string) => `${rootDirectory}/${id}`;
-  const createState = () => ({ items: new Map(items), damagedIds: [...damagedIds], isLoaded: unreadIds.size === 0 });
+  const createState = () => ({ items: new Map(items), corruptIds: [...corruptIds], isLoaded: unreadIds.size === 0 });
   const store = createStore<CollectionState<Item>>(createState());
 
   async function readItem(id: string): Promise<void> {
     const result = await readLatestManifest(fileSystem, getDirectory(id), (json) => schema.parse(json));
     if (result.status === 'valid') items.set(id, result.manifest);
-    else if (result.status === 'damaged') damagedIds.add(id);
+    else if (result.status === 'corrupt') corruptIds.add(id);
     else await fileSystem.deletePath(getDirectory(id));
     unreadIds.delete(id);
   }
@@ -71,7 +71,7 @@ export async function openCollection<Item extends object>(
     saveItem: (id, item) =>
       enqueueWrite(async () => {
         await readItemOnce(id);
-        if (damagedIds.has(id)) throw new Error(`Refusing to overwrite the unreadable manifest in ${getDirectory(id)}`);
+        if (corruptIds.has(id)) throw new Error(`Refusing to overwrite the unreadable manifest in ${getDirectory(id)}`);
         const validItem = schema.parse(item);
         await writeManifestRevision(fileSystem, getDirectory(id), item);
         items.set(id, validItem);
@@ -83,7 +83,7 @@ export async function openCollection<Item extends object>(
         await readItemOnce(id);
         await deleteEntityDirectory(fileSystem, getDirectory(id));
         items.delete(id);
-        damagedIds.delete(id);
+        corruptIds.delete(id);
         store.setState(createState());
       }),
   };

@@ -73,7 +73,7 @@ test('refuses a password, an understated size, a wrong checksum and a file that 
     createPatchedZip((header) => header[16]++),
     createZipBytes({ kick: SOUND, 'kick/a.wav': SOUND }),
   ])
-    await assert.rejects(extractFiles(bytes), { code: 'damaged-zip' });
+    await assert.rejects(extractFiles(bytes), { code: 'corrupt-zip' });
 });
 
 test('a mutated zip is extracted or refused', () =>

@@ -16,7 +16,7 @@ const MAX_PATH_BYTES = 768;
 
 type ArchiveServices = Pick<CoreServices, 'fileSystem' | 'archiver'>;
 
-/** Refuses an archive or directory named `name` that exceeds the import limits or `freeByteCount`. */
+/** Throws for an archive or directory named `name` that exceeds the import limits or `freeByteCount`. */
 export function checkImportSize(name: string, entryCount: number, byteCount: number, freeByteCount: number): void {
   if (entryCount > MAX_IMPORT_ENTRY_COUNT) {
     throw new UserError(
@@ -101,7 +101,7 @@ export function withExtractedArchive<Result>(
     } catch (cause) {
       if (!(cause instanceof CorruptZipError)) throw cause;
       throw new UserError(
-        'damaged-zip',
+        'corrupt-zip',
         `“${zip.name}” can’t be unpacked. It’s damaged, incomplete or not a standard zip file.`,
         { cause },
       );

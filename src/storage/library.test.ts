@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createNote, insertNote } from '@/src/sequencing/notes';
-import { updateProject } from '@/src/sequencing/songEdits';
+import { createNote, insertNote } from '@/src/edits/notes';
+import { updateProject } from '@/src/edits/songEdits';
 import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
 import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
 import { createNoise } from '@/test/support/signals';
@@ -85,7 +85,7 @@ const POWER_LOSS_EFFECTS = {
   'drops the recent note pages': (files, path) => path.includes('/notes/') && files.delete(path),
 };
 
-for (const [description, damageFile] of Object.entries(POWER_LOSS_EFFECTS)) {
+for (const [description, corruptFile] of Object.entries(POWER_LOSS_EFFECTS)) {
   test(`a power loss that ${description} returns the project to a recent revision`, async (context) => {
     let nowMs = Date.now();
     context.mock.method(Date, 'now', () => nowMs);
@@ -99,7 +99,7 @@ for (const [description, damageFile] of Object.entries(POWER_LOSS_EFFECTS)) {
       if (saveIndex === 17) durablePaths = new Set(fileSystem.files.keys());
     }
     assert.deepEqual([listManifestPaths().length, fileSystem.files.size], [3, 8]);
-    for (const path of [...fileSystem.files.keys()]) if (!durablePaths.has(path)) damageFile(fileSystem.files, path);
+    for (const path of [...fileSystem.files.keys()]) if (!durablePaths.has(path)) corruptFile(fileSystem.files, path);
 
     assert.deepEqual(await (await relaunchLibrary(fileSystem)).projects.loadSong(projectId), createVersion(15));
     assert.equal(listManifestPaths().length, 2);
@@ -113,8 +113,8 @@ for (const text of ['{"schemaVersion":1,', '{"schemaVersion":2}']) {
     await fileSystem.writeText(path, text);
     const previousPaths = [...fileSystem.files.keys()];
     const { projects } = await relaunchLibrary(fileSystem);
-    assert.deepEqual(projects.getState().damagedIds, [projectId]);
-    await assert.rejects(projects.loadSong(projectId), { code: 'damaged-project' });
+    assert.deepEqual(projects.getState().corruptIds, [projectId]);
+    await assert.rejects(projects.loadSong(projectId), { code: 'corrupt-project' });
     await assert.rejects(projects.saveSong(newSong));
     assert.equal(await fileSystem.readText(path), text);
     assert.ok(previousPaths.every((previousPath) => fileSystem.files.has(previousPath)));

@@ -18,7 +18,7 @@ const WRITEBACK_DELAY_MS = 60_000;
 const versionSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
 
 type ManifestResult<Manifest> =
-  { status: 'valid'; manifest: Manifest } | { status: 'missing' } | { status: 'damaged'; cause: unknown };
+  { status: 'valid'; manifest: Manifest } | { status: 'missing' } | { status: 'corrupt'; cause: unknown };
 
 /** A file that a revision refers to does not exist. */
 export class IncompleteRevisionError extends Error {
@@ -61,7 +61,7 @@ export async function readLatestManifest<Manifest>(
       await deleteRevisions(fileSystem, directory, revisions.slice(0, index));
       return { status: 'valid', manifest };
     } catch (cause) {
-      result = { status: 'damaged', cause };
+      result = { status: 'corrupt', cause };
       // A power loss can truncate or drop recent files. Any other failure must not expose an older revision.
       if (!(cause instanceof SyntaxError || cause instanceof IncompleteRevisionError)) break;
     }

@@ -34,9 +34,9 @@ export interface ProjectRepository extends Pick<Collection<ProjectSummary>, 'get
   deleteProject(projectId: string): Promise<void>;
 }
 
-function createDamagedProjectError(cause: unknown): UserError {
+function createCorruptProjectError(cause: unknown): UserError {
   return new UserError(
-    'damaged-project',
+    'corrupt-project',
     'This project’s file is damaged, so it can’t be opened. Nothing has been changed.',
     { cause },
   );
@@ -50,8 +50,8 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
 
   async function loadSong(projectId: string): Promise<Song> {
     await summaries.loadItems([projectId]);
-    const { items, damagedIds } = summaries.getState();
-    if (!items.has(projectId) && !damagedIds.includes(projectId)) {
+    const { items, corruptIds } = summaries.getState();
+    if (!items.has(projectId) && !corruptIds.includes(projectId)) {
       throw new UserError('missing-project', 'This project is no longer on this device.');
     }
     const result = await readLatestManifest(fileSystem, getProjectDirectory(projectId), async (json) => {
@@ -61,7 +61,7 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
         pages: await readNotePages(fileSystem, getNotesDirectory(projectId), manifest.notePageIds),
       };
     });
-    if (result.status !== 'valid') throw createDamagedProjectError(result);
+    if (result.status !== 'valid') throw createCorruptProjectError(result);
     const { project, kits, tracks, pages } = result.manifest;
     pageCache = { projectId, pages };
     const notesByTrackId: Record<string, NoteEvent[]> = {};

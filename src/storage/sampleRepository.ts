@@ -141,7 +141,7 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     }));
     // The first read deletes the directory of an interrupted attempt, so it must precede the writes.
     await collection.loadItems([id]);
-    if (collection.getState().damagedIds.includes(id)) await collection.deleteItem(id);
+    if (collection.getState().corruptIds.includes(id)) await collection.deleteItem(id);
     await saveMetadata(sample, peaks);
     await fileSystem.moveFile(path, sample.filePath);
     return sample;

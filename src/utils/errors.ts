@@ -1,6 +1,6 @@
 import { createEmitter } from './store';
 
-/** A refusal whose `message` is written for the app's user. `code` identifies it for callers and tests. */
+/** An error whose `message` is written for the app's user. `code` identifies it for callers and tests. */
 export class UserError extends Error {
   override readonly name = 'UserError';
 
@@ -30,7 +30,7 @@ export function getUserMessage(error: unknown): string {
     : `Something went wrong: ${detail}`;
 }
 
-/** Errors that indicate a defect or an environment failure, as opposed to a refusal or a cancellation. */
+/** Errors that indicate a defect or an environment failure, as opposed to a `UserError` or a cancellation. */
 export const unexpectedErrors = createEmitter<unknown>();
 
 export function reportUnexpectedError(error: unknown): void {

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { importAudioFile } from '@/src/actions/importAudio';
 import { measurePeak } from '@/src/dsp/peaks';
+import { importAudioFile } from '@/src/library/samples/importAudio';
 import { withAudioFile } from '@/src/storage/audioFiles';
 import { createTestLibrary } from '@/test/support/library';
 import { assertClose, assertSignalsClose, measureRms } from '@/test/support/signals';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { addMidiTracks } from '@/src/formats/midi/convertMidi';
+import { addMidiTracks } from '@/src/edits/midiTracks';
 import { readMidi } from '@/src/formats/midi/readMidi';
 import { createSong } from '@/src/model/song';
 import { sumBy } from '@/src/utils/math';

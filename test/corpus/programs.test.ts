@@ -3,13 +3,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { test } from 'node:test';
 
-import { importKitFiles } from '@/src/actions/kits/importKits';
 import { measurePeak } from '@/src/dsp/peaks';
 import { createByteSource } from '@/src/formats/bytes';
 import { mpc1000File } from '@/src/formats/program/mpc1000Layout';
 import { decodeMpc2000File, encodeMpc2000File, mpc2000Body } from '@/src/formats/program/mpc2000Layout';
 import { openSnd } from '@/src/formats/program/openSnd';
 import { decodeRecord, encodeRecord } from '@/src/formats/program/records';
+import { importKitFiles } from '@/src/library/kits/importKits';
 import { addPickedFiles, createWavBytes, getSampleNamesByPad } from '@/test/support/kitFiles';
 import { createTestLibrary, readSampleChannels } from '@/test/support/library';
 import { assertSignalsClose, measureRms } from '@/test/support/signals';

@@ -159,7 +159,7 @@ test('solo, low storage and clipping are announced', async ({ page }) => {
 });
 
 const LONG_PROJECT = { bpm: 30, lengthBars: 999, timeSignature: { num: 8, den: 4 } };
-const REFUSALS = {
+const ERROR_CASES = {
   'nothing to hear': { tracks: [{}] },
   'sound file of pad A01 is missing': {
     pads: [{ layers: [{ audio: createNoise(100), sampleId: crypto.randomUUID() }] }],
@@ -172,8 +172,8 @@ const REFUSALS = {
   },
 };
 
-for (const [message, description] of Object.entries(REFUSALS)) {
-  test(`the refusal "${message}" appears before any rendering`, async ({ page }) => {
+for (const [message, description] of Object.entries(ERROR_CASES)) {
+  test(`the error "${message}" appears before any rendering`, async ({ page }) => {
     await openStoredSong(
       page,
       { pads: [{ audio: createNoise(100) }], tracks: [{ notes: [0] }], ...description },

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { createFetchDownloader } from '@/dev/portable/fetchDownloader';
 import { createFakeBilling } from '@/dev/store/fakeBilling';
 import { createFakeOrder, createFakeReceipt } from '@/dev/store/fakeOrder';
-import { openStorefront, resumeStorefront } from '@/src/actions/storefront';
-import { createRequestError } from '@/src/api/requestErrors';
-import { getOwnership } from '@/src/commerce/ownership';
+import { openStorefront, resumeStorefront } from '@/src/application/storefront';
+import { createRequestError } from '@/src/store/api/requestErrors';
+import { getOwnership } from '@/src/store/ownership';
 import { createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
 import { createTestLibrary } from '@/test/support/library';
 

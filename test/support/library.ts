@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { createNodeAudioDecoder } from '@/dev/node/nodeAudioDecoder';
 import { createFflateArchiver } from '@/dev/portable/fflateArchiver';
 import { wasmMp3Encoder } from '@/dev/portable/wasmMp3Encoder';
-import { runLaunchTasks } from '@/src/actions/launchTasks';
+import { runLaunchTasks } from '@/src/application/launchTasks';
 import { createExportRunner } from '@/src/export/exportRunner';
 import { openLibrary } from '@/src/storage/library';
 import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';

@@ -1,7 +1,7 @@
 import { mock } from 'node:test';
 
-import { openProjectEditor } from '@/src/actions/projectEditor';
 import { LIVE_MASTER_GAIN } from '@/src/audio/liveEngine';
+import { openProjectEditor } from '@/src/editor/projectEditor';
 import { openSettingsStore } from '@/src/settings/settingsStore';
 import { waitForState } from '@/src/utils/store';
 import { createFakeDeviceServices, createMemoryKeyValueStore } from '@/test/fakes/deviceServices';

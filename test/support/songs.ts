@@ -1,8 +1,8 @@
 import { createMemorySource } from '@/src/dsp/pcm';
+import { createNote } from '@/src/edits/notes';
 import { createKit } from '@/src/model/kit';
 import { createEmptyPad, createSampleLayer } from '@/src/model/pad';
 import { createSong, createTrack } from '@/src/model/song';
-import { createNote } from '@/src/sequencing/notes';
 
 /** `audio` is one Float32Array for mono or an array of two for stereo. */
 export function addTestSample(library, audio, sampleRate = 48000, name = 'Sound') {

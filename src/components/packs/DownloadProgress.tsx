@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isDownloadActive, type Download } from '@/src/downloads/download';
 import { useStorefront } from '@/src/hooks/useStorefront';
+import { isDownloadActive, type Download } from '@/src/store/downloads/download';
 import { layout } from '@/src/theme/layout';
 import { formatByteCount } from '@/src/utils/text';
 

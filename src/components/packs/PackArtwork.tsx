@@ -3,7 +3,7 @@ import { View, type DimensionValue } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { DARK_COLORS } from '@/constants/colors';
-import type { Pack } from '@/src/api/contract';
+import type { Pack } from '@/src/store/api/contract';
 
 /* Artwork looks the same in both color schemes, like a record sleeve. Motifs are drawn in a 100 × 100 box. */
 

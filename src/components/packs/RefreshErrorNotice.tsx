@@ -1,4 +1,4 @@
-import { refreshStorefront } from '@/src/actions/storefront';
+import { refreshStorefront } from '@/src/application/storefront';
 import { useStore } from '@/src/hooks/useStore';
 import { useStorefront } from '@/src/hooks/useStorefront';
 import { getUserMessage } from '@/src/utils/errors';

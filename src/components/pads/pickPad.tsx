@@ -17,14 +17,14 @@ interface PadPickerOptions {
   /** Defaults to the first empty pad. */
   initialPadIndex?: number;
   /** Picks the first of this many consecutive pads, and leaves any warning about overwriting to the caller. */
-  runLength?: number;
+  rangeLength?: number;
 }
 
 function PadPickerDialog({
   title,
   kit,
   initialPadIndex,
-  runLength,
+  rangeLength,
   close,
 }: PadPickerOptions & { close(padIndex: number | null): void }) {
   const samples = useSamples();
@@ -36,14 +36,14 @@ function PadPickerDialog({
   const label = getPadLabel(padIndex);
   const isOccupied = pad.layers.length > 0;
   const padStatus = isOccupied ? `${label} has “${getPadName(pad, samples)}” on it.` : `${label} is empty.`;
-  const lastIndex = Math.min(kit.pads.length, padIndex + (runLength ?? 1)) - 1;
+  const lastIndex = Math.min(kit.pads.length, padIndex + (rangeLength ?? 1)) - 1;
   return (
     <Dialog
       title={title}
       message={lastIndex > padIndex ? `Fills ${label} to ${getPadLabel(lastIndex)}.` : padStatus}
       buttons={[
         { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
-        { label: `${isOccupied && !runLength ? 'Replace' : 'Use'} ${label}`, onPress: () => close(padIndex) },
+        { label: `${isOccupied && !rangeLength ? 'Replace' : 'Use'} ${label}`, onPress: () => close(padIndex) },
       ]}
     >
       <View style={layout.inset}>

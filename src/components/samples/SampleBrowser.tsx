@@ -5,13 +5,13 @@ import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Separator } from '@/src/components/ListSection';
 import { Surface } from '@/src/components/Surface';
 import { SearchField } from '@/src/components/TextField';
-import type { MediaPlayback } from '@/src/hooks/useMediaPlayback';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import type { Sample } from '@/src/model/sample';
 import type { CollectionState } from '@/src/storage/collection';
 import { layout } from '@/src/theme/layout';
 import { matchesQuery } from '@/src/utils/text';
 
+import type { MediaPlayback } from '../useMediaPlayback';
 import { SampleRow } from './SampleRow';
 import { SOURCE_LABELS } from './sampleText';
 import { sortNewestFirst } from './sortSamples';

@@ -1,11 +1,12 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { PlaybackWaveform } from '@/src/components/PlaybackWaveform';
-import type { MediaPlayback } from '@/src/hooks/useMediaPlayback';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { getSampleSeconds, type Sample } from '@/src/model/sample';
 import { getAudioColor } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
+
+import type { MediaPlayback } from '../useMediaPlayback';
 
 interface SampleWaveformProps {
   sample: Sample;

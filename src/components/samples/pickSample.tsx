@@ -5,10 +5,10 @@ import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { DialogSurface } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
-import { useMediaPlayer } from '@/src/hooks/useMediaPlayback';
 import type { Sample } from '@/src/model/sample';
 import { layout } from '@/src/theme/layout';
 
+import { useMediaPlayer } from '../useMediaPlayback';
 import { SampleBrowser } from './SampleBrowser';
 import { useSampleListing } from './useSampleListing';
 

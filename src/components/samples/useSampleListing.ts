@@ -2,10 +2,11 @@ import { useDeferredValue, useEffect, useState } from 'react';
 
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { useApplication } from '@/src/hooks/useApplication';
-import { useImportSounds } from '@/src/hooks/useImportSounds';
 import { useStore } from '@/src/hooks/useStore';
 import type { Sample } from '@/src/model/sample';
 import type { CollectionState } from '@/src/storage/collection';
+
+import { useImportSounds } from './useImportSounds';
 
 /** Returns the stored samples and an import action that updates them once at its end, not once per file. */
 export function useSampleListing() {

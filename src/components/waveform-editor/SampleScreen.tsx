@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 
-import type { SampleAudio } from '@/src/actions/sampleAudio';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useSampleAudio } from '@/src/hooks/useSampleAudio';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { getUserMessage } from '@/src/utils/errors';
 
 import { Button } from '../Button';

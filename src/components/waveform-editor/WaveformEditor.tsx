@@ -4,10 +4,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { TRIM_HANDLE_WIDTH } from '@/constants/dimensions';
-import type { SampleAudio } from '@/src/actions/sampleAudio';
 import { getRangeLength, type FrameRange, type SampleEdit } from '@/src/dsp/sampleEdit';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { createStylesHook } from '@/src/theme/useColors';
 import { clamp } from '@/src/utils/math';
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { PILL_HEIGHT, PILL_RADIUS, TOUCH_TARGET, WAVEFORM_BAR_PITCH } from '@/constants/dimensions';
-import type { SampleAudio } from '@/src/actions/sampleAudio';
 import { getRangeLength, type SampleEdit } from '@/src/dsp/sampleEdit';
 import { useDragGesture } from '@/src/hooks/useDragGesture';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 import { clamp } from '@/src/utils/math';
@@ -40,15 +40,15 @@ export function WaveformOverview({
   );
   const windowWidth = Math.max(MIN_WINDOW_WIDTH, (width * visibleLength) / frameCount);
   const windowLeft = clamp((width * visibleRange.start) / frameCount, 0, width - windowWidth);
-  const grabOffsetFrames = useRef(0);
+  const dragOffsetFrames = useRef(0);
   const gesture = useDragGesture('x', {
     onBegin({ x }) {
       const frame = (x * frameCount) / width;
       const isOnWindow = Math.abs(x - windowLeft - windowWidth / 2) <= Math.max(windowWidth, TOUCH_TARGET) / 2;
-      grabOffsetFrames.current = isOnWindow ? frame - visibleRange.start : visibleLength / 2;
-      scrollTo(frame - grabOffsetFrames.current);
+      dragOffsetFrames.current = isOnWindow ? frame - visibleRange.start : visibleLength / 2;
+      scrollTo(frame - dragOffsetFrames.current);
     },
-    onMove: ({ x }) => scrollTo((x * frameCount) / width - grabOffsetFrames.current),
+    onMove: ({ x }) => scrollTo((x * frameCount) / width - dragOffsetFrames.current),
   });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -2,10 +2,10 @@ import { useCallback, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { WAVEFORM_BAR_PITCH, WAVEFORM_STROKE_WIDTH } from '@/constants/dimensions';
-import type { SampleAudio } from '@/src/actions/sampleAudio';
 import type { PcmSource } from '@/src/dsp/pcm';
 import { getRangeLength, getSourceRange, type FrameRange, type SampleEdit } from '@/src/dsp/sampleEdit';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { useColors } from '@/src/theme/useColors';
 import { clamp } from '@/src/utils/math';
 

@@ -35,7 +35,7 @@ export function useCanvasGesture({
   const { visibleRange } = viewport;
   const getPosition = (x: number) => clamp((x - TRIM_HANDLE_WIDTH) / plotWidth, 0, 1);
   const getFrame = (x: number) => visibleRange.start + getPosition(x) * getRangeLength(visibleRange);
-  const grab = useRef({ markerIndex: -1, frame: 0 });
+  const dragOrigin = useRef({ markerIndex: -1, frame: 0 });
   const pinch = useRef({ frame: 0, visibleLength: 1 });
 
   function findMarkerIndex(x: number): number {
@@ -49,10 +49,10 @@ export function useCanvasGesture({
   const drag = useDragGesture('x', {
     onBegin({ x }) {
       const markerIndex = findMarkerIndex(x);
-      grab.current = { markerIndex, frame: markerIndex < 0 ? visibleRange.start : markers[markerIndex].frame };
+      dragOrigin.current = { markerIndex, frame: markerIndex < 0 ? visibleRange.start : markers[markerIndex].frame };
     },
     onMove({ x, startX }) {
-      const { markerIndex, frame } = grab.current;
+      const { markerIndex, frame } = dragOrigin.current;
       const movedFrames = ((x - startX) * getRangeLength(visibleRange)) / plotWidth;
       if (markerIndex < 0) viewport.scrollTo(frame - movedFrames);
       else if (markerIndex < markers.length) onMarkerMove(markerIndex, frame + movedFrames);

@@ -1,4 +1,3 @@
-import type { SampleAudio } from '@/src/actions/sampleAudio';
 import { measurePyramidPeak } from '@/src/dsp/peakPyramid';
 import { measurePeak } from '@/src/dsp/peaks';
 import {
@@ -8,6 +7,7 @@ import {
   type FrameRange,
   type SampleEdit,
 } from '@/src/dsp/sampleEdit';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 
 /** Decoded frames of the unedited audio, for a view that is finer than the peak pyramid. */
 export interface DetailWindow {

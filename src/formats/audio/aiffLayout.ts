@@ -34,7 +34,7 @@ export async function readAiffLayout(source: ByteSource, isAifc: boolean): Promi
   const commonChunk = chunks.get('COMM');
   const soundChunk = chunks.get('SSND');
   if (!commonChunk || !soundChunk || soundChunk.bodyOffset + SOUND_HEADER_BYTES > source.byteCount)
-    return 'damaged-audio';
+    return 'corrupt-audio';
 
   // The decoder receives this normalized copy in front of each run of blocks.
   const commonBody = new Uint8Array(COMMON_BODY_BYTES);

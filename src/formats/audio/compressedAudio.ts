@@ -29,9 +29,11 @@ async function skipId3Tags(source: ByteSource): Promise<number> {
   return offset;
 }
 
-function hasMp3FrameRun(bytes: Uint8Array, offset: number, frameCount: number): boolean {
+function hasConsecutiveMp3Frames(bytes: Uint8Array, offset: number, frameCount: number): boolean {
   const frame = parseMp3Frame(bytes, offset);
-  return frame !== null && (frameCount === 1 || hasMp3FrameRun(bytes, offset + frame.byteCount, frameCount - 1));
+  return (
+    frame !== null && (frameCount === 1 || hasConsecutiveMp3Frames(bytes, offset + frame.byteCount, frameCount - 1))
+  );
 }
 
 /** Identifies an MP3, FLAC, M4A, MP4 or MOV file by its content. Returns null for anything else. */
@@ -44,6 +46,6 @@ export async function identifyCompressedAudio(source: ByteSource): Promise<Compr
   }
   // Older QuickTime files have no `ftyp` box.
   if (/^(ftyp|moov|mdat|wide)$/.test(decodeLatin1(bytes, 4, 4))) return { container: 'mp4', startOffset, bitDepth: 32 };
-  const frameOffset = bytes.findIndex((_, offset) => hasMp3FrameRun(bytes, offset, MP3_FRAME_RUN_LENGTH));
+  const frameOffset = bytes.findIndex((_, offset) => hasConsecutiveMp3Frames(bytes, offset, MP3_FRAME_RUN_LENGTH));
   return frameOffset < 0 ? null : { container: 'mp3', startOffset: startOffset + frameOffset, bitDepth: 32 };
 }

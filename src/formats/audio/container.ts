@@ -11,7 +11,7 @@ export interface AudioLayout extends PcmFormat {
   decodeBlocks(bytes: Uint8Array): Float32Array[];
 }
 
-export type LayoutFailure = 'damaged-audio' | 'unsupported-encoding';
+export type LayoutFailure = 'corrupt-audio' | 'unsupported-encoding';
 
 export interface Chunk {
   id: string;

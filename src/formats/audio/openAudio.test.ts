@@ -112,7 +112,7 @@ test('each unreadable file has its own cause', async () => {
   for (const [bytes, code] of [
     [wav.subarray(0, 0), 'empty-file'],
     [wav.subarray(4), 'unknown-format'],
-    [wav.subarray(0, 30), 'damaged-audio'],
+    [wav.subarray(0, 30), 'corrupt-audio'],
     [wav.subarray(0, 44), 'no-audio-frames'],
   ]) {
     await assert.rejects(decodeBytes(bytes), { code });

@@ -12,7 +12,7 @@ const MAX_CHANNEL_COUNT = 32;
 const FAILURE_MESSAGES = {
   'empty-file': 'is empty.',
   'unknown-format': 'isn’t a sound file that Chopwax can read.',
-  'damaged-audio': 'is damaged and can’t be read.',
+  'corrupt-audio': 'is damaged and can’t be read.',
   'unsupported-encoding': 'uses an unsupported compression type. Save it as a standard WAV and try again.',
   'no-audio-frames': 'has no audio in it.',
   'no-readable-audio': 'has no sound that Chopwax can read. It may be a silent video, copy-protected or damaged.',
@@ -62,7 +62,7 @@ export async function openAudio(
   const layout = await readLayout(source);
   if (typeof layout === 'string') throw createAudioFileError(layout, fileName);
   const { sampleRate, channelCount, bitDepth, dataOffset, bytesPerBlock, framesPerBlock } = layout;
-  if (!isPcmFormatValid(layout)) throw createAudioFileError('damaged-audio', fileName);
+  if (!isPcmFormatValid(layout)) throw createAudioFileError('corrupt-audio', fileName);
 
   const countFrames = (byteCount: number) => Math.floor(byteCount / bytesPerBlock) * framesPerBlock;
   if (countFrames(layout.dataByteCount) > maxSeconds * sampleRate)
@@ -76,7 +76,7 @@ export async function openAudio(
       if (channels[0]?.length === blockCount * framesPerBlock) return channels;
       throw new Error(`Decoded ${channels[0]?.length} frames, expected ${blockCount * framesPerBlock}`);
     } catch (error) {
-      throw createAudioFileError('damaged-audio', fileName, error);
+      throw createAudioFileError('corrupt-audio', fileName, error);
     }
   }
 

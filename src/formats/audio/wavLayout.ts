@@ -50,7 +50,7 @@ export async function readWavLayout(source: ByteSource): Promise<AudioLayout | L
   const chunks = await listChunks(source, true);
   const formatChunk = chunks.get('fmt ');
   const dataChunk = chunks.get('data');
-  if (!formatChunk || !dataChunk || formatChunk.byteCount < 16) return 'damaged-audio';
+  if (!formatChunk || !dataChunk || formatChunk.byteCount < 16) return 'corrupt-audio';
 
   // The decoder receives this normalized copy in front of each run of blocks.
   const formatBody = new Uint8Array(FORMAT_BODY_BYTES);
@@ -65,7 +65,7 @@ export async function readWavLayout(source: ByteSource): Promise<AudioLayout | L
 
   if (adpcmHeader) {
     framesPerBlock = adpcmHeader.frameCount + (bytesPerBlock / channelCount - adpcmHeader.byteCount) * 2;
-    if (!Number.isInteger(framesPerBlock) || framesPerBlock < 2) return 'damaged-audio';
+    if (!Number.isInteger(framesPerBlock) || framesPerBlock < 2) return 'corrupt-audio';
     format.setUint16(18, framesPerBlock, true);
   } else {
     const sampleWidths = SAMPLE_WIDTHS_BY_FORMAT[formatTag] ?? [];

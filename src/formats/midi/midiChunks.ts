@@ -6,8 +6,8 @@ import { CHUNK_HEADER_BYTES, CHUNK_LENGTH_OFFSET, FILE_HEADER_BYTES } from './mi
 /** An RMID or MacBinary wrapper precedes the file header by less than this. */
 const MAX_WRAPPER_BYTES = 1024;
 
-export function createDamagedMidiError(detail: string, cause?: unknown): UserError {
-  return new UserError('damaged-midi', `This MIDI file is damaged: ${detail}.`, { cause });
+export function createCorruptMidiError(detail: string, cause?: unknown): UserError {
+  return new UserError('corrupt-midi', `This MIDI file is damaged: ${detail}.`, { cause });
 }
 
 /** Returns the header chunk and the track chunks of a Standard MIDI File, without wrappers and unknown chunks. */
@@ -19,12 +19,12 @@ export function splitMidiChunks(bytes: Uint8Array): { headerChunk: Uint8Array; t
   function readChunk(): Uint8Array {
     const hasHeader = offset + CHUNK_HEADER_BYTES <= bytes.length;
     const endOffset = hasHeader ? offset + CHUNK_HEADER_BYTES + view.getUint32(offset + CHUNK_LENGTH_OFFSET) : Infinity;
-    if (endOffset > bytes.length) throw createDamagedMidiError('its end is missing');
+    if (endOffset > bytes.length) throw createCorruptMidiError('its end is missing');
     return bytes.subarray(offset, (offset = endOffset));
   }
 
   const headerChunk = readChunk();
-  if (headerChunk.length < FILE_HEADER_BYTES) throw createDamagedMidiError('its header is incomplete');
+  if (headerChunk.length < FILE_HEADER_BYTES) throw createCorruptMidiError('its header is incomplete');
   const trackCount = createDataView(headerChunk).getUint16(10);
   const trackChunks: Uint8Array[] = [];
   while (trackChunks.length < trackCount) {

@@ -6,7 +6,7 @@ import { UserError } from '@/src/utils/errors';
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { concatBytes, encodeLatin1 } from '../bytes';
-import { createDamagedMidiError, splitMidiChunks } from './midiChunks';
+import { createCorruptMidiError, splitMidiChunks } from './midiChunks';
 import { CHANNELS_PER_PORT, MICROSECONDS_PER_MINUTE, EVENTS_PER_YIELD } from './midiConstants';
 
 const DEFAULT_BPM = 120;
@@ -48,7 +48,7 @@ function parseChunks(...chunks: Uint8Array[]): MidiData {
   try {
     return parseMidi(concatBytes(...chunks));
   } catch (cause) {
-    throw createDamagedMidiError('one of its tracks can’t be read', cause);
+    throw createCorruptMidiError('one of its tracks can’t be read', cause);
   }
 }
 
@@ -61,7 +61,7 @@ function decodeText(latin1Text: string): string {
 function getTickScale({ ticksPerBeat, framesPerSecond = 0, ticksPerFrame = 0 }: MidiHeader, bpm: number): number {
   const frameRate = framesPerSecond === 29 ? 29.97 : framesPerSecond;
   const ticksPerQuarter = ticksPerBeat ?? (frameRate * ticksPerFrame * 60) / bpm;
-  if (ticksPerQuarter === 0) throw createDamagedMidiError('its time resolution is zero');
+  if (ticksPerQuarter === 0) throw createCorruptMidiError('its time resolution is zero');
   return TICKS_PER_QUARTER / ticksPerQuarter;
 }
 
@@ -89,11 +89,11 @@ export async function readMidi(bytes: Uint8Array, task: TaskOptions = {}): Promi
       if (eventIndex % EVENTS_PER_YIELD === 0) await yieldIfDue(task.signal);
       const event = events[eventIndex];
       if (event.type === 'endOfTrack') break;
-      if (event.deltaTime < 0) throw createDamagedMidiError('an event has an invalid time');
+      if (event.deltaTime < 0) throw createCorruptMidiError('an event has an invalid time');
       time += event.deltaTime;
       if (event.type === 'noteOn' || event.type === 'noteOff') {
         const { noteNumber, velocity } = event;
-        if (!(velocity <= MAX_VELOCITY)) throw createDamagedMidiError('a note has an invalid velocity');
+        if (!(velocity <= MAX_VELOCITY)) throw createCorruptMidiError('a note has an invalid velocity');
         const index = port * CHANNELS_PER_PORT + event.channel;
         const key = index * 256 + noteNumber;
         const queue = heldNotes.get(key) ?? [];

@@ -63,7 +63,7 @@ export async function openSnd(source: ByteSource, fileName: string): Promise<Snd
   const header = decodeRecord(commonHeader, bytes);
   const extension = isMpc2000 ? decodeRecord(mpc2000Header, bytes) : mpc2000Header.defaults;
   if (!header || !extension || header.stereoFlag > 1 || extension.sampleRate < MIN_SAMPLE_RATE)
-    throw createAudioFileError('damaged-audio', fileName);
+    throw createAudioFileError('corrupt-audio', fileName);
 
   // Stereo is planar: the second channel follows all frames of the first.
   const dataOffset = (isMpc2000 ? mpc2000Header : commonHeader).byteCount;
@@ -75,7 +75,7 @@ export async function openSnd(source: ByteSource, fileName: string): Promise<Snd
     header.endFrame > header.startFrame ? header.endFrame : Infinity,
   );
   if (frameCount <= 0)
-    throw createAudioFileError(header.frameCount === 0 ? 'no-audio-frames' : 'damaged-audio', fileName);
+    throw createAudioFileError(header.frameCount === 0 ? 'no-audio-frames' : 'corrupt-audio', fileName);
 
   const { sampleRate, loopFlag, loopFrameCount } = extension;
   // The hardware plays everything at 44.1 kHz, so the stored tune includes the correction for another rate.

@@ -43,5 +43,5 @@ export async function readProgram(source: ByteSource, fileName: string): Promise
       OTHER_LAYOUTS.find(([pattern]) => pattern.test(header))?.[1] ?? 'not a known kind of program',
     );
   }
-  throw new UserError('damaged-program', `“${fileName}” is incomplete and can’t be read.`);
+  throw new UserError('corrupt-program', `“${fileName}” is incomplete and can’t be read.`);
 }

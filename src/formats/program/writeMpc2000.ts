@@ -71,15 +71,18 @@ function encodeNote(pad: Pad): Mpc2000Note {
 /** Encodes all 64 `pads`. A second or third layer becomes a linked note, which is taken from an unused pad. */
 export function writeMpc2000(pads: readonly Pad[], getSampleName: SampleNameLookup, name: string): EncodedProgram {
   const isUsed = (pad: Pad) => pad.layers.length > 0 || pad.muteGroup !== 0;
-  const sparePads = pads.filter((pad) => !isUsed(pad)).reverse();
+  const unassignedPads = pads.filter((pad) => !isUsed(pad)).reverse();
   const padNotes = pads.map((pad) => getHardwareNote(pad.index));
   const notes = [...mpc2000Body.defaults.notes];
   const mixers = [...mpc2000Body.defaults.mixers];
   const sampleNames: string[] = [];
 
   const issues = pads.filter(isUsed).map((pad) => {
-    const { layers, trigger, hasExactRanges } = planLayers(pad, 1 + Math.min(MAX_LINKED_NOTE_COUNT, sparePads.length));
-    const linkedPads = sparePads.splice(0, Math.max(0, layers.length - 1));
+    const { layers, trigger, hasExactRanges } = planLayers(
+      pad,
+      1 + Math.min(MAX_LINKED_NOTE_COUNT, unassignedPads.length),
+    );
+    const linkedPads = unassignedPads.splice(0, Math.max(0, layers.length - 1));
     for (const { index } of linkedPads) padNotes[index] = NO_NOTE;
     const layerNotes = [pad, ...linkedPads].map(({ index }) => getHardwareNote(index));
     const record = encodeNote(pad);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { getOwnership } from '@/src/commerce/ownership';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Notice } from '@/src/components/Notice';
@@ -8,6 +7,7 @@ import { PackArtwork } from '@/src/components/packs/PackArtwork';
 import { RefreshErrorNotice } from '@/src/components/packs/RefreshErrorNotice';
 import { useStore } from '@/src/hooks/useStore';
 import { useIsOnline, useStorefront, useStorefrontRefresh } from '@/src/hooks/useStorefront';
+import { getOwnership } from '@/src/store/ownership';
 import { formatCount } from '@/src/utils/text';
 
 export function OwnedPacks() {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { CARD_RADIUS } from '@/constants/dimensions';
-import type { Pack } from '@/src/api/contract';
 import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { Logo } from '@/src/components/Logo';
@@ -9,6 +8,7 @@ import { Notice } from '@/src/components/Notice';
 import { PackArtwork } from '@/src/components/packs/PackArtwork';
 import { useStore } from '@/src/hooks/useStore';
 import { useIsOnline, useStorefront, useStorefrontRefresh } from '@/src/hooks/useStorefront';
+import type { Pack } from '@/src/store/api/contract';
 import { getUserMessage, reportUnexpectedError } from '@/src/utils/errors';
 
 /** `pack` is the pack that the user is about to buy, if any. */

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { usePackActions } from '@/src/components/packs/usePackActions';
 import { navigateBack, Screen, ScreenHeader } from '@/src/components/Screen';
-import { usePackActions } from '@/src/hooks/usePackActions';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { useStore } from '@/src/hooks/useStore';
 import { useStorefront } from '@/src/hooks/useStorefront';

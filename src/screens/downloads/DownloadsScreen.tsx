@@ -9,13 +9,13 @@ import { ListSection } from '@/src/components/ListSection';
 import { Notice } from '@/src/components/Notice';
 import { DownloadProgress } from '@/src/components/packs/DownloadProgress';
 import { PackArtwork } from '@/src/components/packs/PackArtwork';
+import { usePackActions } from '@/src/components/packs/usePackActions';
 import { Pill } from '@/src/components/Pill';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
-import { findInstallation } from '@/src/downloads/download';
 import { useApplication } from '@/src/hooks/useApplication';
-import { usePackActions } from '@/src/hooks/usePackActions';
 import { useStore } from '@/src/hooks/useStore';
 import { useIsOnline, useSignInOnExpiry } from '@/src/hooks/useStorefront';
+import { findInstallation } from '@/src/store/downloads/download';
 import { layout } from '@/src/theme/layout';
 import { compareNaturally, formatByteCount } from '@/src/utils/text';
 

@@ -1,15 +1,15 @@
 import { ScrollView, View } from 'react-native';
 
+import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Notice, type NoticeProps } from '@/src/components/Notice';
+import { useMediaPlayback } from '@/src/components/useMediaPlayback';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
-import { useMediaPlayback } from '@/src/hooks/useMediaPlayback';
 import type { ExportJob } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
 import { convertGainToDecibels } from '@/src/utils/math';
 import { formatByteCount, formatCount } from '@/src/utils/text';
-import { ListRow } from '@/src/components/ListRow';
 
 import { FilePlayerCard, StemRow, type FilePlayerProps } from './FilePlayers';
 import { getJobByteCount, getJobSeconds } from './jobText';

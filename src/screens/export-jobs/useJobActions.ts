@@ -1,7 +1,7 @@
-import { prepareSharedFile, saveExportFiles } from '@/src/actions/deliverExport';
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
+import { prepareSharedFile, saveExportFiles } from '@/src/export/deliverExport';
 import { useApplication } from '@/src/hooks/useApplication';
 import type { ExportJob } from '@/src/model/exportJob';
 import { sumBy } from '@/src/utils/math';

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 
-import { bounceToSample } from '@/src/actions/bounceToSample';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { pickPad } from '@/src/components/pads/pickPad';
 import { showToast } from '@/src/components/Toast';
+import { setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { bounceToSample } from '@/src/library/samples/bounceToSample';
 import { createSamplePad, getPadLabel } from '@/src/model/pad';
-import { setPads } from '@/src/sequencing/songEdits';
 import { patchState } from '@/src/utils/store';
 
 import type { ExportSetup } from './useExportSetup';

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Notice } from '@/src/components/Notice';
+import { clearSolo } from '@/src/edits/songEdits';
 import { useEditor } from '@/src/hooks/useEditor';
 import { getSoloedTracks } from '@/src/model/song';
-import { clearSolo } from '@/src/sequencing/songEdits';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
@@ -13,8 +13,8 @@ import { formatByteCount } from '@/src/utils/text';
 import { describePlan } from './FilesSection';
 import type { ExportSetup } from './useExportSetup';
 
-/** What the Export button will produce, with any warning or refusal. It stays visible above the button. */
-export function ExportNotices({ setup: { song, plan, refusal } }: { setup: ExportSetup }) {
+/** What the Export button will produce, with any warning or error. It stays visible above the button. */
+export function ExportNotices({ setup: { song, plan, planningError } }: { setup: ExportSetup }) {
   const styles = useStyles();
   const editor = useEditor();
   const soloedTracks = getSoloedTracks(song.tracks);
@@ -29,11 +29,11 @@ export function ExportNotices({ setup: { song, plan, refusal } }: { setup: Expor
             action={{ label: 'Export all', onPress: () => editor.song.applyEdit(clearSolo) }}
           />
         )}
-        {refusal !== undefined && <Notice tone="error" message={getUserMessage(refusal)} />}
+        {planningError !== undefined && <Notice tone="error" message={getUserMessage(planningError)} />}
         {plan?.isStorageLow && (
           <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
         )}
-        {refusal === undefined && (
+        {planningError === undefined && (
           <AppText variant="footnote" color="secondaryText" isCentered>
             {plan ? describePlan(plan) : 'Measuring…'}
           </AppText>

@@ -84,7 +84,7 @@ export function ExportScreen() {
         ) : (
           <Button
             label={getActionLabel(setup)}
-            disabled={setup.refusal !== undefined}
+            disabled={setup.planningError !== undefined}
             isBusy={isStarting}
             onPress={() => startExport(setup.options)}
             style={layout.fill}

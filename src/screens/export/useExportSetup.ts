@@ -1,11 +1,11 @@
 import { useCallback, useMemo } from 'react';
 
 import { getLoopBars } from '@/src/audio/transport';
+import { useSetting } from '@/src/components/useSetting';
 import { planExport, resolveExportOptions } from '@/src/export/planExport';
 import { useApplication, useSamples } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useEditor } from '@/src/hooks/useEditor';
-import { useSetting } from '@/src/hooks/useSetting';
 import { useStore } from '@/src/hooks/useStore';
 import type { ExportPreferences } from '@/src/model/exportJob';
 import { MAX_BAR_COUNT } from '@/src/model/limits';
@@ -23,7 +23,7 @@ export function useExportSetup() {
   const [preferences, setPreferences] = useSetting('exportPreferences');
   const chosenRange = useStore(editor.selection, (state) => state.exportRange);
   const loopSectionId = useStore(editor.transport, (state) => state.loopSectionId);
-  // Deleting an export frees space, which can lift a refusal.
+  // Deleting an export frees space, which can clear a planning error.
   const jobs = useStore(library.exportJobs, (state) => state.items);
 
   const options = useMemo(() => {
@@ -48,7 +48,7 @@ export function useExportSetup() {
     song,
     options,
     plan: planning.value,
-    refusal: planning.error,
+    planningError: planning.error,
     updatePreferences: (changes: Partial<ExportPreferences>) => setPreferences({ ...preferences, ...changes }),
     setRange,
   };

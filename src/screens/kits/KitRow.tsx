@@ -42,8 +42,8 @@ export const KitRow = memo(function KitRow({ kit, isSelected, onOpen }: KitRowPr
   );
 });
 
-export function DamagedKitRow({ kitId }: { kitId: string }) {
-  const { deleteDamagedKit } = useKitActions();
+export function CorruptKitRow({ kitId }: { kitId: string }) {
+  const { deleteCorruptKit } = useKitActions();
   return (
     <Surface>
       <ListRow
@@ -57,7 +57,7 @@ export function DamagedKitRow({ kitId }: { kitId: string }) {
           label="Delete damaged kit"
           variant="plain"
           color="destructive"
-          onPress={() => deleteDamagedKit(kitId)}
+          onPress={() => deleteCorruptKit(kitId)}
         />
       </ListRow>
     </Surface>

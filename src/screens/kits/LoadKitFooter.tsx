@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { loadKitIntoProject } from '@/src/actions/kits/manageKits';
 import { Button } from '@/src/components/Button';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { ScreenFooter } from '@/src/components/Screen';
@@ -10,6 +9,7 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStore } from '@/src/hooks/useStore';
+import { loadKitIntoProject } from '@/src/library/kits/manageKits';
 import type { Kit } from '@/src/model/kit';
 import type { Song } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';

@@ -1,6 +1,6 @@
-import type { ImportedKit } from '@/src/actions/kits/readKits';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
+import type { ImportedKit } from '@/src/library/kits/readKits';
 import { getSampleIds } from '@/src/model/kit';
 import type { ImportReport, PadMove } from '@/src/model/kitReport';
 import { formatCount } from '@/src/utils/text';

@@ -1,10 +1,10 @@
-import { deleteKit, renameKit, saveKitCopy } from '@/src/actions/kits/manageKits';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { promptName } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
+import { deleteKit, renameKit, saveKitCopy } from '@/src/library/kits/manageKits';
 import type { Kit } from '@/src/model/kit';
 import { createName } from '@/src/model/names';
 
@@ -67,7 +67,7 @@ export function useKitActions() {
     showKitMenu,
     saveProjectKit: (kit: Kit) =>
       runAction('Couldn’t save the kit', async () => saveCopy(kit, await promptName('Save to My kits', kit.name))),
-    deleteDamagedKit: (kitId: string) =>
+    deleteCorruptKit: (kitId: string) =>
       runAction('Couldn’t delete the kit', async () => {
         if (await confirmDeletion('Damaged kit', 'own')) await library.kits.deleteItem(kitId);
       }),

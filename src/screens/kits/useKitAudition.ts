@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 
-import { createKitAudition, type KitAudition } from '@/src/actions/kits/kitAudition';
+import { createKitAudition, type KitAudition } from '@/src/editor/kitAudition';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useEditor } from '@/src/hooks/useEditor';

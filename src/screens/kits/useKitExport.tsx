@@ -1,12 +1,12 @@
-import { createSharedZip } from '@/src/actions/deliverExport';
-import { exportKit } from '@/src/actions/kits/exportKit';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { chooseDelivery } from '@/src/components/dialogs/chooseDelivery';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
+import { createSharedZip } from '@/src/export/deliverExport';
 import { HARDWARE_MODELS, type KitExportFormat } from '@/src/formats/program/planKitExport';
 import { useApplication } from '@/src/hooks/useApplication';
+import { exportKit } from '@/src/library/kits/exportKit';
 import type { Kit } from '@/src/model/kit';
 import { withTemporaryPath } from '@/src/storage/files';
 import { sanitizeFileName } from '@/src/utils/fileNames';

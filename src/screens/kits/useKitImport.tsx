@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { withPickedFiles } from '@/src/actions/importAudio';
-import { importKitDirectory, importKitFiles } from '@/src/actions/kits/importKits';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
@@ -10,6 +8,8 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { useApplication } from '@/src/hooks/useApplication';
+import { importKitDirectory, importKitFiles } from '@/src/library/kits/importKits';
+import { withPickedFiles } from '@/src/library/samples/importAudio';
 import type { Kit } from '@/src/model/kit';
 
 import { showImportReport } from './showImportReport';

@@ -1,7 +1,7 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { chooseDelivery } from '@/src/components/dialogs/chooseDelivery';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { getExportBaseName } from '@/src/export/exportOutputs';
 import { exportMidiFile, getMidiFileName } from '@/src/export/midiFile';
 import { getAudibleTracks, getTrackNotes } from '@/src/model/song';

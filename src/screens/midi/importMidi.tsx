@@ -1,14 +1,14 @@
-import type { Application } from '@/src/actions/application';
-import { withPickedFiles } from '@/src/actions/importAudio';
-import { readMidiFile } from '@/src/actions/importMidi';
-import type { ProjectEditor } from '@/src/actions/projectEditor';
+import type { Application } from '@/src/application/application';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { addMidiTracks, getMidiTiming, type MidiImportReport } from '@/src/formats/midi/convertMidi';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { addMidiTracks, getMidiTiming, type MidiImportReport } from '@/src/edits/midiTracks';
 import type { MidiSequence } from '@/src/formats/midi/readMidi';
+import { readMidiFile } from '@/src/library/projects/importMidi';
+import { withPickedFiles } from '@/src/library/samples/importAudio';
 import type { Project } from '@/src/model/project';
 import { patchState } from '@/src/utils/store';
 

@@ -47,18 +47,18 @@ export function CurveGraph({ label, points, gridLines, handles, isActive, onMove
   const plotHeight = height - PADDING - LABEL_HEIGHT;
   const getLeft = (x: number) => PADDING + x * plotWidth;
   const getTop = (y: number) => PADDING + (1 - clamp(y, 0, 1)) * plotHeight;
-  const grab = useRef({ index: 0, x: 0, y: 0 });
+  const dragOrigin = useRef({ index: 0, x: 0, y: 0 });
 
   const gesture = useDragGesture('both', {
     onBegin({ x, y }) {
       const distances = handles.map((handle) => Math.hypot(getLeft(handle.x) - x, getTop(handle.y) - y));
       const index = distances.indexOf(Math.min(...distances));
-      grab.current = { index, x: handles[index].x, y: handles[index].y };
+      dragOrigin.current = { index, x: handles[index].x, y: handles[index].y };
     },
     onMove: ({ x, y, startX, startY }) =>
-      handles[grab.current.index].onMove({
-        x: clamp(grab.current.x + (x - startX) / plotWidth, 0, 1),
-        y: clamp(grab.current.y - (y - startY) / plotHeight, 0, 1),
+      handles[dragOrigin.current.index].onMove({
+        x: clamp(dragOrigin.current.x + (x - startX) / plotWidth, 0, 1),
+        y: clamp(dragOrigin.current.y - (y - startY) / plotHeight, 0, 1),
       }),
     onEnd: () => onMoveEnd(),
   });

@@ -1,9 +1,9 @@
 import { AppText } from '@/src/components/AppText';
 import { Slider } from '@/src/components/Slider';
 import { getScalePosition, getScaleValue, type ValueScale } from '@/src/components/valueScale';
+import { getReleaseChanges } from '@/src/edits/padEdits';
 import { MAX_ENVELOPE_MS } from '@/src/model/limits';
 import { isGated, type Pad } from '@/src/model/pad';
-import { getReleaseChanges } from '@/src/sequencing/padEdits';
 
 import { CurveGraph, type GraphPoint } from './CurveGraph';
 import { formatMilliseconds } from './formatMilliseconds';

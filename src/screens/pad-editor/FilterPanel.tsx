@@ -52,8 +52,8 @@ export function FilterPanel({ pad: { filter }, changePad, endChange, commitChang
     });
 
   function selectType(type: Filter['type']) {
-    const isUntouched = type !== 'off' && type !== filter.type && filter.cutoffHz === MAX_CUTOFF_HZ;
-    commitChange({ filter: { ...filter, type, cutoffHz: isUntouched ? INITIAL_CUTOFF_HZ : filter.cutoffHz } });
+    const isUnmodified = type !== 'off' && type !== filter.type && filter.cutoffHz === MAX_CUTOFF_HZ;
+    commitChange({ filter: { ...filter, type, cutoffHz: isUnmodified ? INITIAL_CUTOFF_HZ : filter.cutoffHz } });
   }
 
   return (

@@ -6,11 +6,11 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Slider } from '@/src/components/Slider';
 import { Waveform } from '@/src/components/Waveform';
+import { updateLayer } from '@/src/edits/padEdits';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { MAX_LAYER_COUNT, MAX_VELOCITY } from '@/src/model/limits';
 import type { Layer } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { updateLayer } from '@/src/sequencing/padEdits';
 
 import { formatMilliseconds } from './formatMilliseconds';
 import { useLayerActions } from './useLayerActions';

@@ -7,10 +7,10 @@ import { RangeEditor } from '@/src/components/waveform-editor/RangeEditor';
 import { RangeFields } from '@/src/components/waveform-editor/RangeFields';
 import { createFullHeightEdit } from '@/src/components/waveform-editor/waveformData';
 import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
+import { getLoopPoints } from '@/src/edits/padEdits';
 import { useSampleAudio } from '@/src/hooks/useSampleAudio';
 import { MIN_LOOP_FRAMES } from '@/src/model/limits';
 import { getFirstSample } from '@/src/model/pad';
-import { getLoopPoints } from '@/src/sequencing/padEdits';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 

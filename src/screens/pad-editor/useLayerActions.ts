@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { pickSample } from '@/src/components/samples/pickSample';
+import { replaceLayerSample, setLayers } from '@/src/edits/padEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { createSampleLayer, getPadLabel } from '@/src/model/pad';
-import { replaceLayerSample, setLayers } from '@/src/sequencing/padEdits';
 
 import type { PadEditing } from './usePadEditing';
 

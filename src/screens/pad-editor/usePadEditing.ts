@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { createPadEditSession, type PadEditSession } from '@/src/actions/padEditSession';
 import { runAction } from '@/src/components/dialogs/dialogs';
+import { createPadEditSession, type PadEditSession } from '@/src/editor/padEditSession';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';

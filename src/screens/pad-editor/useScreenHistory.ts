@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { EditHistory, HistoryState } from '@/src/actions/editHistory';
+import type { EditHistory, HistoryState } from '@/src/editor/editHistory';
 import { useStore } from '@/src/hooks/useStore';
 
 /** Limits undo to the edits made since the screen opened: earlier ones, such as recorded notes, are not visible on it. */

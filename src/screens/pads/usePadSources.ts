@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { importToPads } from '@/src/actions/importToPads';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { pickSample } from '@/src/components/samples/pickSample';
+import { useImportSounds } from '@/src/components/samples/useImportSounds';
+import { replaceKit, setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
-import { useImportSounds } from '@/src/hooks/useImportSounds';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStarterKit } from '@/src/hooks/useStarterKit';
+import { importToPads } from '@/src/library/samples/importToPads';
 import { createSamplePad, getPadLabel } from '@/src/model/pad';
-import { replaceKit, setPads } from '@/src/sequencing/songEdits';
 import { patchState } from '@/src/utils/store';
 
 /** The ways to put sounds on the pads of the selected kit. */

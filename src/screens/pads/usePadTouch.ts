@@ -1,12 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
+import { updatePad } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import { isGated } from '@/src/model/pad';
-import { updatePad } from '@/src/sequencing/songEdits';
 import { patchState } from '@/src/utils/store';
 
 import { usePadSources } from './usePadSources';

@@ -4,9 +4,9 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName } from '@/src/components/dialogs/prompts';
 import { IconButton } from '@/src/components/IconButton';
 import { ScreenHeader } from '@/src/components/Screen';
+import { updateProject } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useProject } from '@/src/hooks/useEditor';
-import { updateProject } from '@/src/sequencing/songEdits';
 
 import { exportMidi } from '../midi/exportMidi';
 import { importMidi } from '../midi/importMidi';

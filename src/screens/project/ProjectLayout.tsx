@@ -1,10 +1,10 @@
 import { useCallback, useEffect } from 'react';
 
-import { openProjectEditor } from '@/src/actions/projectEditor';
 import { dismissDialogs } from '@/src/components/dialogs/dialogStack';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
 import { ScreenStack } from '@/src/components/ScreenStack';
+import { openProjectEditor } from '@/src/editor/projectEditor';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { EditorContext } from '@/src/hooks/useEditor';

@@ -1,6 +1,6 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { ListRow, OptionRow } from '@/src/components/ListRow';
 import { NumberField } from '@/src/components/NumberField';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { MAX_BAR_COUNT } from '@/src/model/limits';
 import { QUANTIZE_GRIDS, type QuantizeGrid } from '@/src/model/project';
 

@@ -1,5 +1,5 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { ListSection } from '@/src/components/ListSection';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 
 import { CountInRow, MetronomeRow } from '../settings/RecordingSettingRows';
 import { LengthRow, QuantizeGridRow } from './ProjectSettingRows';

@@ -1,17 +1,17 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { ListRow, OptionRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { NumberField } from '@/src/components/NumberField';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { countNotesPastEnd } from '@/src/edits/noteEdits';
 import { useStore } from '@/src/hooks/useStore';
 import { BEAT_UNITS, MAX_BEATS_PER_BAR } from '@/src/model/limits';
 import type { Project } from '@/src/model/project';
-import { countNotesPastEnd } from '@/src/sequencing/noteEdits';
 import { getSongSeconds } from '@/src/sequencing/ticks';
 import { formatClockTime, formatCount } from '@/src/utils/text';
 
 import { LengthRow } from './ProjectSettingRows';
-import { useProjectSettings } from './useProjectSettings';
 import { showPanel } from './showPanel';
+import { useProjectSettings } from './useProjectSettings';
 
 const BEAT_UNIT_OPTIONS = BEAT_UNITS.map((value) => ({ value, label: String(value) }));
 

@@ -7,11 +7,11 @@ import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { NumberField } from '@/src/components/NumberField';
 import { Touchable } from '@/src/components/Touchable';
+import { updateProject } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_BPM, MIN_BPM } from '@/src/model/limits';
-import { updateProject } from '@/src/sequencing/songEdits';
 import { createTapTempoCounter } from '@/src/sequencing/tapTempo';
 import { createStylesHook } from '@/src/theme/useColors';
 

@@ -1,5 +1,5 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { runTask } from '@/src/components/dialogs/runTask';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import type { Song } from '@/src/model/song';
 import type { TaskOptions } from '@/src/utils/tasks';
 

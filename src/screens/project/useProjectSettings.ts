@@ -1,7 +1,7 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { updateProject } from '@/src/edits/songEdits';
 import { useStore } from '@/src/hooks/useStore';
 import type { Project } from '@/src/model/project';
-import { updateProject } from '@/src/sequencing/songEdits';
 
 /** Returns the project of `editor` and an undoable setter. It needs no `EditorContext`, so dialogs can use it. */
 export function useProjectSettings({ song }: ProjectEditor) {

@@ -57,7 +57,7 @@ export function ProjectCard({ summary: { project, overview }, onOpen, onShowMenu
   );
 }
 
-export function DamagedProjectCard({ onDelete }: { onDelete(): void }) {
+export function CorruptProjectCard({ onDelete }: { onDelete(): void }) {
   return (
     <Surface>
       <ListRow

@@ -16,27 +16,27 @@ import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 import { matchesQuery } from '@/src/utils/text';
 
-import { DamagedProjectCard, ProjectCard } from './ProjectCard';
+import { CorruptProjectCard, ProjectCard } from './ProjectCard';
 import { useAppMenu } from './useAppMenu';
 import { useProjectActions } from './useProjectActions';
 
 const CARD_GAP = 12;
 
 export function ProjectsScreen() {
-  const { items, damagedIds, isLoaded } = useStore(useApplication().library.projects);
+  const { items, corruptIds, isLoaded } = useStore(useApplication().library.projects);
   const actions = useProjectActions();
   const showAppMenu = useAppMenu(actions.openDemo);
   const columnCount = useIsTwoPane() ? 2 : 1;
   /** Null while the search field is hidden. */
   const [query, setQuery] = useState<string | null>(null);
-  const hasProjects = items.size + damagedIds.length > 0;
+  const hasProjects = items.size + corruptIds.length > 0;
 
   const entries = useMemo(() => {
     const summaries = [...items.values()]
       .filter(({ project }) => matchesQuery(project.name, query ?? ''))
       .sort((first, second) => Date.parse(second.project.updatedAt) - Date.parse(first.project.updatedAt));
-    return query ? summaries : [...summaries, ...damagedIds];
-  }, [items, damagedIds, query]);
+    return query ? summaries : [...summaries, ...corruptIds];
+  }, [items, corruptIds, query]);
 
   function renderContent() {
     if (!isLoaded) return <LoadingState label="Loading projects" />;
@@ -72,7 +72,7 @@ export function ProjectsScreen() {
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             {typeof item === 'string' ? (
-              <DamagedProjectCard onDelete={() => actions.confirmDeletion(item, 'Damaged project')} />
+              <CorruptProjectCard onDelete={() => actions.confirmDeletion(item, 'Damaged project')} />
             ) : (
               <ProjectCard
                 summary={item}

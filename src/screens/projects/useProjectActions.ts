@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { createDemoSong } from '@/src/actions/demoSong';
+import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
+import { promptName } from '@/src/components/dialogs/prompts';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useStarterKit } from '@/src/hooks/useStarterKit';
+import { createDemoSong } from '@/src/library/projects/demoSong';
 import {
   addProject,
   createProject,
   deleteProject,
   duplicateProject,
   renameProject,
-} from '@/src/actions/manageProjects';
-import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
-import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
-import { promptName } from '@/src/components/dialogs/prompts';
-import { useApplication } from '@/src/hooks/useApplication';
-import { useStarterKit } from '@/src/hooks/useStarterKit';
+} from '@/src/library/projects/manageProjects';
 import type { Project } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 

@@ -1,12 +1,12 @@
 import { format } from 'date-fns';
 
-import { withPickedFiles } from '@/src/actions/importAudio';
-import { createProjectBackup, restoreProjectBackup } from '@/src/actions/projectBackup';
 import { chooseDelivery } from '@/src/components/dialogs/chooseDelivery';
 import { runAction, showAlert } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import { useApplication } from '@/src/hooks/useApplication';
+import { createProjectBackup, restoreProjectBackup } from '@/src/library/backups/projectBackup';
+import { withPickedFiles } from '@/src/library/samples/importAudio';
 import type { Project } from '@/src/model/project';
 import { formatCount } from '@/src/utils/text';
 

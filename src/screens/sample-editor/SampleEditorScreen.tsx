@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createEditHistory } from '@/src/actions/editHistory';
-import { createDraft, getSelectedEdit, getVisibleEdit } from '@/src/actions/sampleDraft';
 import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
 import { describeSampleFormat, formatPreciseTime } from '@/src/components/samples/sampleText';
+import { useAudition } from '@/src/components/samples/useAudition';
 import { ScreenHeader } from '@/src/components/Screen';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
 import { RangeEditor } from '@/src/components/waveform-editor/RangeEditor';
 import { SampleScreen, type SampleContentProps } from '@/src/components/waveform-editor/SampleScreen';
 import { applySampleEdit, getRangeLength } from '@/src/dsp/sampleEdit';
-import { useAudition } from '@/src/hooks/useAudition';
+import { createEditHistory } from '@/src/editor/editHistory';
 import { useStore } from '@/src/hooks/useStore';
+import { createDraft, getSelectedEdit, getVisibleEdit } from '@/src/library/samples/sampleDraft';
 import { getAudioColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';

@@ -2,8 +2,15 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
-import type { EditHistory } from '@/src/actions/editHistory';
-import { measureRangePeak, type SampleAudio } from '@/src/actions/sampleAudio';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { runAction } from '@/src/components/dialogs/dialogs';
+import { Slider } from '@/src/components/Slider';
+import { RangeFields } from '@/src/components/waveform-editor/RangeFields';
+import { getRangeLength } from '@/src/dsp/sampleEdit';
+import type { EditHistory } from '@/src/editor/editHistory';
+import { useAsyncValue } from '@/src/hooks/useAsyncValue';
+import { measureRangePeak, type SampleAudio } from '@/src/library/samples/sampleAudio';
 import {
   getSelectedEdit,
   normalizeDraft,
@@ -11,14 +18,7 @@ import {
   reverseDraft,
   trimDraft,
   type SampleDraft,
-} from '@/src/actions/sampleDraft';
-import { AppText } from '@/src/components/AppText';
-import { Button } from '@/src/components/Button';
-import { runAction } from '@/src/components/dialogs/dialogs';
-import { Slider } from '@/src/components/Slider';
-import { RangeFields } from '@/src/components/waveform-editor/RangeFields';
-import { getRangeLength } from '@/src/dsp/sampleEdit';
-import { useAsyncValue } from '@/src/hooks/useAsyncValue';
+} from '@/src/library/samples/sampleDraft';
 import { convertDecibelsToGain } from '@/src/utils/math';
 import { formatGain } from '@/src/utils/text';
 

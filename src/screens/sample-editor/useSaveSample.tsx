@@ -1,21 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { saveSampleEdit } from '@/src/actions/sampleDraft';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { runTask } from '@/src/components/dialogs/runTask';
+import { useAssignToPad } from '@/src/components/pads/useAssignToPad';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import { createIdentityEdit, isSameEdit, type SampleEdit } from '@/src/dsp/sampleEdit';
+import { replaceLayerSample } from '@/src/edits/padEdits';
+import { setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
-import { useAssignToPad } from '@/src/hooks/useAssignToPad';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { saveSampleEdit } from '@/src/library/samples/sampleDraft';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { replaceLayerSample } from '@/src/sequencing/padEdits';
-import { setPads } from '@/src/sequencing/songEdits';
 
 function requestNextStep(sample: Sample, assignLabel: string) {
   return presentDialog<'assign' | 'slice' | 'done'>((close) => (

@@ -9,7 +9,7 @@ import { ListSection } from '@/src/components/ListSection';
 import { describeSampleFormat, formatSampleSummary } from '@/src/components/samples/sampleText';
 import { SampleWaveform } from '@/src/components/samples/SampleWaveform';
 import { Surface } from '@/src/components/Surface';
-import type { MediaPlayback } from '@/src/hooks/useMediaPlayback';
+import type { MediaPlayback } from '@/src/components/useMediaPlayback';
 import type { Sample } from '@/src/model/sample';
 import { layout } from '@/src/theme/layout';
 import { formatTimestamp } from '@/src/utils/text';
@@ -23,7 +23,7 @@ interface SampleDetailProps {
 /** The second pane of the library. */
 export function SampleDetail({ sample, playback, actions }: SampleDetailProps) {
   const isPlaying = playback.activeLocation === sample.filePath;
-  const facts = [formatSampleSummary(sample), describeSampleFormat(sample), formatTimestamp(sample.createdAt)];
+  const detailTexts = [formatSampleSummary(sample), describeSampleFormat(sample), formatTimestamp(sample.createdAt)];
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.content]}>
       <Surface style={styles.card}>
@@ -39,7 +39,7 @@ export function SampleDetail({ sample, playback, actions }: SampleDetailProps) {
               {sample.name}
             </AppText>
             <AppText variant="footnote" color="secondaryText">
-              {facts.join(' · ')}
+              {detailTexts.join(' · ')}
             </AppText>
           </View>
         </View>

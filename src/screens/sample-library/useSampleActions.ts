@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
-import { assertSampleUnused } from '@/src/actions/manageSamples';
 import type { MenuItem } from '@/src/components/dialogs/ActionMenu';
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { promptName } from '@/src/components/dialogs/prompts';
+import { useAssignToPad } from '@/src/components/pads/useAssignToPad';
 import { useApplication } from '@/src/hooks/useApplication';
-import { useAssignToPad } from '@/src/hooks/useAssignToPad';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { assertSampleUnused } from '@/src/library/samples/manageSamples';
 import type { Sample } from '@/src/model/sample';
 
 /** Returns a function that lists what can be done with a sample. Each action shows its own errors. */

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Icon, type IconName } from '@/src/components/Icon';
+import { useImportSounds } from '@/src/components/samples/useImportSounds';
 import { Surface } from '@/src/components/Surface';
 import { Touchable, type TouchableProps } from '@/src/components/Touchable';
-import { useImportSounds } from '@/src/hooks/useImportSounds';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStore } from '@/src/hooks/useStore';
 import type { SamplerSession } from '@/src/recording/samplerSession';

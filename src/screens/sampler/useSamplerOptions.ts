@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useSetting } from '@/src/hooks/useSetting';
+import { useSetting } from '@/src/components/useSetting';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { MIN_INPUT_DECIBELS, type SamplerOptions } from '@/src/recording/samplerSession';
 import { createStore, type Store } from '@/src/utils/store';

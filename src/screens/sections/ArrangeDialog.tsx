@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { AppText } from '@/src/components/AppText';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { runAction } from '@/src/components/dialogs/dialogs';
@@ -10,8 +9,7 @@ import { SectionLabel } from '@/src/components/ListSection';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
 import { showToast } from '@/src/components/Toast';
-import { MAX_BAR_COUNT } from '@/src/model/limits';
-import { getTrackNotes, type Song } from '@/src/model/song';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import {
   arrangeLoop,
   countArrangementBars,
@@ -19,7 +17,9 @@ import {
   suggestVerseCount,
   VERSE_COUNTS,
   type ArrangementPart,
-} from '@/src/sequencing/arrangeLoop';
+} from '@/src/edits/arrangeLoop';
+import { MAX_BAR_COUNT } from '@/src/model/limits';
+import { getTrackNotes, type Song } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 

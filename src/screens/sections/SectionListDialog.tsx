@@ -1,11 +1,11 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { Icon } from '@/src/components/Icon';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { appendSection, listRegions } from '@/src/edits/sectionEdits';
 import { useStore } from '@/src/hooks/useStore';
-import { appendSection, listRegions } from '@/src/sequencing/sectionEdits';
 import { formatBars } from '@/src/sequencing/ticks';
 
 import { runSongEdit } from '../project/runSongEdit';

@@ -3,12 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
 import { Pill } from '@/src/components/Pill';
+import { listRegions, type Region } from '@/src/edits/sectionEdits';
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useProject } from '@/src/hooks/useEditor';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { useStore } from '@/src/hooks/useStore';
-import { listRegions, type Region } from '@/src/sequencing/sectionEdits';
 import { countBars, getBarNumber } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
@@ -46,18 +46,18 @@ interface RegionChipProps {
   isCurrent: boolean;
   isLooped: boolean;
   /** Runs with the chip's offset in the strip when it becomes the current one. */
-  onReveal(x: number): void;
+  onScrollRequest(x: number): void;
 }
 
-const RegionChip = memo(function RegionChip({ region, isCurrent, isLooped, onReveal }: RegionChipProps) {
+const RegionChip = memo(function RegionChip({ region, isCurrent, isLooped, onScrollRequest }: RegionChipProps) {
   const styles = useStyles();
   const editor = useEditor();
   const { playHaptic } = useApplication();
   const [x, setX] = useState(0);
   const isSection = region.sectionId !== null;
   useEffect(() => {
-    if (isCurrent) onReveal(x);
-  }, [isCurrent, x, onReveal]);
+    if (isCurrent) onScrollRequest(x);
+  }, [isCurrent, x, onScrollRequest]);
 
   function openMenu() {
     playHaptic('medium');
@@ -89,7 +89,7 @@ export function SectionStrip() {
   const regions = useMemo(() => listRegions(project), [project]);
   const currentIndex = useCurrentRegionIndex(regions);
   const scrollView = useRef<ScrollView>(null);
-  const revealChip = useStableCallback((x: number) =>
+  const scrollToChip = useStableCallback((x: number) =>
     scrollView.current?.scrollTo({ x: Math.max(0, x - 2 * TOUCH_TARGET) }),
   );
   return (
@@ -106,7 +106,7 @@ export function SectionStrip() {
             region={region}
             isCurrent={regions.length > 1 && index === currentIndex}
             isLooped={loopSectionId !== null && region.sectionId === loopSectionId}
-            onReveal={revealChip}
+            onScrollRequest={scrollToChip}
           />
         ))}
       </ScrollView>

@@ -1,9 +1,8 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
-import { getTrackNotes } from '@/src/model/song';
-import { getNotesInRange, removeNotesInRange } from '@/src/sequencing/notes';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { removeNotesInRange } from '@/src/edits/notes';
 import {
   deleteRegion,
   doubleRegion,
@@ -13,7 +12,9 @@ import {
   splitRegion,
   swapRegions,
   type Region,
-} from '@/src/sequencing/sectionEdits';
+} from '@/src/edits/sectionEdits';
+import { getTrackNotes } from '@/src/model/song';
+import { getNotesInRange } from '@/src/sequencing/notes';
 import { countBars, formatBars, getTickRange } from '@/src/sequencing/ticks';
 
 import { runSongEdit } from '../project/runSongEdit';

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
+import { getPadTitle } from '@/src/edits/trackEdits';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
-import { getPadTitle } from '@/src/sequencing/trackEdits';
 import { formatPosition, getBarNumber, getBarTicks, getBeatTicks } from '@/src/sequencing/ticks';
 import { createStylesHook } from '@/src/theme/useColors';
 import { clamp } from '@/src/utils/math';

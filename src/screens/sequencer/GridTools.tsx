@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { ListRow, OptionRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { NumberField } from '@/src/components/NumberField';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
 import { Slider } from '@/src/components/Slider';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { getBarNumber, getBarTicks } from '@/src/sequencing/ticks';

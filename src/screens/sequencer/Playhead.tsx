@@ -29,7 +29,7 @@ export const Playhead = memo(function Playhead({ geometry }: { geometry: GridGeo
     x.set(geometry.isTickVisible(tick) ? geometry.getX(tick) : HIDDEN_X);
   }
 
-  const revealTick = useStableCallback((tick: number) => {
+  const scrollToTick = useStableCallback((tick: number) => {
     if (geometry.isTickVisible(tick) || tick >= geometry.songTicks) return;
     const { timeSignature } = geometry.project;
     const pageTicks =
@@ -40,13 +40,13 @@ export const Playhead = memo(function Playhead({ geometry }: { geometry: GridGeo
 
   useLayoutEffect(drawPlayhead);
   useAnimationFrames(isPlaying, () => {
-    if (gridStore.getState().follow === 'on') revealTick(transport.getDisplayedTick());
+    if (gridStore.getState().follow === 'on') scrollToTick(transport.getDisplayedTick());
     drawPlayhead();
   });
   useEffect(() => {
-    if (requestedTick !== null) revealTick(requestedTick);
+    if (requestedTick !== null) scrollToTick(requestedTick);
     updateGrid(editor, { requestedTick: null });
-  }, [editor, requestedTick, revealTick]);
+  }, [editor, requestedTick, scrollToTick]);
 
   const style = useAnimatedStyle(() => ({
     opacity: x.get() === HIDDEN_X ? 0 : 1,

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { Slider } from '@/src/components/Slider';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { upsertNotes } from '@/src/edits/noteEdits';
+import { getMeanGridDistance, quantizeNotes, unquantizeNotes } from '@/src/edits/quantize';
 import { useStore } from '@/src/hooks/useStore';
 import type { NoteEvent, Project } from '@/src/model/project';
-import { upsertNotes } from '@/src/sequencing/noteEdits';
-import { getMeanGridDistance, quantizeNotes, unquantizeNotes } from '@/src/sequencing/quantize';
 import { layout } from '@/src/theme/layout';
 import { formatCount, formatPercent } from '@/src/utils/text';
 

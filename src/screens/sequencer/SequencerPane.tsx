@@ -4,12 +4,12 @@ import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { Notice } from '@/src/components/Notice';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
+import { countNotesPastEnd, extendSongToLastNote } from '@/src/edits/noteEdits';
 import { useEditor, useSelectedTrack } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_BAR_COUNT } from '@/src/model/limits';
 import { getTrackNotes } from '@/src/model/song';
-import { countNotesPastEnd, extendSongToLastNote } from '@/src/sequencing/noteEdits';
 import { layout } from '@/src/theme/layout';
 import { clamp } from '@/src/utils/math';
 

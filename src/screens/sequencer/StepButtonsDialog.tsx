@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { NumberField } from '@/src/components/NumberField';
 import { Pill } from '@/src/components/Pill';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { getStepNotes, setSteps } from '@/src/edits/noteEdits';
+import { getPadTitle } from '@/src/edits/trackEdits';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
 import { getKit, getTrackNotes } from '@/src/model/song';
 import { listSteps } from '@/src/sequencing/gridSteps';
-import { getStepNotes, setSteps } from '@/src/sequencing/noteEdits';
 import { getTickRange } from '@/src/sequencing/ticks';
-import { getPadTitle } from '@/src/sequencing/trackEdits';
 import { layout } from '@/src/theme/layout';
 import { createStore, patchState, type Store } from '@/src/utils/store';
 

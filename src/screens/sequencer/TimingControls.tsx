@@ -1,19 +1,19 @@
 import { View } from 'react-native';
 
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { ListSection } from '@/src/components/ListSection';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
 import { Slider } from '@/src/components/Slider';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { useEditor } from '@/src/hooks/useEditor';
 import { MAX_SWING, MIN_SWING } from '@/src/model/limits';
 import { QUANTIZE_GRIDS } from '@/src/model/project';
 import { layout } from '@/src/theme/layout';
 
 import { formatGrid } from '../project/ProjectSettingRows';
-import { useProjectSettings } from '../project/useProjectSettings';
 import { showPanel } from '../project/showPanel';
+import { useProjectSettings } from '../project/useProjectSettings';
 import { showQuantizeDialog } from './QuantizeDialog';
 
 const formatSwing = (swing: number) => `${Math.round(swing)}%`;

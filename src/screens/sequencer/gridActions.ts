@@ -1,6 +1,6 @@
+import { createStepNote, getStepNotes, removeNotes, setSteps, upsertNotes } from '@/src/edits/noteEdits';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import { getStep } from '@/src/sequencing/gridSteps';
-import { createStepNote, getStepNotes, removeNotes, setSteps, upsertNotes } from '@/src/sequencing/noteEdits';
 import { clamp } from '@/src/utils/math';
 
 import { VELOCITY_LANE_HEIGHT, type Point } from './gridGeometry';

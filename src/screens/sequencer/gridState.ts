@@ -1,4 +1,4 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
 import type { NoteEvent } from '@/src/model/project';
 import { getTrackNotes } from '@/src/model/song';
 import { createStore, type Store } from '@/src/utils/store';

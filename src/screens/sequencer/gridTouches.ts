@@ -1,9 +1,9 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { getStepNotes } from '@/src/edits/noteEdits';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import type { NoteEvent } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 import { getStep, listSteps } from '@/src/sequencing/gridSteps';
-import { getStepNotes } from '@/src/sequencing/noteEdits';
 import { patchState } from '@/src/utils/store';
 
 import type { GridGeometry, Point } from './gridGeometry';

@@ -1,5 +1,5 @@
+import { getMoveDelta, moveNote, overwriteNotes, resizeNotes, upsertNotes } from '@/src/edits/noteEdits';
 import type { NoteEvent } from '@/src/model/project';
-import { getMoveDelta, moveNote, overwriteNotes, resizeNotes, upsertNotes } from '@/src/sequencing/noteEdits';
 import { findFirstNoteIndex } from '@/src/sequencing/notes';
 import { clamp } from '@/src/utils/math';
 
@@ -86,9 +86,9 @@ export function startSelectionDrag(view: GridView, start: Point): GridDrag {
     );
   });
   if (resizedNote) {
-    const grabOffsetTicks = geometry.getDrawnEndTick(resizedNote) - origin.tick;
+    const dragOffsetTicks = geometry.getDrawnEndTick(resizedNote) - origin.tick;
     return startTransformDrag(view, selectedNotes, ({ tick }) =>
-      resizeNotes(geometry.project, selectedNotes, resizedNote, tick + grabOffsetTicks),
+      resizeNotes(geometry.project, selectedNotes, resizedNote, tick + dragOffsetTicks),
     );
   }
   if (touchedNotes.length === 0) return startBoxDrag(view, origin);

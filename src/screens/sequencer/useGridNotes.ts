@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getSelectedTrack, type ProjectEditor } from '@/src/actions/projectEditor';
+import { getSelectedTrack, type ProjectEditor } from '@/src/editor/projectEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { getTrackNotes } from '@/src/model/song';
 

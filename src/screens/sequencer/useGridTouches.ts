@@ -31,7 +31,7 @@ interface ActiveTouch {
 }
 
 /** Returns where a swipe comes to rest, on a whole step and row. An axis that the swipe did not move stays. */
-function getRestingScroll(
+function getMomentumTarget(
   initialGeometry: GridGeometry,
   scroll: Scroll,
   { velocityX = 0, velocityY = 0 }: GridTouchEvent,
@@ -80,7 +80,7 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     } else if (phase === 'release') {
       drag?.finishDrag?.();
       editor.song.endMerge();
-      setAnimation(drag?.scrolling === 'momentum' ? getRestingScroll(initialGeometry, state, event) : null);
+      setAnimation(drag?.scrolling === 'momentum' ? getMomentumTarget(initialGeometry, state, event) : null);
     } else if (phase === 'pinch') {
       const zoom = clamp(initialZoom * (event.scale ?? 1), MIN_ZOOM, MAX_ZOOM);
       const focalTicks = start.x / initialGeometry.tickWidth;
@@ -101,10 +101,10 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     const x = -geometry.getX(target.scrollTick) * MOMENTUM_EASING;
     const y = (geometry.height - geometry.getY(target.scrollRow)) * MOMENTUM_EASING;
     const scroll = geometry.getDraggedScroll({ x, y });
-    const isAtRest =
+    const hasReachedTarget =
       Math.hypot(geometry.getX(scroll.scrollTick), geometry.height - geometry.getY(scroll.scrollRow)) < 0.3;
-    updateGrid(editor, isAtRest ? target : scroll);
-    if (isAtRest) setAnimation(null);
+    updateGrid(editor, hasReachedTarget ? target : scroll);
+    if (hasReachedTarget) setAnimation(null);
   }
 
   useAnimationFrames(animation !== null, () => {

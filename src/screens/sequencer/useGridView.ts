@@ -27,8 +27,8 @@ function summarizeNotes(notes: readonly NoteEvent[]) {
 /** Lists the pads that have a sound or a note, and as many others as `minRowCount` needs. */
 function listRowPads(pads: readonly Pad[], noteCountsByPad: readonly number[], minRowCount: number): number[] {
   const isInUse = (pad: Pad) => pad.layers.length > 0 || noteCountsByPad[pad.index] > 0;
-  let spareRowCount = minRowCount - pads.filter(isInUse).length;
-  return pads.filter((pad) => isInUse(pad) || spareRowCount-- > 0).map((pad) => pad.index);
+  let extraRowCount = minRowCount - pads.filter(isInUse).length;
+  return pads.filter((pad) => isInUse(pad) || extraRowCount-- > 0).map((pad) => pad.index);
 }
 
 /** Returns the visible part of the selected track for cells of `width` × `height`. */
@@ -49,7 +49,7 @@ export function useGridView(width: number, height: number): GridView {
   );
   const { rowPads, scrollTick, stepTicks, visibleRange, visibleRows, visibleRowCount } = geometry;
 
-  const revealBusiestRows = useStableCallback(() => {
+  const scrollToDensestRows = useStableCallback(() => {
     const noteCounts = rowPads.map((_, row) =>
       sumBy(rowPads.slice(row, row + visibleRowCount), (padIndex) => noteCountsByPad[padIndex]),
     );
@@ -57,7 +57,7 @@ export function useGridView(width: number, height: number): GridView {
     if (maxCount > noteCounts[Math.round(geometry.scrollRow)])
       updateGrid(editor, { scrollRow: noteCounts.lastIndexOf(maxCount) });
   });
-  useLayoutEffect(revealBusiestRows, [revealBusiestRows, trackId, kitName, state.viewMode]);
+  useLayoutEffect(scrollToDensestRows, [scrollToDensestRows, trackId, kitName, state.viewMode]);
   // The track lanes read the scroll position, so it is stored as clamped.
   useLayoutEffect(() => updateGrid(editor, { scrollTick }), [editor, scrollTick, state.scrollTick]);
 

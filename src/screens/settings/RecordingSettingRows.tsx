@@ -1,6 +1,6 @@
 import { OptionRow } from '@/src/components/ListRow';
 import { SwitchRow } from '@/src/components/SwitchRow';
-import { useSetting } from '@/src/hooks/useSetting';
+import { useSetting } from '@/src/components/useSetting';
 
 const COUNT_IN_OPTIONS = [
   { value: 0, label: 'Off' },

@@ -6,7 +6,7 @@ import { ListSection } from '@/src/components/ListSection';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
 import { Slider } from '@/src/components/Slider';
 import { SwitchRow } from '@/src/components/SwitchRow';
-import { useSetting } from '@/src/hooks/useSetting';
+import { useSetting } from '@/src/components/useSetting';
 import { MAX_LATENCY_OFFSET_MS } from '@/src/settings/settingsStore';
 import { layout } from '@/src/theme/layout';
 

@@ -2,7 +2,6 @@ import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { PILL_RADIUS } from '@/constants/dimensions';
-import type { SampleAudio } from '@/src/actions/sampleAudio';
 import { AppText } from '@/src/components/AppText';
 import { SectionLabel } from '@/src/components/ListSection';
 import { Touchable } from '@/src/components/Touchable';
@@ -10,6 +9,7 @@ import { Waveform } from '@/src/components/Waveform';
 import { measureBars } from '@/src/components/waveform-editor/waveformData';
 import type { FrameRange, SampleEdit } from '@/src/dsp/sampleEdit';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { PAD_COUNT } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
 import { createStylesHook, useColors } from '@/src/theme/useColors';

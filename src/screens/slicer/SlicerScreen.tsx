@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { Button } from '@/src/components/Button';
 import { IconButton } from '@/src/components/IconButton';
+import { useAudition } from '@/src/components/samples/useAudition';
 import { ScreenFooter, ScreenHeader } from '@/src/components/Screen';
 import type { Marker } from '@/src/components/waveform-editor/MarkerView';
 import { SampleScreen, type SampleContentProps } from '@/src/components/waveform-editor/SampleScreen';
@@ -11,7 +12,6 @@ import { createFullHeightEdit } from '@/src/components/waveform-editor/waveformD
 import { WaveformEditor } from '@/src/components/waveform-editor/WaveformEditor';
 import type { FrameRange } from '@/src/dsp/sampleEdit';
 import { findSliceIndex } from '@/src/dsp/slices';
-import { useAudition } from '@/src/hooks/useAudition';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { getPadLabel } from '@/src/model/pad';
 import { getSampleSeconds } from '@/src/model/sample';

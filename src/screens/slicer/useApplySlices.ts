@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { createSlicePads, findStartPadIndex, getTargetPads } from '@/src/actions/applySlices';
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { pickPad } from '@/src/components/pads/pickPad';
@@ -9,12 +8,13 @@ import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { showToast } from '@/src/components/Toast';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import type { FrameRange } from '@/src/dsp/sampleEdit';
+import { setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { createSlicePads, findStartPadIndex, getTargetPads } from '@/src/library/samples/applySlices';
 import { getPadLabel, type Pad } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { setPads } from '@/src/sequencing/songEdits';
 import { patchState } from '@/src/utils/store';
 import { formatCount } from '@/src/utils/text';
 
@@ -59,7 +59,7 @@ export function useApplySlices(sample: Sample, slices: readonly FrameRange[], ha
       title: 'Start pad',
       kit,
       initialPadIndex: startPadIndex,
-      runLength: slices.length,
+      rangeLength: slices.length,
     });
     if (padIndex !== null) setChosenPadIndex(padIndex);
   }

@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { createEditHistory } from '@/src/actions/editHistory';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { getRangeLength } from '@/src/dsp/sampleEdit';
 import { createEqualCuts, findSliceIndex, getSliceRanges, insertCut } from '@/src/dsp/slices';
 import { DEFAULT_SENSITIVITY, detectTransients, selectTransientCuts, type Transient } from '@/src/dsp/transients';
+import { createEditHistory } from '@/src/editor/editHistory';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
 import { PAD_COUNT } from '@/src/model/limits';

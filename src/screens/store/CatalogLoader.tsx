@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { refreshStorefront } from '@/src/actions/storefront';
-import type { Pack } from '@/src/api/contract';
+import { refreshStorefront } from '@/src/application/storefront';
 import { Button } from '@/src/components/Button';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { useStore } from '@/src/hooks/useStore';
 import { useIsOnline, useSignInOnExpiry, useStorefront, useStorefrontRefresh } from '@/src/hooks/useStorefront';
+import type { Pack } from '@/src/store/api/contract';
 import { getUserMessage } from '@/src/utils/errors';
 
 /** Renders `children` with a catalog that has packs, and the offline, loading, failed or empty state otherwise. */

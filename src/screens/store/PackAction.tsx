@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
-import type { Pack } from '@/src/api/contract';
-import { getOwnership } from '@/src/commerce/ownership';
 import { Button } from '@/src/components/Button';
 import { DownloadProgress } from '@/src/components/packs/DownloadProgress';
+import { usePackActions } from '@/src/components/packs/usePackActions';
 import { Surface } from '@/src/components/Surface';
 import { showToast } from '@/src/components/Toast';
-import { findInstallation } from '@/src/downloads/download';
 import { useApplication } from '@/src/hooks/useApplication';
-import { usePackActions } from '@/src/hooks/usePackActions';
 import { useStore } from '@/src/hooks/useStore';
+import type { Pack } from '@/src/store/api/contract';
+import { findInstallation } from '@/src/store/downloads/download';
+import { getOwnership } from '@/src/store/ownership';
 import { layout } from '@/src/theme/layout';
 import { formatByteCount } from '@/src/utils/text';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import type { Pack } from '@/src/api/contract';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
+import type { Pack } from '@/src/store/api/contract';
 import { createStylesHook } from '@/src/theme/useColors';
 
 import { usePackStatus } from './usePackStatus';

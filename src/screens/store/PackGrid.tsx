@@ -1,11 +1,11 @@
 import { FlatList, View } from 'react-native';
 
 import { CARD_RADIUS, SCREEN_INSET } from '@/constants/dimensions';
-import type { Pack } from '@/src/api/contract';
 import { AppText } from '@/src/components/AppText';
 import { PackArtwork } from '@/src/components/packs/PackArtwork';
 import { Surface } from '@/src/components/Surface';
 import { Touchable } from '@/src/components/Touchable';
+import type { Pack } from '@/src/store/api/contract';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 import { formatCount } from '@/src/utils/text';

@@ -1,8 +1,8 @@
-import type { Pack } from '@/src/api/contract';
-import { formatPrice } from '@/src/commerce/catalog';
-import { getOwnership } from '@/src/commerce/ownership';
 import { useStore } from '@/src/hooks/useStore';
 import { useStorefront } from '@/src/hooks/useStorefront';
+import type { Pack } from '@/src/store/api/contract';
+import { formatPrice } from '@/src/store/catalog';
+import { getOwnership } from '@/src/store/ownership';
 
 export function usePackStatus(pack: Pack) {
   const { catalog, purchases } = useStorefront();

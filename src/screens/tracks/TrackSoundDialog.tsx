@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { showActionMenu, type MenuItem } from '@/src/components/dialogs/ActionMenu';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Slider } from '@/src/components/Slider';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { updateTrack } from '@/src/edits/songEdits';
+import { copyKitToTrack, setTrackKit } from '@/src/edits/trackEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
 import { getSampleIds, type Kit } from '@/src/model/kit';
 import type { Track } from '@/src/model/project';
 import { getKit, getTrack } from '@/src/model/song';
-import { updateTrack } from '@/src/sequencing/songEdits';
-import { copyKitToTrack, setTrackKit } from '@/src/sequencing/trackEdits';
 import type { Library } from '@/src/storage/library';
 import { layout } from '@/src/theme/layout';
 import { compareNaturally, formatPercent } from '@/src/utils/text';

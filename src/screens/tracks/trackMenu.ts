@@ -1,11 +1,11 @@
-import type { ProjectEditor } from '@/src/actions/projectEditor';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { setTrackNotes } from '@/src/edits/notes';
+import { updateTrack } from '@/src/edits/songEdits';
+import { deleteTrack, duplicateTrack, explodeTrack, moveTrack } from '@/src/edits/trackEdits';
 import { getTrackNotes } from '@/src/model/song';
-import { setTrackNotes } from '@/src/sequencing/notes';
-import { updateTrack } from '@/src/sequencing/songEdits';
-import { deleteTrack, duplicateTrack, explodeTrack, moveTrack } from '@/src/sequencing/trackEdits';
 import type { Library } from '@/src/storage/library';
 import { patchState } from '@/src/utils/store';
 import { formatCount } from '@/src/utils/text';

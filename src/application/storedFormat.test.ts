@@ -1,0 +1,177 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
+import { restoreProjectBackup } from '@/src/library/backups/projectBackup';
+import { getSampleIds } from '@/src/model/kit';
+import { getTrackNotes } from '@/src/model/song';
+import { openSettingsStore } from '@/src/settings/settingsStore';
+import { listFilesRecursively, readFileBytes } from '@/src/storage/files';
+import { readImportReport } from '@/src/storage/importReports';
+import { openDownloadQueue } from '@/src/store/downloads/downloadQueue';
+import { createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
+import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
+import { decodeStereo } from '@/test/support/decodeAudio';
+import { exportSong } from '@/test/support/exportSong';
+import { addPickedFiles, getSampleNamesByPad } from '@/test/support/kitFiles';
+import { createTestLibrary, readSampleChannels, relaunchLibrary } from '@/test/support/library';
+import { assertSignalsClose, createConstant, LSB_24 } from '@/test/support/signals';
+
+/* Release 1.0.0 wrote these files, and every later release must open them. Never regenerate them. */
+const FIXTURE_DIRECTORY = 'test/fixtures/storage-v1';
+
+const readFixture = (path) => new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${path}`));
+const listItems = (collection) => [...collection.getState().items.values()];
+
+async function openFixtureLibrary() {
+  const paths = await listFilesRecursively(createNodeFileSystem(FIXTURE_DIRECTORY), 'documents');
+  return relaunchLibrary(
+    createMemoryFileSystem(new Map(paths.map((path) => [path, readFixture(`documents/${path}`)]))),
+  );
+}
+
+/** One tick is 12 frames. Swing moves tick 120 to 180 and tick 247.5 to 251.25. */
+function createExpectedChannel(keysLevel) {
+  const channel = new Float32Array(5760);
+  for (const frame of [0, 2160]) channel.fill(0.25, frame, frame + 100);
+  for (const frame of [3015, 3840]) channel.fill(keysLevel, frame, frame + 100);
+  return channel;
+}
+
+function assertFields(actual, expected) {
+  assert.deepEqual(actual, { ...actual, ...expected });
+}
+
+async function assertFixtureSong(library, song) {
+  assertFields(song.project, {
+    name: 'Café',
+    bpm: 250,
+    timeSignature: { num: 1, den: 16 },
+    swing: 75,
+    quantize: '1/32T',
+    swingGrid: '1/32',
+    lengthBars: 2,
+    sections: [
+      { id: 'intro', name: 'Intro', fromBar: 1, toBar: 1 },
+      { id: 'hook', name: 'Hook', fromBar: 2, toBar: 2 },
+    ],
+  });
+  assert.deepEqual(
+    song.tracks.map(({ number, name, volume, muted }) => [number, name, volume, muted]),
+    [
+      [1, 'Drums', 1, false],
+      [2, 'Keys', 0.5, false],
+      [3, 'Muted', 1, true],
+    ],
+  );
+  assert.deepEqual(
+    song.tracks
+      .flatMap(({ id }) => getTrackNotes(song, id))
+      .map((note) => [note.tick, note.origTick, note.padIndex, note.velocity, note.durationTicks, note.bypassSwing]),
+    [
+      [0, 0, 0, 127, 240, false],
+      [120, 120, 0, 127, 240, false],
+      [247.5, 255, 1, 127, 30, false],
+      [320, 320, 1, 127, 240, true],
+      [60, 60, 0, 90, 240, false],
+    ],
+  );
+  assertFields(song.kits[0].pads[63], {
+    name: 'Drone',
+    tune: -1.5,
+    level: 0.5,
+    pan: 0.25,
+    attackMs: 5,
+    releaseMs: 80,
+    filter: { type: 'lowpass', cutoffHz: 900, resonance: 0.5 },
+    lfo: { shape: 'saw', rateHz: 2, sync: '1/8T', target: 'cutoff', depth: 0.75 },
+    loopMode: 'alternate',
+    loopStart: 10,
+    loopEnd: 90,
+    muted: true,
+    muteGroup: 1,
+    playMode: 'gate',
+    voiceMode: 'mono',
+  });
+  const [mix] = (await exportSong(library, song)).files;
+  assertSignalsClose(mix.left, createExpectedChannel(0.125), LSB_24);
+  assertSignalsClose(mix.right, createExpectedChannel(-0.125), LSB_24);
+}
+
+test('a version 1 project opens at its newest revision and exports its audio', async () => {
+  const library = await openFixtureLibrary();
+  const [{ project }] = listItems(library.projects);
+  await assertFixtureSong(library, await library.projects.loadSong(project.id));
+});
+
+test('a version 1 backup restores and exports its audio', async () => {
+  const library = await createTestLibrary();
+  const [file] = addPickedFiles(library, { 'backup.chopwax': readFixture('backup.chopwax') });
+  await assertFixtureSong(library, (await restoreProjectBackup(library, file)).song);
+});
+
+test('a version 1 kit opens with its report, audio and peaks', async () => {
+  const library = await openFixtureLibrary();
+  const [kit] = listItems(library.kits);
+  const [sampleId] = getSampleIds([kit]);
+  assert.deepEqual([kit.name, kit.source, getSampleNamesByPad(library, kit)], ['Pack', 'imported', { 0: ['rim'] }]);
+  assert.match((await readImportReport(library.fileSystem, kit.id)).skippedFiles[0], /^“broken.wav”/);
+  assert.deepEqual(await readSampleChannels(library, sampleId), [createConstant(0.125, 64)]);
+  assert.deepEqual(await library.samples.readPeaks(sampleId), Float32Array.of(0.125));
+});
+
+test('a version 1 export job opens with its file', async () => {
+  const library = await openFixtureLibrary();
+  const [job] = listItems(library.exportJobs);
+  assertFields(job, {
+    state: 'done',
+    mode: 'mix',
+    format: 'wav',
+    bitDepth: 16,
+    fromBar: 1,
+    toBar: 1,
+    frameCount: 2880,
+  });
+  const { left } = decodeStereo(await readFileBytes(library.fileSystem, job.outputPaths[0]));
+  assertSignalsClose(left, createExpectedChannel(0).subarray(0, 2880), 2 ** -15);
+});
+
+test('a version 1 take that ends inside a frame is recovered', async () => {
+  const library = await openFixtureLibrary();
+  const sample = listItems(library.samples).find(({ source }) => source === 'recorded');
+  assertFields(sample, { name: 'Recovered recording', sampleRate: 48000 });
+  assert.deepEqual(await readSampleChannels(library, sample.id), [createConstant(0.75, 200)]);
+});
+
+test('a version 1 download opens paused', async () => {
+  const download = (await openDownloadQueue(await openFixtureLibrary())).getState().get('test_pack');
+  assertFields(download, { state: 'paused', bytesDone: 1200 });
+  assertFields(download.pack, { name: 'Test pack', sizeBytes: 5000, version: 3 });
+});
+
+test('version 1 settings keep their values', async () => {
+  const values = new Map(Object.entries(JSON.parse(new TextDecoder().decode(readFixture('keyValueStore.json')))));
+  const settings = (await openSettingsStore(createMemoryKeyValueStore(values))).getState();
+  assertFields(settings, {
+    isMetronomeEnabled: false,
+    countInBars: 2,
+    isHapticsEnabled: false,
+    isFullLevel: true,
+    latencyOffsetMs: 35,
+  });
+  assertFields(settings.exportPreferences, {
+    mode: 'stems',
+    format: 'wav',
+    bitDepth: 16,
+    bitrate: 192,
+    sampleRate: 44100,
+    tailMode: 'fixed',
+    tailSeconds: 4,
+    stemGrouping: 'pad',
+    includeMix: true,
+    includeMidi: true,
+    skipSilentStems: true,
+    preventClipping: false,
+  });
+});

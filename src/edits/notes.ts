@@ -1,0 +1,53 @@
+import type { NoteEvent } from '@/src/model/project';
+import { getTrackNotes, type Song } from '@/src/model/song';
+import { findFirstNoteIndex } from '@/src/sequencing/notes';
+import type { TickRange } from '@/src/sequencing/ticks';
+import { createUuid } from '@/src/utils/uuid';
+
+type NoteFields = Pick<NoteEvent, 'trackId' | 'tick' | 'padIndex' | 'velocity' | 'durationTicks'> & Partial<NoteEvent>;
+
+/** Creates a note with a new id. `origTick` defaults to `tick`. */
+export function createNote(fields: NoteFields): NoteEvent {
+  const { trackId, tick, padIndex, velocity, durationTicks, origTick = tick, bypassSwing = false } = fields;
+  return { id: createUuid(), trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
+}
+
+function cloneNote(note: NoteEvent, id: string, trackId: string, deltaTicks: number): NoteEvent {
+  const { padIndex, velocity, durationTicks, bypassSwing } = note;
+  const tick = Math.max(0, note.tick + deltaTicks);
+  const origTick = Math.max(0, note.origTick + deltaTicks);
+  return { id, trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
+}
+
+/** Offsets `tick` and `origTick` alike, so that unquantize still works at the new position. */
+export function shiftNote(note: NoteEvent, deltaTicks: number): NoteEvent {
+  return deltaTicks === 0 ? note : cloneNote(note, note.id, note.trackId, deltaTicks);
+}
+
+/** As `shiftNote`, with a new id and on the track `trackId`. */
+export function copyNote(note: NoteEvent, trackId: string, deltaTicks: number): NoteEvent {
+  return cloneNote(note, createUuid(), trackId, deltaTicks);
+}
+
+/** Replaces the notes of a track. `notes` must be ordered by tick. */
+export function setTrackNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
+  return { ...song, notesByTrackId: { ...song.notesByTrackId, [trackId]: notes } };
+}
+
+/** Adds `note` to its track, replacing a note on the same pad and tick. */
+export function insertNote(song: Song, note: NoteEvent): Song {
+  const notes = getTrackNotes(song, note.trackId).slice();
+  let index = findFirstNoteIndex(notes, note.tick);
+  while (notes[index]?.tick === note.tick && notes[index].padIndex !== note.padIndex) index++;
+  notes.splice(index, notes[index]?.tick === note.tick ? 1 : 0, note);
+  return setTrackNotes(song, note.trackId, notes);
+}
+
+/** Removes the notes of a track that start in `range`. */
+export function removeNotesInRange(song: Song, trackId: string, range: TickRange): Song {
+  const notes = getTrackNotes(song, trackId);
+  const startIndex = findFirstNoteIndex(notes, range.startTick);
+  const endIndex = findFirstNoteIndex(notes, range.endTick);
+  if (startIndex >= endIndex) return song;
+  return setTrackNotes(song, trackId, notes.slice(0, startIndex).concat(notes.slice(endIndex)));
+}

@@ -1,0 +1,61 @@
+import type { Kit } from '@/src/model/kit';
+import { MAX_TRACK_COUNT } from '@/src/model/limits';
+import { padSchema, type Pad } from '@/src/model/pad';
+import { isStraightGrid, projectSchema, trackSchema, type Project, type Track } from '@/src/model/project';
+import { createTrack, getKit, type Song } from '@/src/model/song';
+import { parseOrThrow } from '@/src/model/validation';
+import { UserError } from '@/src/utils/errors';
+
+export function updateProject(song: Song, changes: Partial<Project>): Song {
+  const project = { ...song.project, ...changes };
+  if (changes.quantize && isStraightGrid(changes.quantize)) project.swingGrid = changes.quantize;
+  parseOrThrow(projectSchema, project, 'invalid-project', '');
+  return { ...song, project };
+}
+
+export function updateTrack(song: Song, trackId: string, changes: Partial<Track>): Song {
+  const tracks = song.tracks.map((track) =>
+    track.id === trackId ? parseOrThrow(trackSchema, { ...track, ...changes }, 'invalid-track', '') : track,
+  );
+  return { ...song, tracks };
+}
+
+/** Replaces the track list and numbers the tracks in its order. */
+export function setTracks(song: Song, tracks: readonly Track[]): Song {
+  if (tracks.length > MAX_TRACK_COUNT) {
+    throw new UserError('track-limit', `A project holds up to ${MAX_TRACK_COUNT} tracks. Delete one to add another.`);
+  }
+  return {
+    ...song,
+    tracks: tracks.map((track, index) => (track.number === index + 1 ? track : { ...track, number: index + 1 })),
+  };
+}
+
+/** Appends an empty track that plays the project's kit. */
+export function addTrack(song: Song, name?: string): Song {
+  return setTracks(song, [...song.tracks, createTrack(song.project, song.tracks.length + 1, name)]);
+}
+
+export function clearSolo(song: Song): Song {
+  return { ...song, tracks: song.tracks.map((track) => (track.solo ? { ...track, solo: false } : track)) };
+}
+
+/** Gives the song's kit `kitId` the name, source and pads of `kit`. The audio is shared, not copied. */
+export function replaceKit(song: Song, kitId: string, kit: Kit): Song {
+  return { ...song, kits: song.kits.map((candidate) => (candidate.id === kitId ? { ...kit, id: kitId } : candidate)) };
+}
+
+/** Puts each of `pads` at its own index. Throws a `UserError` for an invalid pad, such as a loop under 16 frames. */
+export function setPads(song: Song, kitId: string, pads: readonly Pad[]): Song {
+  const kit = getKit(song, kitId);
+  const allPads = [...kit.pads];
+  for (const pad of pads) {
+    parseOrThrow(padSchema, pad, 'invalid-pad', '');
+    allPads[pad.index] = pad;
+  }
+  return replaceKit(song, kitId, { ...kit, pads: allPads });
+}
+
+export function updatePad(song: Song, kitId: string, padIndex: number, changes: Partial<Pad>): Song {
+  return setPads(song, kitId, [{ ...getKit(song, kitId).pads[padIndex], ...changes, index: padIndex }]);
+}

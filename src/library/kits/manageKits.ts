@@ -1,0 +1,63 @@
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { replaceKit } from '@/src/edits/songEdits';
+import { getSampleIds, type Kit } from '@/src/model/kit';
+import { createUniqueName } from '@/src/model/names';
+import type { Song } from '@/src/model/song';
+import type { Library } from '@/src/storage/library';
+import { UserError } from '@/src/utils/errors';
+import { yieldIfDue } from '@/src/utils/tasks';
+import { createUuid } from '@/src/utils/uuid';
+
+import { getSampleUsage } from '../samples/sampleUsage';
+
+function checkIsEditable(kit: Kit): void {
+  if (kit.source === 'factory')
+    throw new UserError('factory-kit', `“${kit.name}” is built in. Duplicate it to make your own.`);
+}
+
+/** Stores `kit` under a name that no other kit has. */
+export async function addKit({ kits }: Library, kit: Kit): Promise<Kit> {
+  await kits.loadAll();
+  const existingNames = [...kits.getState().items.values()].filter(({ id }) => id !== kit.id).map(({ name }) => name);
+  const namedKit = { ...kit, name: createUniqueName(kit.name, existingNames) };
+  await kits.saveItem(kit.id, namedKit);
+  return namedKit;
+}
+
+/** Stores the settings of `kit` as a new kit in My kits. The audio is shared. */
+export function saveKitCopy(library: Library, kit: Kit, name: string): Promise<Kit> {
+  return addKit(library, { id: createUuid(), name, source: 'user', pads: kit.pads });
+}
+
+export async function renameKit(library: Library, kit: Kit, name: string): Promise<void> {
+  checkIsEditable(kit);
+  await addKit(library, { ...kit, name });
+}
+
+/**
+ * Deletes `kit`. The samples of an imported or purchased kit go with it unless a kit, a project or one of `openSongs`
+ * uses them. The samples of a user's kit stay in the library.
+ */
+export async function deleteKit(library: Library, kit: Kit, openSongs: readonly Song[]): Promise<void> {
+  checkIsEditable(kit);
+  await library.kits.deleteItem(kit.id);
+  if (kit.source === 'user') return;
+  const usage = await getSampleUsage(library, openSongs).catch((error: unknown) => {
+    if (error instanceof UserError && error.code === 'corrupt-library') return null;
+    throw error;
+  });
+  for (const sampleId of getSampleIds([kit])) {
+    if (usage && !usage.has(sampleId)) await library.samples.deleteItem(sampleId);
+    await yieldIfDue();
+  }
+}
+
+/** Replaces the kit of the selected track with a copy of `kit`, as one undo step. */
+export async function loadKitIntoProject(
+  { samples }: Library,
+  editor: Pick<ProjectEditor, 'song' | 'getSelectedTrack'>,
+  kit: Kit,
+): Promise<void> {
+  await samples.loadItems(getSampleIds([kit]));
+  editor.song.applyEdit((song) => replaceKit(song, editor.getSelectedTrack().kitId, kit));
+}
