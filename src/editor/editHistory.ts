@@ -7,21 +7,25 @@ export interface HistoryState {
   canRedo: boolean;
 }
 
-/** An observable immutable value with undo and redo. */
-export interface EditHistory<Value> extends ReadableStore<Value> {
+export interface UndoControls<Value> {
   availability: ReadableStore<HistoryState>;
-  /**
-   * Applies a pure `edit`; if it throws, nothing changes. Consecutive edits with the same `mergeKey`, such as the steps
-   * of one drag, are one undo step until `endMerge` is called.
-   */
-  applyEdit(edit: (value: Value) => Value, mergeKey?: string): void;
-  /** Applies a pure `edit` that yields to the event loop. If the value changes meanwhile, `edit` runs again on it. */
-  applyAsyncEdit(edit: (value: Value) => Promise<Value>): Promise<void>;
-  endMerge(): void;
   undoEdit(): void;
   redoEdit(): void;
   /** Returns every value that undo and redo can reach, including the current one. */
   listValues(): Value[];
+}
+
+/** An observable immutable value with undo and redo. An edit is a pure function; if it throws, nothing changes. */
+export interface EditHistory<Value> extends ReadableStore<Value>, UndoControls<Value> {
+  /** Applies `edit` as an undo step of its own. */
+  applyEdit(edit: (value: Value) => Value): void;
+  /** As `applyEdit`, for an `edit` that yields to the event loop. If the value changes meanwhile, `edit` runs again. */
+  applyAsyncEdit(edit: (value: Value) => Promise<Value>): Promise<void>;
+  /** Applies one update of a gesture. Consecutive updates are one undo step until `endGesture` is called. */
+  applyGestureEdit(edit: (value: Value) => Value): void;
+  endGesture(): void;
+  /** Makes all edits, of any kind, one undo step until the returned function is called. */
+  beginTransaction(): () => void;
 }
 
 export function createEditHistory<Value>(initialValue: Value): EditHistory<Value> {
@@ -29,24 +33,28 @@ export function createEditHistory<Value>(initialValue: Value): EditHistory<Value
   const availability = createStore<HistoryState>({ canUndo: false, canRedo: false });
   let values = [initialValue];
   let currentIndex = 0;
-  let currentMergeKey: string | undefined;
+  /** Consecutive edits with the same token form one undo step. */
+  let lastStepToken: symbol | undefined;
+  let gestureToken = Symbol('gesture');
+  let transactionToken: symbol | undefined;
 
-  function moveToIndex(index: number, mergeKey?: string): void {
+  function moveToIndex(index: number, stepToken?: symbol): void {
     if (index < 0 || index >= values.length) return;
     currentIndex = index;
-    currentMergeKey = mergeKey;
+    lastStepToken = stepToken;
     const next = { canUndo: index > 0, canRedo: index < values.length - 1 };
     const { canUndo, canRedo } = availability.getState();
     store.setState(values[index]);
     if (next.canUndo !== canUndo || next.canRedo !== canRedo) availability.setState(next);
   }
 
-  function applyEdit(edit: (value: Value) => Value, mergeKey?: string): void {
+  function applyEdit(edit: (value: Value) => Value, editToken: symbol = Symbol('edit')): void {
     const value = edit(values[currentIndex]);
     if (value === values[currentIndex]) return;
-    const isMerged = mergeKey !== undefined && mergeKey === currentMergeKey;
-    values = [...values.slice(0, isMerged ? currentIndex : currentIndex + 1).slice(-MAX_UNDO_COUNT), value];
-    moveToIndex(values.length - 1, mergeKey);
+    const stepToken = transactionToken ?? editToken;
+    const keptCount = stepToken === lastStepToken ? currentIndex : currentIndex + 1;
+    values = [...values.slice(0, keptCount).slice(-MAX_UNDO_COUNT), value];
+    moveToIndex(values.length - 1, stepToken);
   }
 
   async function applyAsyncEdit(edit: (value: Value) => Promise<Value>): Promise<void> {
@@ -59,9 +67,16 @@ export function createEditHistory<Value>(initialValue: Value): EditHistory<Value
     getState: store.getState,
     subscribe: store.subscribe,
     availability,
-    applyEdit,
+    applyEdit: (edit) => applyEdit(edit),
     applyAsyncEdit,
-    endMerge: () => void (currentMergeKey = undefined),
+    applyGestureEdit: (edit) => applyEdit(edit, gestureToken),
+    endGesture: () => void (gestureToken = Symbol('gesture')),
+    beginTransaction() {
+      const token = (transactionToken = Symbol('transaction'));
+      return () => {
+        if (transactionToken === token) transactionToken = undefined;
+      };
+    },
     undoEdit: () => moveToIndex(currentIndex - 1),
     redoEdit: () => moveToIndex(currentIndex + 1),
     listValues: () => values,

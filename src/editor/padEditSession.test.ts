@@ -17,7 +17,7 @@ const describeLoop = (pad) => [pad.loopMode, pad.loopStart, pad.loopEnd];
 function createFixture() {
   const song = createEditHistory(createTestSong({ pads: [loopedPad] }));
   const loading = createStore({ isLoading: false });
-  const session = createPadEditSession({ song, engine: { loading } }, song.getState().project.kitId, 0);
+  const session = createPadEditSession(song, { loading }, song.getState().project.kitId, 0);
   return { song, loading, session, getPad: () => song.getState().kits[0].pads[0] };
 }
 

@@ -1,11 +1,10 @@
+import type { LiveEngine } from '@/src/audio/liveEngine';
 import { setPads } from '@/src/edits/songEdits';
 import type { Pad } from '@/src/model/pad';
 import { getKit, type Song } from '@/src/model/song';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 
-import type { ProjectEditor } from './projectEditor';
-
-const MERGE_KEY = 'pad-parameters';
+import type { EditHistory } from './editHistory';
 
 /** Edits one pad of the open song. Every method throws a `UserError` for an invalid pad and then changes nothing. */
 export interface PadEditSession {
@@ -24,33 +23,34 @@ export interface PadEditSession {
 }
 
 export function createPadEditSession(
-  { song, engine }: Pick<ProjectEditor, 'song' | 'engine'>,
+  history: EditHistory<Song>,
+  engine: Pick<LiveEngine, 'loading'>,
   kitId: string,
   padIndex: number,
 ): PadEditSession {
   const deferredChanges = createStore<Partial<Pad> | null>(null);
 
-  function applyChanges(changes: Partial<Pad> | null, mergeKey?: string): void {
+  function applyChanges(changes: Partial<Pad> | null, applyEdit = history.applyGestureEdit): void {
     const allChanges = { ...deferredChanges.getState(), ...changes, index: padIndex };
     deferredChanges.setState(null);
-    song.applyEdit((current: Song) => {
+    applyEdit((current: Song) => {
       const pad = getKit(current, kitId).pads[padIndex];
       const nextPad = { ...pad, ...allChanges };
       return JSON.stringify(nextPad) === JSON.stringify(pad) ? current : setPads(current, kitId, [nextPad]);
-    }, mergeKey);
+    });
   }
 
   return {
     deferredChanges,
-    changePad: (changes) => applyChanges(changes, MERGE_KEY),
+    changePad: (changes) => applyChanges(changes),
     changePlayedFrames(changes) {
       if (engine.loading.getState().isLoading) deferredChanges.setState({ ...deferredChanges.getState(), ...changes });
-      else applyChanges(changes, MERGE_KEY);
+      else applyChanges(changes);
     },
     endChange() {
-      applyChanges(null, MERGE_KEY);
-      song.endMerge();
+      applyChanges(null);
+      history.endGesture();
     },
-    commitChange: (changes) => applyChanges(changes),
+    commitChange: (changes) => applyChanges(changes, history.applyEdit),
   };
 }

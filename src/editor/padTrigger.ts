@@ -14,7 +14,6 @@ import type { ReadableStore } from '@/src/utils/store';
 
 import type { EditHistory } from './editHistory';
 
-const TAKE_MERGE_KEY = 'recorded-take';
 const INITIAL_DURATION_TICKS = getNoteValueTicks('1/16');
 
 type ReleasePad = () => void;
@@ -23,30 +22,31 @@ type ReleasePad = () => void;
 export type PadTrigger = (track: Track, padIndex: number, velocity: number) => ReleasePad;
 
 interface PadTriggerOptions {
-  song: EditHistory<Song>;
+  history: EditHistory<Song>;
   engine: LiveEngine;
   transport: Transport;
   settings: ReadableStore<Settings>;
   onError(error: unknown): void;
 }
 
-export function createPadTrigger({ song, engine, transport, settings, onError }: PadTriggerOptions): PadTrigger {
+export function createPadTrigger({ history, engine, transport, settings, onError }: PadTriggerOptions): PadTrigger {
   const heldNoteReleases = new Set<ReleasePad>();
-  let wasRecording = false;
+  let endTake: (() => void) | null = null;
 
   transport.subscribe(() => {
-    const isRecording = transport.getState().recordMode !== 'off';
-    if (wasRecording && !isRecording) {
+    if (transport.getState().recordMode !== 'off') {
+      endTake ??= history.beginTransaction();
+    } else if (endTake) {
       for (const releaseNote of heldNoteReleases) releaseNote();
-      song.endMerge();
+      endTake();
+      endTake = null;
     }
-    wasRecording = isRecording;
   });
 
   function recordHit({ context }: LiveOutput, trackId: string, padIndex: number, velocity: number): ReleasePad | null {
     const { recordMode } = transport.getState();
     if (recordMode === 'off') return null;
-    const { project } = song.getState();
+    const { project } = history.getState();
     const loopRange = transport.getLoopRange();
     const { latencyOffsetMs } = settings.getState();
     const playheadTick = transport.getPlayheadTick(latencyOffsetMs);
@@ -56,7 +56,7 @@ export function createPadTrigger({ song, engine, transport, settings, onError }:
 
     const note = createNote({ ...timing, trackId, padIndex, velocity, durationTicks: INITIAL_DURATION_TICKS });
     const erasedRange = { startTick: note.tick, endTick: recordMode === 'replace' ? loopRange.endTick : note.tick };
-    song.applyEdit((current) => insertNote(removeNotesInRange(current, trackId, erasedRange), note), TAKE_MERGE_KEY);
+    history.applyEdit((current) => insertNote(removeNotesInRange(current, trackId, erasedRange), note));
     if (recordMode === 'replace') transport.setRecordMode('overdub');
     const suppressedTicks = Math.min(TICKS_PER_QUARTER, (loopRange.endTick - loopRange.startTick) / 2);
     transport.suppressNote(note.id, (suppressedTicks / TICKS_PER_QUARTER) * (60000 / project.bpm));
@@ -66,9 +66,8 @@ export function createPadTrigger({ song, engine, transport, settings, onError }:
       if (!heldNoteReleases.delete(releaseNote)) return;
       const heldTicks = createTimeline(project, context.sampleRate).getTick(getCurrentFrame(context) - hitFrame);
       const heldNote = { ...note, durationTicks: getRecordedDuration(project, playheadTick, heldTicks) };
-      song.applyEdit(
-        (current) => (getTrackNotes(current, trackId).includes(note) ? insertNote(current, heldNote) : current),
-        TAKE_MERGE_KEY,
+      history.applyEdit((current) =>
+        getTrackNotes(current, trackId).includes(note) ? insertNote(current, heldNote) : current,
       );
     };
     heldNoteReleases.add(releaseNote);
@@ -76,7 +75,7 @@ export function createPadTrigger({ song, engine, transport, settings, onError }:
   }
 
   function startHit(output: LiveOutput, track: Track, padIndex: number, velocity: number): ReleasePad {
-    const pad = getKit(song.getState(), track.kitId).pads[padIndex];
+    const pad = getKit(history.getState(), track.kitId).pads[padIndex];
     const voice = createVoice(track, pad, velocity, getCurrentFrame(output.context), output.context.sampleRate);
     if (!pad.muted) output.voicePool.startVoice(voice);
     const isRecordable = !pad.muted && (pad.layers.length > 0 || pad.muteGroup !== 0);

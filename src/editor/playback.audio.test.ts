@@ -28,8 +28,8 @@ const impulsePad = { audio: createImpulse(0.25) };
 const startPlayback = ({ transport }) => transport.startPlayback();
 const editPad =
   (changes) =>
-  ({ song }) =>
-    song.applyEdit((current) => updatePad(current, current.project.kitId, 0, changes));
+  ({ history }) =>
+    history.applyEdit((current) => updatePad(current, current.project.kitId, 0, changes));
 const hitPad = (editor) => editor.triggerPad(0, 100)();
 const listNotes = ({ song }) => getTrackNotes(song.getState(), song.getState().tracks[0].id);
 
@@ -77,7 +77,7 @@ test('changing BPM and swing during playback drops and doubles no note', async (
   const actions = { 0: startPlayback };
   for (let step = 3; step < 90; step += 4) {
     const changes = { bpm: step % 8 === 3 ? 200 : 110, swing: step % 12 === 3 ? 75 : 50 };
-    actions[step * STEP_FRAMES] = ({ song }) => song.applyEdit((current) => updateProject(current, changes));
+    actions[step * STEP_FRAMES] = ({ history }) => history.applyEdit((current) => updateProject(current, changes));
   }
   const { left } = await recordSong(
     { pads: [{ audio: createImpulse(1) }], tracks: [{ notes }] },
@@ -264,7 +264,7 @@ test('64 simultaneous tracks all sound, and an export during playback renders a 
   let exportResult;
   function exportAndMute(editor) {
     exportResult = exportSong(library, editor.song.getState(), { mode: 'stems' }, editor.layerRenderer);
-    editor.song.applyEdit((current) => updateTrack(current, current.tracks[63].id, { muted: true }));
+    editor.history.applyEdit((current) => updateTrack(current, current.tracks[63].id, { muted: true }));
     return exportResult;
   }
   const { left } = await recordLiveOutput(library, song, {
@@ -292,7 +292,7 @@ test('record replaces from the first hit to the end of the pass, then overdubs, 
     ],
   );
   assert.deepEqual(findOnsets(left), [5120, 16_384, 53_120, 65_120, 76_800, 101_120]);
-  editor.song.undoEdit();
+  editor.history.undoEdit();
   assert.deepEqual(
     listNotes(editor).map((note) => note.tick),
     [0, 2880],
@@ -334,5 +334,5 @@ test('a count-in clicks for one bar, records nothing and erases nothing', async 
     ),
   );
   assert.deepEqual(findOnsets(left.subarray(START_FRAME + 40_000)), [8000]);
-  assert.equal(editor.song.availability.getState().canUndo, false);
+  assert.equal(editor.history.availability.getState().canUndo, false);
 });

@@ -45,8 +45,8 @@ async function createFixture(context, { song = createTestSong(), files = new Map
   return { library, fileSystem, openEditor, editor: await openEditor() };
 }
 
-const setBpm = ({ song }, bpm) => song.applyEdit((current) => updateProject(current, { bpm }));
-const loadKit = ({ song }, kit) => song.applyEdit((current) => replaceKit(current, current.project.kitId, kit));
+const setBpm = ({ history }, bpm) => history.applyEdit((current) => updateProject(current, { bpm }));
+const loadKit = ({ history }, kit) => history.applyEdit((current) => replaceKit(current, current.project.kitId, kit));
 
 test('a project that is reopened during a save has the edits made after that save began', async (context) => {
   const { editor, openEditor } = await createFixture(context);

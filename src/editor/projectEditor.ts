@@ -1,32 +1,33 @@
 import { createLiveEngine, type LiveEngine } from '@/src/audio/liveEngine';
 import { createTransport, type RecordMode, type Transport } from '@/src/audio/transport';
-import { addTrack } from '@/src/edits/songEdits';
 import { createLayerRenderer, type LayerRenderer } from '@/src/export/layerRenders';
 import { getSampleIds } from '@/src/model/kit';
-import type { BarRange, Track } from '@/src/model/project';
+import type { Track } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 import type { Services } from '@/src/platform/services';
 import type { Settings } from '@/src/settings/settingsStore';
 import type { Library } from '@/src/storage/library';
-import { createStore, patchState, type ReadableStore, type Store } from '@/src/utils/store';
+import { createStore, type ReadableStore, type Store } from '@/src/utils/store';
 
 import { startAutosave, type Autosave } from './autosave';
-import { createEditHistory, type EditHistory } from './editHistory';
+import { bindEdit } from './commands/commandContext';
+import { createCommands, type EditorCommands } from './commands/createCommands';
+import { createEditHistory, type UndoControls } from './editHistory';
+import { createPadEditSession, type PadEditSession } from './padEditSession';
 import { createPadTrigger } from './padTrigger';
-
-/** What the screens of a project have in common. It is neither stored nor undoable. */
-export interface Selection {
-  /** May name a deleted track; resolve it with `getSelectedTrack`. */
-  trackId: string;
-  /** Also determines the visible bank. */
-  padIndex: number;
-  /** Null exports the whole song. */
-  exportRange: BarRange | null;
-}
+import { applyParameter, type ParameterTarget } from './parameters';
+import { createInitialSelection, getSelectedTrack, type Selection } from './selection';
 
 /** An open project: its song with undo and autosave, its live audio, and the selection. */
 export interface ProjectEditor {
-  song: EditHistory<Song>;
+  /** Changed only through `commands`, `setParameter`, takes and `history`. */
+  song: ReadableStore<Song>;
+  commands: EditorCommands;
+  /** Applies one update of a continuous control. The updates up to `endGesture` are one undo step. */
+  setParameter(target: ParameterTarget, value: number): void;
+  endGesture(): void;
+  createPadEditSession(kitId: string, padIndex: number): PadEditSession;
+  history: UndoControls<Song>;
   selection: Store<Selection>;
   autosave: Autosave;
   engine: LiveEngine;
@@ -38,8 +39,6 @@ export interface ProjectEditor {
   startPlayback(recordMode?: RecordMode): void;
   togglePlayback(): void;
   getSelectedTrack(): Track;
-  /** Throws a `UserError` at the track limit. */
-  addAndSelectTrack(): void;
   /** Plays, and while recording records, a pad of the selected track's kit. Returns its note-off. */
   triggerPad(padIndex: number, velocity: number): () => void;
   /** Stops the audio and saves pending changes. */
@@ -52,10 +51,6 @@ export interface EditorDependencies {
   services: Pick<Services, 'audioSession' | 'device'>;
 }
 
-export function getSelectedTrack(song: Song, trackId: string): Track {
-  return song.tracks.find((track) => track.id === trackId) ?? song.tracks[song.tracks.length - 1];
-}
-
 export async function openProjectEditor(
   { library, settings, services }: EditorDependencies,
   projectId: string,
@@ -63,16 +58,16 @@ export async function openProjectEditor(
   const storedSong = await library.projects.loadSong(projectId);
   await library.samples.loadItems(getSampleIds(storedSong.kits));
 
-  const song = createEditHistory(storedSong);
-  const selection = createStore<Selection>({ trackId: storedSong.tracks[0].id, padIndex: 0, exportRange: null });
-  const autosave = startAutosave(song, library.projects);
-  const engine = createLiveEngine(library, services.audioSession, song);
-  const transport = createTransport(engine, song, settings);
+  const history = createEditHistory(storedSong);
+  const selection = createStore(createInitialSelection(storedSong));
+  const autosave = startAutosave(history, library.projects);
+  const engine = createLiveEngine(library, services.audioSession, history);
+  const transport = createTransport(engine, history, settings);
   const outputError = createStore<unknown>(null);
-  const triggerPad = createPadTrigger({ song, engine, transport, settings, onError: outputError.setState });
+  const triggerPad = createPadTrigger({ history, engine, transport, settings, onError: outputError.setState });
   const startPlayback = (recordMode?: RecordMode) =>
     void transport.startPlayback(recordMode).catch(outputError.setState);
-  const getCurrentTrack = () => getSelectedTrack(song.getState(), selection.getState().trackId);
+  const getCurrentTrack = () => getSelectedTrack(history.getState(), selection.getState().trackId);
 
   let releaseWakeLock: (() => void) | null = null;
   transport.subscribe(() => {
@@ -93,7 +88,12 @@ export async function openProjectEditor(
   ];
 
   return {
-    song,
+    song: history,
+    commands: createCommands({ history, selection, library }),
+    setParameter: bindEdit(history.applyGestureEdit, applyParameter),
+    endGesture: history.endGesture,
+    createPadEditSession: (kitId, padIndex) => createPadEditSession(history, engine, kitId, padIndex),
+    history,
     selection,
     autosave,
     engine,
@@ -103,11 +103,6 @@ export async function openProjectEditor(
     startPlayback,
     togglePlayback: () => (transport.getState().isPlaying ? transport.stopPlayback() : startPlayback()),
     getSelectedTrack: getCurrentTrack,
-    addAndSelectTrack() {
-      song.applyEdit(addTrack);
-      const { tracks } = song.getState();
-      patchState(selection, { trackId: tracks[tracks.length - 1].id });
-    },
     triggerPad: (padIndex, velocity) => triggerPad(getCurrentTrack(), padIndex, velocity),
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -67,7 +67,7 @@ test('a looped section plays edits and their undo on the next pass', async () =>
     },
   });
   assert.deepEqual(getRelativeOnsets(left), [0, 24_000, 36_000, 48_000]);
-  editor.song.applyEdit((current) => updateProject(current, { lengthBars: 1 }));
+  editor.history.applyEdit((current) => updateProject(current, { lengthBars: 1 }));
   assert.equal(editor.transport.getState().loopSectionId, null);
 });
 

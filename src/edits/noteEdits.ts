@@ -44,6 +44,14 @@ export function upsertNotes(song: Song, trackId: string, notes: readonly NoteEve
   return setTrackNotes(song, trackId, mergedNotes.concat(otherNotes.slice(index)));
 }
 
+export function setVelocity(song: Song, trackId: string, notes: readonly NoteEvent[], velocity: number): Song {
+  return upsertNotes(
+    song,
+    trackId,
+    notes.map((note) => ({ ...note, velocity })),
+  );
+}
+
 /** As `upsertNotes`, and removes the other notes that have the pad and tick of one of `notes`. */
 export function overwriteNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
   const ticksByPad: (Set<number> | undefined)[] = [];

@@ -1,4 +1,5 @@
-import { getSelectedTrack, type ProjectEditor } from '@/src/editor/projectEditor';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { getSelectedTrack } from '@/src/editor/selection';
 import type { Kit } from '@/src/model/kit';
 import type { Project, Track } from '@/src/model/project';
 import { getKit } from '@/src/model/song';

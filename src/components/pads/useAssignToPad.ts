@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
 
-import { setPads } from '@/src/edits/songEdits';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
-import { createSamplePad } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
 import { getKit } from '@/src/model/song';
-import { patchState } from '@/src/utils/store';
 
 import { pickPad } from './pickPad';
 
@@ -15,7 +12,7 @@ import { pickPad } from './pickPad';
  * if the user cancels. The picker starts on the selected pad if that pad is empty.
  */
 export function useAssignToPad(): (sample: Sample) => Promise<boolean> {
-  const { song, selection, getSelectedTrack } = useEditor();
+  const { song, commands, selection, getSelectedTrack } = useEditor();
   const getProjectPath = useProjectPath();
   return async (sample) => {
     const kit = getKit(song.getState(), getSelectedTrack().kitId);
@@ -26,8 +23,7 @@ export function useAssignToPad(): (sample: Sample) => Promise<boolean> {
       initialPadIndex: selectedPad.layers.length === 0 ? selectedPad.index : undefined,
     });
     if (padIndex === null) return false;
-    song.applyEdit((current) => setPads(current, kit.id, [createSamplePad(padIndex, sample)]));
-    patchState(selection, { padIndex });
+    commands.assignSample(kit.id, padIndex, sample);
     router.dismissTo(getProjectPath('pads'));
     return true;
   };

@@ -1,5 +1,3 @@
-import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { replaceKit } from '@/src/edits/songEdits';
 import { getSampleIds, type Kit } from '@/src/model/kit';
 import { createUniqueName } from '@/src/model/names';
 import type { Song } from '@/src/model/song';
@@ -50,14 +48,4 @@ export async function deleteKit(library: Library, kit: Kit, openSongs: readonly 
     if (usage && !usage.has(sampleId)) await library.samples.deleteItem(sampleId);
     await yieldIfDue();
   }
-}
-
-/** Replaces the kit of the selected track with a copy of `kit`, as one undo step. */
-export async function loadKitIntoProject(
-  { samples }: Library,
-  editor: Pick<ProjectEditor, 'song' | 'getSelectedTrack'>,
-  kit: Kit,
-): Promise<void> {
-  await samples.loadItems(getSampleIds([kit]));
-  editor.song.applyEdit((song) => replaceKit(song, editor.getSelectedTrack().kitId, kit));
 }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createMemorySource } from '@/src/dsp/pcm';
-import { createEditHistory } from '@/src/editor/editHistory';
 import { setPads } from '@/src/edits/songEdits';
 import { createKit } from '@/src/model/kit';
 import { createSamplePad } from '@/src/model/pad';
@@ -19,19 +18,19 @@ test('a sample is in use while a pad, the undo history or a stored kit refers to
     createMemorySource([createImpulse()], 48000),
   );
   const initialSong = createSong('Sketch');
-  const song = createEditHistory(initialSong);
-  await assertSampleUnused(library, song, sample);
+  await assertSampleUnused(library, sample, initialSong, []);
 
-  song.applyEdit((current) => setPads(current, current.project.kitId, [createSamplePad(0, sample)]));
-  await assert.rejects(assertSampleUnused(library, song, sample), { message: /“Kick” is used in “Sketch”\./ });
-  song.undoEdit();
-  await assert.rejects(assertSampleUnused(library, song, sample), { code: 'sample-in-history' });
+  const editedSong = setPads(initialSong, initialSong.project.kitId, [createSamplePad(0, sample)]);
+  await assert.rejects(assertSampleUnused(library, sample, editedSong, []), {
+    message: /“Kick” is used in “Sketch”\./,
+  });
+  await assert.rejects(assertSampleUnused(library, sample, initialSong, [editedSong]), { code: 'sample-in-history' });
 
   for (const name of ['A', 'B', 'C', 'D', 'E']) {
     const kit = createKit(name, 'user', [createSamplePad(0, sample)]);
     await library.kits.saveItem(kit.id, kit);
   }
-  await assert.rejects(assertSampleUnused(library, createEditHistory(initialSong), sample), {
+  await assert.rejects(assertSampleUnused(library, sample, initialSong, []), {
     message: /“A”, “B”, “C” and 2 more/,
   });
 });

@@ -1,4 +1,3 @@
-import type { EditHistory } from '@/src/editor/editHistory';
 import { getSampleIds } from '@/src/model/kit';
 import type { Sample } from '@/src/model/sample';
 import type { Song } from '@/src/model/song';
@@ -9,9 +8,14 @@ import { getSampleUsage } from './sampleUsage';
 
 const MAX_LISTED_REFERENCE_COUNT = 3;
 
-/** Throws a `UserError` that says what still uses `sample`: a project, a kit, or the undo history of the open `song`. */
-export async function assertSampleUnused(library: Library, song: EditHistory<Song>, sample: Sample): Promise<void> {
-  const referenceNames = [...((await getSampleUsage(library, [song.getState()])).get(sample.id) ?? [])];
+/** Throws a `UserError` that says what still uses `sample`: a project, a kit, or one of `undoSongs`. */
+export async function assertSampleUnused(
+  library: Library,
+  sample: Sample,
+  openSong: Song,
+  undoSongs: readonly Song[],
+): Promise<void> {
+  const referenceNames = [...((await getSampleUsage(library, [openSong])).get(sample.id) ?? [])];
   if (referenceNames.length > 0) {
     const list = referenceNames
       .slice(0, MAX_LISTED_REFERENCE_COUNT)
@@ -23,7 +27,7 @@ export async function assertSampleUnused(library: Library, song: EditHistory<Son
         : '';
     throw new UserError('sample-in-use', `“${sample.name}” is used in ${list}${suffix}. Take it off those pads first.`);
   }
-  if (song.listValues().some(({ kits }) => getSampleIds(kits).includes(sample.id))) {
+  if (undoSongs.some(({ kits }) => getSampleIds(kits).includes(sample.id))) {
     throw new UserError(
       'sample-in-history',
       `Undo or Redo can still put “${sample.name}” back on a pad. Close this project and open it again, then delete the sound.`,

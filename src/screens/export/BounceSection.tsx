@@ -6,13 +6,11 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { pickPad } from '@/src/components/pads/pickPad';
 import { showToast } from '@/src/components/Toast';
-import { setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { bounceToSample } from '@/src/library/samples/bounceToSample';
-import { createSamplePad, getPadLabel } from '@/src/model/pad';
-import { patchState } from '@/src/utils/store';
+import { getPadLabel } from '@/src/model/pad';
 
 import type { ExportSetup } from './useExportSetup';
 
@@ -28,8 +26,7 @@ export function BounceSection({ setup: { song, options } }: { setup: ExportSetup
     const sample = await runTask('Bouncing', (task) =>
       bounceToSample(library, editor.layerRenderer, song, options, task),
     );
-    editor.song.applyEdit((current) => setPads(current, kit.id, [createSamplePad(padIndex, sample)]));
-    patchState(editor.selection, { padIndex });
+    editor.commands.assignSample(kit.id, padIndex, sample);
     router.replace(getProjectPath('pads'));
     showToast(`Bounced to pad ${getPadLabel(padIndex)}`);
   }

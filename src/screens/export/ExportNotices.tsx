@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Notice } from '@/src/components/Notice';
-import { clearSolo } from '@/src/edits/songEdits';
 import { useEditor } from '@/src/hooks/useEditor';
 import { getSoloedTracks } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
@@ -26,7 +25,7 @@ export function ExportNotices({ setup: { song, plan, planningError } }: { setup:
           <Notice
             tone="warning"
             message={`${soloSubject} soloed, so the other tracks are left out.`}
-            action={{ label: 'Export all', onPress: () => editor.song.applyEdit(clearSolo) }}
+            action={{ label: 'Export all', onPress: editor.commands.clearSolo }}
           />
         )}
         {planningError !== undefined && <Notice tone="error" message={getUserMessage(planningError)} />}

@@ -9,14 +9,13 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStore } from '@/src/hooks/useStore';
-import { loadKitIntoProject } from '@/src/library/kits/manageKits';
 import type { Kit } from '@/src/model/kit';
 import type { Song } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
 
 /** Loads `kit`, and offers Undo for as long as the load is the project's latest edit. */
 export function LoadKitFooter({ kit }: { kit: Kit }) {
-  const { library, playHaptic } = useApplication();
+  const { playHaptic } = useApplication();
   const editor = useEditor();
   const getProjectPath = useProjectPath();
   const [loadedSong, setLoadedSong] = useState<Song>();
@@ -24,14 +23,14 @@ export function LoadKitFooter({ kit }: { kit: Kit }) {
 
   const loadKit = () =>
     runAction('Couldn’t load the kit', async () => {
-      await loadKitIntoProject(library, editor, kit);
+      await editor.commands.loadKit(editor.getSelectedTrack().kitId, kit);
       setLoadedSong(editor.song.getState());
       playHaptic('medium');
       showToast(`“${kit.name}” is on your pads`);
     });
 
   function undoLoad() {
-    editor.song.undoEdit();
+    editor.history.undoEdit();
     showToast('Your previous kit is back');
   }
 

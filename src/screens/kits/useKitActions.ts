@@ -29,7 +29,7 @@ function confirmDeletion(name: string, category: KitCategory): Promise<boolean> 
 
 export function useKitActions() {
   const { library, playHaptic } = useApplication();
-  const { song } = useEditor();
+  const { history } = useEditor();
   const showExportMenu = useKitExport();
 
   async function saveCopy(kit: Kit, name: string | null) {
@@ -44,7 +44,7 @@ export function useKitActions() {
   async function promptDeletion(kit: Kit, onDelete?: () => void) {
     if (!(await confirmDeletion(kit.name, CATEGORIES_BY_SOURCE[kit.source]))) return;
     onDelete?.();
-    await deleteKit(library, kit, song.listValues());
+    await deleteKit(library, kit, history.listValues());
   }
 
   function showKitMenu(kit: Kit, onDelete?: () => void) {

@@ -5,14 +5,12 @@ import { runTask } from '@/src/components/dialogs/runTask';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { addMidiTracks, getMidiTiming, type MidiImportReport } from '@/src/edits/midiTracks';
+import { getMidiTiming, type MidiImportReport } from '@/src/edits/midiTracks';
 import type { MidiSequence } from '@/src/formats/midi/readMidi';
 import { readMidiFile } from '@/src/library/projects/importMidi';
 import { withPickedFiles } from '@/src/library/samples/importAudio';
 import type { Project } from '@/src/model/project';
-import { patchState } from '@/src/utils/store';
 
-import { runSongEdit } from '../project/runSongEdit';
 import { showPanel } from '../project/showPanel';
 
 const REPORT_ROWS: [field: keyof MidiImportReport, title: string, subtitle?: string][] = [
@@ -54,14 +52,7 @@ export async function importMidi({ library, services }: Application, editor: Pro
   if (!sequence) return;
   const usesFileTiming = await requestTimingChoice(editor.song.getState().project, sequence);
   if (usesFileTiming === null) return;
-  let report!: MidiImportReport;
-  await runSongEdit(editor, 'Importing MIDI', async (song, task) => {
-    const result = await addMidiTracks(song, sequence, usesFileTiming, task);
-    report = result.report;
-    return result.song;
-  });
-  const { tracks } = editor.song.getState();
-  patchState(editor.selection, { trackId: tracks[tracks.length - report.trackCount].id });
+  const report = await runTask('Importing MIDI', (task) => editor.commands.importMidi(sequence, usesFileTiming, task));
   showPanel(
     'MIDI imported',
     <ListSection>

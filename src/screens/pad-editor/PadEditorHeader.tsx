@@ -16,16 +16,16 @@ import { useScreenHistory } from './useScreenHistory';
 /** The title and the controls that apply in every panel. */
 export function PadEditorHeader(editing: PadEditing) {
   const { pad, samples, commitChange } = editing;
-  const { song, transport, togglePlayback } = useEditor();
+  const { song, history, transport, togglePlayback } = useEditor();
   const getProjectPath = useProjectPath();
   const isPlaying = useStore(transport, (state) => state.isPlaying);
-  const { canUndo, canRedo } = useScreenHistory(song);
+  const { canUndo, canRedo } = useScreenHistory(song, history);
   return (
     <>
       <ScreenHeader
         title={`${getPadLabel(pad.index)} · ${getPadName(pad, samples)}`}
         subtitle="Pad Editor"
-        left={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={song.undoEdit} />}
+        left={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={history.undoEdit} />}
         right={
           <IconButton icon="check" label="Done" variant="accent" onPress={() => navigateBack(getProjectPath('pads'))} />
         }
@@ -38,7 +38,7 @@ export function PadEditorHeader(editing: PadEditing) {
         />
         <Pill icon="mute" label="Mute" isSelected={pad.muted} onPress={() => commitChange({ muted: !pad.muted })} />
         <View style={layout.fill} />
-        {canRedo && <Pill icon="redo" label="Redo" onPress={song.redoEdit} style={layout.shrink} />}
+        {canRedo && <Pill icon="redo" label="Redo" onPress={history.redoEdit} style={layout.shrink} />}
         <Pill icon="more" aria-label="Pad menu" onPress={() => showPadMenu(editing)} />
       </View>
     </>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { runAction } from '@/src/components/dialogs/dialogs';
-import { createPadEditSession, type PadEditSession } from '@/src/editor/padEditSession';
+import type { PadEditSession } from '@/src/editor/padEditSession';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
@@ -31,7 +31,7 @@ export function usePadEditing(): PadEditing {
   const samples = useSamples();
   const kit = useSelectedKit();
   const padIndex = useSelectedPadIndex();
-  const session = useMemo(() => createPadEditSession(editor, kit.id, padIndex), [editor, kit.id, padIndex]);
+  const session = useMemo(() => editor.createPadEditSession(kit.id, padIndex), [editor, kit.id, padIndex]);
   const pad = { ...kit.pads[padIndex], ...useStore(session.deferredChanges) };
   const isSilent = pad.muted || pad.layers.length === 0;
   const [layerIndex, selectLayer] = useState(0);

@@ -13,13 +13,13 @@ function describeTrack({ number, name, muted }: Track): string {
 }
 
 export function PadsHeader() {
-  const { song, selection, addAndSelectTrack } = useEditor();
+  const { song, selection, commands } = useEditor();
   const colors = useColors();
   const selectedTrack = useSelectedTrack();
 
   const showTrackPicker = () =>
     showActionMenu('Record onto', [
-      { label: 'Add track', icon: 'add', onSelect: addAndSelectTrack },
+      { label: 'Add track', icon: 'add', onSelect: commands.addTrack },
       ...song.getState().tracks.map((track) => ({
         label: describeTrack(track),
         swatchColor: getTrackColor(colors, track),

@@ -24,7 +24,7 @@ import { usePadSources } from './usePadSources';
 
 export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIndex: number; isMuteMode: boolean }) {
   const colors = useColors();
-  const { song, engine } = useEditor();
+  const { history, engine } = useEditor();
   const samples = useSamples();
   const { isLoading, error } = useStore(engine.loading);
   const { isKitEmpty, isLoadingStarterKit, importSounds, loadStarterKit } = usePadSources();
@@ -62,7 +62,7 @@ export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIn
         <AppText variant="footnote" color="secondaryText" numberOfLines={1} style={layout.fill}>
           {status}
         </AppText>
-        <UndoRedoButtons history={song} />
+        <UndoRedoButtons history={history} />
         <Pill icon="sliders" label="Edit" onPress={() => router.navigate(getProjectPath('pad'))} />
       </View>
       <View style={[layout.fill, layout.center]}>{renderBody()}</View>

@@ -5,19 +5,18 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { pickSample } from '@/src/components/samples/pickSample';
 import { useImportSounds } from '@/src/components/samples/useImportSounds';
-import { replaceKit, setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStarterKit } from '@/src/hooks/useStarterKit';
 import { importToPads } from '@/src/library/samples/importToPads';
-import { createSamplePad, getPadLabel } from '@/src/model/pad';
+import { getPadLabel } from '@/src/model/pad';
 import { patchState } from '@/src/utils/store';
 
 /** The ways to put sounds on the pads of the selected kit. */
 export function usePadSources() {
   const { library } = useApplication();
-  const { song, selection } = useEditor();
+  const { commands, selection } = useEditor();
   const kit = useSelectedKit();
   const getProjectPath = useProjectPath();
   const getStarterKit = useStarterKit();
@@ -28,23 +27,20 @@ export function usePadSources() {
   const importSounds = (padIndex: number) =>
     importPickedSounds(async (files, task) => {
       const result = await importToPads(library, kit, padIndex, files, task);
-      if (result.pads.length > 0) song.applyEdit((current) => setPads(current, kit.id, result.pads));
+      if (result.pads.length > 0) commands.replacePads(kit.id, result.pads);
       return result;
     });
 
   async function loadStarterKit() {
     if (isLoadingStarterKit) return;
     setIsLoadingStarterKit(true);
-    await runAction('Couldn’t load the starter kit', async () => {
-      const starterKit = await getStarterKit();
-      song.applyEdit((current) => replaceKit(current, kit.id, starterKit));
-    });
+    await runAction('Couldn’t load the starter kit', async () => commands.loadKit(kit.id, await getStarterKit()));
     setIsLoadingStarterKit(false);
   }
 
   async function chooseFromLibrary(padIndex: number) {
     const sample = await pickSample(`Choose a sound for ${getPadLabel(padIndex)}`);
-    if (sample) song.applyEdit((current) => setPads(current, kit.id, [createSamplePad(padIndex, sample)]));
+    if (sample) commands.assignSample(kit.id, padIndex, sample);
   }
 
   /** Selecting the pad makes it the default of "Assign to pad" after the recording. */

@@ -1,7 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
-import { updatePad } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
@@ -16,7 +15,7 @@ const LONG_PRESS_DELAY_MS = 600;
 /** Returns the touch-down handler of the pad grid. */
 export function usePadTouch(isMuteMode: boolean) {
   const { settings, playHaptic } = useApplication();
-  const { song, selection, transport, triggerPad } = useEditor();
+  const { commands, selection, transport, triggerPad } = useEditor();
   const kit = useSelectedKit();
   const getProjectPath = useProjectPath();
   const { showSourceMenu } = usePadSources();
@@ -32,8 +31,7 @@ export function usePadTouch(isMuteMode: boolean) {
       : triggerPad(padIndex, settings.getState().isFullLevel ? MAX_VELOCITY : velocity);
     playHaptic('light');
     patchState(selection, { padIndex });
-    if (isMuteMode && !isEmpty)
-      song.applyEdit((current) => updatePad(current, kit.id, padIndex, { muted: !pad.muted }));
+    if (isMuteMode && !isEmpty) commands.setPadMuted(kit.id, padIndex, !pad.muted);
 
     let hasOpenedEditor = false;
     function handleLongPress() {

@@ -4,7 +4,6 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName } from '@/src/components/dialogs/prompts';
 import { IconButton } from '@/src/components/IconButton';
 import { ScreenHeader } from '@/src/components/Screen';
-import { updateProject } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useProject } from '@/src/hooks/useEditor';
 
@@ -24,15 +23,15 @@ export function ProjectHeader({ subtitle, onTitlePress }: { subtitle: string; on
 
   async function renameProject() {
     const name = await promptName('Rename project', project.name);
-    if (name !== null) editor.song.applyEdit((current) => updateProject(current, { name }));
+    if (name !== null) editor.commands.renameProject(name);
   }
 
   const showProjectMenu = () =>
     showActionMenu(project.name, [
       { label: 'Length and time signature', icon: 'clock', onSelect: () => showSongSettings(editor) },
       { label: 'Recording options', icon: 'metronome', onSelect: () => showRecordingOptions(editor) },
-      { label: 'Add track', icon: 'add', onSelect: editor.addAndSelectTrack },
-      { label: 'Edit track', icon: 'sliders', onSelect: () => showTrackMenu(editor, application.library) },
+      { label: 'Add track', icon: 'add', onSelect: editor.commands.addTrack },
+      { label: 'Edit track', icon: 'sliders', onSelect: () => showTrackMenu(editor) },
       { label: 'Import MIDI', icon: 'import', onSelect: () => importMidi(application, editor) },
       { label: 'Export MIDI', icon: 'midi', onSelect: () => exportMidi(application.services, editor) },
       { label: 'Rename project', icon: 'edit', onSelect: renameProject },

@@ -11,7 +11,7 @@ export const formatGrid = (grid: QuantizeGrid) => (grid === 'off' ? 'Off' : grid
 const QUANTIZE_OPTIONS = QUANTIZE_GRIDS.map((value) => ({ value, label: formatGrid(value) }));
 
 export function LengthRow({ editor }: { editor: ProjectEditor }) {
-  const [project, changeProject] = useProjectSettings(editor);
+  const project = useProjectSettings(editor);
   return (
     <ListRow title="Length in bars">
       <NumberField
@@ -20,22 +20,22 @@ export function LengthRow({ editor }: { editor: ProjectEditor }) {
         min={1}
         max={MAX_BAR_COUNT}
         step={1}
-        onChange={(lengthBars) => changeProject({ lengthBars }, 'length')}
-        onChangeEnd={editor.song.endMerge}
+        onChange={(value) => editor.setParameter({ scope: 'project', name: 'lengthBars' }, value)}
+        onChangeEnd={editor.endGesture}
       />
     </ListRow>
   );
 }
 
 export function QuantizeGridRow({ editor, label }: { editor: ProjectEditor; label: string }) {
-  const [project, changeProject] = useProjectSettings(editor);
+  const project = useProjectSettings(editor);
   return (
     <OptionRow
       label={label}
       isStretched
       options={QUANTIZE_OPTIONS}
       value={project.quantize}
-      onChange={(quantize) => changeProject({ quantize })}
+      onChange={editor.commands.setQuantizeGrid}
     />
   );
 }

@@ -25,7 +25,7 @@ export function describeNotesPastEnd(noteCount: number): string {
 }
 
 function SongSettings({ editor }: { editor: ProjectEditor }) {
-  const [project, changeProject] = useProjectSettings(editor);
+  const project = useProjectSettings(editor);
   const silentCount = useStore(editor.song, countNotesPastEnd);
   const { timeSignature } = project;
   const status = silentCount > 0 ? describeNotesPastEnd(silentCount) : 'Shortening the song deletes no notes.';
@@ -39,8 +39,8 @@ function SongSettings({ editor }: { editor: ProjectEditor }) {
           min={1}
           max={MAX_BEATS_PER_BAR}
           step={1}
-          onChange={(num) => changeProject({ timeSignature: { ...timeSignature, num } }, 'beats')}
-          onChangeEnd={editor.song.endMerge}
+          onChange={(value) => editor.setParameter({ scope: 'timeSignature', name: 'num' }, value)}
+          onChangeEnd={editor.endGesture}
         />
       </ListRow>
       <OptionRow
@@ -48,7 +48,7 @@ function SongSettings({ editor }: { editor: ProjectEditor }) {
         isStretched
         options={BEAT_UNIT_OPTIONS}
         value={timeSignature.den}
-        onChange={(den) => changeProject({ timeSignature: { ...timeSignature, den } })}
+        onChange={(den) => editor.commands.setTimeSignature({ ...timeSignature, den })}
       />
     </ListSection>
   );

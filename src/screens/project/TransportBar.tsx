@@ -7,7 +7,6 @@ import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { NumberField } from '@/src/components/NumberField';
 import { Touchable } from '@/src/components/Touchable';
-import { updateProject } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
@@ -21,14 +20,13 @@ import { useTransportKey } from './useTransportKey';
 export function TransportBar() {
   const styles = useStyles();
   const { playHaptic } = useApplication();
-  const { song, transport, startPlayback } = useEditor();
+  const { song, transport, startPlayback, setParameter, endGesture } = useEditor();
   const bpm = useStore(song, (state) => state.project.bpm);
   const { isPlaying, recordMode } = useStore(transport);
   const [countTap] = useState(createTapTempoCounter);
   useTransportKey();
 
-  const setBpm = (value: number | null) =>
-    value && song.applyEdit((current) => updateProject(current, { bpm: value }), 'bpm');
+  const setBpm = (value: number | null) => value && setParameter({ scope: 'project', name: 'bpm' }, value);
 
   function toggleRecording(mode: RecordMode, isActive: boolean) {
     playHaptic('medium');
@@ -47,7 +45,7 @@ export function TransportBar() {
         step={0.1}
         formatValue={(value) => value.toFixed(1)}
         onChange={setBpm}
-        onChangeEnd={song.endMerge}
+        onChangeEnd={endGesture}
       >
         <View style={[styles.button, styles.filled, styles.bpm]}>
           <AppText variant="captionStrong" maxFontSizeMultiplier={1}>

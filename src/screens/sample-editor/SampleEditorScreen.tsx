@@ -57,8 +57,8 @@ function SampleEditor({ audio, onBack }: SampleContentProps) {
         minLength={1}
         color={getAudioColor(colors, sample.name)}
         playheadFrame={playheadFrame}
-        onChange={(nextRange) => history.applyEdit((current) => ({ ...current, selection: nextRange }), 'selection')}
-        onChangeEnd={history.endMerge}
+        onChange={(nextRange) => history.applyGestureEdit((current) => ({ ...current, selection: nextRange }))}
+        onChangeEnd={history.endGesture}
         onTap={playFrom}
         style={layout.fill}
       />

@@ -65,8 +65,8 @@ export function TrimPanel({ history, draft }: ToolPanelProps) {
         label="Selection"
         range={draft.selection}
         frameCount={frameCount}
-        onChange={(selection) => history.applyEdit((current) => ({ ...current, selection }), 'selection')}
-        onChangeEnd={history.endMerge}
+        onChange={(selection) => history.applyGestureEdit((current) => ({ ...current, selection }))}
+        onChangeEnd={history.endGesture}
       />
       <Button
         label="Trim to selection"
@@ -112,8 +112,8 @@ export function GainPanel({ audio, history, draft }: ToolPanelProps) {
         max={MAX_GAIN_DECIBELS}
         step={0.5}
         formatValue={(decibels) => formatGain(convertDecibelsToGain(decibels))}
-        onChange={(gainDecibels) => history.applyEdit((current) => ({ ...current, gainDecibels }), 'gain')}
-        onChangeEnd={history.endMerge}
+        onChange={(gainDecibels) => history.applyGestureEdit((current) => ({ ...current, gainDecibels }))}
+        onChangeEnd={history.endGesture}
       />
     </>
   );

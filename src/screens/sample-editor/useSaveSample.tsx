@@ -8,8 +8,6 @@ import { runTask } from '@/src/components/dialogs/runTask';
 import { useAssignToPad } from '@/src/components/pads/useAssignToPad';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import { createIdentityEdit, isSameEdit, type SampleEdit } from '@/src/dsp/sampleEdit';
-import { replaceLayerSample } from '@/src/edits/padEdits';
-import { setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
@@ -37,7 +35,7 @@ function requestNextStep(sample: Sample, assignLabel: string) {
  */
 export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => void) {
   const { samples } = useApplication().library;
-  const { song } = useEditor();
+  const { commands } = useEditor();
   const getProjectPath = useProjectPath();
   const assignToPad = useAssignToPad();
   const kit = useSelectedKit();
@@ -62,9 +60,7 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
   }
 
   function assignToLayer(sample: Sample): void {
-    song.applyEdit((current) =>
-      setPads(current, kit.id, [replaceLayerSample(pad, layerIndex, sample.id, samples.getState().items)]),
-    );
+    commands.replaceLayerSample(kit.id, pad.index, layerIndex, sample.id);
     onDone();
   }
 

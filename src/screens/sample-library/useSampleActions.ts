@@ -13,7 +13,7 @@ import type { Sample } from '@/src/model/sample';
 /** Returns a function that lists what can be done with a sample. Each action shows its own errors. */
 export function useSampleActions(): (sample: Sample) => MenuItem[] {
   const { library } = useApplication();
-  const { song, autosave } = useEditor();
+  const { song, history, autosave } = useEditor();
   const getProjectPath = useProjectPath();
   const assignToPad = useAssignToPad();
 
@@ -24,7 +24,7 @@ export function useSampleActions(): (sample: Sample) => MenuItem[] {
 
   async function deleteSample(sample: Sample) {
     await autosave.flushChanges();
-    await assertSampleUnused(library, song, sample);
+    await assertSampleUnused(library, sample, song.getState(), history.listValues());
     const isConfirmed = await requestConfirmation({
       title: `Delete “${sample.name}”?`,
       message: 'No project or kit uses this sound. Deleting it can’t be undone.',

@@ -5,13 +5,13 @@ import { AppText } from '@/src/components/AppText';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
+import { runTask } from '@/src/components/dialogs/runTask';
 import { SectionLabel } from '@/src/components/ListSection';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import {
-  arrangeLoop,
   countArrangementBars,
   planArrangement,
   suggestVerseCount,
@@ -23,7 +23,6 @@ import { getTrackNotes, type Song } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 
-import { runSongEdit } from '../project/runSongEdit';
 import { describeSongLength } from '../project/SongSettingsDialog';
 
 const VERSE_OPTIONS = VERSE_COUNTS.map((value) => ({ value, label: String(value) }));
@@ -103,7 +102,7 @@ export async function showArrangeDialog(editor: ProjectEditor): Promise<void> {
   if (!arrangement) return;
   await runAction('Couldn’t arrange the song', async () => {
     const { parts, introTrackIds } = arrangement;
-    await runSongEdit(editor, 'Arranging', (song, task) => arrangeLoop(song, parts, introTrackIds, task));
+    await runTask('Arranging', (task) => editor.commands.arrangeLoop(parts, introTrackIds, task));
     showToast('Tap a section to loop it. Hold it to edit.');
   });
 }

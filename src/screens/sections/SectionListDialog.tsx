@@ -1,14 +1,14 @@
 import { runAction } from '@/src/components/dialogs/dialogs';
+import { runTask } from '@/src/components/dialogs/runTask';
 import { Icon } from '@/src/components/Icon';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { appendSection, listRegions } from '@/src/edits/sectionEdits';
+import { listRegions } from '@/src/edits/sectionEdits';
 import { useStore } from '@/src/hooks/useStore';
 import { formatBars } from '@/src/sequencing/ticks';
 
-import { runSongEdit } from '../project/runSongEdit';
 import { showPanel } from '../project/showPanel';
 import { describeSongLength } from '../project/SongSettingsDialog';
 import { duplicateSection, showSectionMenu } from './sectionMenu';
@@ -39,7 +39,7 @@ function SectionList({ editor }: { editor: ProjectEditor }) {
         title="Add empty section"
         titleColor="accent"
         onPress={() =>
-          runAction('Couldn’t add a section', () => runSongEdit(editor, 'Adding a section', appendSection))
+          runAction('Couldn’t add a section', () => runTask('Adding a section', editor.commands.appendSection))
         }
       />
     </ListSection>

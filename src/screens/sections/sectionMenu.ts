@@ -1,26 +1,15 @@
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
+import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { removeNotesInRange } from '@/src/edits/notes';
-import {
-  deleteRegion,
-  doubleRegion,
-  duplicateRegion,
-  listRegions,
-  saveRegion,
-  splitRegion,
-  swapRegions,
-  type Region,
-} from '@/src/edits/sectionEdits';
+import { listRegions, type Region } from '@/src/edits/sectionEdits';
 import { getTrackNotes } from '@/src/model/song';
 import { getNotesInRange } from '@/src/sequencing/notes';
 import { countBars, formatBars, getTickRange } from '@/src/sequencing/ticks';
 
-import { runSongEdit } from '../project/runSongEdit';
-
-export function duplicateSection(editor: ProjectEditor, region: Region): Promise<void> {
-  return runSongEdit(editor, 'Duplicating', (song, task) => duplicateRegion(song, region, task));
+export function duplicateSection({ commands }: ProjectEditor, region: Region): Promise<void> {
+  return runTask('Duplicating', (task) => commands.duplicateRegion(region, task));
 }
 
 /** Loops the section of `region`, or stops looping it. */
@@ -31,7 +20,7 @@ export function toggleSectionLoop({ song, transport }: ProjectEditor, region: Re
 }
 
 export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<void> {
-  const { applyEdit } = editor.song;
+  const { commands } = editor;
   const currentSong = editor.song.getState();
   const { project } = currentSong;
   const regions = listRegions(project);
@@ -44,12 +33,12 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
   );
 
   const swapSections = (first: Region, second: Region) =>
-    runSongEdit(editor, 'Moving', (song, task) => swapRegions(song, first, second, task));
+    runTask('Moving', (task) => commands.swapRegions(first, second, task));
 
   async function renameSection() {
     const name = await promptName('Section name', section?.name ?? '');
     // The section's own bars are kept, including any past the end of the song.
-    if (name !== null) applyEdit((song) => saveRegion(song, { ...region, ...section, name }));
+    if (name !== null) commands.saveRegion({ ...region, ...section, name });
   }
 
   async function splitSection() {
@@ -61,7 +50,7 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
       max: region.toBar,
       step: 1,
     });
-    if (bar !== null) applyEdit((song) => splitRegion(song, region, bar));
+    if (bar !== null) commands.splitRegion(region, bar);
   }
 
   const showClearMenu = () =>
@@ -70,7 +59,7 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
       playingTracks.map(({ id, name }) => ({
         label: name,
         onSelect() {
-          applyEdit((song) => removeNotesInRange(song, id, range));
+          commands.clearNotesInRange(id, range);
           showToast(`Cleared ${name} in ${region.name}`);
         },
       })),
@@ -87,7 +76,7 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
     {
       label: 'Double its length',
       icon: 'follow',
-      onSelect: () => runSongEdit(editor, 'Doubling', (song, task) => doubleRegion(song, region, task)),
+      onSelect: () => runTask('Doubling', (task) => commands.doubleRegion(region, task)),
     },
     countBars(region) > 1 && { label: 'Split', icon: 'cut', onSelect: splitSection },
     previousRegion !== undefined && {
@@ -106,7 +95,7 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
       icon: 'delete',
       isDestructive: true,
       async onSelect() {
-        await runSongEdit(editor, 'Deleting', (song, task) => deleteRegion(song, region, task));
+        await runTask('Deleting', (task) => commands.deleteRegion(region, task));
         showToast('Section deleted. Undo brings it back.');
       },
     },

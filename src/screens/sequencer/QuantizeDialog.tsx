@@ -6,10 +6,9 @@ import { Dialog } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { Slider } from '@/src/components/Slider';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { upsertNotes } from '@/src/edits/noteEdits';
-import { getMeanGridDistance, quantizeNotes, unquantizeNotes } from '@/src/edits/quantize';
+import { getMeanGridDistance } from '@/src/edits/quantize';
 import { useStore } from '@/src/hooks/useStore';
-import type { NoteEvent, Project } from '@/src/model/project';
+import type { Project } from '@/src/model/project';
 import { layout } from '@/src/theme/layout';
 import { formatCount, formatPercent } from '@/src/utils/text';
 
@@ -27,14 +26,12 @@ function describeDistance(project: Project, noteCount: number, distanceTicks: nu
 
 /** Acts on the selected notes, or on the whole track. It stays open, because a partial quantize is often repeated. */
 function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose(): void }) {
-  const [project] = useProjectSettings(editor);
+  const project = useProjectSettings(editor);
   const strength = useStore(getGridStore(editor), (state) => state.quantizeStrength);
   const { notes: trackNotes, selectedNotes } = useGridNotes(editor);
   const notes = selectedNotes.length > 0 ? selectedNotes : trackNotes;
   const track = editor.getSelectedTrack();
   const distanceTicks = getMeanGridDistance(project, notes);
-  const saveNotes = (changedNotes: NoteEvent[]) =>
-    editor.song.applyEdit((song) => upsertNotes(song, track.id, changedNotes));
   return (
     <Dialog
       title="Quantize"
@@ -60,13 +57,13 @@ function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose():
             label="Unquantize"
             variant="secondary"
             disabled={notes.every((note) => note.tick === note.origTick)}
-            onPress={() => saveNotes(unquantizeNotes(notes))}
+            onPress={() => editor.commands.unquantizeNotes(track.id, notes)}
             style={layout.fill}
           />
           <Button
             label="Quantize"
             disabled={distanceTicks * strength === 0}
-            onPress={() => saveNotes(quantizeNotes(project, notes, strength))}
+            onPress={() => editor.commands.quantizeNotes(track.id, notes, strength)}
             style={layout.fill}
           />
         </View>

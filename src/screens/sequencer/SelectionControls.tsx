@@ -2,7 +2,7 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptNumber } from '@/src/components/dialogs/prompts';
 import { Pill } from '@/src/components/Pill';
 import { showToast } from '@/src/components/Toast';
-import { getRepeatTick, pasteNotes, removeNotes, upsertNotes } from '@/src/edits/noteEdits';
+import { getRepeatTick } from '@/src/edits/noteEdits';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_VELOCITY } from '@/src/model/limits';
@@ -20,13 +20,13 @@ import { useGridNotes } from './useGridNotes';
 /** The pills of the Select tool. */
 export function SelectionControls() {
   const editor = useEditor();
-  const { song } = editor;
+  const { song, commands } = editor;
   const gridStore = getGridStore(editor);
   const clipboard = useStore(gridStore, (state) => state.clipboard);
   const { notes, selectedNotes } = useGridNotes(editor);
   const isEmpty = selectedNotes.length === 0;
   const getTrackId = () => editor.getSelectedTrack().id;
-  const deleteSelection = () => song.applyEdit((current) => removeNotes(current, getTrackId(), selectedNotes));
+  const deleteSelection = () => commands.deleteNotes(getTrackId(), selectedNotes);
 
   function copySelection() {
     updateGrid(editor, { clipboard: selectedNotes, pasteTick: null });
@@ -34,9 +34,7 @@ export function SelectionControls() {
   }
 
   function insertCopies(sourceNotes: readonly NoteEvent[], stepTick: number) {
-    const result = pasteNotes(song.getState(), getTrackId(), sourceNotes, stepTick);
-    song.applyEdit(() => result.song);
-    selectNotes(editor, result.copies);
+    selectNotes(editor, commands.pasteNotes(getTrackId(), sourceNotes, stepTick));
     updateGrid(editor, { pasteTick: null, requestedTick: stepTick });
   }
 
@@ -48,14 +46,7 @@ export function SelectionControls() {
   async function editVelocity() {
     const value = selectedNotes[0].velocity;
     const velocity = await promptNumber({ title: 'Velocity', value, min: 1, max: MAX_VELOCITY, step: 1 });
-    if (velocity === null) return;
-    song.applyEdit((current) =>
-      upsertNotes(
-        current,
-        getTrackId(),
-        selectedNotes.map((note) => ({ ...note, velocity })),
-      ),
-    );
+    if (velocity !== null) commands.setVelocity(getTrackId(), selectedNotes, velocity);
   }
 
   function showSelectionMenu() {

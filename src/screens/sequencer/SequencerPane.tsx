@@ -4,7 +4,7 @@ import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { Notice } from '@/src/components/Notice';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
-import { countNotesPastEnd, extendSongToLastNote } from '@/src/edits/noteEdits';
+import { countNotesPastEnd } from '@/src/edits/noteEdits';
 import { useEditor, useSelectedTrack } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStore } from '@/src/hooks/useStore';
@@ -27,12 +27,12 @@ import { TimingControls } from './TimingControls';
 const EDITOR_HEIGHT = 410;
 
 function SequencerNotice() {
-  const { song } = useEditor();
+  const { song, commands } = useEditor();
   const { isKitEmpty, loadStarterKit } = usePadSources();
   const silentCount = useStore(song, countNotesPastEnd);
   const canExtend = useStore(song, ({ project }) => project.lengthBars < MAX_BAR_COUNT);
   if (silentCount > 0) {
-    const action = { label: 'Extend song', onPress: () => song.applyEdit(extendSongToLastNote) };
+    const action = { label: 'Extend song', onPress: commands.extendSongToLastNote };
     return (
       <Notice tone="warning" message={describeNotesPastEnd(silentCount)} action={canExtend ? action : undefined} />
     );
@@ -59,7 +59,7 @@ export function SequencerPane() {
         <View style={[layout.fill, styles.toolbar]}>
           {isSelecting && hasGrid ? <SelectionControls /> : <TimingControls />}
         </View>
-        <UndoRedoButtons history={editor.song} />
+        <UndoRedoButtons history={editor.history} />
       </View>
       {hasGrid ? (
         <>

@@ -6,7 +6,7 @@ import { ListSection } from '@/src/components/ListSection';
 import { NumberField } from '@/src/components/NumberField';
 import { Pill } from '@/src/components/Pill';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { getStepNotes, setSteps } from '@/src/edits/noteEdits';
+import { getStepNotes } from '@/src/edits/noteEdits';
 import { getPadTitle } from '@/src/edits/trackEdits';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
@@ -55,9 +55,7 @@ function StepButtons({ editor, barStore }: { editor: ProjectEditor; barStore: St
                 label={String(index + 1)}
                 aria-label={`Step ${index + 1}`}
                 isSelected={isOn}
-                onPress={() =>
-                  editor.song.applyEdit((current) => setSteps(current, track.id, padIndex, [startTick], !isOn))
-                }
+                onPress={() => editor.commands.setSteps(track.id, padIndex, [startTick], !isOn)}
                 style={styles.step}
               />
             );

@@ -20,7 +20,7 @@ const formatSwing = (swing: number) => `${Math.round(swing)}%`;
 const SWING_PRESETS = [50, 54, 58, 62, 66, 71].map((value) => ({ value, label: String(value) }));
 
 function SwingSettings({ editor }: { editor: ProjectEditor }) {
-  const [project, changeProject] = useProjectSettings(editor);
+  const project = useProjectSettings(editor);
   return (
     <ListSection
       footer={`Delays every second ${project.swingGrid} step on all tracks. 50% is straight and 66% is a triplet feel.`}
@@ -33,15 +33,15 @@ function SwingSettings({ editor }: { editor: ProjectEditor }) {
           max={MAX_SWING}
           step={1}
           formatValue={formatSwing}
-          onChange={(swing) => changeProject({ swing }, 'swing')}
-          onChangeEnd={editor.song.endMerge}
+          onChange={(swing) => editor.setParameter({ scope: 'project', name: 'swing' }, swing)}
+          onChangeEnd={editor.endGesture}
         />
         <OptionGroup
           label="Swing presets"
           isStretched
           options={SWING_PRESETS}
           value={project.swing}
-          onChange={(swing) => changeProject({ swing })}
+          onChange={editor.commands.setSwing}
         />
       </View>
     </ListSection>
@@ -51,14 +51,14 @@ function SwingSettings({ editor }: { editor: ProjectEditor }) {
 /** The grid, swing and quantize pills. */
 export function TimingControls() {
   const editor = useEditor();
-  const [project, changeProject] = useProjectSettings(editor);
+  const project = useProjectSettings(editor);
   const showGridMenu = () =>
     showActionMenu(
       'Grid',
       QUANTIZE_GRIDS.map((quantize) => ({
         label: formatGrid(quantize),
         isChecked: quantize === project.quantize,
-        onSelect: () => changeProject({ quantize }),
+        onSelect: () => editor.commands.setQuantizeGrid(quantize),
       })),
     );
   return (

@@ -1,19 +1,11 @@
-import { createStepNote, getStepNotes, removeNotes, setSteps, upsertNotes } from '@/src/edits/noteEdits';
+import { createStepNote, getStepNotes } from '@/src/edits/noteEdits';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import { getStep } from '@/src/sequencing/gridSteps';
 import { clamp } from '@/src/utils/math';
 
 import { VELOCITY_LANE_HEIGHT, type Point } from './gridGeometry';
 import { getGridStore, getSelectedNotes, NO_SELECTION, selectNotes, updateGrid } from './gridState';
-import {
-  auditionPad,
-  editTrack,
-  findNotes,
-  getPadIndex,
-  listCrossedSteps,
-  type GridDrag,
-  type GridView,
-} from './gridTouches';
+import { auditionPad, findNotes, getPadIndex, listCrossedSteps, type GridDrag, type GridView } from './gridTouches';
 import { startSelectionDrag } from './selectionDrags';
 
 /** The height of the bar of a note with full velocity. */
@@ -40,8 +32,11 @@ function startPaintDrag(view: GridView, start: Point): GridDrag {
   if (isOn) auditionPad(editor, padIndex);
   return {
     updateDrag: (point) =>
-      editTrack(editor, (song, trackId) =>
-        setSteps(song, trackId, padIndex, listCrossedSteps(geometry, start, point), isOn),
+      editor.commands.paintSteps(
+        editor.getSelectedTrack().id,
+        padIndex,
+        listCrossedSteps(geometry, start, point),
+        isOn,
       ),
   };
 }
@@ -65,13 +60,7 @@ function startVelocityDrag({ editor }: GridView, start: Point): GridDrag {
         return padNotes.length > 0 ? padNotes : stepNotes;
       });
       previousPoint = point;
-      editTrack(editor, (song, trackId) =>
-        upsertNotes(
-          song,
-          trackId,
-          notes.map((note) => ({ ...note, velocity })),
-        ),
-      );
+      editor.commands.dragVelocity(editor.getSelectedTrack().id, notes, velocity);
       updateGrid(editor, { draggedVelocity: velocity });
     },
     finishDrag: () => updateGrid(editor, { draggedVelocity: null }),
@@ -90,12 +79,12 @@ function toggleNote(view: GridView, point: Point): void {
   const { editor, geometry } = view;
   const { project } = geometry;
   const touchedNotes = findNotes(view, point);
-  if (touchedNotes.length > 0) return editTrack(editor, (song, trackId) => removeNotes(song, trackId, touchedNotes));
+  if (touchedNotes.length > 0) return editor.commands.deleteNotes(editor.getSelectedTrack().id, touchedNotes);
   const position = geometry.getPosition(point);
   const tick = project.quantize === 'off' ? Math.floor(position.tick) : getStep(project, position.tick).startTick;
   const note = createStepNote(project, editor.getSelectedTrack().id, getPadIndex(geometry, position), tick);
   auditionPad(editor, note.padIndex, note.velocity);
-  editTrack(editor, (song, trackId) => upsertNotes(song, trackId, [note]));
+  editor.commands.addNote(note);
 }
 
 function toggleSelection(view: GridView, point: Point, stepTick: number): void {

@@ -2,7 +2,6 @@ import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { getStepNotes } from '@/src/edits/noteEdits';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import type { NoteEvent } from '@/src/model/project';
-import type { Song } from '@/src/model/song';
 import { getStep, listSteps } from '@/src/sequencing/gridSteps';
 import { patchState } from '@/src/utils/store';
 
@@ -24,14 +23,6 @@ export interface GridDrag {
   scrolling?: 'momentum' | 'edge';
   updateDrag(point: Point, view: GridView): void;
   finishDrag?(): void;
-}
-
-/** Edits the selected track. All edits of one touch are one undo step. */
-export function editTrack(
-  { song, getSelectedTrack }: ProjectEditor,
-  edit: (song: Song, trackId: string) => Song,
-): void {
-  song.applyEdit((current) => edit(current, getSelectedTrack().id), 'grid-touch');
 }
 
 export function getPadIndex({ rowPads }: GridGeometry, { row }: GridPosition): number {

@@ -1,11 +1,11 @@
-import { getMoveDelta, moveNote, overwriteNotes, resizeNotes, upsertNotes } from '@/src/edits/noteEdits';
+import { getMoveDelta, moveNote, resizeNotes } from '@/src/edits/noteEdits';
 import type { NoteEvent } from '@/src/model/project';
 import { findFirstNoteIndex } from '@/src/sequencing/notes';
 import { clamp } from '@/src/utils/math';
 
 import type { Point } from './gridGeometry';
 import { getGridNotes, getSelectedNotes, selectNotes, updateGrid, type GridPosition } from './gridState';
-import { editTrack, findNotes, getPadIndex, type GridDrag, type GridView } from './gridTouches';
+import { findNotes, getPadIndex, type GridDrag, type GridView } from './gridTouches';
 
 /** The touch area of a resize handle, from the end of its note. */
 const HANDLE_INNER_WIDTH = 8;
@@ -27,10 +27,10 @@ function startTransformDrag(
       const nextNotes = transformNotes(geometry.getPosition(point));
       if (nextNotes.every((note, index) => hasSameShape(note, currentNotes[index]))) return;
       currentNotes = nextNotes;
-      editTrack(editor, (song, trackId) => upsertNotes(song, trackId, nextNotes));
+      editor.commands.dragNotes(editor.getSelectedTrack().id, nextNotes);
     },
     finishDrag() {
-      if (currentNotes !== notes) editTrack(editor, (song, trackId) => overwriteNotes(song, trackId, currentNotes));
+      if (currentNotes !== notes) editor.commands.dropNotes(editor.getSelectedTrack().id, currentNotes);
     },
   };
 }

@@ -52,7 +52,7 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
 
   // A second finger can select another track during a drag, whose notes must not be written to that track.
   useLayoutEffect(() => {
-    if (touch.current?.drag) editor.song.endMerge();
+    if (touch.current?.drag) editor.endGesture();
     touch.current = null;
     updateGrid(editor, { selectionBox: null, draggedVelocity: null });
   }, [editor, trackId]);
@@ -71,7 +71,7 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     if (phase === 'tap') {
       playHaptic('light');
       handleGridTap(view, start);
-      editor.song.endMerge();
+      editor.endGesture();
     } else if (phase === 'move') {
       const activeDrag = drag ?? startGridDrag(view, start);
       touch.current = { ...touch.current, point, drag: activeDrag };
@@ -79,7 +79,7 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
       activeDrag.updateDrag(point, view);
     } else if (phase === 'release') {
       drag?.finishDrag?.();
-      editor.song.endMerge();
+      editor.endGesture();
       setAnimation(drag?.scrolling === 'momentum' ? getMomentumTarget(initialGeometry, state, event) : null);
     } else if (phase === 'pinch') {
       const zoom = clamp(initialZoom * (event.scale ?? 1), MIN_ZOOM, MAX_ZOOM);

@@ -18,7 +18,7 @@ const MODE_OPTIONS = [
 
 export function SliceControls({ slicing }: { slicing: Slicing }) {
   const { mode, history } = slicing;
-  const sliderProps = { step: 1, formatValue: String, onChangeEnd: history.endMerge };
+  const sliderProps = { step: 1, formatValue: String, onChangeEnd: history.endGesture };
   return (
     <View>
       <OptionGroup label="Slice by" options={MODE_OPTIONS} value={mode} onChange={slicing.setMode} isStretched />

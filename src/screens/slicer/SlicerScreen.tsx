@@ -79,7 +79,7 @@ function Slicer({ audio, onBack }: SampleContentProps) {
         markers={createMarkers(slices)}
         playheadFrame={playheadFrame}
         onMarkerChange={slicing.moveSliceStart}
-        onChangeEnd={slicing.history.endMerge}
+        onChangeEnd={slicing.history.endGesture}
         onTap={playSliceAt}
         style={styles.waveform}
       />

@@ -8,7 +8,6 @@ import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { showToast } from '@/src/components/Toast';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import type { FrameRange } from '@/src/dsp/sampleEdit';
-import { setPads } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
@@ -35,7 +34,7 @@ async function confirmReplacement(targetPads: readonly Pad[]): Promise<boolean> 
  */
 export function useApplySlices(sample: Sample, slices: readonly FrameRange[], hasManualEdits: boolean) {
   const { library } = useApplication();
-  const { song, selection } = useEditor();
+  const { commands, selection } = useEditor();
   const kit = useSelectedKit();
   const padsPath = useProjectPath()('pads');
   const [chosenPadIndex, setChosenPadIndex] = useState<number | null>(null);
@@ -72,7 +71,7 @@ export function useApplySlices(sample: Sample, slices: readonly FrameRange[], ha
       const pads = await runTask('Slicing', (task) =>
         createSlicePads(library, { sample, slices, kit, startPadIndex }, task),
       );
-      song.applyEdit((current) => setPads(current, kit.id, pads));
+      commands.replacePads(kit.id, pads);
       patchState(selection, { padIndex: startPadIndex });
       if (pads[0].muteGroup === 0) showToast('Every mute group is in use, so these slices don’t cut each other off.');
       setIsApplied(true);

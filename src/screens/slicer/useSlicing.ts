@@ -49,32 +49,26 @@ export function useSlicing(sample: Sample) {
   const transients = useRef<Transient[] | null>(null);
   const isDetecting = useRef(false);
 
-  const changeState = (changes: Partial<SlicingState>, mergeKey?: string) =>
-    history.applyEdit((current) => ({ ...current, ...changes }), mergeKey);
+  const changeState = (changes: Partial<SlicingState>) =>
+    history.applyGestureEdit((current) => ({ ...current, ...changes }));
 
   function setEqualCount(equalCount: number) {
-    changeState(
-      {
-        mode: 'equal',
-        equalCount,
-        cuts: createEqualCuts(sample.frames, equalCount),
-        hasOmittedHits: false,
-        hasManualEdits: false,
-      },
-      'equalCount',
-    );
+    changeState({
+      mode: 'equal',
+      equalCount,
+      cuts: createEqualCuts(sample.frames, equalCount),
+      hasOmittedHits: false,
+      hasManualEdits: false,
+    });
   }
 
   function setSensitivity(sensitivity: number) {
-    changeState(
-      {
-        mode: 'transients',
-        sensitivity,
-        hasManualEdits: false,
-        ...selectTransientCuts(transients.current ?? [], sensitivity, PAD_COUNT - 1),
-      },
-      'sensitivity',
-    );
+    changeState({
+      mode: 'transients',
+      sensitivity,
+      hasManualEdits: false,
+      ...selectTransientCuts(transients.current ?? [], sensitivity, PAD_COUNT - 1),
+    });
   }
 
   async function setMode(mode: SlicingState['mode']) {
@@ -92,19 +86,16 @@ export function useSlicing(sample: Sample) {
         });
         setSensitivity(state.sensitivity);
       }
-      history.endMerge();
+      history.endGesture();
     });
     isDetecting.current = false;
   }
 
-  const editCuts = (nextCuts: readonly number[], mergeKey?: string) =>
-    changeState({ cuts: nextCuts, hasManualEdits: true }, mergeKey);
+  const editCuts = (nextCuts: readonly number[]) =>
+    history.applyEdit((current) => ({ ...current, cuts: nextCuts, hasManualEdits: true }));
 
   function moveSliceStart(sliceIndex: number, frame: number) {
-    editCuts(
-      cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)),
-      'cut',
-    );
+    changeState({ cuts: cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)), hasManualEdits: true });
     selectFrame(frame);
   }
 

@@ -7,7 +7,6 @@ import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { Pill } from '@/src/components/Pill';
 import { Touchable } from '@/src/components/Touchable';
-import { updateTrack } from '@/src/edits/songEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
@@ -78,18 +77,18 @@ function LaneContent({ track, isSelected, isAudible }: TrackLaneProps) {
   const styles = useStyles();
   const colors = useColors();
   const editor = useEditor();
-  const { library, playHaptic } = useApplication();
+  const { playHaptic } = useApplication();
   const { id, name, muted, solo } = track;
   const selectTrack = () => patchState(editor.selection, { trackId: id });
 
   function openMenu() {
     selectTrack();
-    void showTrackMenu(editor, library);
+    void showTrackMenu(editor);
   }
 
-  function changeTrack(changes: Partial<Track>) {
+  function toggleFlag(setFlag: (trackId: string, isOn: boolean) => void, isOn: boolean) {
     playHaptic('selection');
-    editor.song.applyEdit((song) => updateTrack(song, id, changes));
+    setFlag(id, !isOn);
   }
 
   return (
@@ -113,13 +112,18 @@ function LaneContent({ track, isSelected, isAudible }: TrackLaneProps) {
         </View>
         <LaneMarks trackId={id} color={isAudible ? getTrackColor(colors, track) : colors.inactiveWaveform} />
       </Touchable>
-      <Pill label="M" aria-label={`Mute ${name}`} isSelected={muted} onPress={() => changeTrack({ muted: !muted })} />
+      <Pill
+        label="M"
+        aria-label={`Mute ${name}`}
+        isSelected={muted}
+        onPress={() => toggleFlag(editor.commands.setTrackMuted, muted)}
+      />
       <Pill
         label="S"
         aria-label={`Solo ${name}`}
         tone="highlight"
         isSelected={solo}
-        onPress={() => changeTrack({ solo: !solo })}
+        onPress={() => toggleFlag(editor.commands.setTrackSolo, solo)}
       />
       <View style={styles.separator} />
     </View>

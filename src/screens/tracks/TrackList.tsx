@@ -29,7 +29,7 @@ function LaneScrollIndicator({
 
 /** The scrolling track lanes, which keep the selected track in view. */
 export const TrackList = memo(function TrackList({ maxLaneCount }: { maxLaneCount: number }) {
-  const { song, addAndSelectTrack } = useEditor();
+  const { song, commands } = useEditor();
   const tracks = useStore(song, (state) => state.tracks);
   const selectedIndex = tracks.indexOf(useSelectedTrack());
   const audibleTracks = getAudibleTracks(tracks);
@@ -67,7 +67,7 @@ export const TrackList = memo(function TrackList({ maxLaneCount }: { maxLaneCoun
               icon="add"
               title="Add track"
               titleColor="accent"
-              onPress={() => runAction('Couldn’t add a track', addAndSelectTrack)}
+              onPress={() => runAction('Couldn’t add a track', commands.addTrack)}
             />
           }
         />

@@ -6,11 +6,8 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Slider } from '@/src/components/Slider';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { updateTrack } from '@/src/edits/songEdits';
-import { copyKitToTrack, setTrackKit } from '@/src/edits/trackEdits';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
-import { getSampleIds, type Kit } from '@/src/model/kit';
 import type { Track } from '@/src/model/project';
 import { getKit, getTrack } from '@/src/model/song';
 import type { Library } from '@/src/storage/library';
@@ -20,12 +17,7 @@ import { compareNaturally, formatPercent } from '@/src/utils/text';
 import { showPanel } from '../project/showPanel';
 
 /** Lists the kits of the project, which tracks can share, and then the library's kits, which are copied in. */
-async function showKitMenu({ song }: ProjectEditor, library: Library, track: Track): Promise<void> {
-  async function loadKit(kit: Kit) {
-    await library.samples.loadItems(getSampleIds([kit]));
-    song.applyEdit((current) => copyKitToTrack(current, track.id, kit));
-  }
-
+async function showKitMenu({ song, commands }: ProjectEditor, library: Library, track: Track): Promise<void> {
   await library.kits.loadAll();
   const libraryKits = [...library.kits.getState().items.values()];
   libraryKits.sort((first, second) => compareNaturally(first.name, second.name));
@@ -34,9 +26,13 @@ async function showKitMenu({ song }: ProjectEditor, library: Library, track: Tra
       label: name,
       icon: 'pads',
       isChecked: id === track.kitId,
-      onSelect: () => song.applyEdit((current) => setTrackKit(current, track.id, id)),
+      onSelect: () => commands.setTrackKit(track.id, id),
     })),
-    ...libraryKits.map((kit): MenuItem => ({ label: `Load ${kit.name}`, icon: 'kits', onSelect: () => loadKit(kit) })),
+    ...libraryKits.map((kit): MenuItem => ({
+      label: `Load ${kit.name}`,
+      icon: 'kits',
+      onSelect: () => commands.loadKitForTrack(track.id, kit),
+    })),
   ]);
 }
 
@@ -54,8 +50,8 @@ function TrackSound({ editor, trackId }: { editor: ProjectEditor; trackId: strin
           max={1}
           step={0.01}
           formatValue={formatPercent}
-          onChange={(volume) => editor.song.applyEdit((current) => updateTrack(current, trackId, { volume }), 'volume')}
-          onChangeEnd={editor.song.endMerge}
+          onChange={(volume) => editor.setParameter({ scope: 'track', trackId, name: 'volume' }, volume)}
+          onChangeEnd={editor.endGesture}
         />
       </View>
       <ListRow

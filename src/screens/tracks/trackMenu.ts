@@ -2,32 +2,23 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { setTrackNotes } from '@/src/edits/notes';
-import { updateTrack } from '@/src/edits/songEdits';
-import { deleteTrack, duplicateTrack, explodeTrack, moveTrack } from '@/src/edits/trackEdits';
 import { getTrackNotes } from '@/src/model/song';
-import type { Library } from '@/src/storage/library';
-import { patchState } from '@/src/utils/store';
 import { formatCount } from '@/src/utils/text';
 
 import { showTrackSound } from './TrackSoundDialog';
 
 /** Shows the menu of the selected track. */
-export function showTrackMenu(editor: ProjectEditor, library: Library): Promise<void> {
-  const { applyEdit, getState: getSong } = editor.song;
+export function showTrackMenu(editor: ProjectEditor): Promise<void> {
+  const { commands } = editor;
+  const getSong = editor.song.getState;
   const track = editor.getSelectedTrack();
   const { id } = track;
   const trackCount = getSong().tracks.length;
   const number = getSong().tracks.indexOf(track) + 1;
   const noteCount = getTrackNotes(getSong(), id).length;
 
-  function selectTrack(trackNumber: number) {
-    const { tracks } = getSong();
-    patchState(editor.selection, { trackId: tracks[Math.min(trackNumber, tracks.length) - 1].id });
-  }
-
   function moveToNumber(targetNumber: number | null) {
-    if (targetNumber !== null) applyEdit((song) => moveTrack(song, id, targetNumber));
+    if (targetNumber !== null) commands.moveTrack(id, targetNumber);
   }
 
   return showActionMenu(`${track.name} · ${formatCount(noteCount, 'note')}`, [
@@ -36,25 +27,21 @@ export function showTrackMenu(editor: ProjectEditor, library: Library): Promise<
       icon: 'edit',
       async onSelect() {
         const name = await promptName('Rename track', track.name);
-        if (name !== null) applyEdit((song) => updateTrack(song, id, { name }));
+        if (name !== null) commands.renameTrack(id, name);
       },
     },
     { label: 'Volume and kit', icon: 'volume', onSelect: () => showTrackSound(editor, track) },
     {
       label: 'Duplicate',
       icon: 'duplicate',
-      onSelect() {
-        applyEdit((song) => duplicateTrack(song, id));
-        selectTrack(number + 1);
-      },
+      onSelect: () => commands.duplicateTrack(id),
     },
     {
       label: 'Explode',
       icon: 'explode',
       isDisabled: noteCount === 0,
       onSelect() {
-        applyEdit((song) => explodeTrack(song, id, library.samples.getState().items));
-        selectTrack(number + 1);
+        commands.explodeTrack(id);
         showToast(`Added ${formatCount(getSong().tracks.length - trackCount, 'track')} and muted the original`);
       },
     },
@@ -70,15 +57,14 @@ export function showTrackMenu(editor: ProjectEditor, library: Library): Promise<
       label: 'Clear notes',
       icon: 'erase',
       isDisabled: noteCount === 0,
-      onSelect: () => applyEdit((song) => setTrackNotes(song, id, [])),
+      onSelect: () => commands.clearTrackNotes(id),
     },
     trackCount > 1 && {
       label: 'Delete',
       icon: 'delete',
       isDestructive: true,
       onSelect() {
-        applyEdit((song) => deleteTrack(song, id));
-        selectTrack(number);
+        commands.deleteTrack(id);
         showToast('Track deleted. Undo brings it back.');
       },
     },

@@ -1,0 +1,23 @@
+import { addMidiTracks, type MidiImportReport } from '@/src/edits/midiTracks';
+import type { MidiSequence } from '@/src/formats/midi/readMidi';
+import { patchState } from '@/src/utils/store';
+import type { TaskOptions } from '@/src/utils/tasks';
+
+import type { CommandContext } from './commandContext';
+
+export function createMidiCommands({ history, selection }: CommandContext) {
+  return {
+    /** Adds the tracks of `sequence` and selects the first of them. */
+    async importMidi(sequence: MidiSequence, usesFileTiming: boolean, task?: TaskOptions): Promise<MidiImportReport> {
+      let report!: MidiImportReport;
+      await history.applyAsyncEdit(async (song) => {
+        const result = await addMidiTracks(song, sequence, usesFileTiming, task);
+        report = result.report;
+        return result.song;
+      });
+      const { tracks } = history.getState();
+      patchState(selection, { trackId: tracks[tracks.length - report.trackCount].id });
+      return report;
+    },
+  };
+}

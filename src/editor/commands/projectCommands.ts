@@ -1,0 +1,16 @@
+import { extendSongToLastNote } from '@/src/edits/noteEdits';
+import { updateProject } from '@/src/edits/songEdits';
+import type { QuantizeGrid, TimeSignature } from '@/src/model/project';
+
+import { bindEdit, type CommandContext } from './commandContext';
+
+export function createProjectCommands({ history }: CommandContext) {
+  const changeProject = bindEdit(history.applyEdit, updateProject);
+  return {
+    renameProject: (name: string) => changeProject({ name }),
+    setQuantizeGrid: (quantize: QuantizeGrid) => changeProject({ quantize }),
+    setSwing: (swing: number) => changeProject({ swing }),
+    setTimeSignature: (timeSignature: TimeSignature) => changeProject({ timeSignature }),
+    extendSongToLastNote: bindEdit(history.applyEdit, extendSongToLastNote),
+  };
+}

@@ -1,0 +1,20 @@
+import type { BarRange, Track } from '@/src/model/project';
+import type { Song } from '@/src/model/song';
+
+/** What the screens of a project have in common. It is neither stored nor undoable. */
+export interface Selection {
+  /** May name a deleted track; resolve it with `getSelectedTrack`. */
+  trackId: string;
+  /** Also determines the visible bank. */
+  padIndex: number;
+  /** Null exports the whole song. */
+  exportRange: BarRange | null;
+}
+
+export function createInitialSelection(song: Song): Selection {
+  return { trackId: song.tracks[0].id, padIndex: 0, exportRange: null };
+}
+
+export function getSelectedTrack(song: Song, trackId: string): Track {
+  return song.tracks.find((track) => track.id === trackId) ?? song.tracks[song.tracks.length - 1];
+}
