@@ -19,7 +19,7 @@ test('64 named tracks survive export-midi and import, and a truncated file exits
   const midiPath = `${directory}/midi/song.mid`;
   const manifest = convertSongToManifest(createTestSong({ tracks: NAMED_TRACKS }), []);
   const readOutput = (name) => JSON.parse(readFileSync(`${directory}/copy/${name}`, 'utf8'));
-  writeFileSync(`${directory}/manifest.json`, JSON.stringify(manifest));
+  writeFileSync(`${directory}/manifest.json`, JSON.stringify({ schemaVersion: 2, ...manifest }));
   assert.equal(runCli('export-midi', directory, midiPath).stdout.trim(), midiPath);
   assert.equal(runCli('import', midiPath, `${directory}/copy`).status, 0);
   assert.deepEqual(describeTracks(readOutput('manifest.json')), describeTracks(manifest));

@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { strToU8, zipSync } from 'fflate';
+
 import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
+import { createNote, insertNote } from '@/src/edits/notes';
 import { restoreProjectBackup } from '@/src/library/backups/projectBackup';
 import { getSampleIds } from '@/src/model/kit';
 import { getTrackNotes } from '@/src/model/song';
@@ -15,7 +18,7 @@ import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { decodeStereo } from '@/test/support/decodeAudio';
 import { exportSong } from '@/test/support/exportSong';
 import { addPickedFiles, getSampleNamesByPad } from '@/test/support/kitFiles';
-import { createTestLibrary, readSampleChannels, relaunchLibrary } from '@/test/support/library';
+import { createTestLibrary, forEachWriteFault, readSampleChannels, relaunchLibrary } from '@/test/support/library';
 import { assertSignalsClose, createConstant, LSB_24 } from '@/test/support/signals';
 
 /* Release 1.0.0 wrote these files, and every later release must open them. Never regenerate them. */
@@ -109,6 +112,36 @@ test('a version 1 backup restores and exports its audio', async () => {
   const library = await createTestLibrary();
   const [file] = addPickedFiles(library, { 'backup.chopwax': readFixture('backup.chopwax') });
   await assertFixtureSong(library, (await restoreProjectBackup(library, file)).song);
+});
+
+test('a kill during the first save of a version 1 project leaves it whole', async () => {
+  const { fileSystem, projects } = await openFixtureLibrary();
+  const [{ project }] = listItems(projects);
+  const storedSong = await projects.loadSong(project.id);
+  const note = createNote({
+    trackId: storedSong.tracks[0].id,
+    tick: 7,
+    padIndex: 0,
+    velocity: 9,
+    durationTicks: 5,
+    pitch: 3,
+  });
+  await forEachWriteFault(
+    fileSystem,
+    async (library) => library.projects.saveSong(insertNote(await library.projects.loadSong(project.id), note)),
+    async (library, hasSucceeded) => {
+      const song = await library.projects.loadSong(project.id);
+      const hasNote = hasSucceeded || getTrackNotes(song, note.trackId).length === 3;
+      assert.deepEqual(song, hasNote ? insertNote(storedSong, note) : storedSong);
+    },
+  );
+});
+
+test('a backup of a newer version asks for an update, whatever its notes look like', async () => {
+  const library = await createTestLibrary();
+  const manifest = strToU8('{"noteEvents":[{"beat":1},{"beat":2}],"schemaVersion":3}');
+  const [file] = addPickedFiles(library, { 'backup.chopwax': zipSync({ 'manifest.json': manifest }) });
+  await assert.rejects(restoreProjectBackup(library, file), { code: 'newer-version', message: /Update the app/ });
 });
 
 test('a version 1 kit opens with its report, audio and peaks', async () => {

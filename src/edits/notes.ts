@@ -8,15 +8,15 @@ type NoteFields = Pick<NoteEvent, 'trackId' | 'tick' | 'padIndex' | 'velocity' |
 
 /** Creates a note with a new id. `origTick` defaults to `tick`. */
 export function createNote(fields: NoteFields): NoteEvent {
-  const { trackId, tick, padIndex, velocity, durationTicks, origTick = tick, bypassSwing = false } = fields;
-  return { id: createUuid(), trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
+  const { trackId, tick, padIndex, velocity, durationTicks, origTick = tick, bypassSwing = false, pitch = 0 } = fields;
+  return { id: createUuid(), trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing, pitch };
 }
 
 function cloneNote(note: NoteEvent, id: string, trackId: string, deltaTicks: number): NoteEvent {
-  const { padIndex, velocity, durationTicks, bypassSwing } = note;
+  const { padIndex, velocity, durationTicks, bypassSwing, pitch } = note;
   const tick = Math.max(0, note.tick + deltaTicks);
   const origTick = Math.max(0, note.origTick + deltaTicks);
-  return { id, trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing };
+  return { id, trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing, pitch };
 }
 
 /** Offsets `tick` and `origTick` alike, so that unquantize still works at the new position. */

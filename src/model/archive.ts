@@ -5,6 +5,7 @@ import { yieldIfDue } from '@/src/utils/tasks';
 
 import { kitSchema } from './kit';
 import { MAX_TRACK_COUNT } from './limits';
+import { ARCHIVE_MIGRATIONS } from './migrations';
 import { noteEventSchema, projectSchema, trackSchema, type NoteEvent } from './project';
 import { sampleSchema, type Sample } from './sample';
 import { createTrack, getTrackNotes, hasValidKitReferences, type Song } from './song';
@@ -12,9 +13,8 @@ import { createTrack, getTrackNotes, hasValidKitReferences, type Song } from './
 const NOTES_PER_YIELD = 2000;
 
 /** `manifest.json` of a `.chopwax` archive. `readArchiveManifest` also checks the `trackId` of each note. */
-export const archiveManifestSchema = z
+const archiveManifestSchema = z
   .object({
-    schemaVersion: z.literal(1),
     project: projectSchema,
     kits: z.array(kitSchema).min(1),
     tracks: z.array(trackSchema).max(MAX_TRACK_COUNT),
@@ -27,6 +27,8 @@ export const archiveManifestSchema = z
   .refine(({ tracks }) => new Set(tracks.map((track) => track.id)).size === tracks.length, 'track ids must be unique');
 
 export type ArchiveManifest = z.infer<typeof archiveManifestSchema>;
+
+export const ARCHIVE_FORMAT = { migrations: ARCHIVE_MIGRATIONS, schema: archiveManifestSchema };
 
 export async function convertManifestToSong({ project, kits, tracks, noteEvents }: ArchiveManifest): Promise<Song> {
   const notesByTrackId: Record<string, NoteEvent[]> = {};
@@ -49,7 +51,6 @@ export async function convertManifestToSong({ project, kits, tracks, noteEvents 
 
 export function convertSongToManifest(song: Song, samples: readonly Sample[]): ArchiveManifest {
   return {
-    schemaVersion: 1,
     project: song.project,
     kits: [...song.kits],
     tracks: [...song.tracks],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_TAIL_SECONDS } from './limits';
+import { MAX_LOUDNESS_LUFS, MAX_TAIL_SECONDS, MIN_LOUDNESS_LUFS } from './limits';
 import { barNumberSchema, projectSchema } from './project';
 
 export const EXPORT_SAMPLE_RATES = [44100, 48000] as const;
@@ -23,6 +23,9 @@ export const exportPreferencesSchema = z.object({
   includeMidi: z.boolean().default(false),
   skipSilentStems: z.boolean().default(false),
   preventClipping: z.boolean().default(true),
+  /** Integrated loudness of the mix in LUFS; null leaves its level unchanged. */
+  loudnessTarget: z.number().min(MIN_LOUDNESS_LUFS).max(MAX_LOUDNESS_LUFS).nullable().default(null),
+  splitBySection: z.boolean().default(false),
 });
 
 /** Options as a caller gives them. The range defaults to the whole song. */

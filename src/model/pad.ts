@@ -16,7 +16,7 @@ import {
   PADS_PER_BANK,
 } from './limits';
 import { nameSchema } from './names';
-import type { Sample, SampleMap } from './sample';
+import { sourceBpmSchema, type Sample, type SampleMap } from './sample';
 
 /** Note values of one LFO cycle; `T` marks a triplet. */
 export const LFO_SYNC_VALUES = [
@@ -79,6 +79,9 @@ export const padSchema = z
     muteGroup: z.int().min(0).max(MAX_MUTE_GROUP),
     playMode: z.enum(['oneShot', 'gate']).default('oneShot'),
     voiceMode: z.enum(['poly', 'mono']).default('poly'),
+    /** The tempo of the pad's audio. Without it, `tempoMode` has no effect. */
+    sourceBpm: sourceBpmSchema.optional(),
+    tempoMode: z.enum(['off', 'repitch', 'stretch']).default('off'),
   })
   .refine(
     (pad) => pad.loopMode === 'off' || pad.layers.length === 0 || pad.loopEnd - pad.loopStart >= MIN_LOOP_FRAMES,
@@ -106,6 +109,7 @@ export function createEmptyPad(index: number): Pad {
     muteGroup: 0,
     playMode: 'oneShot',
     voiceMode: 'poly',
+    tempoMode: 'off',
   };
 }
 

@@ -5,12 +5,14 @@ import {
   MAX_BAR_COUNT,
   MAX_BEATS_PER_BAR,
   MAX_BPM,
+  MAX_PITCH_SEMITONES,
   MAX_SWING,
   MAX_TRACK_COUNT,
   MAX_VELOCITY,
   MIN_BPM,
   MIN_SWING,
 } from './limits';
+import { automationSchema, bipolarSchema, delaySchema, reverbSchema, unipolarSchema } from './mixer';
 import { nameSchema } from './names';
 import { padIndexSchema } from './pad';
 
@@ -50,6 +52,8 @@ export const projectSchema = z
     swingGrid: z.enum(STRAIGHT_GRIDS).optional(),
     lengthBars: barNumberSchema,
     sections: z.array(sectionSchema).default([]),
+    reverb: reverbSchema.prefault({}),
+    delay: delaySchema.prefault({}),
     kitId: z.guid(),
     createdAt: z.iso.datetime({ offset: true }),
     updatedAt: z.iso.datetime({ offset: true }),
@@ -67,7 +71,14 @@ export const trackSchema = z.object({
   kitId: z.guid(),
   muted: z.boolean(),
   solo: z.boolean(),
-  volume: z.number().min(0).max(1),
+  volume: unipolarSchema,
+  pan: bipolarSchema.default(0),
+  /** Below 0 a low-pass, above 0 a high-pass. */
+  filter: bipolarSchema.default(0),
+  reverbSend: unipolarSchema.default(0),
+  delaySend: unipolarSchema.default(0),
+  /** A lane with points replaces the value of its control. */
+  automation: automationSchema.default({}),
 });
 
 export const noteEventSchema = z.object({
@@ -81,6 +92,8 @@ export const noteEventSchema = z.object({
   origTick: z.number().min(0),
   /** Set for notes entered on a triplet grid. */
   bypassSwing: z.boolean().default(false),
+  /** Semitones, added to the tune of the pad. */
+  pitch: z.int().min(-MAX_PITCH_SEMITONES).max(MAX_PITCH_SEMITONES).default(0),
 });
 
 export type Project = z.infer<typeof projectSchema>;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from './limits';
+import { MAX_SAMPLE_RATE, MAX_SOURCE_BPM, MIN_SAMPLE_RATE, MIN_SOURCE_BPM, PAD_COUNT } from './limits';
 import { nameSchema } from './names';
+
+export const sourceBpmSchema = z.number().min(MIN_SOURCE_BPM).max(MAX_SOURCE_BPM);
 
 export const sampleSchema = z.object({
   id: z.guid(),
@@ -13,6 +15,20 @@ export const sampleSchema = z.object({
   frames: z.int().positive(),
   source: z.enum(['recorded', 'imported', 'purchased', 'sliced', 'factory', 'bounced']),
   parentId: z.guid().nullish(),
+  /** The tempo that the file, its name or the user states. An estimate is not stored. */
+  bpm: sourceBpmSchema.optional(),
+  /** True if the file or the user states that the sample has no tempo. */
+  isOneShot: z.boolean().optional(),
+  /** The loop points that a pad starts with; `endFrame` is exclusive. */
+  loop: z
+    .object({ startFrame: z.int().min(0), endFrame: z.int() })
+    .refine((loop) => loop.startFrame < loop.endFrame, 'endFrame must be greater than startFrame')
+    .optional(),
+  /** The frames at which the Slicer cuts, ascending. */
+  cutFrames: z
+    .array(z.int().positive())
+    .max(PAD_COUNT - 1)
+    .optional(),
   createdAt: z.iso.datetime({ offset: true }),
 });
 

@@ -1,6 +1,7 @@
 import { createUuid } from '@/src/utils/uuid';
 
 import { createKit, getSampleIds, type Kit } from './kit';
+import { delaySchema, reverbSchema } from './mixer';
 import type { NoteEvent, Project, Track } from './project';
 import { getSampleSeconds, type SampleMap } from './sample';
 
@@ -27,6 +28,11 @@ export function createTrack(project: Project, number: number, name = `Track ${nu
     muted: false,
     solo: false,
     volume: 1,
+    pan: 0,
+    filter: 0,
+    reverbSend: 0,
+    delaySend: 0,
+    automation: {},
   };
 }
 
@@ -42,6 +48,8 @@ export function createSong(name: string, kit: Kit = createKit('Project kit')): S
     swingGrid: '1/16',
     lengthBars: 4,
     sections: [],
+    reverb: reverbSchema.parse({}),
+    delay: delaySchema.parse({}),
     kitId: kit.id,
     createdAt: timestamp,
     updatedAt: timestamp,

@@ -13,7 +13,14 @@ export function parseExternalJson(text: string, code: string, message: string): 
   }
 }
 
-/** Parses `value`, or throws a `UserError` made of `messagePrefix` and the path and message of the first issue. */
+/** Returns a `UserError` made of `messagePrefix` and the path and message of the first issue of `error`. */
+export function createValidationError(error: z.ZodError, code: string, messagePrefix: string): UserError {
+  const [{ path, message }] = error.issues;
+  const detail = path.length > 0 ? `${path.join('.')}: ${message}` : message;
+  return new UserError(code, `${messagePrefix} ${detail}`.trim(), { cause: error });
+}
+
+/** Parses `value`, or throws the result of `createValidationError`. */
 export function parseOrThrow<Output>(
   schema: z.ZodType<Output>,
   value: unknown,
@@ -22,7 +29,5 @@ export function parseOrThrow<Output>(
 ): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
-  const detail = path.length > 0 ? `${path.join('.')}: ${message}` : message;
-  throw new UserError(code, `${messagePrefix} ${detail}`.trim(), { cause: result.error });
+  throw createValidationError(result.error, code, messagePrefix);
 }

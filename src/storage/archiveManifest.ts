@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { archiveManifestSchema, type ArchiveManifest } from '@/src/model/archive';
+import { ARCHIVE_FORMAT, type ArchiveManifest } from '@/src/model/archive';
 import { noteEventSchema, type NoteEvent } from '@/src/model/project';
-import { parseExternalJson, parseOrThrow } from '@/src/model/validation';
+import { createValidationError, parseExternalJson } from '@/src/model/validation';
+import { getCurrentVersion, parseDocument, type JsonObject } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { UserError } from '@/src/utils/errors';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
@@ -18,13 +19,16 @@ const NOTES_PER_BATCH = 200;
 const NOTE_LIST_START = /"noteEvents"\s*:\s*\[/;
 const noteBatchSchema = z.object({ noteEvents: z.array(noteEventSchema) });
 
-function parseJson<Output>(schema: z.ZodType<Output>, text: string): Output {
-  const json = parseExternalJson(
-    text,
-    'corrupt-archive',
-    `${CORRUPT_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`,
-  );
-  return parseOrThrow(schema, json, 'corrupt-archive', CORRUPT_MESSAGE);
+const parseJson = (text: string) =>
+  parseExternalJson(text, 'corrupt-archive', `${CORRUPT_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`);
+
+/** Migrates the manifest, or a part of it that has its `schemaVersion`, and validates the result with `schema`. */
+function parseManifestPart<Output>(schema: z.ZodType<Output>, json: unknown): Output {
+  try {
+    return parseDocument({ ...ARCHIVE_FORMAT, schema }, json);
+  } catch (error) {
+    throw error instanceof z.ZodError ? createValidationError(error, 'corrupt-archive', CORRUPT_MESSAGE) : error;
+  }
 }
 
 /** Returns null if `directory` has no manifest. */
@@ -56,14 +60,21 @@ export async function readArchiveManifest(
   const listOffset = listStart ? listStart.index + listStart[0].length : text.length;
   // Matches flat objects that a comma follows. The last note is parsed with the rest of the document.
   const batchPattern = new RegExp(`(?:\\s*\\{[^{}]*\\}\\s*,){1,${NOTES_PER_BATCH}}`, 'y');
-  const batches: NoteEvent[][] = [];
+  const batchTexts: string[] = [];
   let offset = (batchPattern.lastIndex = listOffset);
   for (let match = batchPattern.exec(text); match; match = batchPattern.exec(text)) {
-    batches.push(parseJson(noteBatchSchema, `{"noteEvents":[${match[0].slice(0, -1)}]}`).noteEvents);
+    batchTexts.push(`[${match[0].slice(0, -1)}]`);
     offset = batchPattern.lastIndex;
     await yieldIfDue(signal);
   }
-  const manifest = parseJson(archiveManifestSchema, text.slice(0, listOffset) + text.slice(offset));
+  const json = parseJson(text.slice(0, listOffset) + text.slice(offset));
+  const manifest = parseManifestPart(ARCHIVE_FORMAT.schema, json);
+  const { schemaVersion } = json as JsonObject;
+  const batches: NoteEvent[][] = [];
+  for (const batchText of batchTexts) {
+    batches.push(parseManifestPart(noteBatchSchema, { schemaVersion, noteEvents: parseJson(batchText) }).noteEvents);
+    await yieldIfDue(signal);
+  }
 
   const trackIds = new Set(manifest.tracks.map((track) => track.id));
   const noteEvents: NoteEvent[] = [];
@@ -90,7 +101,8 @@ export function writeArchiveManifest(
       offset += bytes.length;
       await yieldIfDue(signal);
     }
-    await appendText(`${JSON.stringify(entities).slice(0, -1)},"noteEvents":[`);
+    const header = { schemaVersion: getCurrentVersion(ARCHIVE_FORMAT), ...entities };
+    await appendText(`${JSON.stringify(header).slice(0, -1)},"noteEvents":[`);
     for (let index = 0; index < noteEvents.length; index += NOTES_PER_BATCH)
       await appendText(
         (index > 0 ? ',' : '') + JSON.stringify(noteEvents.slice(index, index + NOTES_PER_BATCH)).slice(1, -1),

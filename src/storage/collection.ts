@@ -1,49 +1,65 @@
 import type { z } from 'zod';
 
+import {
+  migrateDocument,
+  NewerVersionError,
+  serializeDocument,
+  type VersionedFormat,
+} from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 import { createSerialQueue, mapInBatches } from '@/src/utils/tasks';
 
-import { deleteEntityDirectory, readLatestManifest, writeManifestRevision } from './manifests';
+import { deleteEntityDirectory, readLatestManifest, writeManifestRevision, type ReadFailure } from './manifests';
 
 export interface CollectionState<Item> {
   items: ReadonlyMap<string, Item>;
-  /** Directories whose manifest is unreadable. They are never overwritten. */
-  corruptIds: readonly string[];
+  /** The entities that cannot be opened. They are never overwritten. */
+  readFailures: ReadonlyMap<string, ReadFailure>;
   /** False until `loadAll` has finished; `items` is partial before that. */
   isLoaded: boolean;
 }
 
-/** An observable set of entities, each stored as a manifest in `<rootDirectory>/<id>/`. */
-export interface Collection<Item> extends ReadableStore<CollectionState<Item>> {
+/** An observable set of entities, each stored as a `Manifest` in `<rootDirectory>/<id>/` and listed as an `Item`. */
+export interface Collection<Item, Manifest = Item> extends ReadableStore<CollectionState<Item>> {
   /** Reads the manifests of `ids` that have not been read yet. */
   loadItems(ids: readonly string[]): Promise<void>;
   loadAll(): Promise<void>;
-  saveItem(id: string, item: Item): Promise<void>;
+  saveItem(id: string, manifest: Manifest): Promise<void>;
   deleteItem(id: string): Promise<void>;
 }
 
-/** Lists `rootDirectory` without reading any manifest. Directories that turn out to have no manifest are deleted. */
-export async function openCollection<Item extends object>(
+/**
+ * Lists `rootDirectory` without reading any manifest. Directories that turn out to have no manifest are deleted.
+ * `itemSchema` selects the part of a manifest that is validated for the list and kept in memory.
+ */
+export async function openCollection<Manifest extends Item & object, Item = Manifest>(
   fileSystem: FileSystem,
   rootDirectory: string,
-  schema: z.ZodType<Item>,
-): Promise<Collection<Item>> {
+  format: VersionedFormat<Manifest>,
+  itemSchema: z.ZodType<Item> = format.schema,
+): Promise<Collection<Item, Manifest>> {
   const entries = await fileSystem.listDirectory(rootDirectory);
   const unreadIds = new Set(entries.filter((entry) => entry.isDirectory).map((entry) => entry.name));
   const pendingReads = new Map<string, Promise<void>>();
   const items = new Map<string, Item>();
-  const corruptIds = new Set<string>();
+  const readFailures = new Map<string, ReadFailure>();
   const enqueueWrite = createSerialQueue();
   const getDirectory = (id: string) => `${rootDirectory}/${id}`;
-  const createState = () => ({ items: new Map(items), corruptIds: [...corruptIds], isLoaded: unreadIds.size === 0 });
+  const createState = () => ({
+    items: new Map(items),
+    readFailures: new Map(readFailures),
+    isLoaded: unreadIds.size === 0,
+  });
   const store = createStore<CollectionState<Item>>(createState());
 
   async function readItem(id: string): Promise<void> {
-    const result = await readLatestManifest(fileSystem, getDirectory(id), (json) => schema.parse(json));
+    const result = await readLatestManifest(fileSystem, getDirectory(id), (json) =>
+      itemSchema.parse(migrateDocument(format, json)),
+    );
     if (result.status === 'valid') items.set(id, result.manifest);
-    else if (result.status === 'corrupt') corruptIds.add(id);
-    else await fileSystem.deletePath(getDirectory(id));
+    else if (result.status === 'missing') await fileSystem.deletePath(getDirectory(id));
+    else readFailures.set(id, result.status);
     unreadIds.delete(id);
   }
 
@@ -68,13 +84,14 @@ export async function openCollection<Item extends object>(
     loadItems,
     loadAll: () => loadItems([...unreadIds]),
 
-    saveItem: (id, item) =>
+    saveItem: (id, manifest) =>
       enqueueWrite(async () => {
         await readItemOnce(id);
-        if (corruptIds.has(id)) throw new Error(`Refusing to overwrite the unreadable manifest in ${getDirectory(id)}`);
-        const validItem = schema.parse(item);
-        await writeManifestRevision(fileSystem, getDirectory(id), item);
-        items.set(id, validItem);
+        if (readFailures.get(id) === 'newer') throw new NewerVersionError();
+        if (readFailures.has(id))
+          throw new Error(`The corrupt manifest in ${getDirectory(id)} must not be overwritten`);
+        await writeManifestRevision(fileSystem, getDirectory(id), serializeDocument(format, manifest));
+        items.set(id, itemSchema.parse(manifest));
         store.setState(createState());
       }),
 
@@ -83,7 +100,7 @@ export async function openCollection<Item extends object>(
         await readItemOnce(id);
         await deleteEntityDirectory(fileSystem, getDirectory(id));
         items.delete(id);
-        corruptIds.delete(id);
+        readFailures.delete(id);
         store.setState(createState());
       }),
   };

@@ -31,7 +31,7 @@ export async function rollBackUnfinishedImports(
 ): Promise<void> {
   if ((await fileSystem.listDirectory(IMPORTS_DIRECTORY)).length === 0) return;
   await Promise.all([projects.loadAll(), kits.loadAll()]);
-  if (projects.getState().corruptIds.length + kits.getState().corruptIds.length === 0) {
+  if (projects.getState().readFailures.size + kits.getState().readFailures.size === 0) {
     const usedIds = new Set([
       ...getSampleIds([...kits.getState().items.values()]),
       ...[...projects.getState().items.values()].flatMap((summary) => summary.sampleIds),

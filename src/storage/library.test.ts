@@ -106,15 +106,19 @@ for (const [description, corruptFile] of Object.entries(POWER_LOSS_EFFECTS)) {
   });
 }
 
-for (const text of ['{"schemaVersion":1,', '{"schemaVersion":2}']) {
-  test(`the manifest ${text} is listed as damaged and never overwritten`, async () => {
+for (const [text, failure, code] of [
+  ['{"schemaVersion":1,', 'corrupt', 'corrupt-project'],
+  ['{"schemaVersion":1,"kits":[7],"tracks":null}', 'corrupt', 'corrupt-project'],
+  ['{"schemaVersion":3}', 'newer', 'newer-version'],
+]) {
+  test(`the manifest ${text} is listed as ${failure} and never overwritten`, async () => {
     const { fileSystem } = await createStoredLibrary();
     const path = `projects/${projectId}/manifest.1.json`;
     await fileSystem.writeText(path, text);
     const previousPaths = [...fileSystem.files.keys()];
     const { projects } = await relaunchLibrary(fileSystem);
-    assert.deepEqual(projects.getState().corruptIds, [projectId]);
-    await assert.rejects(projects.loadSong(projectId), { code: 'corrupt-project' });
+    assert.deepEqual([...projects.getState().readFailures], [[projectId, failure]]);
+    await assert.rejects(projects.loadSong(projectId), { code });
     await assert.rejects(projects.saveSong(newSong));
     assert.equal(await fileSystem.readText(path), text);
     assert.ok(previousPaths.every((previousPath) => fileSystem.files.has(previousPath)));

@@ -1,5 +1,6 @@
 import { exportJobSchema, type ExportJob } from '@/src/model/exportJob';
 import { kitSchema, type Kit } from '@/src/model/kit';
+import { EXPORT_JOB_MIGRATIONS, KIT_MIGRATIONS } from '@/src/model/migrations';
 import type { CoreServices } from '@/src/platform/services';
 
 import { openCollection, type Collection } from './collection';
@@ -22,8 +23,8 @@ export async function openLibrary(services: CoreServices): Promise<Library> {
   const { fileSystem, audioBackend, audioDecoder, mp3Encoder, archiver } = services;
   const [projects, kits, exportJobs] = await Promise.all([
     openProjectRepository(fileSystem),
-    openCollection(fileSystem, KITS_DIRECTORY, kitSchema),
-    openCollection(fileSystem, EXPORTS_DIRECTORY, exportJobSchema),
+    openCollection(fileSystem, KITS_DIRECTORY, { migrations: KIT_MIGRATIONS, schema: kitSchema }),
+    openCollection(fileSystem, EXPORTS_DIRECTORY, { migrations: EXPORT_JOB_MIGRATIONS, schema: exportJobSchema }),
     fileSystem.deletePath(TEMPORARY_DIRECTORY),
   ]);
   await rollBackUnfinishedImports(fileSystem, projects, kits);

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-
+import { NewerVersionError, parseDocument, type VersionedFormat } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 
 import { createFileAtomically } from './files';
@@ -10,15 +9,15 @@ import { createFileAtomically } from './files';
  * complete manifest. A directory without one is an unfinished creation or deletion.
  */
 
-const SCHEMA_VERSION = 1;
 const FIRST_REVISION = 1;
 /** The phone's file API has no fsync. A file of this age is assumed to have been written back by the system. */
 const WRITEBACK_DELAY_MS = 60_000;
 
-const versionSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
+/** Why an entity cannot be opened: its files are invalid, or a later release wrote them. */
+export type ReadFailure = 'corrupt' | 'newer';
 
 type ManifestResult<Manifest> =
-  { status: 'valid'; manifest: Manifest } | { status: 'missing' } | { status: 'corrupt'; cause: unknown };
+  { status: 'valid'; manifest: Manifest } | { status: 'missing' } | { status: ReadFailure; cause: unknown };
 
 /** A file that a revision refers to does not exist. */
 export class IncompleteRevisionError extends Error {
@@ -38,9 +37,7 @@ async function listRevisions(fileSystem: FileSystem, directory: string): Promise
 }
 
 async function readRevision(fileSystem: FileSystem, directory: string, revision: number): Promise<unknown> {
-  const json: unknown = JSON.parse(await fileSystem.readText(getManifestPath(directory, revision)));
-  versionSchema.parse(json);
-  return json;
+  return JSON.parse(await fileSystem.readText(getManifestPath(directory, revision)));
 }
 
 async function deleteRevisions(fileSystem: FileSystem, directory: string, revisions: number[]): Promise<void> {
@@ -61,7 +58,7 @@ export async function readLatestManifest<Manifest>(
       await deleteRevisions(fileSystem, directory, revisions.slice(0, index));
       return { status: 'valid', manifest };
     } catch (cause) {
-      result = { status: 'corrupt', cause };
+      result = { status: cause instanceof NewerVersionError ? 'newer' : 'corrupt', cause };
       // A power loss can truncate or drop recent files. Any other failure must not expose an older revision.
       if (!(cause instanceof SyntaxError || cause instanceof IncompleteRevisionError)) break;
     }
@@ -73,11 +70,11 @@ export async function readLatestManifest<Manifest>(
 export async function readAllRevisions<Manifest>(
   fileSystem: FileSystem,
   directory: string,
-  schema: z.ZodType<Manifest>,
+  format: VersionedFormat<Manifest>,
 ): Promise<Manifest[]> {
   const revisions = await listRevisions(fileSystem, directory);
   return Promise.all(
-    revisions.map(async (revision) => schema.parse(await readRevision(fileSystem, directory, revision))),
+    revisions.map(async (revision) => parseDocument(format, await readRevision(fileSystem, directory, revision))),
   );
 }
 
@@ -85,14 +82,9 @@ export async function readAllRevisions<Manifest>(
  * Keeps up to two earlier revisions against a power loss: the newest that has been written back, and the next that
  * will be. Calls for one `directory` must not overlap.
  */
-export async function writeManifestRevision(
-  fileSystem: FileSystem,
-  directory: string,
-  manifest: object,
-): Promise<void> {
+export async function writeManifestRevision(fileSystem: FileSystem, directory: string, text: string): Promise<void> {
   const revisions = await listRevisions(fileSystem, directory);
   const nowMs = Date.now();
-  const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...manifest });
   const newRevision = revisions.length > 0 ? Math.max(nowMs, revisions[revisions.length - 1] + 1) : FIRST_REVISION;
   await createFileAtomically(fileSystem, getManifestPath(directory, newRevision), (temporaryPath) =>
     fileSystem.writeText(temporaryPath, text),

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { NOTE_PAGE_MIGRATIONS } from '@/src/model/migrations';
 import { noteEventSchema, type NoteEvent } from '@/src/model/project';
+import { parseDocument, serializeDocument } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { yieldIfDue } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
@@ -10,7 +12,7 @@ import { IncompleteRevisionError } from './manifests';
 /* Notes are stored in immutable files of limited size, so that a save writes only what changed, in short tasks. */
 
 const MAX_NOTES_PER_PAGE = 1000;
-const pageSchema = z.array(noteEventSchema);
+const PAGE_FORMAT = { migrations: NOTE_PAGE_MIGRATIONS, schema: z.object({ notes: z.array(noteEventSchema).min(1) }) };
 
 export interface NotePage {
   id: string;
@@ -30,7 +32,9 @@ export async function readNotePages(
     const text = await fileSystem.readText(path).catch(async (cause: unknown) => {
       throw (await fileSystem.hasFile(path)) ? cause : new IncompleteRevisionError(`${path} does not exist`, { cause });
     });
-    pages.push({ id, notes: pageSchema.parse(JSON.parse(text)) });
+    const json: unknown = JSON.parse(text);
+    // A version 1 page is a bare array.
+    pages.push({ id, ...parseDocument(PAGE_FORMAT, Array.isArray(json) ? { schemaVersion: 1, notes: json } : json) });
     await yieldIfDue();
   }
   return pages;
@@ -51,7 +55,10 @@ export async function writeNotePages(
       let page = storedPagesByFirstNote.get(notes[0]);
       if (page?.notes.length !== notes.length || page.notes.some((note, index) => note !== notes[index])) {
         page = { id: createUuid(), notes };
-        await fileSystem.writeText(`${directory}/${getPageFileName(page.id)}`, JSON.stringify(pageSchema.parse(notes)));
+        await fileSystem.writeText(
+          `${directory}/${getPageFileName(page.id)}`,
+          serializeDocument(PAGE_FORMAT, { notes }),
+        );
       }
       pages.push(page);
       await yieldIfDue();

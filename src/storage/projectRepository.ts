@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { getSampleIds, kitSchema } from '@/src/model/kit';
+import { PROJECT_MIGRATIONS } from '@/src/model/migrations';
 import { projectSchema, trackSchema, type NoteEvent } from '@/src/model/project';
 import { getTrackNotes, hasValidKitReferences, type Song } from '@/src/model/song';
+import { parseDocument } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { createPatternOverview, findDensestRange, patternOverviewSchema } from '@/src/sequencing/patternOverview';
 import { reportUnexpectedError, UserError } from '@/src/utils/errors';
@@ -26,6 +28,8 @@ const manifestSchema = summarySchema
   .extend({ kits: z.array(kitSchema), tracks: z.array(trackSchema).min(1), ...pageListSchema.shape })
   .refine(hasValidKitReferences, 'kitId must refer to an entry of kits');
 
+const PROJECT_FORMAT = { migrations: PROJECT_MIGRATIONS, schema: manifestSchema };
+
 export type ProjectSummary = z.infer<typeof summarySchema>;
 
 export interface ProjectRepository extends Pick<Collection<ProjectSummary>, 'getState' | 'subscribe' | 'loadAll'> {
@@ -43,24 +47,25 @@ function createCorruptProjectError(cause: unknown): UserError {
 }
 
 export async function openProjectRepository(fileSystem: FileSystem): Promise<ProjectRepository> {
-  const summaries = await openCollection(fileSystem, PROJECTS_DIRECTORY, summarySchema);
+  const summaries = await openCollection(fileSystem, PROJECTS_DIRECTORY, PROJECT_FORMAT, summarySchema);
   const enqueueOperation = createSerialQueue();
   /** The stored pages of the project that was loaded or saved last. */
   let pageCache: { projectId: string; pages: NotePage[] } | null = null;
 
   async function loadSong(projectId: string): Promise<Song> {
     await summaries.loadItems([projectId]);
-    const { items, corruptIds } = summaries.getState();
-    if (!items.has(projectId) && !corruptIds.includes(projectId)) {
+    const { items, readFailures } = summaries.getState();
+    if (!items.has(projectId) && !readFailures.has(projectId)) {
       throw new UserError('missing-project', 'This project is no longer on this device.');
     }
     const result = await readLatestManifest(fileSystem, getProjectDirectory(projectId), async (json) => {
-      const manifest = manifestSchema.parse(json);
+      const manifest = parseDocument(PROJECT_FORMAT, json);
       return {
         ...manifest,
         pages: await readNotePages(fileSystem, getNotesDirectory(projectId), manifest.notePageIds),
       };
     });
+    if (result.status === 'newer') throw result.cause;
     if (result.status !== 'valid') throw createCorruptProjectError(result);
     const { project, kits, tracks, pages } = result.manifest;
     pageCache = { projectId, pages };
@@ -79,21 +84,23 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
       noteLists,
       pageCache?.projectId === project.id ? pageCache.pages : [],
     );
-    const manifest = manifestSchema.parse({
+    await summaries.saveItem(project.id, {
       project,
-      kits,
-      tracks,
+      kits: [...kits],
+      tracks: [...tracks],
       notePageIds: pages.map((page) => page.id),
       overview: createPatternOverview(song, findDensestRange(song)),
       sampleIds: getSampleIds(kits),
     });
-    await summaries.saveItem(project.id, manifest);
     pageCache = { projectId: project.id, pages };
   }
 
   /** Deletes the pages of deleted revisions and of failed saves. While any revision is unreadable, it deletes none. */
   async function deleteUnusedPages(projectId: string): Promise<void> {
-    const revisions = await readAllRevisions(fileSystem, getProjectDirectory(projectId), pageListSchema);
+    const revisions = await readAllRevisions(fileSystem, getProjectDirectory(projectId), {
+      ...PROJECT_FORMAT,
+      schema: pageListSchema,
+    });
     const pageIds = revisions.flatMap((revision) => revision.notePageIds);
     await deleteUnreferencedPages(fileSystem, getNotesDirectory(projectId), pageIds);
   }

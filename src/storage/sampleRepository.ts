@@ -3,6 +3,7 @@ import { measureBucketPeaks, measurePeak } from '@/src/dsp/peaks';
 import { resampleSource } from '@/src/dsp/resample';
 import { createAudioFileError } from '@/src/formats/audio/openAudio';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
+import { SAMPLE_MIGRATIONS } from '@/src/model/migrations';
 import { createName } from '@/src/model/names';
 import { sampleSchema, type Sample } from '@/src/model/sample';
 import type { FileSystem } from '@/src/platform/fileSystem';
@@ -25,7 +26,7 @@ import {
 /** Frames per value of a sample's peaks file. */
 export const PEAK_BUCKET_FRAMES = 128;
 
-export type SampleFields = Pick<Sample, 'name' | 'source' | 'parentId'>;
+export type SampleFields = Pick<Sample, 'name' | 'source' | 'parentId' | 'bpm' | 'isOneShot' | 'loop' | 'cutFrames'>;
 
 /** The sample library. A sample's audio never changes; an edit creates a new sample. */
 export interface SampleRepository extends Collection<Sample> {
@@ -96,7 +97,10 @@ function describeSample(id: string, fields: SampleFields, source: PcmSource): Sa
 }
 
 export async function openSampleRepository(fileSystem: FileSystem): Promise<SampleRepository> {
-  const collection = await openCollection(fileSystem, SAMPLES_DIRECTORY, sampleSchema);
+  const collection = await openCollection(fileSystem, SAMPLES_DIRECTORY, {
+    migrations: SAMPLE_MIGRATIONS,
+    schema: sampleSchema,
+  });
   const pendingConversions = new Map<string, Promise<void>>();
 
   async function saveMetadata(sample: Sample, peaks: Float32Array): Promise<void> {
@@ -141,7 +145,7 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     }));
     // The first read deletes the directory of an interrupted attempt, so it must precede the writes.
     await collection.loadItems([id]);
-    if (collection.getState().corruptIds.includes(id)) await collection.deleteItem(id);
+    if (collection.getState().readFailures.get(id) === 'corrupt') await collection.deleteItem(id);
     await saveMetadata(sample, peaks);
     await fileSystem.moveFile(path, sample.filePath);
     return sample;

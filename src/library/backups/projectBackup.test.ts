@@ -130,8 +130,8 @@ test('a write fault during backup or restore leaves only complete projects', asy
     async (library) =>
       restoreProjectBackup(library, { name: 'Beat', ...(await createProjectBackup(library, song.project.id)) }),
     async ({ projects, samples }, hasSucceeded) => {
-      const { items, corruptIds } = projects.getState();
-      assert.ok(corruptIds.length === 0 && items.has(song.project.id) && (!hasSucceeded || items.size === 2));
+      const { items, readFailures } = projects.getState();
+      assert.ok(readFailures.size === 0 && items.has(song.project.id) && (!hasSucceeded || items.size === 2));
       const usedIds = [...items.values()].flatMap((summary) => summary.sampleIds);
       assert.deepEqual(new Set(samples.getState().items.keys()), new Set(usedIds));
       for (const [id, { sampleIds }] of items) {

@@ -120,8 +120,8 @@ test('a write fault leaves only complete kits and their samples, and a full disk
         throw error;
       }),
     async (library, hasSucceeded) => {
-      const { items, corruptIds } = library.kits.getState();
-      assert.deepEqual([corruptIds, library.samples.getState().items.size], [[], items.size]);
+      const { items, readFailures } = library.kits.getState();
+      assert.deepEqual([[...readFailures], library.samples.getState().items.size], [[], items.size]);
       if (hasSucceeded) assert.equal(items.size, 2);
       else if (isDiskFull) assert.deepEqual(listStoredPaths(library), []);
       for (const kit of items.values()) {

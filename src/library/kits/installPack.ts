@@ -65,7 +65,7 @@ export function installPack(
           const sample = await installSample(scopedLibrary, { name, path: `${directory}/${file}` }, signal);
           pads.push({ ...createSamplePad(pads.length, sample), ...parameters });
         }
-        if (library.kits.getState().corruptIds.includes(kit.id)) await library.kits.deleteItem(kit.id);
+        if (library.kits.getState().readFailures.get(kit.id) === 'corrupt') await library.kits.deleteItem(kit.id);
         await library.kits.saveItem(kit.id, {
           ...createKit(createName(kit.name), 'purchased', pads),
           id: kit.id,

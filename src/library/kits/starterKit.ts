@@ -46,7 +46,8 @@ export function installStarterKit(
     await library.kits.loadItems([STARTER_KIT_ID]);
     const installedKit = library.kits.getState().items.get(STARTER_KIT_ID);
     if (installedKit) return installedKit;
-    if (library.kits.getState().corruptIds.includes(STARTER_KIT_ID)) await library.kits.deleteItem(STARTER_KIT_ID);
+    if (library.kits.getState().readFailures.get(STARTER_KIT_ID) === 'corrupt')
+      await library.kits.deleteItem(STARTER_KIT_ID);
 
     const files = await Promise.all(STARTER_SOUND_IDS.map(readSound));
     return withSampleRollback(library, async ({ samples, kits }) => {

@@ -82,8 +82,8 @@ test('a kill or a full disk leaves the original and all slices or none', async (
     library.fileSystem,
     (faultyLibrary) => createSlicePads(faultyLibrary, request),
     async (relaunched, hasSucceeded) => {
-      const { items, corruptIds } = relaunched.samples.getState();
-      assert.deepEqual(corruptIds, []);
+      const { items, readFailures } = relaunched.samples.getState();
+      assert.equal(readFailures.size, 0);
       assert.equal(items.size, hasSucceeded ? 3 : 1);
       assert.deepEqual(await readSampleChannels(relaunched, request.sample.id), [noise]);
       for (const { id, frames } of items.values())

@@ -12,8 +12,8 @@ export async function getSampleUsage(
   openSongs: readonly Song[] = [],
 ): Promise<Map<string, Set<string>>> {
   await Promise.all([projects.loadAll(), kits.loadAll()]);
-  if (projects.getState().corruptIds.length + kits.getState().corruptIds.length > 0) {
-    throw new UserError('corrupt-library', 'A damaged project or kit may still use these sounds. Delete it first.');
+  if (projects.getState().readFailures.size + kits.getState().readFailures.size > 0) {
+    throw new UserError('corrupt-library', 'A project or kit that can’t be opened may still use these sounds.');
   }
   const usage = new Map<string, Set<string>>();
   function addReferences(name: string, sampleIds: readonly string[]): void {

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/src/components/ListSection';
 import type { Kit } from '@/src/model/kit';
 import { layout } from '@/src/theme/layout';
 
-import { CorruptKitRow, KitRow } from './KitRow';
+import { KitRow, UnreadableKitRow } from './KitRow';
 import { CATEGORY_LABELS, type KitCategory } from './kitText';
 import { ProjectKitCard } from './ProjectKitCard';
 
@@ -70,7 +70,7 @@ export function KitList({ entries, category, query, isInstalling, selectedKitId,
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <CorruptKitRow kitId={item} />
+          <UnreadableKitRow kitId={item} />
         ) : (
           <KitRow kit={item} isSelected={item.id === selectedKitId} onOpen={onOpen} />
         )

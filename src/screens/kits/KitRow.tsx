@@ -3,6 +3,9 @@ import { memo } from 'react';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import { Surface } from '@/src/components/Surface';
+import { UnreadableItemRow } from '@/src/components/UnreadableItemRow';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useStore } from '@/src/hooks/useStore';
 import type { Kit } from '@/src/model/kit';
 import { useColors } from '@/src/theme/useColors';
 
@@ -42,24 +45,8 @@ export const KitRow = memo(function KitRow({ kit, isSelected, onOpen }: KitRowPr
   );
 });
 
-export function CorruptKitRow({ kitId }: { kitId: string }) {
+export function UnreadableKitRow({ kitId }: { kitId: string }) {
+  const failure = useStore(useApplication().library.kits, (state) => state.readFailures.get(kitId));
   const { deleteCorruptKit } = useKitActions();
-  return (
-    <Surface>
-      <ListRow
-        icon="warning"
-        title="Damaged kit"
-        titleColor="warning"
-        subtitle="Its file can’t be read, or a newer Chopwax saved it."
-      >
-        <IconButton
-          icon="delete"
-          label="Delete damaged kit"
-          variant="plain"
-          color="destructive"
-          onPress={() => deleteCorruptKit(kitId)}
-        />
-      </ListRow>
-    </Surface>
-  );
+  return <UnreadableItemRow itemKind="kit" failure={failure} onDelete={() => deleteCorruptKit(kitId)} />;
 }

@@ -37,7 +37,7 @@ const LIST_PANE_WIDTH = 360;
 export function KitsScreen() {
   const styles = useStyles();
   const { library } = useApplication();
-  const { items, corruptIds, isLoaded } = useStore(library.kits);
+  const { items, readFailures, isLoaded } = useStore(library.kits);
   const project = useProject();
   const isTwoPane = useIsTwoPane();
   const getProjectPath = useProjectPath();
@@ -91,7 +91,7 @@ export function KitsScreen() {
           <LoadingState label="Loading kits" />
         ) : (
           <KitList
-            entries={category === 'own' && query.trim() === '' ? [...kits, ...corruptIds] : kits}
+            entries={category === 'own' && query.trim() === '' ? [...kits, ...readFailures.keys()] : kits}
             category={category}
             query={query.trim()}
             isInstalling={preparation.isPending}

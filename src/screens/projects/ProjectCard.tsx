@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
-import { ListRow } from '@/src/components/ListRow';
 import { PatternOverview } from '@/src/components/PatternOverview';
 import { Surface } from '@/src/components/Surface';
 import { Touchable } from '@/src/components/Touchable';
@@ -53,27 +52,6 @@ export function ProjectCard({ summary: { project, overview }, onOpen, onShowMenu
         onPress={onShowMenu}
         style={styles.menuButton}
       />
-    </Surface>
-  );
-}
-
-export function CorruptProjectCard({ onDelete }: { onDelete(): void }) {
-  return (
-    <Surface>
-      <ListRow
-        icon="warning"
-        title="Damaged project"
-        titleColor="warning"
-        subtitle="Its file can’t be read, or a newer Chopwax saved it. It has been left as it is."
-      >
-        <IconButton
-          icon="delete"
-          label="Delete damaged project"
-          variant="plain"
-          color="destructive"
-          onPress={onDelete}
-        />
-      </ListRow>
     </Surface>
   );
 }

@@ -10,33 +10,34 @@ import { IconButton } from '@/src/components/IconButton';
 import { Logo } from '@/src/components/Logo';
 import { Screen, ScreenFooter } from '@/src/components/Screen';
 import { SearchField } from '@/src/components/TextField';
+import { UnreadableItemRow } from '@/src/components/UnreadableItemRow';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 import { matchesQuery } from '@/src/utils/text';
 
-import { CorruptProjectCard, ProjectCard } from './ProjectCard';
+import { ProjectCard } from './ProjectCard';
 import { useAppMenu } from './useAppMenu';
 import { useProjectActions } from './useProjectActions';
 
 const CARD_GAP = 12;
 
 export function ProjectsScreen() {
-  const { items, corruptIds, isLoaded } = useStore(useApplication().library.projects);
+  const { items, readFailures, isLoaded } = useStore(useApplication().library.projects);
   const actions = useProjectActions();
   const showAppMenu = useAppMenu(actions.openDemo);
   const columnCount = useIsTwoPane() ? 2 : 1;
   /** Null while the search field is hidden. */
   const [query, setQuery] = useState<string | null>(null);
-  const hasProjects = items.size + corruptIds.length > 0;
+  const hasProjects = items.size + readFailures.size > 0;
 
   const entries = useMemo(() => {
     const summaries = [...items.values()]
       .filter(({ project }) => matchesQuery(project.name, query ?? ''))
       .sort((first, second) => Date.parse(second.project.updatedAt) - Date.parse(first.project.updatedAt));
-    return query ? summaries : [...summaries, ...corruptIds];
-  }, [items, corruptIds, query]);
+    return query ? summaries : [...summaries, ...readFailures.keys()];
+  }, [items, readFailures, query]);
 
   function renderContent() {
     if (!isLoaded) return <LoadingState label="Loading projects" />;
@@ -72,7 +73,11 @@ export function ProjectsScreen() {
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             {typeof item === 'string' ? (
-              <CorruptProjectCard onDelete={() => actions.confirmDeletion(item, 'Damaged project')} />
+              <UnreadableItemRow
+                itemKind="project"
+                failure={readFailures.get(item)}
+                onDelete={() => actions.confirmDeletion(item, 'Damaged project')}
+              />
             ) : (
               <ProjectCard
                 summary={item}

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { getSelectedTrack, type ProjectEditor } from '@/src/editor/projectEditor';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { getSelectedTrack } from '@/src/editor/selection';
 import { useStore } from '@/src/hooks/useStore';
 import { getTrackNotes } from '@/src/model/song';
 

@@ -35,10 +35,12 @@ interface QueueDependencies extends TransferDependencies {
 
 export async function openDownloadQueue(dependencies: QueueDependencies): Promise<DownloadQueue> {
   const { fileSystem, installArchive } = dependencies;
-  const records = await openCollection(fileSystem, DOWNLOADS_DIRECTORY, downloadSchema);
+  const records = await openCollection(fileSystem, DOWNLOADS_DIRECTORY, { migrations: [], schema: downloadSchema });
   await records.loadAll();
   // A record holds nothing that cannot be downloaded again.
-  for (const packId of records.getState().corruptIds) await records.deleteItem(packId);
+  for (const [packId, failure] of records.getState().readFailures) {
+    if (failure === 'corrupt') await records.deleteItem(packId);
+  }
   const store = createStore(records.getState().items);
   const activeTasks = new Map<string, { abortController: AbortController; completion: Promise<void> }>();
   const enqueueTask = createSerialQueue();

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import {
+  MAX_DELAY_FEEDBACK,
+  MAX_DELAY_TICKS,
+  MAX_LANE_POINT_COUNT,
+  MAX_REVERB_SECONDS,
+  MIN_DELAY_TICKS,
+  MIN_REVERB_SECONDS,
+} from './limits';
+
+export const unipolarSchema = z.number().min(0).max(1);
+export const bipolarSchema = z.number().min(-1).max(1);
+
+/** Two points on one tick make a step. */
+function createLaneSchema(valueSchema: z.ZodNumber) {
+  return z
+    .array(z.object({ tick: z.number().min(0), value: valueSchema }))
+    .max(MAX_LANE_POINT_COUNT, `A lane holds up to ${MAX_LANE_POINT_COUNT} points.`)
+    .refine(
+      (points) => points.every((point, index) => index === 0 || points[index - 1].tick <= point.tick),
+      'The points of a lane must be in tick order.',
+    )
+    .optional();
+}
+
+export const automationSchema = z.object({
+  volume: createLaneSchema(unipolarSchema),
+  filter: createLaneSchema(bipolarSchema),
+  reverbSend: createLaneSchema(unipolarSchema),
+  delaySend: createLaneSchema(unipolarSchema),
+});
+
+export const reverbSchema = z.object({
+  decaySeconds: z.number().min(MIN_REVERB_SECONDS).max(MAX_REVERB_SECONDS).default(1.8),
+});
+
+export const delaySchema = z.object({
+  timeTicks: z.number().min(MIN_DELAY_TICKS).max(MAX_DELAY_TICKS).default(720),
+  feedback: z.number().min(0).max(MAX_DELAY_FEEDBACK).default(0.35),
+});
+
+export type Automation = z.infer<typeof automationSchema>;
+export type LaneName = keyof Automation;
+export type LanePoint = NonNullable<Automation[LaneName]>[number];
