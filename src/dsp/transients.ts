@@ -1,31 +1,40 @@
-import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
+import { sumBy } from '@/src/utils/math';
+import { createSubtask, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { measureBandEnergy } from './bandEnergy';
+import { createHitAnalyzer, type HitSpectrum } from './hitSpectrum';
 import type { PcmSource } from './pcm';
 import { measurePeak } from './peaks';
+
+/* A rise of the energy in one of three bands makes a candidate; the rise across its whole spectrum ranks it. */
 
 export const DEFAULT_SENSITIVITY = 50;
 export const MAX_SENSITIVITY = 100;
 
 const SCAN_STEP_MS = 3;
-/** A hit is a rise of the energy in the attack window over that in the background window before it. */
+/** A candidate is a rise of the energy in the attack window over that in the background window before it. */
 const ATTACK_WINDOW_MS = 10;
 const BACKGROUND_WINDOW_MS = 20;
 /** Closer rises, such as the bursts of a clap, are one hit. */
 const MIN_SPACING_MS = 45;
 /** A cut precedes the estimated attack, so that an error in either direction leaves the attack whole. */
-const CUT_LEAD_MS = 1.2;
+export const CUT_LEAD_MS = 1.2;
 /** Energy below this fraction of the mean is treated as background. */
 const FLOOR_RATIO = 1e-5;
-/** The rise that a hit needs at sensitivity 0 and at `MAX_SENSITIVITY`, with a geometric progression between. */
-const RISE_DECIBELS = { strictest: 9, loosest: 1.5 };
+const MIN_CANDIDATE_RISE_DECIBELS = 1.5;
+/** Band power below this fraction of the loudest hit's power is treated as background. */
+const SPECTRUM_FLOOR_RATIO = 1e-6;
+/** The mean rise per band that a hit needs at sensitivity 0 and at `MAX_SENSITIVITY`; geometric between them. */
+const RISE_DECIBELS = { atMin: 9, atMax: 0.36 };
 /** How far a hit may lie below the loudest one at sensitivity 0 and at `MAX_SENSITIVITY`. */
-const RANGE_DECIBELS = { strictest: 4, loosest: 70 };
+const RANGE_DECIBELS = { atMin: 4, atMax: 80 };
 
 export interface Transient {
   frame: number;
   /** The lowest sensitivity that finds it; negative for the most prominent hits. */
   minSensitivity: number;
+  /** The loudness that the hit adds to each band. Hits of one drum have similar values. */
+  bandRises: number[];
 }
 
 interface Analysis {
@@ -73,17 +82,15 @@ function locateAttack({ bands, floor, attackHops, backgroundHops }: Analysis, ce
   return best.hop;
 }
 
-/** Finds every hit that some sensitivity accepts, the most prominent first. A hit at the very start is left out. */
-export async function detectTransients(source: PcmSource, task: TaskOptions = {}): Promise<Transient[]> {
+/** Returns the cut frame of each candidate, ascending. A candidate at the very start is left out. */
+async function findCandidateFrames(source: PcmSource, task: TaskOptions): Promise<number[]> {
   const { hopFrames, hopCount, cumulativeBands: bands } = await measureBandEnergy(source, task);
   const convertToHops = (milliseconds: number) =>
     Math.max(1, Math.round((milliseconds * source.sampleRate) / 1000 / hopFrames));
-  const sumBands = (startHop: number, endHop: number) =>
-    bands.reduce((sum, band) => sum + band[endHop] - band[startHop], 0);
   const [stepHops, attackHops, backgroundHops] = [SCAN_STEP_MS, ATTACK_WINDOW_MS, BACKGROUND_WINDOW_MS].map(
     convertToHops,
   );
-  const floor = (FLOOR_RATIO * sumBands(0, hopCount)) / hopCount;
+  const floor = (FLOOR_RATIO * sumBy(bands, (band) => band[hopCount])) / hopCount;
   const stepCount = Math.floor((hopCount - attackHops - backgroundHops) / stepHops);
   if (stepCount <= 0 || floor < 1e-20) return [];
 
@@ -95,33 +102,61 @@ export async function detectTransients(source: PcmSource, task: TaskOptions = {}
   }
 
   const spacingSteps = Math.round(convertToHops(MIN_SPACING_MS) / stepHops);
-  const minRise = 10 ** (RISE_DECIBELS.loosest / 10);
-  const hits: { hop: number; rise: number; energy: number }[] = [];
+  const minRise = 10 ** (MIN_CANDIDATE_RISE_DECIBELS / 10);
+  const frames: number[] = [];
   for (let step = 0; step < stepCount; step++) {
     const rise = rises[step];
     if (rise < minRise) continue;
     if (rise < measurePeak(rises, Math.max(0, step - spacingSteps), Math.min(stepCount, step + spacingSteps))) continue;
     const hop = locateAttack(analysis, backgroundHops + step * stepHops);
-    hits.push({ hop, rise, energy: sumBands(hop, Math.min(hopCount, hop + attackHops)) });
+    if (hop >= convertToHops(MIN_SPACING_MS))
+      frames.push(Math.round(hop * hopFrames - (CUT_LEAD_MS * source.sampleRate) / 1000));
     step += spacingSteps;
     await yieldIfDue(task.signal);
   }
+  return frames;
+}
 
-  const maxEnergy = Math.max(sumBands(0, attackHops), measurePeak(hits.map((hit) => hit.energy)));
-  return hits
-    .filter(({ hop }) => hop >= convertToHops(MIN_SPACING_MS))
-    .map(({ hop, rise, energy }) => ({
-      frame: Math.round(hop * hopFrames - (CUT_LEAD_MS * source.sampleRate) / 1000),
-      minSensitivity: getMinSensitivity(10 * Math.log10(rise), 10 * Math.log10(maxEnergy / energy)),
-    }))
-    .sort((first, second) => first.minSensitivity - second.minSensitivity);
+/** Finds every hit that some sensitivity accepts, the most prominent first. A hit at the very start is left out. */
+export async function detectTransients(source: PcmSource, task: TaskOptions = {}): Promise<Transient[]> {
+  // The hit at frame 0 is measured because it may be the loudest.
+  const frames = [0, ...(await findCandidateFrames(source, createSubtask(task, 0, 2)))];
+  const measureHit = createHitAnalyzer(source);
+  const spectra: HitSpectrum[] = [];
+  const powers: number[] = [];
+  for (const frame of frames) {
+    await yieldIfDue(task.signal);
+    const spectrum = await measureHit(frame);
+    spectra.push(spectrum);
+    powers.push(sumBy(spectrum.attack, Number));
+    createSubtask(task, 1, 2).onProgress?.(spectra.length / frames.length);
+  }
+
+  const maxPower = measurePeak(powers);
+  const floor = SPECTRUM_FLOOR_RATIO * maxPower;
+  const transients: Transient[] = [];
+  for (let index = 1; index < frames.length; index++) {
+    const { attack, background } = spectra[index];
+    const risesDecibels = attack.map((power, band) =>
+      Math.max(0, 10 * Math.log10((power + floor) / (background[band] + floor))),
+    );
+    const minSensitivity = getMinSensitivity(
+      sumBy(risesDecibels, Number) / attack.length,
+      10 * Math.log10(maxPower / powers[index]),
+    );
+    if (minSensitivity <= MAX_SENSITIVITY) {
+      const bandRises = attack.map((power, band) => Math.max(0, power ** 0.25 - background[band] ** 0.25));
+      transients.push({ frame: frames[index], minSensitivity, bandRises });
+    }
+    await yieldIfDue(task.signal);
+  }
+  return transients.sort((first, second) => first.minSensitivity - second.minSensitivity);
 }
 
 function getMinSensitivity(riseDecibels: number, decibelsBelowLoudest: number): number {
   const riseFraction =
-    Math.log(riseDecibels / RISE_DECIBELS.strictest) / Math.log(RISE_DECIBELS.loosest / RISE_DECIBELS.strictest);
-  const rangeFraction =
-    (decibelsBelowLoudest - RANGE_DECIBELS.strictest) / (RANGE_DECIBELS.loosest - RANGE_DECIBELS.strictest);
+    Math.log(riseDecibels / RISE_DECIBELS.atMin) / Math.log(RISE_DECIBELS.atMax / RISE_DECIBELS.atMin);
+  const rangeFraction = (decibelsBelowLoudest - RANGE_DECIBELS.atMin) / (RANGE_DECIBELS.atMax - RANGE_DECIBELS.atMin);
   return MAX_SENSITIVITY * Math.max(riseFraction, rangeFraction);
 }
 

@@ -1,0 +1,134 @@
+import { clamp } from '@/src/utils/math';
+import { createSubtask, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
+
+import type { PcmSource } from './pcm';
+import { createAlignmentSearch, type AlignmentSearch } from './stretchAlignment';
+import { CUT_LEAD_MS, detectTransients, selectTransientCuts } from './transients';
+
+/*
+ * Each hit is copied once, unchanged, to its scaled position. The audio between two hits is stretched by waveform
+ * similarity overlap-add (WSOLA), with grains that never reach into either attack.
+ */
+
+const HOP_SECONDS = 0.023;
+/** The part of a hit that is never repeated. */
+const ATTACK_SECONDS = 0.035;
+/** The crossfade that ends where a hit starts. */
+const HIT_FADE_SECONDS = 0.006;
+/** Above the Slicer's default: a missed hit would be doubled, while a false one costs only a crossfade. */
+const HIT_SENSITIVITY = 70;
+
+/** A copy of the source from `sourceFrame`. It fades in from `outputFrame` and plays until the next grain has faded in. */
+interface Grain {
+  outputFrame: number;
+  sourceFrame: number;
+  fadeFrames: number;
+  /** Correlation with the previous grain, 0 to 1. */
+  similarity: number;
+}
+
+/** Returns a grain for the start and for each hit, followed by one that marks the end. */
+async function listAnchors(source: PcmSource, frameCount: number, task: TaskOptions): Promise<Grain[]> {
+  const { cuts } = selectTransientCuts(await detectTransients(source, task), HIT_SENSITIVITY, Infinity);
+  const fadeFrames = Math.round(HIT_FADE_SECONDS * source.sampleRate);
+  const leadFrames = (CUT_LEAD_MS * source.sampleRate) / 1000;
+  const anchors = [{ outputFrame: 0, sourceFrame: 0, fadeFrames: 0, similarity: 1 }];
+  for (const cut of cuts) {
+    const outputFrame = Math.round(((cut + leadFrames) * frameCount) / source.frameCount - leadFrames) - fadeFrames;
+    if (outputFrame > anchors[anchors.length - 1].outputFrame + 2 * fadeFrames)
+      anchors.push({ outputFrame, sourceFrame: cut - fadeFrames, fadeFrames, similarity: 1 });
+  }
+  return [...anchors, { outputFrame: frameCount, sourceFrame: source.frameCount, fadeFrames: 0, similarity: 1 }];
+}
+
+/** Generates the grains that fill the output between the attack of `anchor` and `nextAnchor`. */
+function* generateGrains(anchor: Grain, nextAnchor: Grain, sampleRate: number, findAlignment: AlignmentSearch) {
+  const sourceLength = nextAnchor.sourceFrame - anchor.sourceFrame;
+  const outputLength = nextAnchor.outputFrame - anchor.outputFrame;
+  const attackFrames = Math.max(
+    anchor.fadeFrames,
+    Math.floor(Math.min(anchor.fadeFrames + ATTACK_SECONDS * sampleRate, sourceLength / 2, outputLength / 2)),
+  );
+  const hopFrames = Math.max(1, Math.floor(Math.min(HOP_SECONDS * sampleRate, (sourceLength - attackFrames) / 3)));
+  const speed = (sourceLength - attackFrames) / (outputLength - attackFrames);
+  const minFrame = anchor.sourceFrame + attackFrames;
+  let previous = anchor;
+  for (let offset = attackFrames; offset < outputLength; offset += hopFrames) {
+    const outputFrame = anchor.outputFrame + offset;
+    const continuationFrame = previous.sourceFrame + outputFrame - previous.outputFrame;
+    const remainingFrames = outputLength - offset;
+    if (remainingFrames < hopFrames) return;
+    const maxFrame = Math.max(minFrame, nextAnchor.sourceFrame - Math.min(2 * hopFrames, remainingFrames));
+    const nominalFrame = Math.round(minFrame + (offset - attackFrames + hopFrames) * speed - hopFrames);
+    const searchStart = Math.max(minFrame, Math.min(nominalFrame - (hopFrames >> 1), maxFrame - hopFrames));
+    const { frame, similarity } = findAlignment(
+      continuationFrame,
+      searchStart,
+      Math.min(maxFrame, searchStart + hopFrames),
+      hopFrames,
+    );
+    yield (previous = { outputFrame, sourceFrame: frame, fadeFrames: hopFrames, similarity });
+  }
+}
+
+/** Crossfades `output`, which holds the previous grain, to `input`. The gain keeps the power of unlike grains constant. */
+function crossfadeGrain(output: Float32Array, input: Float32Array, grain: Grain, skippedFrames: number): number {
+  const frameCount = clamp(grain.fadeFrames - skippedFrames, 0, input.length);
+  const boost = 4 * (Math.sqrt(2 / (1 + grain.similarity)) - 1);
+  const step = 1 / grain.fadeFrames;
+  for (let frame = 0; frame < frameCount; frame++) {
+    const position = (skippedFrames + frame) * step;
+    const weight = position * position * (3 - 2 * position);
+    output[frame] = (output[frame] * (1 - weight) + input[frame] * weight) * (1 + boost * weight * (1 - weight));
+  }
+  return frameCount;
+}
+
+async function renderGrains(source: PcmSource, grains: readonly Grain[], startFrame: number, frameCount: number) {
+  const outputs = Array.from({ length: source.channelCount }, () => new Float32Array(frameCount));
+  const copies = [];
+  for (let index = 1; index < grains.length && grains[index - 1].outputFrame < startFrame + frameCount; index++) {
+    const endFrame = grains[index].outputFrame + grains[index].fadeFrames;
+    if (endFrame <= startFrame) continue;
+    const grain = grains[index - 1];
+    const skippedFrames = Math.max(0, startFrame - grain.outputFrame);
+    const sourceEnd = grain.sourceFrame + Math.min(endFrame, startFrame + frameCount) - grain.outputFrame;
+    copies.push({ grain, skippedFrames, sourceStart: grain.sourceFrame + skippedFrames, sourceEnd });
+  }
+  const readEnd = Math.min(source.frameCount, Math.max(0, ...copies.map((copy) => copy.sourceEnd)));
+  const readStart = Math.min(readEnd, ...copies.map((copy) => copy.sourceStart));
+  const channels = await source.readFrames(readStart, readEnd - readStart);
+  for (const { grain, skippedFrames, sourceStart, sourceEnd } of copies) {
+    channels.forEach((channel, channelIndex) => {
+      const input = channel.subarray(sourceStart - readStart, sourceEnd - readStart);
+      const output = outputs[channelIndex].subarray(grain.outputFrame + skippedFrames - startFrame);
+      const fadedFrames = crossfadeGrain(output, input, grain, skippedFrames);
+      output.set(input.subarray(fadedFrames), fadedFrames);
+    });
+  }
+  return outputs;
+}
+
+/** Analyzes `source` and returns it with a length of `frameCount` frames at the same pitch. The result reads `source`. */
+export async function stretchSource(source: PcmSource, frameCount: number, task: TaskOptions = {}): Promise<PcmSource> {
+  if (frameCount === source.frameCount) return source;
+  const anchors = await listAnchors(source, frameCount, createSubtask(task, 0, 3));
+  const findAlignment = await createAlignmentSearch(source, createSubtask(task, 1, 3));
+  const grains = [anchors[0]];
+  for (let index = 1; index < anchors.length; index++) {
+    for (const grain of generateGrains(anchors[index - 1], anchors[index], source.sampleRate, findAlignment)) {
+      grains.push(grain);
+      await yieldIfDue(task.signal);
+    }
+    grains.push(anchors[index]);
+    createSubtask(task, 2, 3).onProgress?.(anchors[index].outputFrame / frameCount);
+  }
+  const { sampleRate, channelCount } = source;
+  return {
+    sampleRate,
+    channelCount,
+    bitDepth: 32,
+    frameCount,
+    readFrames: (startFrame, count) => renderGrains(source, grains, startFrame, count),
+  };
+}
