@@ -1,19 +1,21 @@
 import {
   getMaxFrameCount,
   getNominalFrameCount,
+  getPlaybackRate,
   getSoundKey,
   resolveLayerSounds,
   type LayerSound,
 } from '@/src/audio/layerSound';
 import type { ExportOptions } from '@/src/model/exportJob';
+import { createKit } from '@/src/model/kit';
 import { getMatchingLayers, getPadLabel, type Pad } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
-import type { Song } from '@/src/model/song';
+import { createSong, createTrack, type Song } from '@/src/model/song';
 import { createChokeResolver } from '@/src/sequencing/chokes';
 import { getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
 import { getTickRange } from '@/src/sequencing/ticks';
 import { createTimeline } from '@/src/sequencing/timeline';
-import { getVoiceGain, scheduleVoices, type Voice } from '@/src/sequencing/voices';
+import { createVoice, getVoiceGain, scheduleVoices, type Voice } from '@/src/sequencing/voices';
 import { createMissingSampleError } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
@@ -37,15 +39,38 @@ export interface LayerVoice {
   nominalFrameCount: number;
 }
 
-export interface VoiceSchedule {
+export interface RangeOptions extends Pick<
+  ExportOptions,
+  'fromBar' | 'toBar' | 'tailMode' | 'tailSeconds' | 'stemGrouping'
+> {
+  sampleRate: number;
+}
+
+/** The stem keys of the effect returns. */
+export type ReturnKey = 'reverb' | 'delay';
+
+/** Everything that sounds in one range of a song. */
+export interface RangeSchedule {
+  song: Song;
+  options: RangeOptions;
   /** Ordered by `startFrame`. */
   voices: LayerVoice[];
   requests: RenderRequest[];
+  /** The effects that a sounding track sends to. */
+  returnKeys: ReturnKey[];
   rangeFrameCount: number;
+  /** The length of every file. It is exact, unless a sound with a pitch LFO ends an `auto` tail. */
+  estimatedFrameCount: number;
+}
+
+/** Returns the length of every file of a range whose last voice ends at `lastEndFrame`. */
+export function getOutputFrameCount(options: RangeOptions, rangeFrameCount: number, lastEndFrame: number): number {
+  if (options.tailMode === 'auto') return Math.max(rangeFrameCount, lastEndFrame);
+  return rangeFrameCount + (options.tailMode === 'fixed' ? Math.round(options.tailSeconds * options.sampleRate) : 0);
 }
 
 /** Returns the notes that can affect the range, with chokes resolved across all audible tracks. */
-async function scheduleRange(song: Song, options: ExportOptions, signal: AbortSignal | undefined) {
+async function scheduleNotes(song: Song, options: RangeOptions, signal: AbortSignal | undefined) {
   const timeline = createTimeline(song.project, options.sampleRate);
   const { startTick, endTick } = getTickRange(options, song.project.timeSignature);
   const rangeStartFrame = timeline.getFrame(startTick);
@@ -74,18 +99,18 @@ async function scheduleRange(song: Song, options: ExportOptions, signal: AbortSi
   return { voices, rangeFrameCount };
 }
 
-/** Lists every layer that sounds in the range. Throws a `UserError` for a missing sample or an overlong note. */
-export async function scheduleLayerVoices(
+async function scheduleLayers(
   song: Song,
   samples: SampleMap,
-  options: ExportOptions,
+  options: RangeOptions,
+  { voices: noteVoices, rangeFrameCount }: { voices: Voice[]; rangeFrameCount: number },
   signal?: AbortSignal,
-): Promise<VoiceSchedule> {
+): Promise<RangeSchedule> {
   const { sampleRate } = options;
-  const { voices: noteVoices, rangeFrameCount } = await scheduleRange(song, options, signal);
   const requestsByKey = new Map<string, RenderRequest>();
   const requestsByPad = new Map<Pad, (RenderRequest | null)[]>();
   const voices: LayerVoice[] = [];
+  let lastEndFrame = 0;
 
   function getPadRequests(pad: Pad): (RenderRequest | null)[] {
     const requests =
@@ -118,6 +143,7 @@ export async function scheduleLayerVoices(
       }
       request.frameCount = Math.max(request.frameCount, maxFrameCount);
       voices.push({ voice, request, nominalFrameCount });
+      lastEndFrame = Math.max(lastEndFrame, startFrame + nominalFrameCount);
     }
   }
 
@@ -125,5 +151,44 @@ export async function scheduleLayerVoices(
     if (getVoiceGain(voice) > 0) addLayerVoices(voice);
     if (isYieldDue()) await yieldIfDue(signal);
   }
-  return { voices, rangeFrameCount, requests: [...requestsByKey.values()].filter((request) => request.frameCount > 0) };
+  return {
+    song,
+    options,
+    voices,
+    requests: [...requestsByKey.values()].filter((request) => request.frameCount > 0),
+    returnKeys: [],
+    rangeFrameCount,
+    estimatedFrameCount: getOutputFrameCount(options, rangeFrameCount, lastEndFrame),
+  };
+}
+
+/** Lists every layer that sounds in the range. Throws a `UserError` for a missing sample or an overlong note. */
+export async function scheduleRange(
+  song: Song,
+  samples: SampleMap,
+  options: RangeOptions,
+  signal?: AbortSignal,
+): Promise<RangeSchedule> {
+  return scheduleLayers(song, samples, options, await scheduleNotes(song, options, signal), signal);
+}
+
+/**
+ * Schedules one hit of `pad`, muted or not, at the highest velocity that plays a layer. It is held to the end of the
+ * sound, or for one pass of a loop.
+ */
+export function schedulePadHit(pad: Pad, samples: SampleMap, sampleRate: number, bpm: number): Promise<RangeSchedule> {
+  const song = createSong('Pad', createKit('Pad', 'user'));
+  const project = { ...song.project, bpm };
+  const velocity = Math.max(1, ...pad.layers.map((layer) => layer.velMax));
+  const voice = createVoice(createTrack(project, 1), pad, velocity, 0, sampleRate);
+  const passFrameCounts = resolveLayerSounds(pad, { samples, sampleRate, bpm }).flatMap((sound) =>
+    sound?.buffer.loopRegion ? Math.ceil((sound.buffer.frameCount - sound.offsetFrame) / getPlaybackRate(sound)) : [],
+  );
+  if (passFrameCounts.length > 0) voice.releaseOffset = Math.max(...passFrameCounts);
+  return scheduleLayers(
+    { ...song, project },
+    samples,
+    { sampleRate, fromBar: 1, toBar: 1, tailMode: 'auto', tailSeconds: 0, stemGrouping: 'track' },
+    { voices: [voice], rangeFrameCount: 1 },
+  );
 }

@@ -9,7 +9,7 @@ import { raceWithAbort, withResource, type TaskOptions } from '@/src/utils/tasks
 import { createUuid } from '@/src/utils/uuid';
 
 import type { RenderRequest } from './exportVoices';
-import { createBatches, isUnprocessed, RENDER_GAIN, renderBatch } from './renderSounds';
+import { createBatches, isUnprocessed, RENDER_GAIN, renderBatch } from './rendering/renderSounds';
 
 export const RENDER_PEAK_BUCKET_FRAMES = 512;
 const DEFAULT_MEMORY_LIMIT_BYTES = 96e6;
@@ -28,13 +28,15 @@ export interface LayerRender {
   channels: Float32Array[] | ((startFrame: number, frameCount: number) => Promise<Float32Array[]>);
 }
 
-export interface LayerRenderer {
-  /** Returns a render for each request. Those over the memory limit are valid while `spillDirectory` exists. */
+type RenderServices = Pick<Library, 'audioBackend' | 'fileSystem'>;
+
+export interface LayerRenderer extends RenderServices {
+  /** Returns the render of each request by its key. Those over the memory limit are valid while `spillDirectory` exists. */
   renderLayers(
     requests: readonly RenderRequest[],
     spillDirectory: string,
     task: TaskOptions,
-  ): Promise<Map<RenderRequest, LayerRender>>;
+  ): Promise<Map<string, LayerRender>>;
 }
 
 /** A pitch LFO changes a sound's length by an amount that depends on the engine, so the length is measured. */
@@ -99,9 +101,17 @@ function createSpillReader(fileSystem: FileSystem, path: string, totalFrameCount
     );
 }
 
+/** Returns an upper bound of the size of the temporary files that rendering `requests` writes. */
+export function estimateSpilledBytes(requests: readonly RenderRequest[]): number {
+  const byteCount = sumBy(requests, ({ sound, frameCount }) =>
+    isUnprocessed(sound) ? 0 : 2 * frameCount * BYTES_PER_VALUE,
+  );
+  return byteCount > DEFAULT_MEMORY_LIMIT_BYTES ? byteCount : 0;
+}
+
 /** Creates a renderer that keeps the in-memory renders of its last job for the next one. */
 export function createLayerRenderer(
-  { audioBackend, fileSystem }: Pick<Library, 'audioBackend' | 'fileSystem'>,
+  { audioBackend, fileSystem }: RenderServices,
   buffers: LayerBufferCache,
   memoryLimitBytes = DEFAULT_MEMORY_LIMIT_BYTES,
 ): LayerRenderer {
@@ -109,13 +119,15 @@ export function createLayerRenderer(
   const getByteCount = (render: LayerRender) => 2 * render.frameCount * BYTES_PER_VALUE;
 
   return {
+    audioBackend,
+    fileSystem,
     async renderLayers(requests, spillDirectory, { signal, onProgress }) {
-      const renders = new Map<RenderRequest, LayerRender>();
+      const renders = new Map<string, LayerRender>();
       cache = new Map(
         requests.flatMap((request) => {
           const entry = cache.get(request.key);
           if (!entry || entry.requestedFrameCount < request.frameCount) return [];
-          renders.set(request, entry.render);
+          renders.set(request.key, entry.render);
           return [[request.key, entry]];
         }),
       );
@@ -130,19 +142,19 @@ export function createLayerRenderer(
             render.channels,
             signal,
           );
-          renders.set(request, { ...render, channels: readChannels });
+          renders.set(request.key, { ...render, channels: readChannels });
         } else {
           // The copy lets the batch's output buffer be collected.
           render.channels = render.channels.map((channel) => channel.slice());
           cachedByteCount += getByteCount(render);
           cache.set(request.key, { requestedFrameCount: request.frameCount, render });
-          renders.set(request, render);
+          renders.set(request.key, render);
         }
         onProgress?.(renders.size / requests.length);
       }
 
       const batches = createBatches(
-        requests.filter((request) => !renders.has(request) && !isUnprocessed(request.sound)),
+        requests.filter((request) => !renders.has(request.key) && !isUnprocessed(request.sound)),
       );
       for (let index = 0; index < batches.length; index += CONCURRENT_BATCH_COUNT) {
         const group = batches.slice(index, index + CONCURRENT_BATCH_COUNT);
@@ -158,7 +170,7 @@ export function createLayerRenderer(
         const channels = [left, right].map((channel) =>
           channel.subarray(offsetFrame, offsetFrame + request.frameCount),
         );
-        renders.set(request, await createRender(request, channels, 1, signal));
+        renders.set(request.key, await createRender(request, channels, 1, signal));
         onProgress?.(renders.size / requests.length);
       }
       return renders;

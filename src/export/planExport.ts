@@ -14,18 +14,16 @@ import { mapInBatches } from '@/src/utils/tasks';
 import { formatByteCount, formatCount } from '@/src/utils/text';
 
 import { listOutputs, type ExportOutput } from './exportOutputs';
-import { scheduleLayerVoices, type VoiceSchedule } from './exportVoices';
+import { scheduleRange, type RangeSchedule } from './exportVoices';
+import { estimateTemporaryBytes } from './renderRanges';
 
 /** Upper bound of the headers and tags of one file. */
 const METADATA_BYTES = 1024;
 
 /** Everything that is known about a job before any audio is rendered. */
-export interface ExportPlan extends VoiceSchedule {
-  song: Song;
+export interface ExportPlan extends RangeSchedule {
   options: ExportOptions;
   outputs: ExportOutput[];
-  /** Exact, unless a sound with a pitch LFO ends an `auto` tail. */
-  estimatedFrameCount: number;
   estimatedByteCount: number;
   freeByteCount: number;
   isStorageLow: boolean;
@@ -57,12 +55,6 @@ export function resolveExportOptions(song: Song, samples: SampleMap, request: un
   return { ...parsedRequest, fromBar, toBar, sampleRate };
 }
 
-/** Returns the length of every file of a job whose last voice ends at `lastEndFrame`. */
-export function getOutputFrameCount(options: ExportOptions, rangeFrameCount: number, lastEndFrame: number): number {
-  if (options.tailMode === 'auto') return Math.max(rangeFrameCount, lastEndFrame);
-  return rangeFrameCount + (options.tailMode === 'fixed' ? Math.round(options.tailSeconds * options.sampleRate) : 0);
-}
-
 function estimateFileBytes(options: ExportOptions, frameCount: number): number {
   if (options.format === 'mp3') return estimateMp3Bytes(options, frameCount) + METADATA_BYTES;
   const byteCount = frameCount * getBytesPerFrame({ channelCount: 2, bitDepth: options.bitDepth }) + METADATA_BYTES;
@@ -82,7 +74,7 @@ export async function planExport(
 ): Promise<ExportPlan> {
   const samples = library.samples.getState().items;
   const options = resolveExportOptions(song, samples, request);
-  const schedule = await scheduleLayerVoices(song, samples, options, signal);
+  const schedule = await scheduleRange(song, samples, options, signal);
   if (schedule.voices.length === 0) throw createNothingAudibleError();
   await mapInBatches(schedule.requests, async ({ sound, padIndex }) => {
     if (!(await library.fileSystem.hasFile(sound.buffer.sample.filePath)))
@@ -90,14 +82,10 @@ export async function planExport(
   });
 
   const outputs = listOutputs(song, samples, options, schedule.voices);
-  const lastEndFrame = schedule.voices.reduce(
-    (max, { voice, nominalFrameCount }) => Math.max(max, voice.startFrame + nominalFrameCount),
-    0,
-  );
-  const estimatedFrameCount = getOutputFrameCount(options, schedule.rangeFrameCount, lastEndFrame);
-  const estimatedByteCount = outputs.length * estimateFileBytes(options, estimatedFrameCount);
-  // Sharing stems makes a zip of the same size.
-  const requiredByteCount = estimatedByteCount * (options.mode === 'stems' ? 2 : 1);
+  const estimatedByteCount = outputs.length * estimateFileBytes(options, schedule.estimatedFrameCount);
+  // Sharing stems makes a zip of the same size, after the temporary files are deleted.
+  const zipByteCount = options.mode === 'stems' ? estimatedByteCount : 0;
+  const requiredByteCount = estimatedByteCount + Math.max(zipByteCount, estimateTemporaryBytes([schedule]));
   const freeByteCount = await library.fileSystem.getFreeByteCount();
   if (freeByteCount < requiredByteCount) {
     throw new UserError(
@@ -107,10 +95,8 @@ export async function planExport(
   }
   return {
     ...schedule,
-    song,
     options,
     outputs,
-    estimatedFrameCount,
     estimatedByteCount,
     freeByteCount,
     isStorageLow: freeByteCount < LOW_STORAGE_BYTES,

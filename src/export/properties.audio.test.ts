@@ -11,10 +11,9 @@ import { createTestLibrary } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createNoise, LSB_24, sumSignals } from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 
-import { createBlocks, listBlockBoundaries } from './blocks';
-import { createClips } from './clips';
 import { encodeBlocks } from './encodeBlocks';
 import { planExport } from './planExport';
+import { withRenderedRanges } from './renderRanges';
 
 const BAR_TICKS = 3840;
 const BAR_COUNT = 6;
@@ -103,23 +102,21 @@ testSongProperty('a range equals its slice of the whole song', async (library, s
 
 testSongProperty('block reuse changes no 24-bit sample', async (library, song) => {
   const plan = await planExport(library, song, {});
-  const { clips, frameCount } = await createClips(
-    plan,
-    await createTestRenderer(library).renderLayers(plan.requests, 'spill', {}),
-  );
-  const blocks = await createBlocks(clips, listBlockBoundaries(plan, frameCount));
-  assert.ok(blocks.some((block) => block.original && block.clips.length > 0));
-  async function encodeToBytes(blockList) {
+  async function encodeToBytes(stream) {
     const parts = [];
-    await encodeBlocks(blockList, async ({ bytes }) => void parts.push(bytes.slice()), {
+    await encodeBlocks(stream, async ({ bytes }) => void parts.push(bytes.slice()), {
       bitDepth: 24,
       gain: 1,
       ditherSeed: 0,
     });
     return Buffer.from(concatBytes(...parts));
   }
-  const expected = await encodeToBytes(blocks.map((block) => ({ ...block, original: null, duplicateCount: 0 })));
-  assert.ok(expected.equals(await encodeToBytes(blocks)));
+  await withRenderedRanges(createTestRenderer(library), [plan], {}, async ([range]) => {
+    const mix = await range.openOutput(null);
+    assert.ok(mix.blocks.some((block) => block.remainingRepeatCount > 0));
+    const blocks = mix.blocks.map((block, index) => ({ ...block, contentId: index, remainingRepeatCount: 0 }));
+    assert.ok((await encodeToBytes({ ...mix, blocks })).equals(await encodeToBytes(mix)));
+  });
 });
 
 testSongProperty('renders that are cached or spilled to disk give the same samples', async (library, song) => {

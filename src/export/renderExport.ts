@@ -1,17 +1,13 @@
 import type { ExportedFile, ExportJob } from '@/src/model/exportJob';
 import type { CoreServices } from '@/src/platform/services';
-import { withTemporaryPath } from '@/src/storage/files';
 import { convertDecibelsToGain } from '@/src/utils/math';
 import { withResource } from '@/src/utils/tasks';
 
-import { createBlocks, listBlockBoundaries } from './blocks';
-import { createClips } from './clips';
 import { encodeBlocks } from './encodeBlocks';
-import { getStemKey } from './exportOutputs';
 import { writeMp3Export, writeWavExport, type AudioFileRequest } from './fileWriters';
-import { findPeak } from './findPeak';
 import type { LayerRenderer } from './layerRenders';
 import { createNothingAudibleError, type ExportPlan } from './planExport';
+import { withRenderedRanges } from './renderRanges';
 
 const CEILING_DECIBELS = { wav: -0.1, mp3: -1 };
 
@@ -37,23 +33,8 @@ export function renderExport(
 ): Promise<RenderResult> {
   const { options, outputs } = plan;
   const { project } = plan.song;
-  return withTemporaryPath(fileSystem, async (spillDirectory) => {
-    const renders = await layerRenderer.renderLayers(plan.requests, spillDirectory, {
-      signal,
-      onProgress: (fraction) => onProgress?.({ phase: 'sounds', fraction }),
-    });
-    const { clips, frameCount } = await createClips(plan, renders, signal);
-    const boundaries = listBlockBoundaries(plan, frameCount);
-    const mixBlocks = await createBlocks(clips, boundaries, signal);
-    const getOutputBlocks = async (stemKey: string | null) =>
-      stemKey === null
-        ? mixBlocks
-        : createBlocks(
-            clips.filter((clip) => getStemKey(clip.voice, options.stemGrouping) === stemKey),
-            boundaries,
-            signal,
-          );
-
+  const task = { signal, onProgress: (fraction: number) => onProgress?.({ phase: 'sounds', fraction }) };
+  return withRenderedRanges(layerRenderer, [plan], task, async ([{ frameCount, openOutput }]) => {
     // The mix counts even when it is not written, so that the stems can be summed without clipping.
     const ceiling = convertDecibelsToGain(CEILING_DECIBELS[options.format]);
     const stemKeys = outputs.map((output) => output.stemKey);
@@ -61,23 +42,23 @@ export function renderExport(
     let peak = ceiling;
     for (const [index, stemKey] of measuredKeys.entries()) {
       onProgress?.({ phase: 'levels', fraction: index / measuredKeys.length });
-      peak = await findPeak(await getOutputBlocks(stemKey), peak, stemKey === null && stemKeys.includes(null), signal);
+      peak = await (await openOutput(stemKey)).findPeak(peak, stemKeys.includes(stemKey));
     }
     const appliedGain = ceiling / peak;
 
     const files: ExportedFile[] = [];
     for (const [outputIndex, { stemKey, ...output }] of outputs.entries()) {
-      const blocks = await getOutputBlocks(stemKey);
+      const audio = await openOutput(stemKey);
       const request: AudioFileRequest = {
         project,
         options,
         frameCount,
         title: stemKey === null ? project.name : `${project.name} - ${output.name}`,
         streamPcm: (bitDepth, writeBlock) =>
-          encodeBlocks(blocks, writeBlock, {
+          encodeBlocks(audio, writeBlock, {
             bitDepth,
             gain: appliedGain,
-            ditherSeed: outputIndex,
+            ditherSeed: stemKey === null ? 0 : output.colorIndex + 1,
             signal,
             onProgress: (fraction, { waveform }) => onProgress?.({ phase: 'files', fraction, outputIndex, waveform }),
           }),

@@ -5,7 +5,7 @@ import { createPadGraph } from '@/src/audio/padGraph';
 import { getBufferChannels, type AudioBackend } from '@/src/platform/audioBackend';
 import { sumBy } from '@/src/utils/math';
 
-import type { RenderRequest } from './exportVoices';
+import type { RenderRequest } from '../exportVoices';
 
 /** The phone's engine normalizes any quantum whose peak exceeds 1. A power of two scales without rounding. */
 export const RENDER_GAIN = 1 / 256;

@@ -1,12 +1,9 @@
 import { createTimeline } from '@/src/sequencing/timeline';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
+import type { RangeSchedule } from '../exportVoices';
+import { MAX_BLOCK_FRAMES } from '../floatStream';
 import { hasEqualContent, type Clip } from './clips';
-import type { ExportPlan } from './planExport';
-
-export const MAX_BLOCK_FRAMES = 65536;
-/** A block is mixed in windows that are small enough to stay in the CPU cache and to skip the silence between hits. */
-export const WINDOW_FRAMES = 2048;
 
 /** A range of an output with the clips that overlap it. */
 export interface Block {
@@ -15,18 +12,14 @@ export interface Block {
   clips: Clip[];
   /** The first block of the output with the same audio; null for that block itself. */
   original: Block | null;
+  /** The number of earlier blocks with the same audio. */
+  repeatIndex: number;
   /** The number of later blocks whose `original` is this one. */
   duplicateCount: number;
-  /** The windows that the peak search has already mixed, by start frame. */
-  mixedWindows?: Map<number, Float32Array[]>;
-}
-
-export function createWindowBuffers(): Float32Array[] {
-  return [new Float32Array(WINDOW_FRAMES), new Float32Array(WINDOW_FRAMES)];
 }
 
 /** Returns the start frame of each block, followed by `frameCount`. Blocks start on bar lines, so equal bars give equal blocks. */
-export function listBlockBoundaries({ song, options }: ExportPlan, frameCount: number): number[] {
+export function listBlockBoundaries({ song, options }: RangeSchedule, frameCount: number): number[] {
   const timeline = createTimeline(song.project, options.sampleRate);
   const getBarFrame = (barIndex: number) => timeline.getFrame((options.fromBar - 1 + barIndex) * timeline.barTicks);
   const boundaries: number[] = [];
@@ -76,11 +69,11 @@ export async function createBlocks(
     while (nextClipIndex < clips.length && clips[nextClipIndex].startFrame <= endFrame)
       activeClips.push(clips[nextClipIndex++]);
     const blockClips = activeClips.filter((clip) => clip.startFrame < endFrame);
-    const block: Block = { startFrame, endFrame, clips: blockClips, original: null, duplicateCount: 0 };
+    const block: Block = { startFrame, endFrame, clips: blockClips, original: null, repeatIndex: 0, duplicateCount: 0 };
     const hash = computeHash(block);
     const candidates = originalsByHash.get(hash) ?? [];
     block.original = candidates.find((candidate) => hasEqualAudio(candidate, block)) ?? null;
-    if (block.original) block.original.duplicateCount++;
+    if (block.original) block.repeatIndex = ++block.original.duplicateCount;
     else originalsByHash.set(hash, [...candidates, block]);
     return block;
   }

@@ -1,14 +1,11 @@
-import { mixSegments } from '@/src/dsp/mixSegments';
 import { measurePeak } from '@/src/dsp/peaks';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import { createWindowBuffers, WINDOW_FRAMES, type Block } from './blocks';
-import { loadSegments } from './clips';
-import { RENDER_PEAK_BUCKET_FRAMES as BUCKET_FRAMES } from './layerRenders';
+import { WINDOW_FRAMES, type FloatWindow } from '../floatStream';
+import { RENDER_PEAK_BUCKET_FRAMES as BUCKET_FRAMES } from '../layerRenders';
+import type { Block } from './blocks';
 
 const BUCKETS_PER_WINDOW = WINDOW_FRAMES / BUCKET_FRAMES;
-/** 64 MB, or three minutes of distinct audio. */
-const MAX_RETAINED_WINDOW_COUNT = 3900;
 
 /** Returns, for each bucket of `block`, the sum of its clips' peaks: an upper bound of the peak of their mix. */
 function computeUpperBounds({ startFrame, endFrame, clips }: Block): Float64Array {
@@ -32,12 +29,12 @@ function computeUpperBounds({ startFrame, endFrame, clips }: Block): Float64Arra
 
 /**
  * Returns the larger of `knownPeak` and the exact peak of the mix of `blocks`, by branch and bound: only windows whose
- * upper bound exceeds the largest peak so far are mixed. With `retainsWindows`, those go to `Block.mixedWindows`.
+ * upper bound exceeds the largest peak so far are mixed.
  */
 export async function findPeak(
   blocks: readonly Block[],
   knownPeak: number,
-  retainsWindows: boolean,
+  openBlock: (block: Block) => Promise<(windowIndex: number) => FloatWindow>,
   signal?: AbortSignal,
 ): Promise<number> {
   const candidates: { block: Block; bounds: Float64Array; maxBound: number }[] = [];
@@ -49,21 +46,14 @@ export async function findPeak(
     if (isYieldDue()) await yieldIfDue(signal);
   }
 
-  let output = createWindowBuffers();
-  let retainedCount = 0;
   let peak = knownPeak;
   for (const { block, bounds, maxBound } of candidates.sort((first, second) => second.maxBound - first.maxBound)) {
     if (maxBound <= peak) break;
-    const segments = await loadSegments(block.clips, block.startFrame, block.endFrame);
+    const mixWindow = await openBlock(block);
     for (let bucket = 0; bucket < bounds.length; bucket += BUCKETS_PER_WINDOW) {
-      const startFrame = block.startFrame + bucket * BUCKET_FRAMES;
       if (measurePeak(bounds.subarray(bucket, bucket + BUCKETS_PER_WINDOW)) <= peak) continue;
-      if (!mixSegments(segments, startFrame, Math.min(block.endFrame, startFrame + WINDOW_FRAMES), output)) continue;
-      peak = Math.max(peak, measurePeak(output[0]), measurePeak(output[1]));
-      if (retainsWindows && retainedCount++ < MAX_RETAINED_WINDOW_COUNT) {
-        (block.mixedWindows ??= new Map()).set(startFrame, output);
-        output = createWindowBuffers();
-      }
+      const window = mixWindow(bucket / BUCKETS_PER_WINDOW);
+      if (window) peak = Math.max(peak, measurePeak(window[0]), measurePeak(window[1]));
       if (isYieldDue()) await yieldIfDue(signal);
     }
   }

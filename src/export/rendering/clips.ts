@@ -3,12 +3,17 @@ import { addFadeOut, getBreakpoints, getEndOffset } from '@/src/sequencing/envel
 import { convertMsToFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import type { RenderRequest } from './exportVoices';
-import type { LayerRender } from './layerRenders';
-import { getOutputFrameCount, type ExportPlan } from './planExport';
+import { getOutputFrameCount, type RangeSchedule } from '../exportVoices';
+import type { LayerRender } from '../layerRenders';
 
 const END_FADE_MS = 5;
-const ENVELOPE_FIELDS = ['attackFrames', 'releaseOffset', 'releaseFrames', 'chokeOffset', 'chokeFrames'] as const;
+export const ENVELOPE_FIELDS = [
+  'attackFrames',
+  'releaseOffset',
+  'releaseFrames',
+  'chokeOffset',
+  'chokeFrames',
+] as const;
 
 /** A render positioned in the output, with its gain and envelope. It may start before frame 0. */
 export interface Clip {
@@ -32,13 +37,13 @@ export function hasEqualContent(first: Clip, second: Clip): boolean {
   );
 }
 
-/** Positions the renders of `plan` and applies its tail mode. Returns the clips, by start frame, and the file length. */
+/** Positions the renders of `schedule` and applies its tail mode. Returns the clips, by start frame, and the file length. */
 export async function createClips(
-  plan: ExportPlan,
-  renders: Map<RenderRequest, LayerRender>,
+  schedule: RangeSchedule,
+  renders: ReadonlyMap<string, LayerRender>,
   signal: AbortSignal | undefined,
 ) {
-  const { options, rangeFrameCount } = plan;
+  const { options, rangeFrameCount } = schedule;
   const endFadeFrames = convertMsToFrames(END_FADE_MS, options.sampleRate);
   const cutFrame = options.tailMode === 'fixed' ? getOutputFrameCount(options, rangeFrameCount, 0) : Infinity;
   const clips: Clip[] = [];
@@ -60,8 +65,8 @@ export async function createClips(
     }
   }
 
-  for (const { voice, request } of plan.voices) {
-    const render = renders.get(request);
+  for (const { voice, request } of schedule.voices) {
+    const render = renders.get(request.key);
     if (!render) throw new Error(`renders has no entry for request ${request.key}`);
     addClip(voice, render);
     if (isYieldDue()) await yieldIfDue(signal);

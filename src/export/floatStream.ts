@@ -1,0 +1,52 @@
+import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
+
+export const MAX_BLOCK_FRAMES = 65536;
+/** Small enough to stay in the CPU cache and to skip the silence between hits. */
+export const WINDOW_FRAMES = 2048;
+
+/** The left and right channel, each `WINDOW_FRAMES` long and zero past the end of the block; null for silence. */
+export type FloatWindow = readonly Float32Array[] | null;
+
+/** Up to `MAX_BLOCK_FRAMES` frames of a stream. Its audio is computed only if it is read. */
+export interface FloatBlock {
+  startFrame: number;
+  endFrame: number;
+  /** Equal for the blocks of a stream that are known to have equal audio. */
+  contentId: number;
+  /** The number of later blocks with the same `contentId`. */
+  remainingRepeatCount: number;
+  /**
+   * Returns one window per `WINDOW_FRAMES` frames. They are read-only and valid until the next block is read.
+   * `isReadAgain` asks the stream to keep them for a later pass.
+   */
+  readWindows(isReadAgain: boolean): Promise<FloatWindow[]>;
+}
+
+/** The stereo audio that export stages pass to each other. Every pass gives the same samples; run one at a time. */
+export interface FloatStream {
+  frameCount: number;
+  /** In order, covering every frame once. */
+  blocks: readonly FloatBlock[];
+}
+
+export function createWindowBuffers(): Float32Array[] {
+  return [new Float32Array(WINDOW_FRAMES), new Float32Array(WINDOW_FRAMES)];
+}
+
+/** Runs an analysis pass over `stream`, which keeps the audio for the next pass as far as its memory budget allows. */
+export async function forEachWindow(
+  stream: FloatStream,
+  { signal, onProgress }: TaskOptions,
+  handleWindow: (window: FloatWindow, startFrame: number, frameCount: number) => void,
+): Promise<void> {
+  for (const block of stream.blocks) {
+    await yieldIfDue(signal);
+    let frame = block.startFrame;
+    for (const window of await block.readWindows(true)) {
+      handleWindow(window, frame, Math.min(WINDOW_FRAMES, block.endFrame - frame));
+      frame += WINDOW_FRAMES;
+      if (isYieldDue()) await yieldIfDue(signal);
+    }
+    onProgress?.(block.endFrame / stream.frameCount);
+  }
+}
