@@ -1,0 +1,22 @@
+/** A number of up to four digits, with its separator and up to three further characters: ` 12`, `_03b`, ` (2)`. */
+const NUMBERED_ENDING = /[ _-]?\(?\d{1,4}[a-z)]{0,3}$/i;
+/** Other scripts are not split, because their letters join or combine. */
+const PLAIN_ENDING = /[ -~]{3}$/;
+const MIN_BEGINNING_LENGTH = 3;
+/** A shorter name without a number is easier to recognize by its beginning alone. */
+const MIN_PLAIN_SPLIT_LENGTH = 12;
+
+/** Splits `name` into a beginning that may be shortened and an ending, possibly empty, that stays visible. */
+export function splitNameEnding(name: string): [string, string] {
+  const match = NUMBERED_ENDING.exec(name) ?? (name.length < MIN_PLAIN_SPLIT_LENGTH ? null : PLAIN_ENDING.exec(name));
+  return match && match.index >= MIN_BEGINNING_LENGTH ? [name.slice(0, match.index), match[0]] : [name, ''];
+}
+
+/** Splits `name` after the space, underscore or hyphen that is nearest to its middle. One word stays whole. */
+export function splitNameLines(name: string): string[] {
+  const getDistance = (index: number) => Math.abs(index - name.length / 2);
+  const [breakIndex] = [...name.matchAll(/[^ _-][ _-]+(?=[^ _-])/g)]
+    .map((match) => match.index + match[0].length)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return breakIndex === undefined ? [name] : [name.slice(0, breakIndex), name.slice(breakIndex)];
+}
