@@ -2,7 +2,7 @@ import { MAX_BAR_COUNT, TICKS_PER_QUARTER } from '@/src/model/limits';
 import type { NoteEvent, Project } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
 import { getStep, getStepTicks } from '@/src/sequencing/gridSteps';
-import { findFirstNoteIndex, getNotesInRange } from '@/src/sequencing/notes';
+import { findFirstNoteIndex, getNoteKey, getNotesInRange } from '@/src/sequencing/notes';
 import {
   getBarNumber,
   getBarTicks,
@@ -52,11 +52,11 @@ export function setVelocity(song: Song, trackId: string, notes: readonly NoteEve
   );
 }
 
-/** As `upsertNotes`, and removes the other notes that have the pad and tick of one of `notes`. */
+/** As `upsertNotes`, and removes the other notes that have the pad, pitch and tick of one of `notes`. */
 export function overwriteNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
-  const ticksByPad: (Set<number> | undefined)[] = [];
-  for (const { padIndex, tick } of notes) (ticksByPad[padIndex] ??= new Set()).add(tick);
-  const coveredNotes = getTrackNotes(song, trackId).filter((note) => ticksByPad[note.padIndex]?.has(note.tick));
+  const ticksByKey: Record<number, Set<number> | undefined> = {};
+  for (const note of notes) (ticksByKey[getNoteKey(note)] ??= new Set()).add(note.tick);
+  const coveredNotes = getTrackNotes(song, trackId).filter((note) => ticksByKey[getNoteKey(note)]?.has(note.tick));
   return upsertNotes(removeNotes(song, trackId, coveredNotes), trackId, notes);
 }
 

@@ -1,6 +1,6 @@
 import type { NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
-import { findFirstNoteIndex } from '@/src/sequencing/notes';
+import { findFirstNoteIndex, getNoteKey } from '@/src/sequencing/notes';
 import type { TickRange } from '@/src/sequencing/ticks';
 import { createUuid } from '@/src/utils/uuid';
 
@@ -34,12 +34,15 @@ export function setTrackNotes(song: Song, trackId: string, notes: readonly NoteE
   return { ...song, notesByTrackId: { ...song.notesByTrackId, [trackId]: notes } };
 }
 
-/** Adds `note` to its track, replacing a note on the same pad and tick. */
+/** Adds `note` to its track, in place of any notes with its pad, pitch and tick. */
 export function insertNote(song: Song, note: NoteEvent): Song {
   const notes = getTrackNotes(song, note.trackId).slice();
   let index = findFirstNoteIndex(notes, note.tick);
-  while (notes[index]?.tick === note.tick && notes[index].padIndex !== note.padIndex) index++;
-  notes.splice(index, notes[index]?.tick === note.tick ? 1 : 0, note);
+  while (notes[index]?.tick === note.tick) {
+    if (getNoteKey(notes[index]) === getNoteKey(note)) notes.splice(index, 1);
+    else index++;
+  }
+  notes.splice(index, 0, note);
   return setTrackNotes(song, note.trackId, notes);
 }
 

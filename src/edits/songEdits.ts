@@ -1,14 +1,13 @@
 import type { Kit } from '@/src/model/kit';
 import { MAX_TRACK_COUNT } from '@/src/model/limits';
 import { padSchema, type Pad } from '@/src/model/pad';
-import { isStraightGrid, projectSchema, trackSchema, type Project, type Track } from '@/src/model/project';
+import { projectSchema, trackSchema, type Project, type Track } from '@/src/model/project';
 import { createTrack, getKit, type Song } from '@/src/model/song';
 import { parseOrThrow } from '@/src/model/validation';
 import { UserError } from '@/src/utils/errors';
 
 export function updateProject(song: Song, changes: Partial<Project>): Song {
   const project = { ...song.project, ...changes };
-  if (changes.quantize && isStraightGrid(changes.quantize)) project.swingGrid = changes.quantize;
   parseOrThrow(projectSchema, project, 'invalid-project', '');
   return { ...song, project };
 }

@@ -1,6 +1,6 @@
-import type { Project } from '@/src/model/project';
+import type { Project, QuantizeGrid, StraightGrid } from '@/src/model/project';
 
-import { getBarTicks, getNoteValueTicks } from './ticks';
+import { getBarTicks, getNoteValueTicks, isTriplet } from './ticks';
 
 export interface SwingMapping {
   /** Maps a stored tick to the tick at which it plays. */
@@ -35,4 +35,10 @@ export function createSwingMapping(project: Pick<Project, 'swing' | 'swingGrid' 
     applySwing: (tick) => moveMidpoint(tick, stepTicks, swungStepTicks),
     removeSwing: (tick) => moveMidpoint(tick, swungStepTicks, stepTicks),
   };
+}
+
+/** Tests whether notes that are placed on `grid` bypass swing: triplets do, and so does a roll finer than `swingGrid`. */
+export function shouldBypassSwing(grid: QuantizeGrid, swingGrid: StraightGrid, entry: 'note' | 'roll'): boolean {
+  if (grid === 'off') return false;
+  return isTriplet(grid) || (entry === 'roll' && getNoteValueTicks(grid) < getNoteValueTicks(swingGrid));
 }

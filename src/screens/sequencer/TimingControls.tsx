@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
+import { OptionRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
@@ -8,7 +10,7 @@ import { Slider } from '@/src/components/Slider';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { useEditor } from '@/src/hooks/useEditor';
 import { MAX_SWING, MIN_SWING } from '@/src/model/limits';
-import { QUANTIZE_GRIDS } from '@/src/model/project';
+import { isStraightGrid, QUANTIZE_GRIDS, type StraightGrid } from '@/src/model/project';
 import { layout } from '@/src/theme/layout';
 
 import { formatGrid } from '../project/ProjectSettingRows';
@@ -19,8 +21,15 @@ import { showQuantizeDialog } from './QuantizeDialog';
 const formatSwing = (swing: number) => `${Math.round(swing)}%`;
 const SWING_PRESETS = [50, 54, 58, 62, 66, 71].map((value) => ({ value, label: String(value) }));
 
+function listSwingGridOptions(storedGrid: StraightGrid) {
+  return QUANTIZE_GRIDS.filter(isStraightGrid)
+    .filter((grid) => ['1/8', '1/16', storedGrid].includes(grid))
+    .map((value) => ({ value, label: value }));
+}
+
 function SwingSettings({ editor }: { editor: ProjectEditor }) {
   const project = useProjectSettings(editor);
+  const [gridOptions] = useState(() => listSwingGridOptions(project.swingGrid));
   return (
     <ListSection
       footer={`Delays every second ${project.swingGrid} step on all tracks. 50% is straight and 66% is a triplet feel.`}
@@ -44,6 +53,12 @@ function SwingSettings({ editor }: { editor: ProjectEditor }) {
           onChange={editor.commands.setSwing}
         />
       </View>
+      <OptionRow
+        label="Swung steps"
+        options={gridOptions}
+        value={project.swingGrid}
+        onChange={editor.commands.setSwingGrid}
+      />
     </ListSection>
   );
 }
