@@ -50,6 +50,7 @@ export interface LayerSound {
   lfo: LfoParameters | null;
 }
 
+const CENTS_PER_SEMITONE = 100;
 const CENTS_PER_OCTAVE = 1200;
 const FULL_DEPTH_CUTOFF_OCTAVES = 4;
 const FULL_RESONANCE_Q_RATIO = 16;
@@ -66,21 +67,36 @@ export function getLfoRateHz(lfo: Pad['lfo'], bpm: number): number {
   return lfo.sync ? ((bpm / 60) * TICKS_PER_QUARTER) / getNoteValueTicks(lfo.sync) : lfo.rateHz;
 }
 
+/** Returns the factor by which `pad` plays faster than its sample at `bpm`, through its tune and its tempo fit. */
+export function getPadSpeed({ tune, tempoMode, sourceBpm }: Pad, bpm: number): number {
+  const tuneRatio = 2 ** ((tune * CENTS_PER_SEMITONE) / CENTS_PER_OCTAVE);
+  if (tempoMode === 'off' || sourceBpm === undefined) return tuneRatio;
+  return (bpm / sourceBpm) * (tempoMode === 'repitch' ? tuneRatio : 1);
+}
+
+/** Returns the semitones that `tempoMode: 'repitch'` adds to the tune of `pad` at `bpm`. */
+export function getRepitchSemitones({ tempoMode, sourceBpm }: Pad, bpm: number): number {
+  return tempoMode === 'repitch' && sourceBpm !== undefined ? 12 * Math.log2(bpm / sourceBpm) : 0;
+}
+
+/** A layer loops over the times of the first layer's loop, clamped to its length. One that ends sooner loops its end. */
 function getLoopRegion(pad: Pad, layer: Layer, sample: Sample, firstSampleRate: number): LoopRegion | null {
   if (pad.loopMode === 'off') return null;
-  const convertFrame = (frame: number) =>
-    Math.min(sample.frames, Math.round((frame * sample.sampleRate) / firstSampleRate));
-  const startFrame = convertFrame(pad.loopStart);
-  const endFrame = convertFrame(pad.loopEnd);
-  if (endFrame - startFrame < Math.max(2, Math.floor((MIN_LOOP_FRAMES * sample.sampleRate) / firstSampleRate)))
-    return null;
+  const layerRatio = sample.sampleRate / firstSampleRate;
+  const convertFrame = (frame: number) => Math.round((frame * sample.sampleRate) / firstSampleRate);
+  const minLoopFrames = Math.max(2, Math.floor(MIN_LOOP_FRAMES * layerRatio));
+  const endFrame = Math.min(sample.frames, convertFrame(pad.loopEnd));
+  const startFrame =
+    sample.frames - convertFrame(pad.loopStart) >= minLoopFrames
+      ? convertFrame(pad.loopStart)
+      : Math.max(0, endFrame - convertFrame(pad.loopEnd - pad.loopStart));
+  if (endFrame - startFrame < minLoopFrames) return null;
   const introStartFrame = pad.loopMode === 'reverse' ? startFrame : Math.min(layer.offsetSamples, startFrame);
   const getPeriodFrames = (loopFrames: number) => (pad.loopMode === 'alternate' ? 2 * loopFrames - 2 : loopFrames);
-  const layerRatio = sample.sampleRate / firstSampleRate;
-  const isClamped = Math.round(pad.loopEnd * layerRatio) > sample.frames;
-  const periodFrames = isClamped
-    ? getPeriodFrames(endFrame - startFrame)
-    : getPeriodFrames(pad.loopEnd - pad.loopStart) * layerRatio;
+  const periodFrames =
+    convertFrame(pad.loopEnd) > sample.frames
+      ? getPeriodFrames(endFrame - startFrame)
+      : getPeriodFrames(pad.loopEnd - pad.loopStart) * layerRatio;
   return { mode: pad.loopMode, introStartFrame, startFrame, endFrame, periodFrames };
 }
 
@@ -142,8 +158,12 @@ export interface SoundContext {
   bpm: number;
 }
 
-/** Returns the sound of each layer of `pad`, in layer order, with null where the sample is missing. */
-export function resolveLayerSounds(pad: Pad, { samples, sampleRate, bpm }: SoundContext): (LayerSound | null)[] {
+/** Returns the sound of each layer of `pad` for a note of `pitch`, in layer order, with null where the sample is missing. */
+export function resolveLayerSounds(
+  pad: Pad,
+  { samples, sampleRate, bpm }: SoundContext,
+  pitch = 0,
+): (LayerSound | null)[] {
   return pad.layers.map((layer) => {
     const sample = samples.get(layer.sampleId);
     if (!sample) return null;
@@ -152,7 +172,7 @@ export function resolveLayerSounds(pad: Pad, { samples, sampleRate, bpm }: Sound
     return {
       buffer,
       offsetFrame,
-      detuneCents: pad.tune * 100 + correctionCents,
+      detuneCents: (pad.tune + pitch + getRepitchSemitones(pad, bpm)) * CENTS_PER_SEMITONE + correctionCents,
       pan: pad.pan,
       ...resolveModulation(pad, bpm),
     };

@@ -59,7 +59,6 @@ export function createLiveEngine(
   const getSamples = () => library.samples.getState().items;
   let song = songStore.getState();
   let requestedSampleRate = getProjectSampleRate(song.kits, getSamples());
-  let soundsByPad = new WeakMap<Pad, (LayerSound | null)[]>();
   let output = createOutput();
   let isSessionActive = false;
   let latestLoadId = 0;
@@ -67,17 +66,16 @@ export function createLiveEngine(
   let closingContext: LiveContext | null = null;
   let sampleRateChange = Promise.resolve();
 
-  function getLayerSounds(pad: Pad): (LayerSound | null)[] {
-    const sounds =
-      soundsByPad.get(pad) ??
-      resolveLayerSounds(pad, { samples: getSamples(), sampleRate: output.context.sampleRate, bpm: song.project.bpm });
-    // The manifest of a missing sample may still be read by `loadSounds`.
-    if (!sounds.includes(null)) soundsByPad.set(pad, sounds);
-    return sounds;
+  function getLayerSounds(pad: Pad, pitch = 0): (LayerSound | null)[] {
+    return resolveLayerSounds(
+      pad,
+      { samples: getSamples(), sampleRate: output.context.sampleRate, bpm: song.project.bpm },
+      pitch,
+    );
   }
 
-  function getLoadedSound(pad: Pad, layerIndex: number): LoadedSound | null {
-    const sound = getLayerSounds(pad)[layerIndex];
+  function getLoadedSound(pad: Pad, layerIndex: number, pitch: number): LoadedSound | null {
+    const sound = getLayerSounds(pad, pitch)[layerIndex];
     const buffer = sound && buffers.getLoadedBuffer(sound.buffer);
     return sound && buffer ? { sound, buffer } : null;
   }
@@ -117,7 +115,6 @@ export function createLiveEngine(
     // The phone has one audio driver, which the previous context must release first.
     await closingContext.close().finally(() => (closingContext = null));
     output = createOutput();
-    soundsByPad = new WeakMap();
     if (isSessionActive) await output.context.resume();
   }
 
@@ -153,7 +150,6 @@ export function createLiveEngine(
     const previousSong = song;
     song = songStore.getState();
     const hasTempoChanged = song.project.bpm !== previousSong.project.bpm;
-    if (hasTempoChanged) soundsByPad = new WeakMap();
     if (song.kits !== previousSong.kits) void loadSounds();
     if (hasTempoChanged || song.kits !== previousSong.kits || song.tracks !== previousSong.tracks) {
       getRunningOutput()?.voicePool.applySong(song);

@@ -1,9 +1,9 @@
 import { getMatchingLayers, isGated, type Pad } from '@/src/model/pad';
 import { getAudibleTracks, getKit, type Song } from '@/src/model/song';
 import type { EngineContext, EngineGain, EngineNode } from '@/src/platform/audioBackend';
-import { isChokedBy } from '@/src/sequencing/chokes';
+import { createChokeResolver } from '@/src/sequencing/chokes';
 import { getBreakpoints, getEndOffset, getLevelAtOffset } from '@/src/sequencing/envelope';
-import { compareVoices, convertMsToFrames, getReleaseFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
+import { convertMsToFrames, getReleaseFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
 
 import { COMMAND_LEAD_FRAMES, convertFrameToTime, getCurrentFrame } from './contextTime';
 import { createLiveLayer, type LiveLayer, type LoadedSound } from './liveLayer';
@@ -33,7 +33,7 @@ interface PoolEntry {
   isHeld: boolean;
 }
 
-type SoundLookup = (pad: Pad, layerIndex: number) => LoadedSound | null;
+type SoundLookup = (pad: Pad, layerIndex: number, pitch: number) => LoadedSound | null;
 
 export function createVoicePool(
   context: EngineContext,
@@ -46,6 +46,12 @@ export function createVoicePool(
   let queuedSong: Song | null = null;
   let rampEndFrame = 0;
   const getCommandFrame = () => getCurrentFrame(context) + COMMAND_LEAD_FRAMES;
+  const findEntry = (voice: Voice) => entries.find((entry) => entry.voice === voice);
+  const chokes = createChokeResolver((voice, frame) => {
+    const entry = findEntry(voice);
+    if (entry) fadeOutEntry(entry, 'chokeOffset', Math.max(frame, getCurrentFrame(context)));
+    else voice.chokeOffset = frame - voice.startFrame;
+  });
 
   function disposeGraph(graph: PadGraph, frame: number): void {
     graph.stopSources(frame);
@@ -74,6 +80,7 @@ export function createVoicePool(
 
   function removeEntry(entry: PoolEntry, frame: number): void {
     entries = entries.filter((candidate) => candidate !== entry);
+    chokes.removeVoice(entry.voice);
     for (const layer of entry.layersByIndex.values()) layer.stopLayer(frame);
     disposals.push({ frame, disconnectNodes: () => entry.envelope.disconnect(destination) });
   }
@@ -94,19 +101,13 @@ export function createVoicePool(
       layersByIndex: new Map(),
       isHeld: voice.noteId === null,
     };
-    for (const other of entries) {
-      if (compareVoices(other.voice, voice) <= 0) {
-        if (isChokedBy(other.voice, voice)) fadeOutEntry(other, 'chokeOffset', startFrame);
-      } else if (isChokedBy(voice, other.voice)) {
-        voice.chokeOffset = Math.min(voice.chokeOffset, other.voice.startFrame - startFrame);
-      }
-    }
+    chokes.addVoice(voice);
     if (voice.attackFrames > 0) entry.envelope.gain.value = 0;
     scheduleEnvelope(entry, 0);
     entry.envelope.connect(destination);
     for (const layer of getMatchingLayers(pad, voice.velocity)) {
       const layerIndex = pad.layers.indexOf(layer);
-      const loadedSound = getLoadedSound(pad, layerIndex);
+      const loadedSound = getLoadedSound(pad, layerIndex, voice.pitch);
       if (!loadedSound) continue;
       const options = {
         ...loadedSound,
@@ -141,14 +142,16 @@ export function createVoicePool(
         silenceEntry(entry, startFrame);
         continue;
       }
+      chokes.removeVoice(voice);
       Object.assign(voice, { track, pad });
+      chokes.addVoice(voice);
       if (voice.releaseOffset === Infinity) {
         voice.releaseFrames = getReleaseFrames(pad, sampleRate);
         // A one-shot whose pad became gated has had its note-off; a new loop would otherwise never end.
         if (isGated(pad) && !entry.isHeld) fadeOutEntry(entry, 'releaseOffset', startFrame);
       }
       for (const [layerIndex, layer] of entry.layersByIndex) {
-        const loadedSound = getLoadedSound(pad, layerIndex);
+        const loadedSound = getLoadedSound(pad, layerIndex, voice.pitch);
         if (loadedSound) layer.updateSound(loadedSound, getVoiceGain(voice), startFrame, endFrame);
       }
     }
@@ -167,7 +170,7 @@ export function createVoicePool(
     startVoice,
 
     releaseVoice(voice) {
-      const entry = entries.find((candidate) => candidate.voice === voice);
+      const entry = findEntry(voice);
       if (!entry) return;
       entry.isHeld = false;
       if (isGated(voice.pad)) fadeOutEntry(entry, 'releaseOffset', getCommandFrame());

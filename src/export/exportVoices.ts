@@ -76,7 +76,7 @@ async function scheduleNotes(song: Song, options: RangeOptions, signal: AbortSig
   const rangeStartFrame = timeline.getFrame(startTick);
   const rangeFrameCount = timeline.getFrame(endTick) - rangeStartFrame;
   const isLoop = options.tailMode === 'wrap';
-  const resolveChokes = createChokeResolver();
+  const chokes = createChokeResolver();
   const voices: Voice[] = [];
   for (let tick = isLoop ? startTick : 0; tick < endTick; tick += timeline.barTicks) {
     for (const voice of scheduleVoices(
@@ -86,14 +86,14 @@ async function scheduleNotes(song: Song, options: RangeOptions, signal: AbortSig
       endTick,
     )) {
       voice.startFrame -= rangeStartFrame;
-      resolveChokes(voice);
+      chokes.addVoice(voice);
       voices.push(voice);
     }
     if (isYieldDue()) await yieldIfDue(signal);
   }
   // The next pass of a loop chokes what still sounds across the seam.
   for (const voice of isLoop ? voices : []) {
-    resolveChokes({ ...voice, startFrame: voice.startFrame + rangeFrameCount });
+    chokes.addVoice({ ...voice, startFrame: voice.startFrame + rangeFrameCount });
     if (isYieldDue()) await yieldIfDue(signal);
   }
   return { voices, rangeFrameCount };
@@ -108,21 +108,22 @@ async function scheduleLayers(
 ): Promise<RangeSchedule> {
   const { sampleRate } = options;
   const requestsByKey = new Map<string, RenderRequest>();
-  const requestsByPad = new Map<Pad, (RenderRequest | null)[]>();
+  const requestsByPad = new Map<Pad, Map<number, (RenderRequest | null)[]>>();
   const voices: LayerVoice[] = [];
   let lastEndFrame = 0;
 
-  function getPadRequests(pad: Pad): (RenderRequest | null)[] {
+  function getPadRequests({ pad, pitch }: Voice): (RenderRequest | null)[] {
+    const requestsByPitch = requestsByPad.get(pad) ?? new Map<number, (RenderRequest | null)[]>();
     const requests =
-      requestsByPad.get(pad) ??
-      resolveLayerSounds(pad, { samples, sampleRate, bpm: song.project.bpm }).map((sound) => {
+      requestsByPitch.get(pitch) ??
+      resolveLayerSounds(pad, { samples, sampleRate, bpm: song.project.bpm }, pitch).map((sound) => {
         if (!sound) return null;
         const key = getSoundKey(sound);
         const request = requestsByKey.get(key) ?? { key, sound, frameCount: 0, padIndex: pad.index };
         requestsByKey.set(key, request);
         return request;
       });
-    requestsByPad.set(pad, requests);
+    requestsByPad.set(pad, requestsByPitch.set(pitch, requests));
     return requests;
   }
 
@@ -130,7 +131,7 @@ async function scheduleLayers(
     const { track, pad, startFrame } = voice;
     const envelopeFrameCount = getEndOffset(getBreakpoints(voice));
     for (const layer of getMatchingLayers(pad, voice.velocity)) {
-      const request = getPadRequests(pad)[pad.layers.indexOf(layer)];
+      const request = getPadRequests(voice)[pad.layers.indexOf(layer)];
       if (!request && startFrame >= 0) throw createMissingSampleError(`pad ${getPadLabel(pad.index)}`);
       const maxFrameCount = request ? Math.min(envelopeFrameCount, getMaxFrameCount(request.sound)) : 0;
       if (!request || maxFrameCount === 0 || startFrame + maxFrameCount <= 0) continue;

@@ -1,27 +1,52 @@
-import type { Voice } from './voices';
+import { compareVoices, type Voice } from './voices';
 
-/** Tests whether the onset of `laterVoice` silences `earlierVoice`. Mute groups work per kit, across tracks. */
-export function isChokedBy(earlierVoice: Voice, laterVoice: Voice): boolean {
-  if (earlierVoice.track.kitId !== laterVoice.track.kitId) return false;
-  if (earlierVoice.pad.index === laterVoice.pad.index) return laterVoice.pad.voiceMode === 'mono';
-  return laterVoice.pad.muteGroup !== 0 && laterVoice.pad.muteGroup === earlierVoice.pad.muteGroup;
+/** Applies mute groups and mono pads, for playback and export alike. */
+export interface ChokeResolver {
+  /** Resolves the chokes between `voice` and the voices added so far, which may start before or after it. */
+  addVoice(voice: Voice): void;
+  /** Call it before changing the `pad` or `track` of `voice`. */
+  removeVoice(voice: Voice): void;
 }
 
-/** Returns a function that takes voices in `compareVoices` order and sets `chokeOffset` on those that each one chokes. */
-export function createChokeResolver(): (voice: Voice) => void {
-  // The unchoked voices of a group all belong to one pad, so testing the first decides for all of them.
-  const voicesByGroup = new Map<string, Voice[]>();
-  return (voice) => {
-    const { muteGroup, voiceMode, index } = voice.pad;
-    if (muteGroup === 0 && voiceMode === 'poly') return;
-    const groupKey = voice.track.kitId + (muteGroup === 0 ? `pad${index}` : `group${muteGroup}`);
-    const groupVoices = voicesByGroup.get(groupKey) ?? [];
-    if (groupVoices.length > 0 && isChokedBy(groupVoices[0], voice)) {
-      for (const chokedVoice of groupVoices.splice(0)) {
-        chokedVoice.chokeOffset = Math.max(0, voice.startFrame - chokedVoice.startFrame);
+/** Returns a key that is equal for voices that can choke each other, or null. Mute groups work per kit, across tracks. */
+function getGroupKey({ track, pad }: Voice): string | null {
+  if (pad.muteGroup !== 0) return `${track.kitId}:group${pad.muteGroup}`;
+  return pad.voiceMode === 'mono' ? `${track.kitId}:pad${pad.index}` : null;
+}
+
+/** Both voices have the same group key. */
+function isChokedBy(earlierVoice: Voice, laterVoice: Voice): boolean {
+  return earlierVoice.pad.index !== laterVoice.pad.index || laterVoice.pad.voiceMode === 'mono';
+}
+
+function setChokeFrame(voice: Voice, frame: number): void {
+  voice.chokeOffset = Math.min(voice.chokeOffset, frame - voice.startFrame);
+}
+
+/** `chokeVoice` receives each choked voice with the onset frame of a voice that chokes it. The earliest frame counts. */
+export function createChokeResolver(chokeVoice = setChokeFrame): ChokeResolver {
+  /** Each list is ordered by `compareVoices`. */
+  const voicesByGroup = new Map<string | null, Voice[]>();
+  return {
+    addVoice(voice) {
+      const groupKey = getGroupKey(voice);
+      if (groupKey === null) return;
+      const voices = voicesByGroup.get(groupKey) ?? [];
+      voicesByGroup.set(groupKey, voices);
+      const previousIndex = voices.findLastIndex((other) => compareVoices(other, voice) <= 0);
+      for (let index = previousIndex; index >= 0 && isChokedBy(voices[index], voice); index--) {
+        // A voice that its successor chokes is already silent, as are all before it.
+        if (index < previousIndex && isChokedBy(voices[index], voices[index + 1])) break;
+        chokeVoice(voices[index], voice.startFrame);
       }
-    }
-    groupVoices.push(voice);
-    voicesByGroup.set(groupKey, groupVoices);
+      const chokingVoice = voices.slice(previousIndex + 1).find((other) => isChokedBy(voice, other));
+      if (chokingVoice) chokeVoice(voice, chokingVoice.startFrame);
+      voices.splice(previousIndex + 1, 0, voice);
+    },
+
+    removeVoice(voice) {
+      const voices = voicesByGroup.get(getGroupKey(voice));
+      if (voices?.includes(voice)) voices.splice(voices.indexOf(voice), 1);
+    },
   };
 }

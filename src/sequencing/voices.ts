@@ -1,10 +1,10 @@
 import { MAX_VELOCITY } from '@/src/model/limits';
 import { isGated, type Pad } from '@/src/model/pad';
 import type { Track } from '@/src/model/project';
-import { getAudibleTracks, getKit, getTrackNotes, type Song } from '@/src/model/song';
+import { getAudibleTracks, getKit, type Song } from '@/src/model/song';
 
 import type { Envelope } from './envelope';
-import { getNotesInRange } from './notes';
+import { listSoundingNotes } from './soundingNotes';
 import type { TickRange } from './ticks';
 import type { Timeline } from './timeline';
 
@@ -15,6 +15,8 @@ export interface Voice extends Envelope {
   track: Track;
   pad: Pad;
   velocity: number;
+  /** Semitones, added to the tune of `pad`. */
+  pitch: number;
   startFrame: number;
 }
 
@@ -34,12 +36,20 @@ export function getVoiceGain({ velocity, pad, track }: Voice): number {
 }
 
 /** Creates a voice that is neither released nor choked. */
-export function createVoice(track: Track, pad: Pad, velocity: number, startFrame: number, sampleRate: number): Voice {
+export function createVoice(
+  track: Track,
+  pad: Pad,
+  velocity: number,
+  startFrame: number,
+  sampleRate: number,
+  pitch = 0,
+): Voice {
   return {
     noteId: null,
     track,
     pad,
     velocity,
+    pitch,
     startFrame,
     attackFrames: convertMsToFrames(pad.attackMs, sampleRate),
     releaseOffset: Infinity,
@@ -54,6 +64,7 @@ export function compareVoices(first: Voice, second: Voice): number {
   return (
     first.startFrame - second.startFrame ||
     first.pad.index - second.pad.index ||
+    first.pitch - second.pitch ||
     first.velocity - second.velocity ||
     first.track.volume - second.track.volume ||
     (first.releaseOffset === second.releaseOffset ? 0 : first.releaseOffset - second.releaseOffset)
@@ -68,11 +79,10 @@ export function scheduleVoices(song: Song, timeline: Timeline, range: TickRange,
   const voices: Voice[] = [];
   for (const track of getAudibleTracks(song.tracks)) {
     const { pads } = getKit(song, track.kitId);
-    for (const note of getNotesInRange(getTrackNotes(song, track.id), range)) {
+    for (const note of listSoundingNotes(song, track, range)) {
       const pad = pads[note.padIndex];
-      if (pad.muted) continue;
       const startFrame = timeline.getFrame(note.tick, note.bypassSwing);
-      const voice = createVoice(track, pad, note.velocity, startFrame, timeline.sampleRate);
+      const voice = createVoice(track, pad, note.velocity, startFrame, timeline.sampleRate, note.pitch);
       voice.noteId = note.id;
       if (isGated(pad)) {
         const releaseTick = Math.min(note.tick + note.durationTicks, lastReleaseTick);

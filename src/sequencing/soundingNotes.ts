@@ -1,0 +1,35 @@
+import type { NoteEvent, Track } from '@/src/model/project';
+import { getKit, getTrackNotes, type Song } from '@/src/model/song';
+
+import { getNotesInRange } from './notes';
+import type { TickRange } from './ticks';
+
+/** Groups the notes that share their tick with another note by tick, pad and pitch. `notes` is ordered by tick. */
+function groupCoincidentNotes(notes: readonly NoteEvent[]): Iterable<NoteEvent[]> {
+  const groups = new Map<string, NoteEvent[]>();
+  notes.forEach((note, index) => {
+    if (notes[index - 1]?.tick !== note.tick && notes[index + 1]?.tick !== note.tick) return;
+    const key = `${note.tick}:${note.padIndex}:${note.pitch}`;
+    const group = groups.get(key) ?? [];
+    group.push(note);
+    groups.set(key, group);
+  });
+  return groups.values();
+}
+
+/**
+ * Returns the notes of `track` that start in `range` and sound, ordered by tick. A muted pad has none. Notes that
+ * quantizing put on the same tick, pad and pitch sound once, as the loudest of them.
+ */
+export function listSoundingNotes(song: Song, track: Track, range: TickRange): NoteEvent[] {
+  const { pads } = getKit(song, track.kitId);
+  const notes = getNotesInRange(getTrackNotes(song, track.id), range).filter((note) => !pads[note.padIndex].muted);
+  if (notes.every((note) => note.tick === note.origTick)) return notes;
+  const duplicates = new Set<NoteEvent>();
+  for (const group of groupCoincidentNotes(notes)) {
+    if (group.every((note) => note.tick === note.origTick)) continue;
+    group.sort((first, second) => second.velocity - first.velocity || second.durationTicks - first.durationTicks);
+    for (const note of group.slice(1)) duplicates.add(note);
+  }
+  return notes.filter((note) => !duplicates.has(note));
+}
