@@ -42,4 +42,9 @@ export const delaySchema = z.object({
 
 export type Automation = z.infer<typeof automationSchema>;
 export type LaneName = keyof Automation;
-export type LanePoint = NonNullable<Automation[LaneName]>[number];
+export type Lane = NonNullable<Automation[LaneName]>;
+export type LanePoint = Lane[number];
+/** A continuous control of a track. */
+export type MixerControl = LaneName | 'pan';
+
+export const LANE_NAMES = automationSchema.keyof().options;

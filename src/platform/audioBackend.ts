@@ -2,8 +2,11 @@
 
 export interface EngineParam {
   value: number;
+  /** Only browsers have it. The phone's engine updates the params of a filter once per quantum, as `k-rate` does. */
+  automationRate?: string;
   setValueAtTime(value: number, time: number): unknown;
   linearRampToValueAtTime(value: number, time: number): unknown;
+  setValueCurveAtTime(values: Float32Array, time: number, duration: number): unknown;
   cancelAndHoldAtTime(time: number): unknown;
 }
 
@@ -36,6 +39,13 @@ export interface EngineGain extends EngineNode {
   readonly gain: EngineParam;
 }
 
+export interface EngineFilter extends EngineNode {
+  type: string;
+  readonly frequency: EngineParam;
+  readonly detune: EngineParam;
+  readonly Q: EngineParam;
+}
+
 export interface EngineContext {
   readonly sampleRate: number;
   readonly currentTime: number;
@@ -43,13 +53,9 @@ export interface EngineContext {
   createBuffer(channelCount: number, frameCount: number, sampleRate: number): EngineBuffer;
   createBufferSource(): EngineSource;
   createGain(): EngineGain;
+  createConvolver(): EngineNode & { buffer: EngineBuffer | null; normalize: boolean };
   createStereoPanner(): EngineNode & { readonly pan: EngineParam };
-  createBiquadFilter(): EngineNode & {
-    type: string;
-    readonly frequency: EngineParam;
-    readonly detune: EngineParam;
-    readonly Q: EngineParam;
-  };
+  createBiquadFilter(): EngineFilter;
 }
 
 export interface LiveContext extends EngineContext {
@@ -68,12 +74,25 @@ export interface AudioBackend {
   createLiveContext(sampleRate: number): LiveContext;
   /** Creates a stereo context. */
   createOfflineContext(frameCount: number, sampleRate: number): OfflineContext;
+  /** A stereo node always has two channels. On the phone's engine it also leaves the buffer of its input intact. */
+  createStereoGain(context: EngineContext): EngineGain;
+  createStereoFilter(context: EngineContext): EngineFilter;
+  createStereoDelay(context: EngineContext, delayTime: number, maxDelayTime: number): EngineNode;
 }
+
+/** The phone's engine takes these only in a node's constructor. */
+const STEREO_OPTIONS = { channelCount: 2, channelCountMode: 'explicit' } as const;
+
+type StereoOptions = typeof STEREO_OPTIONS;
 
 export interface WebAudioClasses {
   AudioBuffer: new (options: { numberOfChannels: number; length: number; sampleRate: number }) => EngineBuffer;
   AudioContext: new (options: { sampleRate: number }) => LiveContext;
   OfflineAudioContext: new (channelCount: number, frameCount: number, sampleRate: number) => OfflineContext;
+  /** A node's `context` has the class of its own library, which this interface cannot name. */
+  GainNode: new (context: never, options: StereoOptions) => EngineGain;
+  BiquadFilterNode: new (context: never, options: StereoOptions) => EngineFilter;
+  DelayNode: new (context: never, options: StereoOptions & { delayTime: number; maxDelayTime: number }) => EngineNode;
 }
 
 export function createAudioBackend(classes: WebAudioClasses): AudioBackend {
@@ -82,6 +101,10 @@ export function createAudioBackend(classes: WebAudioClasses): AudioBackend {
       new classes.AudioBuffer({ numberOfChannels, length, sampleRate }),
     createLiveContext: (sampleRate) => new classes.AudioContext({ sampleRate }),
     createOfflineContext: (frameCount, sampleRate) => new classes.OfflineAudioContext(2, frameCount, sampleRate),
+    createStereoGain: (context) => new classes.GainNode(context as never, STEREO_OPTIONS),
+    createStereoFilter: (context) => new classes.BiquadFilterNode(context as never, STEREO_OPTIONS),
+    createStereoDelay: (context, delayTime, maxDelayTime) =>
+      new classes.DelayNode(context as never, { ...STEREO_OPTIONS, delayTime, maxDelayTime }),
   };
 }
 

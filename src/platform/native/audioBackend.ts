@@ -1,5 +1,12 @@
 import { AppState } from 'react-native';
-import { AudioBuffer, AudioContext, OfflineAudioContext } from 'react-native-audio-api';
+import {
+  AudioBuffer,
+  AudioContext,
+  BiquadFilterNode,
+  DelayNode,
+  GainNode,
+  OfflineAudioContext,
+} from 'react-native-audio-api';
 
 import { reportUnexpectedError } from '@/src/utils/errors';
 
@@ -29,5 +36,12 @@ export function createNativeAudioBackend(): AudioBackend {
   AppState.addEventListener('change', (state) => {
     if (state === 'background') suspendLiveContexts().catch(reportUnexpectedError);
   });
-  return createAudioBackend({ AudioBuffer, AudioContext: TrackedAudioContext, OfflineAudioContext });
+  return createAudioBackend({
+    AudioBuffer,
+    AudioContext: TrackedAudioContext,
+    OfflineAudioContext,
+    GainNode,
+    BiquadFilterNode,
+    DelayNode,
+  });
 }
