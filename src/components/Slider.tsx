@@ -1,149 +1,140 @@
-import { useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
-import { createTapGesture, useDragGesture } from '@/src/hooks/useDragGesture';
-import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useDoubleTap } from '@/src/hooks/useDoubleTap';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { layout } from '@/src/theme/layout';
-import { createStylesHook } from '@/src/theme/useColors';
 import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import { getAdjustableProps } from './adjustableProps';
 import { AppText } from './AppText';
-import { getScalePosition, getScaleValue, type ValueScale } from './valueScale';
+import { promptAmount } from './dialogs/prompts';
+import { Pill } from './Pill';
+import { SliderTrack, type SliderTrackProps } from './SliderTrack';
+import { Touchable } from './Touchable';
+import { getScalePosition, getScaleValue } from './valueScale';
+import type { ValueUnit } from './valueUnits';
 
-const THUMB_SIZE = 28;
 const KEYBOARD_STEP_COUNT = 100;
-const SNAP_DISTANCE = 6;
-/** A shorter drag does not snap, so that the values beside a snap value can be reached. */
-const MIN_SNAPPING_DRAG_DISTANCE = 16;
 
-export interface SliderProps extends ValueScale {
+export interface SliderProps extends SliderTrackProps {
   label: string;
-  value: number;
-  step: number;
-  /** Values that a nearby tap or drag lands on exactly. The default is zero, for a range that spans it. */
-  snapValues?: readonly number[];
+  formatValue(value: number): string;
+  /** The unit in which a tapped value is typed; the default is the stored number. Null turns typing off. */
+  unit?: ValueUnit | null;
+  /** The value that a double tap restores. The default is zero, for a range that spans it. */
+  defaultValue?: number;
+  /** Adds − and + buttons, and moves the value under the label to make room. */
+  hasStepButtons?: boolean;
+  /** Narrows the label and value columns, for a row that holds other controls too. */
+  isCompact?: boolean;
   /** A small control that shares the label's column. */
   labelAccessory?: ReactNode;
-  formatValue(value: number): string;
-  onChange(value: number): void;
-  /** Runs at the end of a drag, tap or key press. */
-  onChangeEnd?(): void;
+  /** Replaces the label's column. */
+  labelView?: ReactNode;
+}
+
+function ColumnText({ children }: { children: string }) {
+  return (
+    <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.text}>
+      {children}
+    </AppText>
+  );
+}
+
+interface SliderLabelProps {
+  children: string;
+  accessory?: ReactNode;
+  isCompact?: boolean;
 }
 
 /** The left column of a slider row. The control beside it carries the accessible label. */
-export function SliderLabel({ children, accessory }: { children: string; accessory?: ReactNode }) {
+export function SliderLabel({ children, accessory, isCompact }: SliderLabelProps) {
   return (
-    <View style={useStyles().label}>
-      <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1}>
-        {children}
-      </AppText>
+    <View style={[styles.labelRow, isCompact ? styles.compactLabel : styles.label]}>
+      <ColumnText>{children}</ColumnText>
       {accessory}
     </View>
   );
 }
 
-/** A labeled slider row. A range that spans zero fills from zero. */
-export function Slider({
-  label,
-  value,
-  min,
-  max,
-  step,
-  scale,
-  snapValues = min < 0 ? [0] : [],
-  labelAccessory,
-  formatValue,
-  onChange,
-  onChangeEnd,
-}: SliderProps) {
-  const styles = useStyles();
-  const { width, onLayout } = useLayoutSize();
-  const travel = Math.max(1, width - THUMB_SIZE);
-  const getOffset = (position: number) => travel * getScalePosition({ min, max, scale }, position);
-  const getValue = (offset: number) => getScaleValue({ min, max, scale }, offset / travel);
-  const getSnappedValue = (offset: number) =>
-    snapValues.find((snapValue) => Math.abs(getOffset(snapValue) - offset) <= SNAP_DISTANCE) ?? getValue(offset);
-  const thumbOffset = getOffset(value);
-  const dragOffset = useRef(0);
+/** A row of label, track and value. A tap on the value types it, and a double tap on it or on the track resets it. */
+export function Slider(props: SliderProps) {
+  const { label, value, min, max, step, unit = { symbol: '' }, hasStepButtons, isCompact } = props;
+  const defaultValue = props.defaultValue ?? (min < 0 && max > 0 ? 0 : undefined);
+  const valueText = props.formatValue(value);
 
-  function changeValue(nextValue: number) {
-    const steppedValue = clamp(roundToMultiple(nextValue, step), min, max);
-    if (steppedValue !== value) onChange(steppedValue);
-  }
-
-  const isOnThumb = (x: number) => Math.abs(x - thumbOffset - THUMB_SIZE / 2) <= TOUCH_TARGET / 2;
-  const drag = useDragGesture('x', {
-    onBegin: ({ x }) => (dragOffset.current = isOnThumb(x) ? x - thumbOffset : THUMB_SIZE / 2),
-    onMove: ({ x, startX }) => {
-      const offset = x - dragOffset.current;
-      changeValue(Math.abs(x - startX) < MIN_SNAPPING_DRAG_DISTANCE ? getValue(offset) : getSnappedValue(offset));
-    },
-    onEnd: () => onChangeEnd?.(),
+  const commitValue = useStableCallback((nextValue: number) => {
+    if (nextValue === value) return;
+    props.onChangeStart?.();
+    props.onChange(nextValue);
+    props.onChangeEnd?.();
   });
-  const handleTap = useStableCallback(({ x }: { x: number }) => {
-    if (!isOnThumb(x)) changeValue(getSnappedValue(x - THUMB_SIZE / 2));
-    onChangeEnd?.();
-  });
-  const gesture = useMemo(() => Gesture.Race(drag, createTapGesture(handleTap)), [drag, handleTap]);
-
-  function handleStep(direction: number) {
-    const coarseStep = Math.abs(getValue(thumbOffset + (direction * travel) / KEYBOARD_STEP_COUNT) - value);
-    changeValue(value + direction * Math.max(step, coarseStep));
-    onChangeEnd?.();
+  const resetValue = defaultValue === undefined ? undefined : () => commitValue(defaultValue);
+  const addToValue = (change: number) => commitValue(clamp(roundToMultiple(value + change, step), min, max));
+  function handleKeyboardStep(direction: number) {
+    const coarseValue = getScaleValue(props, getScalePosition(props, value) + direction / KEYBOARD_STEP_COUNT);
+    addToValue(direction * Math.max(step, Math.abs(coarseValue - value)));
   }
+  const handleValueTap = useDoubleTap(async () => {
+    const typedValue = unit && (await promptAmount(label, value, { min, max, step, unit }));
+    if (typedValue !== null) commitValue(typedValue);
+  }, resetValue);
 
-  const originOffset = getOffset(0);
-  return (
+  const ValueColumn = unit ? Touchable : View;
+  const valueColumn = (
+    <ValueColumn
+      {...(unit && { 'aria-label': `${label}: ${valueText}`, onPress: () => handleValueTap(0) })}
+      style={[styles.column, hasStepButtons ? styles.label : isCompact ? styles.compactValue : styles.value]}
+    >
+      {hasStepButtons && <ColumnText>{label}</ColumnText>}
+      <ColumnText>{valueText}</ColumnText>
+    </ValueColumn>
+  );
+  const track = (
+    <SliderTrack
+      {...props}
+      adjustableProps={getAdjustableProps({ label, value, min, max, valueText, onStep: handleKeyboardStep })}
+      commitValue={commitValue}
+      resetValue={resetValue}
+    />
+  );
+
+  return hasStepButtons ? (
     <View style={layout.row}>
-      <SliderLabel accessory={labelAccessory}>{label}</SliderLabel>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          {...getAdjustableProps({ label, value, min, max, valueText: formatValue(value), onStep: handleStep })}
-          onLayout={onLayout}
-          style={styles.target}
-        >
-          <View style={styles.track} />
-          {width > 0 && (
-            <>
-              <View
-                style={[
-                  styles.fill,
-                  min < 0
-                    ? {
-                        left: THUMB_SIZE / 2 + Math.min(originOffset, thumbOffset),
-                        width: Math.abs(thumbOffset - originOffset),
-                      }
-                    : { width: thumbOffset + THUMB_SIZE / 2 },
-                ]}
-              />
-              <View style={[styles.thumb, { left: thumbOffset }]} />
-            </>
-          )}
-        </View>
-      </GestureDetector>
-      <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.value}>
-        {formatValue(value)}
-      </AppText>
+      {valueColumn}
+      {track}
+      <View style={styles.stepButtons}>
+        <Pill
+          icon="remove"
+          aria-label={`Decrease ${label}`}
+          disabled={value <= min}
+          onPress={() => addToValue(-step)}
+        />
+        <Pill icon="add" aria-label={`Increase ${label}`} disabled={value >= max} onPress={() => addToValue(step)} />
+      </View>
+    </View>
+  ) : (
+    <View style={layout.row}>
+      {props.labelView ?? (
+        <SliderLabel accessory={props.labelAccessory} isCompact={isCompact}>
+          {label}
+        </SliderLabel>
+      )}
+      {track}
+      {valueColumn}
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  label: { minWidth: 94, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  value: { minWidth: 68, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center' },
-  track: { height: 4, borderRadius: 2, backgroundColor: colors.sliderTrack },
-  fill: { position: 'absolute', height: 4, borderRadius: 2, backgroundColor: colors.accentFill },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: THUMB_SIZE / 2,
-    backgroundColor: colors.sliderThumb,
-    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
-  },
-}));
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  label: { minWidth: 94 },
+  compactLabel: { width: 58 },
+  column: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  value: { minWidth: 68, alignItems: 'flex-end' },
+  compactValue: { minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
+  stepButtons: { flexDirection: 'row', gap: 2 },
+});

@@ -26,7 +26,8 @@ export function getAdjustableProps({ label, value, min, max, valueText, onStep }
     ...keyboardProps,
     accessible: true,
     tabIndex: 0,
-    role: 'slider',
+    // iOS has no trait for `role: 'slider'`, and a `role` would take precedence over this prop.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     // The native accessibility value is an integer.
     'aria-valuemin': Math.floor(min),

@@ -8,6 +8,7 @@ import { parseDecimal } from '@/src/utils/text';
 
 import { AppText } from '../AppText';
 import { TextField } from '../TextField';
+import { formatAmount, formatValueRange, parseTypedValue, type ValueRange } from '../valueUnits';
 import { Dialog } from './Dialog';
 import { presentDialog } from './dialogStack';
 
@@ -110,6 +111,21 @@ export function promptNumber({ title, value, min, max, step }: NumberPromptOptio
         ? { value: roundToMultiple(number, step) }
         : { error: `Enter a ${isInteger ? 'whole ' : ''}number from ${min} to ${max}.` };
     },
+  });
+}
+
+/** Asks for a value in `range.unit`. Resolves with the stored form of it, or with null if the user cancels. */
+export function promptAmount(title: string, value: number, range: ValueRange): Promise<number | null> {
+  const initialText = formatAmount(range.unit, value);
+  const message = formatValueRange(range);
+  return promptValue<number>({
+    title,
+    message,
+    fieldLabel: title,
+    initialText,
+    inputMode: message.startsWith('−') ? 'text' : 'decimal',
+    // `initialText` is rounded, so saving it untouched must not change the value.
+    parseText: (text) => (text === initialText ? { value } : parseTypedValue(text, range)),
   });
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSamples } from '@/src/hooks/useApplication';
@@ -26,6 +26,8 @@ interface PadGridProps {
   lights?: Emitter<PadLightEvent>;
   /** Runs on touch-down, before any render. `velocity` is 127 at the pad's top edge. May return the touch-up handler. */
   onPadDown(padIndex: number, velocity: number): ReleaseTouch;
+  /** Runs when a held finger slides. It stays with the pad that it landed on, and `velocity` follows its height. */
+  onPadMove?(padIndex: number, velocity: number): void;
   /** Must give the view a size. */
   style: StyleProp<ViewStyle>;
 }
@@ -38,6 +40,7 @@ export function PadGrid({
   isAssignable = false,
   lights: externalLights,
   onPadDown,
+  onPadMove,
   style,
 }: PadGridProps) {
   const samples = useSamples();
@@ -45,24 +48,36 @@ export function PadGrid({
   const [ownLights] = useState(createEmitter<PadLightEvent>);
   const lights = externalLights ?? ownLights;
   const rows = getPadRows(bankIndex);
+  const padsByTouchId = useRef(new Map<number, { padIndex: number; row: number }>());
+  const rowPitch = (height + PAD_GAP) / GRID_SIZE;
+  const getVelocity = (y: number, row: number) => getTouchVelocity(y - row * rowPitch, rowPitch - PAD_GAP);
 
-  function handleTouchDown(x: number, y: number) {
+  function handleTouchDown(x: number, y: number, touchId: number) {
     const getCell = (position: number, size: number) =>
       clamp(Math.floor(((position + PAD_GAP / 2) * GRID_SIZE) / (size + PAD_GAP)), 0, GRID_SIZE - 1);
-    const rowPitch = (height + PAD_GAP) / GRID_SIZE;
     const row = getCell(y, height);
     const padIndex = rows[row][getCell(x, width)];
-    const releasePad = onPadDown(padIndex, getTouchVelocity(y - row * rowPitch, rowPitch - PAD_GAP));
+    const releasePad = onPadDown(padIndex, getVelocity(y, row));
+    padsByTouchId.current.set(touchId, { padIndex, row });
     lights.emit({ padIndex, state: 'on' });
     return () => {
       releasePad?.();
       lights.emit({ padIndex, state: 'off' });
     };
   }
+  function handleTouchMove(_x: number, y: number, touchId: number) {
+    const { padIndex, row } = padsByTouchId.current.get(touchId)!;
+    onPadMove?.(padIndex, getVelocity(y, row));
+  }
   const activatePad = useStableCallback((padIndex: number) => onPadDown(padIndex, MAX_VELOCITY)?.());
 
   return (
-    <TouchSurface onFingerDown={handleTouchDown} onLayout={onLayout} style={[styles.grid, style]}>
+    <TouchSurface
+      onFingerDown={handleTouchDown}
+      onFingerMove={handleTouchMove}
+      onLayout={onLayout}
+      style={[styles.grid, style]}
+    >
       {rows.map((padIndexes, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {padIndexes.map((padIndex, column) => (
