@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createEditHistory } from './editHistory';
+import { createEditHistory, MAX_UNDO_BYTES } from './editHistory';
 
 test('an asynchronous edit keeps an edit that was made while it ran', async () => {
   const history = createEditHistory('a');
@@ -9,4 +9,14 @@ test('an asynchronous edit keeps an edit that was made while it ran', async () =
   history.applyEdit((value) => `${value}b`);
   await pendingEdit;
   assert.deepEqual(history.listValues(), ['a', 'ab', 'AB']);
+});
+
+test('undo is limited by count and by size, and always reaches the last step', () => {
+  const countUndoSteps = (stepBytes) => {
+    const history = createEditHistory(0, { estimateStepBytes: () => stepBytes });
+    for (let count = 0; count < 120; count++) history.applyEdit((value) => value + 1);
+    while (history.availability.getState().canUndo) history.undoEdit();
+    return 120 - history.getState();
+  };
+  assert.deepEqual([1, MAX_UNDO_BYTES / 5, MAX_UNDO_BYTES * 2].map(countUndoSteps), [100, 5, 1]);
 });

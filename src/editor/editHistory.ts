@@ -1,6 +1,9 @@
+import { sumBy } from '@/src/utils/math';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 
 const MAX_UNDO_COUNT = 100;
+/** The oldest steps are dropped past this size, but never the last step. */
+export const MAX_UNDO_BYTES = 128e6;
 
 export interface HistoryState {
   canUndo: boolean;
@@ -28,10 +31,30 @@ export interface EditHistory<Value> extends ReadableStore<Value>, UndoControls<V
   beginTransaction(): () => void;
 }
 
-export function createEditHistory<Value>(initialValue: Value): EditHistory<Value> {
+/** Returns how many of the last steps fit the limits on count and size. */
+function countRetainedSteps(stepByteCounts: readonly number[]): number {
+  let count = Math.min(stepByteCounts.length, MAX_UNDO_COUNT);
+  while (count > 1 && sumBy(stepByteCounts.slice(-count), Number) > MAX_UNDO_BYTES) count--;
+  return count;
+}
+
+interface EditHistoryOptions<Value> {
+  /** Returns the value to keep as the result of any edit from `previous` to `next`. */
+  finalizeEdit?(previous: Value, next: Value): Value;
+  /** Estimates the bytes that `previous` holds and does not share with `next`. */
+  estimateStepBytes?(previous: Value, next: Value): number;
+}
+
+export function createEditHistory<Value>(
+  initialValue: Value,
+  options: EditHistoryOptions<Value> = {},
+): EditHistory<Value> {
+  const { finalizeEdit = (_, next) => next, estimateStepBytes = () => 0 } = options;
   const store = createStore(initialValue);
   const availability = createStore<HistoryState>({ canUndo: false, canRedo: false });
   let values = [initialValue];
+  /** The size of the step from each of `values` to the next. */
+  let stepByteCounts: number[] = [];
   let currentIndex = 0;
   /** Consecutive edits with the same token form one undo step. */
   let lastStepToken: symbol | undefined;
@@ -49,11 +72,15 @@ export function createEditHistory<Value>(initialValue: Value): EditHistory<Value
   }
 
   function applyEdit(edit: (value: Value) => Value, editToken: symbol = Symbol('edit')): void {
-    const value = edit(values[currentIndex]);
-    if (value === values[currentIndex]) return;
+    const editedValue = edit(values[currentIndex]);
+    if (editedValue === values[currentIndex]) return;
+    const value = finalizeEdit(values[currentIndex], editedValue);
     const stepToken = transactionToken ?? editToken;
     const keptCount = stepToken === lastStepToken ? currentIndex : currentIndex + 1;
-    values = [...values.slice(0, keptCount).slice(-MAX_UNDO_COUNT), value];
+    const byteCounts = [...stepByteCounts.slice(0, keptCount - 1), estimateStepBytes(values[keptCount - 1], value)];
+    const stepCount = countRetainedSteps(byteCounts);
+    stepByteCounts = byteCounts.slice(-stepCount);
+    values = [...values.slice(keptCount - stepCount, keptCount), value];
     moveToIndex(values.length - 1, stepToken);
   }
 

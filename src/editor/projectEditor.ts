@@ -12,11 +12,12 @@ import { createStore, type ReadableStore, type Store } from '@/src/utils/store';
 import { startAutosave, type Autosave } from './autosave';
 import { bindEdit } from './commands/commandContext';
 import { createCommands, type EditorCommands } from './commands/createCommands';
-import { createEditHistory, type UndoControls } from './editHistory';
+import type { UndoControls } from './editHistory';
 import { createPadEditSession, type PadEditSession } from './padEditSession';
 import { createPadTrigger } from './padTrigger';
 import { applyParameter, type ParameterTarget } from './parameters';
 import { createInitialSelection, getSelectedTrack, type Selection } from './selection';
+import { createSongHistory } from './songHistory';
 
 /** An open project: its song with undo and autosave, its live audio, and the selection. */
 export interface ProjectEditor {
@@ -58,7 +59,7 @@ export async function openProjectEditor(
   const storedSong = await library.projects.loadSong(projectId);
   await library.samples.loadItems(getSampleIds(storedSong.kits));
 
-  const history = createEditHistory(storedSong);
+  const history = createSongHistory(storedSong, library);
   const selection = createStore(createInitialSelection(storedSong));
   const autosave = startAutosave(history, library.projects);
   const engine = createLiveEngine(library, services.audioSession, history);

@@ -1,5 +1,6 @@
 import type { Kit } from '@/src/model/kit';
 import { MAX_TRACK_COUNT } from '@/src/model/limits';
+import { createUniqueName } from '@/src/model/names';
 import { padSchema, type Pad } from '@/src/model/pad';
 import { projectSchema, trackSchema, type Project, type Track } from '@/src/model/project';
 import { createTrack, getKit, type Song } from '@/src/model/song';
@@ -30,9 +31,21 @@ export function setTracks(song: Song, tracks: readonly Track[]): Song {
   };
 }
 
-/** Appends an empty track that plays the project's kit. */
+export function listTrackNames(song: Song): string[] {
+  return song.tracks.map(({ name }) => name);
+}
+
+export function hasDefaultName({ name }: Track): boolean {
+  return /^Track \d+$/.test(name);
+}
+
+/** Appends an empty track that plays the project's kit. Its name is made unique. */
 export function addTrack(song: Song, name?: string): Song {
-  return setTracks(song, [...song.tracks, createTrack(song.project, song.tracks.length + 1, name)]);
+  const names = listTrackNames(song);
+  let nameNumber = names.length + 1;
+  while (names.includes(`Track ${nameNumber}`)) nameNumber++;
+  const uniqueName = createUniqueName(name ?? `Track ${nameNumber}`, names);
+  return setTracks(song, [...song.tracks, createTrack(song.project, names.length + 1, uniqueName)]);
 }
 
 export function clearSolo(song: Song): Song {

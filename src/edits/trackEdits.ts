@@ -1,7 +1,7 @@
 import type { Kit } from '@/src/model/kit';
 import { MAX_TRACK_COUNT } from '@/src/model/limits';
-import { createUniqueName } from '@/src/model/names';
-import { getPadLabel, getPadName, type Pad } from '@/src/model/pad';
+import { createName, createUniqueName } from '@/src/model/names';
+import { getFirstSample, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
 import type { NoteEvent, Track } from '@/src/model/project';
 import type { SampleMap } from '@/src/model/sample';
 import { getKit, getTrack, getTrackNotes, type Song } from '@/src/model/song';
@@ -10,13 +10,16 @@ import { formatCount } from '@/src/utils/text';
 import { createUuid } from '@/src/utils/uuid';
 
 import { copyNote } from './notes';
-import { setTracks, updateTrack } from './songEdits';
+import { hasDefaultName, listTrackNames, setTracks, updateTrack } from './songEdits';
 
-/** Inserts one copy of `source` per entry of `parts` after it, each with that entry's name and notes. */
+/** Inserts one copy of `source` per entry of `parts` after it, each with that entry's notes and its name made unique. */
 function insertTrackCopies(song: Song, source: Track, parts: { name: string; notes: readonly NoteEvent[] }[]): Song {
   const notesByTrackId = { ...song.notesByTrackId };
-  const copies = parts.map(({ name, notes }) => {
+  const names = listTrackNames(song);
+  const copies = parts.map(({ name: baseName, notes }) => {
     const id = createUuid();
+    const name = createUniqueName(baseName, names);
+    names.push(name);
     notesByTrackId[id] = notes.map((note) => copyNote(note, id, 0));
     return { ...source, id, name };
   });
@@ -33,11 +36,14 @@ function removeUnusedKits(song: Song): Song {
 
 export function duplicateTrack(song: Song, trackId: string): Song {
   const source = getTrack(song, trackId);
-  const name = createUniqueName(
-    `${source.name} copy`,
-    song.tracks.map((track) => track.name),
-  );
+  const name = createName(source.name, ' copy');
   return insertTrackCopies(song, source, [{ name, notes: getTrackNotes(song, trackId) }]);
+}
+
+export function renameTrack(song: Song, trackId: string, name: string): Song {
+  if (name === getTrack(song, trackId).name) return song;
+  const otherNames = song.tracks.filter(({ id }) => id !== trackId).map((track) => track.name);
+  return updateTrack(song, trackId, { name: createUniqueName(name, otherNames) });
 }
 
 /** Moves a track so that it gets `number`. */
@@ -75,9 +81,22 @@ export function getPadTitle(pad: Pad, samples: SampleMap): string {
   return pad.layers.length > 0 ? getPadName(pad, samples) : getPadLabel(pad.index);
 }
 
-/** Adds one track per pad that a track uses and mutes that track. The new tracks inherit its kit, volume, mute and solo. */
+/** Gives each track with a default name, and with no note in `previousSong`, the name of the first sound that it plays. */
+export function nameTracksBySound(previousSong: Song, song: Song, samples: SampleMap): Song {
+  return song.tracks.reduce((namedSong, track) => {
+    if (getTrackNotes(previousSong, track.id).length > 0 || !hasDefaultName(track)) return namedSong;
+    const { pads } = getKit(song, track.kitId);
+    const note = getTrackNotes(song, track.id).find(({ padIndex }) => getFirstSample(pads[padIndex], samples));
+    if (!note) return namedSong;
+    const name = createUniqueName(getPadName(pads[note.padIndex], samples), listTrackNames(namedSong));
+    return updateTrack(namedSong, track.id, { name });
+  }, song);
+}
+
+/** Adds one track per pad that a track uses and mutes that track. The new tracks inherit its kit, mix and solo. */
 export function explodeTrack(song: Song, trackId: string, samples: SampleMap): Song {
   const source = getTrack(song, trackId);
+  if (source.muted) throw new UserError('muted-track', `${source.name} is muted. Unmute it to explode it.`);
   const allParts = getKit(song, source.kitId).pads.map((pad) => ({
     name: getPadTitle(pad, samples),
     notes: [] as NoteEvent[],

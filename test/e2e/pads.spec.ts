@@ -129,7 +129,7 @@ test('a producer imports WAV and AIFF, records two tracks, and exports stems and
   await clickButton(page, 'Export 2 stems and mix');
   const [zip] = await collectDownloads(page, () => clickButton(page, 'Share ZIP'));
   const entries = unzipSync(zip.bytes);
-  const [kick, hat, mix] = ['01_Track 1', '02_Track 2', 'Mix'].map(
+  const [kick, hat, mix] = ['01_1 Kick', '02_2 Hat', 'Mix'].map(
     (name) => decodeStereo(entries[`New beat_120bpm_${name}.wav`]).left,
   );
   const measureHitFrequency = (values) =>

@@ -1,5 +1,5 @@
 import { addTrack, clearSolo, updateTrack } from '@/src/edits/songEdits';
-import { deleteTrack, duplicateTrack, explodeTrack, moveTrack, setTrackKit } from '@/src/edits/trackEdits';
+import { deleteTrack, duplicateTrack, explodeTrack, moveTrack, renameTrack, setTrackKit } from '@/src/edits/trackEdits';
 import type { Song } from '@/src/model/song';
 import { patchState } from '@/src/utils/store';
 
@@ -26,7 +26,7 @@ export function createTrackCommands({ history, selection, library }: CommandCont
       ),
     deleteTrack: (trackId: string) => editAndSelect(getTrackIndex(trackId), (song) => deleteTrack(song, trackId)),
     moveTrack: bindEdit(history.applyEdit, moveTrack),
-    renameTrack: (trackId: string, name: string) => changeTrack(trackId, { name }),
+    renameTrack: bindEdit(history.applyEdit, renameTrack),
     setTrackMuted: (trackId: string, muted: boolean) => changeTrack(trackId, { muted }),
     setTrackSolo: (trackId: string, solo: boolean) => changeTrack(trackId, { solo }),
     clearSolo: bindEdit(history.applyEdit, clearSolo),

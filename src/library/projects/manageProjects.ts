@@ -4,12 +4,21 @@ import { copySong, createSong, type Song } from '@/src/model/song';
 import type { Library } from '@/src/storage/library';
 import { UserError } from '@/src/utils/errors';
 
-/** Stores `song` under a name that no other project has. */
-export async function addProject({ projects }: Library, song: Song): Promise<Song> {
+/** Returns `name`, with a number appended if a project other than `projectId` has it. */
+export async function createUniqueProjectName({ projects }: Library, projectId: string, name: string): Promise<string> {
   await projects.loadAll();
-  const existingNames = [...projects.getState().items.values()].map(({ project }) => project.name);
-  const namedSong = updateProject(song, { name: createUniqueName(song.project.name, existingNames) });
-  await projects.saveSong(namedSong);
+  const otherProjects = [...projects.getState().items.values()].filter(({ project }) => project.id !== projectId);
+  return createUniqueName(
+    name,
+    otherProjects.map(({ project }) => project.name),
+  );
+}
+
+/** Stores `song` under a name that no other project has. */
+export async function addProject(library: Library, song: Song): Promise<Song> {
+  const { id, name } = song.project;
+  const namedSong = updateProject(song, { name: await createUniqueProjectName(library, id, name) });
+  await library.projects.saveSong(namedSong);
   return namedSong;
 }
 
@@ -17,10 +26,9 @@ export function createProject(library: Library): Promise<Song> {
   return addProject(library, createSong('New beat'));
 }
 
-export async function renameProject({ projects }: Library, projectId: string, name: string): Promise<void> {
-  await projects.saveSong(
-    updateProject(await projects.loadSong(projectId), { name, updatedAt: new Date().toISOString() }),
-  );
+export async function renameProject(library: Library, projectId: string, name: string): Promise<void> {
+  const song = await library.projects.loadSong(projectId);
+  await addProject(library, updateProject(song, { name, updatedAt: new Date().toISOString() }));
 }
 
 export async function duplicateProject(library: Library, projectId: string): Promise<Song> {

@@ -23,7 +23,7 @@ export function ProjectHeader({ subtitle, onTitlePress }: { subtitle: string; on
 
   async function renameProject() {
     const name = await promptName('Rename project', project.name);
-    if (name !== null) editor.commands.renameProject(name);
+    if (name !== null) await editor.commands.renameProject(name);
   }
 
   const showProjectMenu = () =>
