@@ -48,3 +48,14 @@ export type LanePoint = Lane[number];
 export type MixerControl = LaneName | 'pan';
 
 export const LANE_NAMES = automationSchema.keyof().options;
+
+const UNIPOLAR_RANGE = { min: 0, max: 1 };
+const BIPOLAR_RANGE = { min: -1, max: 1 };
+
+export const CONTROL_RANGES: Record<MixerControl, { min: number; max: number }> = {
+  volume: UNIPOLAR_RANGE,
+  pan: BIPOLAR_RANGE,
+  filter: BIPOLAR_RANGE,
+  reverbSend: UNIPOLAR_RANGE,
+  delaySend: UNIPOLAR_RANGE,
+};

@@ -1,4 +1,4 @@
-import type { Lane, LaneName } from '@/src/model/mixer';
+import type { Lane, MixerControl } from '@/src/model/mixer';
 import type { Track } from '@/src/model/project';
 import { clamp } from '@/src/utils/math';
 
@@ -76,8 +76,8 @@ const getPointFrame = ({ frame }: ValueBreakpoint) => frame;
 const createBreakpoint = (frame: number, value: number): ValueBreakpoint => ({ frame, value });
 
 /** Returns null for a lane without points, which leaves its control in effect. */
-export function getLane(track: Track, laneName: LaneName): Lane | null {
-  const lane = track.automation[laneName];
+export function getLane(track: Track, control: MixerControl): Lane | null {
+  const lane = control === 'pan' ? null : track.automation[control];
   return lane?.length ? lane : null;
 }
 
@@ -87,9 +87,22 @@ export function getLaneValue(lane: Lane, tick: number, side: StepSide = 'after')
 }
 
 /** Returns the value of a control at `tick`: that of its lane if it has one. */
-export function getControlValue(track: Track, laneName: LaneName, tick: number, side?: StepSide): number {
-  const lane = getLane(track, laneName);
-  return lane ? getLaneValue(lane, tick, side) : track[laneName];
+export function getControlValue(track: Track, control: MixerControl, tick: number, side?: StepSide): number {
+  const lane = getLane(track, control);
+  return lane ? getLaneValue(lane, tick, side) : track[control];
+}
+
+export function getPeakValue(lane: Lane): number {
+  return lane.reduce((peak, { value }) => Math.max(peak, value), 0);
+}
+
+/**
+ * Returns the value of a control while the transport is stopped: the peak of a volume lane, or else the static value.
+ * Pads then stay audible in a song that starts with a fade or a sweep.
+ */
+export function getRestingValue(track: Track, control: MixerControl): number {
+  const lane = control === 'volume' ? getLane(track, control) : null;
+  return lane ? getPeakValue(lane) : track[control];
 }
 
 /** Returns the part of `lane` from `startTick` to `endTick`, with a point at both. */

@@ -5,6 +5,7 @@ import { createSong } from '@/src/model/song';
 import { getBufferChannels } from '@/src/platform/audioBackend';
 import { convertGainToDecibels } from '@/src/utils/math';
 import { testAudioBackend } from '@/test/support/audioEngines';
+import { createLane } from '@/test/support/lanes';
 import {
   assertClose,
   createConstant,
@@ -19,7 +20,6 @@ import { createOfflineMixer, getMixerTailFrames, MAX_TRACK_OPERATION_COUNT } fro
 const RATE = 48000;
 const ALL_OUTPUTS = ['dry', 'reverb', 'delay'];
 const song = createSong('Mixer');
-const createLane = (...points) => points.map(([tick, value]) => ({ tick, value }));
 const createTone = (hertz, frameCount, sampleRate = RATE) => createSine(hertz, frameCount, sampleRate, 0.1);
 const getPeak = (values) => Math.abs(values[findPeakIndex(values)]);
 

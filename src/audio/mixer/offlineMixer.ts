@@ -106,7 +106,7 @@ export function createOfflineMixer(
 
   function scheduleParameter(track: Track, parameter: StripParameter): void {
     const { param, control, mapValue } = parameter;
-    const lane = control === 'pan' ? null : getLane(track, control);
+    const lane = getLane(track, control);
     const breakpoints = lane
       ? getParameterBreakpoints(parameter, lane, spans, [0, frameCount])
       : [{ frame: 0, value: mapValue(track[control]) }];

@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { MAX_LANE_POINT_COUNT } from '@/src/model/limits';
+import { automationSchema } from '@/src/model/mixer';
+import { getControlValue, getLaneValue } from '@/src/sequencing/automation';
+import { createLane, laneArbitrary } from '@/test/support/lanes';
+import { assertClose } from '@/test/support/signals';
+import { createTestSong } from '@/test/support/songs';
+
+import {
+  addLanePoint,
+  clearLaneBars,
+  deleteLanePoint,
+  joinAutomation,
+  moveLanePoint,
+  scaleVolumeLane,
+  writeLanePoints,
+  writeLaneShape,
+} from './automationEdits';
+import { thinLane } from './automationLanes';
+
+const PROPERTY_OPTIONS = { seed: 13, numRuns: 200 };
+const SAMPLED_TICKS = Array.from({ length: 300 }, (_, index) => index * 240);
+const getFilterTarget = (song) => ({ trackId: song.tracks[0].id, name: 'filter' });
+const getTrackIds = (song) => song.tracks.map(({ id }) => id);
+
+test('writing points replaces their ticks and keeps the value of every other tick', () => {
+  fc.assert(
+    fc.property(fc.option(laneArbitrary, { nil: [] }), laneArbitrary, (filter, points) => {
+      const song = createTestSong({ tracks: [{ filter: 0.25, automation: { filter } }] });
+      const [track] = writeLanePoints(song, getFilterTarget(song), points).tracks;
+      automationSchema.parse(track.automation);
+      for (const tick of SAMPLED_TICKS) {
+        const isWritten = tick >= points[0].tick && tick < points.at(-1).tick;
+        const expected = isWritten ? getLaneValue(points, tick) : getControlValue(song.tracks[0], 'filter', tick);
+        assertClose(getControlValue(track, 'filter', tick), expected, 1e-9);
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('thinning moves no value by more than the tolerance', () => {
+  fc.assert(
+    fc.property(laneArbitrary, fc.constantFrom(0, 0.01, 0.3), (lane, tolerance) => {
+      const thinned = thinLane(lane, tolerance);
+      for (const { tick } of lane) {
+        for (const side of ['before', 'after']) {
+          assertClose(getLaneValue(thinned, tick, side), getLaneValue(lane, tick, side), tolerance + 1e-9);
+        }
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+  const ramp = Array.from({ length: 101 }, (_, index) => ({ tick: index * 30, value: index / 100 }));
+  assert.deepEqual(thinLane(ramp, 0.01), createLane([0, 0], [3000, 1]));
+});
+
+test('joined ranges keep their values', () => {
+  const rangeArbitrary = fc
+    .tuple(fc.nat(16), fc.nat(4))
+    .map(([bar, barCount]) => ({ startTick: bar * 3840, endTick: (bar + barCount) * 3840 }));
+  fc.assert(
+    fc.property(laneArbitrary, fc.array(rangeArbitrary, { maxLength: 5 }), (filter, finiteRanges) => {
+      const ranges = [...finiteRanges, { startTick: 30720, endTick: Infinity }];
+      const joined = automationSchema.parse(joinAutomation({ filter }, ranges));
+      let joinedTick = 0;
+      for (const { startTick, endTick } of ranges) {
+        for (let tick = startTick; tick < Math.min(endTick, 80000); tick += 120, joinedTick += 120) {
+          assertClose(getLaneValue(joined.filter, joinedTick), getLaneValue(filter, tick), 1e-8);
+        }
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('joining ranges in their own order adds no point', () => {
+  const automation = { volume: createLane([100, 0], [9000, 1]) };
+  const ranges = [
+    { startTick: 0, endTick: 3840 },
+    { startTick: 3840, endTick: 15360 },
+    { startTick: 15360, endTick: Infinity },
+  ];
+  assert.deepEqual(joinAutomation(automation, ranges), automation);
+});
+
+test('an edit that would exceed the point limit is refused', () => {
+  const volume = Array.from({ length: MAX_LANE_POINT_COUNT }, (_, index) => ({ tick: index / 8, value: index % 2 }));
+  const ranges = [3840, Infinity].map((endTick) => ({ startTick: 0, endTick }));
+  assert.throws(() => joinAutomation({ volume }, ranges), /A lane holds up to 20000 points/);
+});
+
+test('adding, moving and deleting points leaves a valid lane', () => {
+  const point = fc.record({ tick: fc.integer({ min: -999, max: 70000 }), value: fc.integer({ min: -3, max: 3 }) });
+  const operation = fc.tuple(fc.constantFrom('add', 'move', 'delete'), fc.nat(8), point);
+  fc.assert(
+    fc.property(laneArbitrary, fc.array(operation), (filter, operations) => {
+      let song = createTestSong({ tracks: [{ automation: { filter } }] });
+      const target = getFilterTarget(song);
+      for (const [kind, pointIndex, nextPoint] of operations) {
+        if (kind === 'add') song = addLanePoint(song, target, nextPoint);
+        if (kind === 'move') song = moveLanePoint(song, target, pointIndex, nextPoint);
+        if (kind === 'delete') song = deleteLanePoint(song, target, pointIndex);
+        assert.deepEqual(automationSchema.parse(song.tracks[0].automation), song.tracks[0].automation);
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('fades run between silence and the level of each track, and change no other bar', () => {
+  let song = createTestSong({ tracks: [{ volume: 0.5 }, {}] });
+  song = writeLaneShape(song, getTrackIds(song), 'fadeIn', { fromBar: 1, toBar: 1 });
+  song = writeLaneShape(song, getTrackIds(song), 'fadeOut', { fromBar: 3, toBar: 3 });
+  assert.deepEqual(
+    song.tracks.map((track) => track.automation.volume),
+    [0.5, 1].map((level) => createLane([0, 0], [3840, level], [7680, level], [11520, 0], [11520, level])),
+  );
+});
+
+test('a sweep opens fully even if the next section starts closed', () => {
+  let song = createTestSong();
+  for (const bar of [2, 1]) song = writeLaneShape(song, getTrackIds(song), 'sweepIn', { fromBar: bar, toBar: bar });
+  assert.deepEqual(song.tracks[0].automation.filter, createLane([0, -1], [3840, 0], [3840, -1], [7680, 0]));
+});
+
+test('clearing the only bars with a move removes the lane', () => {
+  const song = createTestSong();
+  const bars = { fromBar: 2, toBar: 3 };
+  const sweptSong = writeLaneShape(song, getTrackIds(song), 'sweepOut', bars);
+  assert.deepEqual(clearLaneBars(sweptSong, getFilterTarget(song), bars), song);
+});
+
+test('scaling a volume lane keeps its shape at both ends of the fader', () => {
+  const song = createTestSong({ tracks: [{ automation: { volume: createLane([0, 0.25], [960, 0.5]) } }] });
+  const silentSong = scaleVolumeLane(song, song.tracks[0], 0);
+  const [track] = scaleVolumeLane(silentSong, silentSong.tracks[0], 1e6).tracks;
+  assert.deepEqual(track.automation.volume, createLane([0, 0.5], [960, 1]));
+});

@@ -1,0 +1,147 @@
+import {
+  CONTROL_RANGES,
+  LANE_NAMES,
+  type Automation,
+  type Lane,
+  type LaneName,
+  type LanePoint,
+  type MixerControl,
+} from '@/src/model/mixer';
+import type { BarRange, Track } from '@/src/model/project';
+import { getTrack, type Song } from '@/src/model/song';
+import { getControlValue, getLane, getPeakValue, getRestingValue } from '@/src/sequencing/automation';
+import { getSongTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
+import { clamp } from '@/src/utils/math';
+
+import { assertLaneSize, joinLaneRanges, overwriteLane } from './automationLanes';
+
+export interface LaneTarget {
+  trackId: string;
+  name: LaneName;
+}
+
+/** Each shape is a ramp between `closedValue` and the track's own level. */
+export const LANE_SHAPES = {
+  fadeIn: { laneName: 'volume', closedValue: 0, isOpening: true },
+  fadeOut: { laneName: 'volume', closedValue: 0, isOpening: false },
+  sweepIn: { laneName: 'filter', closedValue: -1, isOpening: true },
+  sweepOut: { laneName: 'filter', closedValue: -1, isOpening: false },
+} as const;
+
+export type LaneShape = keyof typeof LANE_SHAPES;
+
+/** Scaling stops at −80 dB, so that a lane that was pulled all the way down keeps its shape. */
+const MIN_SCALED_PEAK = 1e-4;
+
+/** Unlike `updateTrack`, it does not copy every lane, which a drag could not afford. */
+function changeTrack(song: Song, trackId: string, changes: Partial<Track>): Song {
+  return { ...song, tracks: song.tracks.map((track) => (track.id === trackId ? { ...track, ...changes } : track)) };
+}
+
+function clampToControl(control: MixerControl, value: number): number {
+  return clamp(value, CONTROL_RANGES[control].min, CONTROL_RANGES[control].max);
+}
+
+/** Sets the static value of a control. */
+export function setTrackControl(song: Song, trackId: string, control: MixerControl, value: number): Song {
+  if (getTrack(song, trackId)[control] === value) return song;
+  return changeTrack(song, trackId, { [control]: clampToControl(control, value) });
+}
+
+/** Replaces a lane with the result of `edit`. An empty result removes it. */
+function editLane(song: Song, { trackId, name }: LaneTarget, edit: (lane: Lane, track: Track) => Lane): Song {
+  const track = getTrack(song, trackId);
+  const { [name]: oldLane = [], ...otherLanes } = track.automation;
+  const lane = edit(oldLane, track);
+  assertLaneSize(lane);
+  return changeTrack(song, trackId, { automation: lane.length > 0 ? { ...otherLanes, [name]: lane } : otherLanes });
+}
+
+/** Replaces the ticks that `points` cover. The rest of the song keeps its values. */
+export function writeLanePoints(song: Song, target: LaneTarget, points: Lane): Song {
+  return editLane(song, target, (_, track) => overwriteLane(getLane(track, target.name), track[target.name], points));
+}
+
+/** Adds `point` after the points on its tick. */
+export function addLanePoint(song: Song, target: LaneTarget, point: LanePoint): Song {
+  const tick = clamp(point.tick, 0, getSongTicks(song.project));
+  return editLane(song, target, (lane) => [
+    ...lane.filter((other) => other.tick <= tick),
+    { tick, value: clampToControl(target.name, point.value) },
+    ...lane.filter((other) => other.tick > tick),
+  ]);
+}
+
+/** Moves a point, which stops at its neighbors. */
+export function moveLanePoint(song: Song, target: LaneTarget, pointIndex: number, { tick, value }: LanePoint): Song {
+  return editLane(song, target, (lane) => {
+    const movedPoint = {
+      tick: clamp(tick, lane[pointIndex - 1]?.tick ?? 0, lane[pointIndex + 1]?.tick ?? Infinity),
+      value: clampToControl(target.name, value),
+    };
+    return lane.map((point, index) => (index === pointIndex ? movedPoint : point));
+  });
+}
+
+/** Deleting the last point that can be heard removes the lane. */
+export function deleteLanePoint(song: Song, target: LaneTarget, pointIndex: number): Song {
+  const songTicks = getSongTicks(song.project);
+  return editLane(song, target, (lane) => {
+    const points = lane.filter((_, index) => index !== pointIndex);
+    return points.some(({ tick }) => tick !== songTicks) || points.length > 1 ? points : [];
+  });
+}
+
+export function clearLane(song: Song, target: LaneTarget): Song {
+  return editLane(song, target, () => []);
+}
+
+/** Returns `bars` of a lane to the control's resting value, and removes a lane that then equals the static value. */
+export function clearLaneBars(song: Song, target: LaneTarget, bars: BarRange): Song {
+  const { startTick, endTick } = getTickRange(bars, song.project.timeSignature);
+  return editLane(song, target, (_, track) => {
+    const value = getRestingValue(track, target.name);
+    const points = [startTick, endTick].map((tick) => ({ tick, value }));
+    const lane = overwriteLane(getLane(track, target.name), value, points);
+    return lane.every((point) => point.value === track[target.name]) ? [] : lane;
+  });
+}
+
+export function writeLaneShape(song: Song, trackIds: readonly string[], shape: LaneShape, bars: BarRange): Song {
+  const { laneName, closedValue, isOpening } = LANE_SHAPES[shape];
+  const { startTick, endTick } = getTickRange(bars, song.project.timeSignature);
+  return trackIds.reduce((editedSong, trackId) => {
+    const track = getTrack(song, trackId);
+    const adjacentValue = isOpening
+      ? getControlValue(track, laneName, endTick)
+      : getControlValue(track, laneName, startTick, 'before');
+    const openValue = adjacentValue === closedValue ? getRestingValue(track, laneName) : adjacentValue;
+    return writeLanePoints(editedSong, { trackId, name: laneName }, [
+      { tick: startTick, value: isOpening ? closedValue : openValue },
+      { tick: endTick, value: isOpening ? openValue : closedValue },
+    ]);
+  }, song);
+}
+
+/** Gives the track the volume lane of `original`, scaled so that its peak is as near to `peakValue` as its range allows. */
+export function scaleVolumeLane(song: Song, original: Track, peakValue: number): Song {
+  const lane = original.automation.volume ?? [];
+  const peak = getPeakValue(lane);
+  const volume = clamp(peakValue, MIN_SCALED_PEAK, 1);
+  const scaledLane = lane.map(({ tick, value }) => ({ tick, value: peak > 0 ? (value / peak) * volume : volume }));
+  return editLane(
+    changeTrack(song, original.id, { volume }),
+    { trackId: original.id, name: 'volume' },
+    () => scaledLane,
+  );
+}
+
+/** Lays `ranges` of every lane end to end from tick 0. A range may repeat or be empty, and the last is endless. */
+export function joinAutomation(automation: Automation, ranges: readonly TickRange[]): Automation {
+  const joinedAutomation: Automation = {};
+  for (const name of LANE_NAMES) {
+    const lane = automation[name];
+    if (lane?.length) assertLaneSize((joinedAutomation[name] = joinLaneRanges(lane, ranges)));
+  }
+  return joinedAutomation;
+}
