@@ -10,6 +10,8 @@ export const LIGHT_COLORS = {
   accentTint: '#DEEAFB',
   onAccent: '#FFFFFF',
   record: '#FF3B30',
+  /** Behind `onAccent` text. */
+  recordFill: '#E0281E',
   destructive: '#C9000F',
   /** Trim, loop and solo. */
   highlight: '#FFCC00',
@@ -49,6 +51,7 @@ export const DARK_COLORS: Colors = {
   accentTint: '#0B2440',
   onAccent: '#FFFFFF',
   record: '#FF453A',
+  recordFill: '#E0281E',
   destructive: '#FF6961',
   highlight: '#FFD60A',
   onHighlight: '#000000',

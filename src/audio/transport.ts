@@ -1,8 +1,8 @@
 import type { BarRange, Project } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
-import { createPlayCursor, type PlayCursor } from '@/src/sequencing/playCursor';
+import { createPlayCursor, listBeats, type PlayCursor, type PlaySpan } from '@/src/sequencing/playCursor';
 import { getTickRange, type TickRange } from '@/src/sequencing/ticks';
-import { convertMsToFrames, type Voice } from '@/src/sequencing/voices';
+import { scheduleVoices, type Voice } from '@/src/sequencing/voices';
 import type { Settings } from '@/src/settings/settingsStore';
 import {
   createEmitter,
@@ -13,20 +13,18 @@ import {
   type ReadableStore,
 } from '@/src/utils/store';
 
-import { getCurrentFrame } from './contextTime';
+import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
 import type { LiveEngine, LiveOutput } from './liveEngine';
-import { hasCutoffSteps } from './padGraph';
+import { createScheduler, getFrameFromNow, MAX_LATENESS_MS, type Scheduler } from './transportScheduler';
 
-const LOOKAHEAD_MS = 200;
 /** Leaves time for the five batches that 64 fully processed voices on the first tick need. */
 const START_DELAY_FRAMES = 5120;
-/** The phone's engine drops control events beyond about 1,024 between two render quanta. */
-const MAX_EVENTS_PER_BATCH = 800;
-/** After a stall of the JS thread, notes that are later than this are skipped instead of sounding all at once. */
-const MAX_LATENESS_MS = 100;
 
-/** `replace` erases the rest of the pass at the first hit and then becomes `overdub`. */
+/** A take runs while the mode is not `off`. */
 export type RecordMode = 'off' | 'replace' | 'overdub';
+
+/** Returns the voices that play in `span` instead of `voices`. Frames are context frames. */
+export type VoiceTransform = (voices: Voice[], span: PlaySpan) => Voice[];
 
 export interface TransportState {
   isPlaying: boolean;
@@ -38,13 +36,27 @@ export interface TransportState {
 }
 
 export interface Transport extends ReadableStore<TransportState> {
-  /** Emits each sequenced voice when it becomes audible. */
+  /** Emits each scheduled voice when it becomes audible. */
   voiceOnsets: Emitter<Voice>;
+  /** Emits each span when it is scheduled, one lookahead before it plays. */
+  scheduledSpans: Emitter<PlaySpan>;
+  /** Emits the context frame from which the emitted spans are void, after a stop, a seek or a new loop range. */
+  scheduleResets: Emitter<number>;
+  /** During a take, emits the ticks that the playhead has passed, without the count-in and the latency offset. */
+  passedTicks: Emitter<TickRange>;
+  /** Emits the pending `passedTicks` now. Call it before changing what they are recorded with. */
+  flushPassedTicks(): void;
+  /** Returns the emitted spans from `fromFrame` on. */
+  listScheduledSpans(fromFrame: number): PlaySpan[];
+  addVoiceTransform(transform: VoiceTransform): void;
+  /** Brings the voices inside the lookahead up to date with the transforms. Song edits do this by themselves. */
+  rescheduleVoices(): void;
   /** Starts playback, after a count-in if recording. While playing, it only changes the record mode. */
   startPlayback(recordMode?: RecordMode): Promise<void>;
   /** Stops playback and all voices. When already stopped, it also returns the cue to the loop start. */
   stopPlayback(): void;
-  setRecordMode(recordMode: RecordMode): void;
+  /** Ends the take, if any, and keeps playing. */
+  stopRecording(): void;
   setLoopSection(sectionId: string | null): void;
   seekToTick(tick: number): void;
   getLoopRange(): TickRange;
@@ -54,30 +66,17 @@ export interface Transport extends ReadableStore<TransportState> {
   /** Returns the playhead tick, which waits at the start position during the count-in. */
   getDisplayedTick(): number;
   getStartTick(): number;
-  /** Keeps a note that was just played by touch from sounding again when quantizing moved it ahead of the playhead. */
-  suppressNote(noteId: string, durationMs: number): void;
 }
 
 interface Playback {
   output: LiveOutput;
   cursor: PlayCursor;
-  /** Voices whose nodes have not been created yet. */
-  pendingVoices: Voice[];
-  /** Voices that are created but not yet audible. */
-  upcomingVoices: Voice[];
-  lastBatchFrame: number;
-  suppressedUntilFrames: Map<string | null, number>;
+  scheduler: Scheduler;
+  /** The frame up to which `flushPassedTicks` has run. */
+  passedFrame: number;
+  /** A click cannot be cancelled, so a rewound cursor must not schedule it again. */
+  lastClickFrame: number;
   removeListener(): void;
-}
-
-/** Returns an upper bound of the control events that creating the nodes of `voice` sends to the audio thread. */
-function estimateEventCount({ pad }: Voice): number {
-  const lfoEventCount = pad.lfo.depth === 0 ? 0 : hasCutoffSteps(pad.lfo) ? 28 : 18;
-  return 6 + pad.layers.length * (16 + (pad.filter.type === 'off' ? 0 : 22) + lfoEventCount);
-}
-
-function getFrameFromNow({ context }: LiveOutput, offsetMs: number): number {
-  return getCurrentFrame(context) + convertMsToFrames(offsetMs, context.sampleRate);
 }
 
 function findPlayableSection({ sections, lengthBars }: Project, sectionId: string | null) {
@@ -96,6 +95,10 @@ export function createTransport(
 ): Transport {
   const store = createStore<TransportState>({ isPlaying: false, recordMode: 'off', loopSectionId: null, cueTick: 0 });
   const voiceOnsets = createEmitter<Voice>();
+  const scheduledSpans = createEmitter<PlaySpan>();
+  const scheduleResets = createEmitter<number>();
+  const passedTicks = createEmitter<TickRange>();
+  const voiceTransforms: VoiceTransform[] = [];
   let playback: Playback | null = null;
 
   function getLoopRange(): TickRange {
@@ -109,63 +112,74 @@ export function createTransport(
     return cueTick >= startTick && cueTick < endTick ? cueTick : startTick;
   }
 
-  function scheduleAhead(): void {
-    if (!playback) return;
-    if (engine.getRunningOutput() !== playback.output) return stopPlayback();
-    const { context, voicePool, metronome } = playback.output;
-    const currentFrame = getCurrentFrame(context);
-    const lookaheadEndFrame = getFrameFromNow(playback.output, LOOKAHEAD_MS);
-    const earliestFrame = getFrameFromNow(playback.output, -MAX_LATENESS_MS);
-    const { voices, clicks } = playback.cursor.advanceCursor(songStore.getState(), getLoopRange(), lookaheadEndFrame);
+  function listVoices(span: PlaySpan): Voice[] {
+    const voices = span.isCountIn ? [] : scheduleVoices(songStore.getState(), span.timeline, span, span.loopEndTick);
+    for (const voice of voices) voice.startFrame += span.originFrame;
+    return voiceTransforms.reduce((transformed, transform) => transform(transformed, span), voices);
+  }
 
+  function scheduleClicks(span: PlaySpan): void {
     const isMetronomeOn = settings.getState().isMetronomeEnabled && store.getState().recordMode !== 'off';
-    for (const click of clicks) {
-      if ((isMetronomeOn || click.isCountIn) && click.frame >= earliestFrame) metronome(click.frame, click.isDownbeat);
+    if (!playback || !(isMetronomeOn || span.isCountIn)) return;
+    for (const { frame, isDownbeat } of listBeats(span)) {
+      if (frame <= Math.max(playback.lastClickFrame, getFrameFromNow(playback.output, -MAX_LATENESS_MS))) continue;
+      playback.lastClickFrame = frame;
+      playback.output.metronome(frame, isDownbeat);
     }
+  }
 
-    const { suppressedUntilFrames, upcomingVoices } = playback;
-    playback.upcomingVoices = upcomingVoices.filter((voice) => voice.startFrame > currentFrame);
-    upcomingVoices.filter((voice) => voice.startFrame <= currentFrame).forEach(voiceOnsets.emit);
-    playback.pendingVoices = playback.pendingVoices
-      .concat(voices)
-      .filter((voice) => voice.startFrame >= Math.max(earliestFrame, suppressedUntilFrames.get(voice.noteId) ?? 0));
-    if (currentFrame === playback.lastBatchFrame) return;
-    playback.lastBatchFrame = currentFrame;
-    for (let eventCount = 0; eventCount < MAX_EVENTS_PER_BATCH;) {
-      const voice = playback.pendingVoices.shift();
-      if (!voice) break;
-      voice.startFrame = Math.max(voice.startFrame, currentFrame);
-      voicePool.startVoice(voice);
-      playback.upcomingVoices.push(voice);
-      eventCount += estimateEventCount(voice);
+  /** A tick counts as passed once an edit can no longer change its sound, so a take stores what was heard. */
+  function flushPassedTicks(): void {
+    if (!playback) return;
+    const { output, cursor, passedFrame } = playback;
+    const frame = getFrameFromNow(output, -settings.getState().latencyOffsetMs) + COMMAND_LEAD_FRAMES;
+    playback.passedFrame = Math.max(passedFrame, Math.min(frame, cursor.getEndFrame()));
+    if (store.getState().recordMode === 'off') return;
+    for (const { startTick, endTick, isCountIn } of cursor.listSpans(passedFrame, playback.passedFrame)) {
+      if (!isCountIn) passedTicks.emit({ startTick, endTick });
     }
+  }
+
+  function processPlayback(): void {
+    if (engine.getRunningOutput() !== playback?.output) return stopPlayback();
+    playback.scheduler.scheduleAhead();
+    flushPassedTicks();
+  }
+
+  function rescheduleVoices(): void {
+    if (engine.getRunningOutput() === playback?.output) playback.scheduler.reschedule();
   }
 
   function startScheduling(output: LiveOutput, countInBars: number): void {
-    const { sampleRate } = output.context;
-    const startFrame = getCurrentFrame(output.context) + START_DELAY_FRAMES;
-    const cursor = createPlayCursor(songStore.getState(), {
-      sampleRate,
+    const cursor = createPlayCursor(songStore.getState().project, {
+      sampleRate: output.context.sampleRate,
       startTick: getStartTick(),
-      startFrame,
+      startFrame: getCurrentFrame(output.context) + START_DELAY_FRAMES,
       countInBars,
     });
-    playback = {
+    const scheduler = createScheduler({
       output,
       cursor,
-      pendingVoices: [],
-      upcomingVoices: [],
-      lastBatchFrame: -1,
-      suppressedUntilFrames: new Map(),
-      removeListener: engine.addProcessListener(scheduleAhead),
-    };
-    scheduleAhead();
+      songStore,
+      getLoopRange,
+      listVoices,
+      onVoiceOnset: voiceOnsets.emit,
+      onSpan: scheduledSpans.emit,
+      onRewind: scheduleResets.emit,
+    });
+    const removeListener = engine.addProcessListener(processPlayback);
+    playback = { output, cursor, scheduler, passedFrame: 0, lastClickFrame: 0, removeListener };
+    scheduler.scheduleAhead();
   }
 
   function stopScheduling(): void {
-    playback?.removeListener();
+    flushPassedTicks();
+    const stoppedPlayback = playback;
     playback = null;
     engine.getRunningOutput()?.voicePool.stopVoices();
+    if (!stoppedPlayback) return;
+    stoppedPlayback.removeListener();
+    scheduleResets.emit(getCurrentFrame(stoppedPlayback.output.context) + COMMAND_LEAD_FRAMES);
   }
 
   function stopPlayback(): void {
@@ -195,12 +209,21 @@ export function createTransport(
     if (loopSectionId !== null && !findPlayableSection(songStore.getState().project, loopSectionId)) {
       patchState(store, { loopSectionId: null });
     }
+    rescheduleVoices();
   });
+  scheduledSpans.addListener(scheduleClicks);
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     voiceOnsets,
+    scheduledSpans,
+    scheduleResets,
+    passedTicks,
+    flushPassedTicks,
+    listScheduledSpans: (fromFrame) => playback?.cursor.listSpans(fromFrame) ?? [],
+    addVoiceTransform: (transform) => void voiceTransforms.push(transform),
+    rescheduleVoices,
     getLoopRange,
     getStartTick,
     getPlayheadTick,
@@ -208,10 +231,15 @@ export function createTransport(
     getDisplayedTick: () => (isCountingIn() ? getStartTick() : getPlayheadTick()),
     stopPlayback,
     seekToTick,
-    setRecordMode: (recordMode) => patchState(store, { recordMode }),
+
+    stopRecording() {
+      flushPassedTicks();
+      patchState(store, { recordMode: 'off' });
+    },
 
     async startPlayback(recordMode = 'off') {
       const wasPlaying = store.getState().isPlaying;
+      flushPassedTicks();
       patchState(store, { isPlaying: true, recordMode });
       if (wasPlaying) return;
       try {
@@ -232,10 +260,7 @@ export function createTransport(
       patchState(store, { loopSectionId });
       const { startTick, endTick } = getLoopRange();
       if (playheadTick < startTick || playheadTick >= endTick) seekToTick(0);
-    },
-
-    suppressNote(noteId, durationMs) {
-      playback?.suppressedUntilFrames.set(noteId, getFrameFromNow(playback.output, durationMs));
+      else rescheduleVoices();
     },
   };
 }

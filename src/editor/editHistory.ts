@@ -27,6 +27,8 @@ export interface EditHistory<Value> extends ReadableStore<Value>, UndoControls<V
   /** Applies one update of a gesture. Consecutive updates are one undo step until `endGesture` is called. */
   applyGestureEdit(edit: (value: Value) => Value): void;
   endGesture(): void;
+  /** Returns an `applyEdit` whose consecutive edits are one undo step, for a series that has no end event. */
+  beginSeries(): (edit: (value: Value) => Value) => void;
   /** Makes all edits, of any kind, one undo step until the returned function is called. */
   beginTransaction(): () => void;
 }
@@ -98,6 +100,10 @@ export function createEditHistory<Value>(
     applyAsyncEdit,
     applyGestureEdit: (edit) => applyEdit(edit, gestureToken),
     endGesture: () => void (gestureToken = Symbol('gesture')),
+    beginSeries() {
+      const token = Symbol('series');
+      return (edit) => applyEdit(edit, token);
+    },
     beginTransaction() {
       const token = (transactionToken = Symbol('transaction'));
       return () => {

@@ -14,7 +14,7 @@ import { bindEdit } from './commands/commandContext';
 import { createCommands, type EditorCommands } from './commands/createCommands';
 import type { UndoControls } from './editHistory';
 import { createPadEditSession, type PadEditSession } from './padEditSession';
-import { createPadTrigger } from './padTrigger';
+import { createPadPlayer, type PadPlayer } from './padPlayer';
 import { applyParameter, type ParameterTarget } from './parameters';
 import { createInitialSelection, getSelectedTrack, type Selection } from './selection';
 import { createSongHistory } from './songHistory';
@@ -33,6 +33,7 @@ export interface ProjectEditor {
   autosave: Autosave;
   engine: LiveEngine;
   transport: Transport;
+  padPlayer: PadPlayer;
   layerRenderer: LayerRenderer;
   /** The last failure to start the audio output, or null. */
   outputError: Store<unknown>;
@@ -40,8 +41,8 @@ export interface ProjectEditor {
   startPlayback(recordMode?: RecordMode): void;
   togglePlayback(): void;
   getSelectedTrack(): Track;
-  /** Plays, and while recording records, a pad of the selected track's kit. Returns its note-off. */
-  triggerPad(padIndex: number, velocity: number): () => void;
+  /** Auditions a pad of the selected track's kit, which no take records. Returns its note-off. */
+  triggerPad(padIndex: number, velocity: number, pitch?: number): () => void;
   /** Stops the audio and saves pending changes. */
   close(): Promise<void>;
 }
@@ -65,7 +66,7 @@ export async function openProjectEditor(
   const engine = createLiveEngine(library, services.audioSession, history);
   const transport = createTransport(engine, history, settings);
   const outputError = createStore<unknown>(null);
-  const triggerPad = createPadTrigger({ history, engine, transport, settings, onError: outputError.setState });
+  const padPlayer = createPadPlayer({ history, selection, engine, transport, settings, onError: outputError.setState });
   const startPlayback = (recordMode?: RecordMode) =>
     void transport.startPlayback(recordMode).catch(outputError.setState);
   const getCurrentTrack = () => getSelectedTrack(history.getState(), selection.getState().trackId);
@@ -99,12 +100,13 @@ export async function openProjectEditor(
     autosave,
     engine,
     transport,
+    padPlayer,
     outputError,
     layerRenderer: createLayerRenderer(library, engine.buffers),
     startPlayback,
     togglePlayback: () => (transport.getState().isPlaying ? transport.stopPlayback() : startPlayback()),
     getSelectedTrack: getCurrentTrack,
-    triggerPad: (padIndex, velocity) => triggerPad(getCurrentTrack(), padIndex, velocity),
+    triggerPad: (padIndex, velocity, pitch = 0) => padPlayer.auditionPad({ padIndex, velocity, pitch }),
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       transport.stopPlayback();

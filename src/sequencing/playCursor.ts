@@ -1,34 +1,37 @@
-import type { Song } from '@/src/model/song';
+import type { Project } from '@/src/model/project';
+import { clamp } from '@/src/utils/math';
 
-import { getBeatTicks, type TickRange } from './ticks';
+import { getBarTicks, getBeatTicks, type TickRange } from './ticks';
 import { createTimeline, type Timeline } from './timeline';
-import { scheduleVoices, type Voice } from './voices';
 
-export interface Click {
-  frame: number;
-  isDownbeat: boolean;
+/** Covers the lookahead and the largest latency offset. */
+const HISTORY_SECONDS = 2;
+
+/** Consecutive ticks that play at one tempo. A frame of `timeline` plays at `originFrame` plus that frame. */
+export interface PlaySpan extends TickRange {
+  /** The project from which `timeline` was created. */
+  project: Project;
+  timeline: Timeline;
+  originFrame: number;
+  loopEndTick: number;
   isCountIn: boolean;
 }
 
 /** Walks a looping range of a song and maps it onto context frames. It takes time as an argument and has no timer. */
 export interface PlayCursor {
-  /** Returns the events between the previous call and `horizonFrame`. Each stored tick is visited once per pass. */
-  advanceCursor(song: Song, loopRange: TickRange, lookaheadEndFrame: number): { voices: Voice[]; clicks: Click[] };
+  /** Returns the spans between the previous call and `horizonFrame`. Each tick is visited once per pass. */
+  advanceCursor(project: Project, loopRange: TickRange, horizonFrame: number): PlaySpan[];
+  /** Makes the next `advanceCursor` continue from the first whole tick at or after `frame`. */
+  rewindCursor(frame: number): void;
+  /** Returns the frame that the cursor has reached. */
+  getEndFrame(): number;
+  /** Returns the recent or scheduled spans between two frames. Each starts up to `lookbackTicks` before `startFrame`. */
+  listSpans(startFrame: number, endFrame?: number, lookbackTicks?: number): PlaySpan[];
   /** Returns the playhead tick at a recent or scheduled `frame`. During the count-in it is before the start tick. */
   getTickAtFrame(frame: number): number;
   /** Tests whether `frame` precedes the first pass. */
   isBeforeStart(frame: number): boolean;
 }
-
-/** From `startFrame` on, a timeline frame plays at `originFrame` plus that frame. */
-interface Anchor {
-  startFrame: number;
-  originFrame: number;
-  timeline: Timeline;
-}
-
-/** Covers the lookahead and the largest latency offset. */
-const ANCHOR_HISTORY_SECONDS = 2;
 
 interface CursorOptions {
   sampleRate: number;
@@ -38,73 +41,87 @@ interface CursorOptions {
   countInBars: number;
 }
 
+/** Returns the context frame of `tick`, which by default is a playhead tick and therefore not swung. */
+export function getSpanFrame(span: PlaySpan, tick: number, bypassSwing = true): number {
+  return span.originFrame + span.timeline.getFrame(tick, bypassSwing);
+}
+
+function getSpanTick(span: PlaySpan, frame: number): number {
+  return span.timeline.getTick(frame - span.originFrame);
+}
+
+export function listBeats(span: PlaySpan): { frame: number; isDownbeat: boolean }[] {
+  const beatTicks = getBeatTicks(span.project.timeSignature);
+  const beats = [];
+  for (let tick = Math.ceil(span.startTick / beatTicks) * beatTicks; tick < span.endTick; tick += beatTicks) {
+    beats.push({ frame: getSpanFrame(span, tick), isDownbeat: tick % span.timeline.barTicks === 0 });
+  }
+  return beats;
+}
+
 export function createPlayCursor(
-  initialSong: Song,
+  initialProject: Project,
   { sampleRate, startTick, startFrame, countInBars }: CursorOptions,
 ): PlayCursor {
-  let { project } = initialSong;
-  const anchors: Anchor[] = [];
-  let anchor = addAnchor(startFrame, startTick - countInBars * createTimeline(project, sampleRate).barTicks);
-  let cursorTick = startTick - countInBars * anchor.timeline.barTicks;
-  let isCountIn = true;
-  let firstPassFrame = Infinity;
+  const countInTick = startTick - countInBars * getBarTicks(initialProject.timeSignature);
+  /** The longest possible spans, in playing order. The last one grows as the cursor advances. */
+  const segments = [createSegment(initialProject, countInTick, startFrame, Infinity, true)];
+  const getLastSegment = () => segments[segments.length - 1];
+  const getStartFrame = (span: PlaySpan) => getSpanFrame(span, span.startTick);
+  const getEndFrame = () => getSpanFrame(getLastSegment(), getLastSegment().endTick);
+  const findSegment = (frame: number) => segments.findLast((span) => getStartFrame(span) <= frame) ?? segments[0];
 
-  function addAnchor(frame: number, tick: number): Anchor {
+  function createSegment(project: Project, tick: number, frame: number, loopEndTick: number, isCountIn: boolean) {
     const timeline = createTimeline(project, sampleRate);
-    while (anchors.length > 1 && anchors[1].startFrame < frame - ANCHOR_HISTORY_SECONDS * sampleRate) anchors.shift();
-    anchors.push({ startFrame: frame, originFrame: frame - timeline.getFrame(tick, true), timeline });
-    return anchors[anchors.length - 1];
+    const originFrame = frame - timeline.getFrame(tick, true);
+    return { startTick: tick, endTick: tick, project, timeline, originFrame, loopEndTick, isCountIn };
   }
 
-  const getContextFrame = (tick: number) => anchor.originFrame + anchor.timeline.getFrame(tick, true);
-
-  function listClicks(range: TickRange): Click[] {
-    const beatTicks = getBeatTicks(project.timeSignature);
-    const clicks: Click[] = [];
-    for (let tick = Math.ceil(range.startTick / beatTicks) * beatTicks; tick < range.endTick; tick += beatTicks) {
-      clicks.push({ frame: getContextFrame(tick), isDownbeat: tick % anchor.timeline.barTicks === 0, isCountIn });
-    }
-    return clicks;
+  /** Returns the segment in which the cursor continues: the last one, or a new one after a jump or a change. */
+  function getOpenSegment(project: Project, loopRange: TickRange): PlaySpan {
+    const last = getLastSegment();
+    const isCountIn = last.isCountIn && last.endTick < startTick;
+    const isOutsideLoop = !isCountIn && (last.endTick < loopRange.startTick || last.endTick >= loopRange.endTick);
+    const isUnchanged = project === last.project && loopRange.endTick === last.loopEndTick;
+    if (isUnchanged && isCountIn === last.isCountIn && !isOutsideLoop) return last;
+    const frame = getEndFrame();
+    const tick = isOutsideLoop ? loopRange.startTick : last.endTick;
+    segments.splice(0, segments.indexOf(findSegment(frame - HISTORY_SECONDS * sampleRate)));
+    segments.push(createSegment(project, tick, frame, loopRange.endTick, isCountIn));
+    return getLastSegment();
   }
 
   return {
-    advanceCursor(song, loopRange, lookaheadEndFrame) {
-      const events: { voices: Voice[]; clicks: Click[] } = { voices: [], clicks: [] };
-      while (getContextFrame(cursorTick) < lookaheadEndFrame) {
-        if (isCountIn && cursorTick >= startTick) {
-          isCountIn = false;
-          firstPassFrame = getContextFrame(cursorTick);
-        }
-        const isOutsideLoop = !isCountIn && (cursorTick < loopRange.startTick || cursorTick >= loopRange.endTick);
-        if (isOutsideLoop || song.project !== project) {
-          const cursorFrame = getContextFrame(cursorTick);
-          project = song.project;
-          if (isOutsideLoop) cursorTick = loopRange.startTick;
-          anchor = addAnchor(cursorFrame, cursorTick);
-        }
-        const horizonTick = Math.max(
-          cursorTick + 1,
-          Math.ceil(anchor.timeline.getTick(lookaheadEndFrame - anchor.originFrame)),
-        );
-        const range = {
-          startTick: cursorTick,
-          endTick: Math.min(horizonTick, isCountIn ? startTick : loopRange.endTick),
-        };
-        for (const voice of isCountIn ? [] : scheduleVoices(song, anchor.timeline, range, loopRange.endTick)) {
-          voice.startFrame += anchor.originFrame;
-          events.voices.push(voice);
-        }
-        events.clicks.push(...listClicks(range));
-        cursorTick = range.endTick;
+    getEndFrame,
+
+    advanceCursor(project, loopRange, horizonFrame) {
+      const spans: PlaySpan[] = [];
+      while (getEndFrame() < horizonFrame) {
+        const segment = getOpenSegment(project, loopRange);
+        const horizonTick = Math.max(segment.endTick + 1, Math.ceil(getSpanTick(segment, horizonFrame)));
+        const endTick = Math.min(horizonTick, segment.isCountIn ? startTick : loopRange.endTick);
+        spans.push({ ...segment, startTick: segment.endTick, endTick });
+        segment.endTick = endTick;
       }
-      return events;
+      return spans;
     },
 
-    isBeforeStart: (frame) => frame < firstPassFrame,
-
-    getTickAtFrame(frame) {
-      const { timeline, originFrame } = anchors.findLast((candidate) => candidate.startFrame <= frame) ?? anchors[0];
-      return timeline.getTick(Math.max(frame, startFrame + 1) - originFrame);
+    rewindCursor(frame) {
+      const segment = findSegment(frame - 1);
+      segments.length = segments.indexOf(segment) + 1;
+      segment.endTick = clamp(Math.ceil(getSpanTick(segment, frame)), segment.startTick, segment.endTick);
     },
+
+    listSpans: (fromFrame, endFrame = Infinity, lookbackTicks = 0) =>
+      segments
+        .map((segment) => ({
+          ...segment,
+          startTick: Math.max(segment.startTick, getSpanTick(segment, fromFrame) - lookbackTicks),
+          endTick: Math.min(segment.endTick, getSpanTick(segment, endFrame)),
+        }))
+        .filter((span) => span.startTick < span.endTick),
+
+    isBeforeStart: (frame) => findSegment(frame).isCountIn,
+    getTickAtFrame: (frame) => getSpanTick(findSegment(frame), Math.max(frame, startFrame + 1)),
   };
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/src/components/Notice';
@@ -6,14 +5,10 @@ import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 
-/** For a tab without the transport bar: it ends note recording, and offers Stop while the song plays. */
+/** For a tab without the transport bar: it offers Stop while the song plays. */
 export function PlaybackNotice() {
   const { transport } = useEditor();
   const isPlaying = useStore(transport, (state) => state.isPlaying);
-  useEffect(() => {
-    if (isPlaying) transport.setRecordMode('off');
-  }, [transport, isPlaying]);
-
   if (!isPlaying) return null;
   return (
     <View style={[layout.column, styles.notice]}>

@@ -8,7 +8,7 @@ import { showPanel } from './showPanel';
 export function showRecordingOptions(editor: ProjectEditor): void {
   showPanel(
     'Recording options',
-    <ListSection footer="Record replaces the track’s notes from your first hit to the end of the loop. Overdub adds to them.">
+    <ListSection footer="Rec replaces the notes that you play over, for one loop from your first hit. Dub adds to them.">
       <LengthRow editor={editor} />
       <MetronomeRow />
       <CountInRow />

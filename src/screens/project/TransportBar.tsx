@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { PILL_RADIUS, SCREEN_INSET, TOUCH_TARGET } from '@/constants/dimensions';
-import type { RecordMode } from '@/src/audio/transport';
+import { COLUMN_WIDTH, PILL_RADIUS, SCREEN_INSET, TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
+import { guardLastPress } from '@/src/components/DoubleTapGuard';
 import { Icon } from '@/src/components/Icon';
 import { NumberField } from '@/src/components/NumberField';
 import { Touchable } from '@/src/components/Touchable';
@@ -11,30 +10,31 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_BPM, MIN_BPM } from '@/src/model/limits';
-import { createTapTempoCounter } from '@/src/sequencing/tapTempo';
 import { createStylesHook } from '@/src/theme/useColors';
 
 import { PositionReadout } from './PositionReadout';
 import { useTransportKey } from './useTransportKey';
 
+const RECORD_BUTTONS = [
+  { mode: 'replace', label: 'Record', caption: 'Rec', icon: 'record' },
+  { mode: 'overdub', label: 'Overdub', caption: 'Dub', icon: 'add' },
+] as const;
+
 export function TransportBar() {
   const styles = useStyles();
   const { playHaptic } = useApplication();
-  const { song, transport, startPlayback, setParameter, endGesture } = useEditor();
+  const { song, commands, transport, startPlayback, setParameter, endGesture } = useEditor();
   const bpm = useStore(song, (state) => state.project.bpm);
   const { isPlaying, recordMode } = useStore(transport);
-  const [countTap] = useState(createTapTempoCounter);
   useTransportKey();
 
-  const setBpm = (value: number | null) => value && setParameter({ scope: 'project', name: 'bpm' }, value);
-
-  function toggleRecording(mode: RecordMode, isActive: boolean) {
+  function toggleRecording(mode: 'replace' | 'overdub') {
+    guardLastPress();
     playHaptic('medium');
-    startPlayback(isActive ? 'off' : mode);
+    if (mode === recordMode) transport.stopRecording();
+    else startPlayback(mode);
   }
 
-  const isRecording = recordMode !== 'off';
-  const isOverdubbing = recordMode === 'overdub';
   return (
     <View style={styles.bar}>
       <NumberField
@@ -44,7 +44,7 @@ export function TransportBar() {
         max={MAX_BPM}
         step={0.1}
         formatValue={(value) => value.toFixed(1)}
-        onChange={setBpm}
+        onChange={(value) => setParameter({ scope: 'project', name: 'bpm' }, value)}
         onChangeEnd={endGesture}
       >
         <View style={[styles.button, styles.filled, styles.bpm]}>
@@ -58,7 +58,7 @@ export function TransportBar() {
       </NumberField>
       <Touchable
         aria-label="Tap tempo"
-        onPressIn={({ timeStamp }) => setBpm(countTap(timeStamp))}
+        onPressIn={({ timeStamp }) => commands.tapTempo(timeStamp)}
         style={[styles.button, styles.filled]}
       >
         <AppText variant="pill">Tap</AppText>
@@ -70,44 +70,39 @@ export function TransportBar() {
       <Touchable
         aria-label="Play"
         onPress={() =>
-          isPlaying && !isRecording ? transport.seekToTick(transport.getStartTick()) : startPlayback('off')
+          isPlaying && recordMode === 'off' ? transport.seekToTick(transport.getStartTick()) : startPlayback('off')
         }
         style={[styles.button, isPlaying && styles.filled]}
       >
         <Icon name="play" size={30} color="success" />
       </Touchable>
-      <Touchable
-        role="switch"
-        aria-label="Record"
-        aria-checked={isRecording}
-        onPress={() => toggleRecording('replace', isRecording)}
-        style={styles.button}
-      >
-        <View style={[styles.ring, isRecording && styles.activeRing]}>
-          <Icon name="record" size={isRecording ? 20 : 30} color={isRecording ? 'onAccent' : 'record'} />
-        </View>
-      </Touchable>
-      <Touchable
-        role="switch"
-        aria-label="Overdub"
-        aria-checked={isOverdubbing}
-        onPress={() => toggleRecording('overdub', isOverdubbing)}
-        style={styles.button}
-      >
-        <View style={[styles.ring, isOverdubbing && styles.activeRing]}>
-          <Icon name="add" color={isOverdubbing ? 'onAccent' : 'record'} />
-        </View>
-      </Touchable>
+      {RECORD_BUTTONS.map(({ mode, label, caption, icon }) => (
+        <Touchable
+          key={mode}
+          role="switch"
+          aria-label={label}
+          aria-checked={mode === recordMode}
+          onPress={() => toggleRecording(mode)}
+          style={[styles.button, mode === recordMode && styles.recording]}
+        >
+          <Icon name={icon} size={24} color={mode === recordMode ? 'onAccent' : 'record'} />
+          <AppText variant="tool" color={mode === recordMode ? 'onAccent' : 'secondaryText'}>
+            {caption}
+          </AppText>
+        </Touchable>
+      ))}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   bar: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SCREEN_INSET,
-    paddingRight: SCREEN_INSET - 5,
+    paddingHorizontal: SCREEN_INSET,
     paddingVertical: 8,
   },
   button: {
@@ -118,15 +113,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
   },
   filled: { backgroundColor: colors.controlFill },
-  bpm: { width: 58, marginRight: 5 },
-  ring: {
-    width: 34,
-    height: 34,
-    borderRadius: 17,
-    borderWidth: 2,
-    borderColor: colors.record,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  activeRing: { backgroundColor: colors.record },
+  bpm: { width: 54, marginRight: 5 },
+  recording: { backgroundColor: colors.recordFill },
 }));

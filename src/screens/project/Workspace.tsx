@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COLUMN_WIDTH, SCREEN_INSET } from '@/constants/dimensions';
+import { SCREEN_INSET } from '@/constants/dimensions';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { layout } from '@/src/theme/layout';
 
@@ -23,14 +23,11 @@ export function Workspace({ pane }: { pane: 'pads' | 'sequencer' }) {
         )}
         {(isTwoPane || pane === 'sequencer') && <SequencerPane />}
       </View>
-      <View style={styles.transport}>
-        <TransportBar />
-      </View>
+      <TransportBar />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   sidePane: { maxWidth: 440, marginRight: -SCREEN_INSET / 2 },
-  transport: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

@@ -1,0 +1,19 @@
+import type { KeyLayout } from '@/src/sequencing/keyLayout';
+import type { RepeatRate } from '@/src/sequencing/recordedNotes';
+
+/** How the 16 pads respond. It is neither stored nor undoable. */
+export interface PadModes {
+  /** The pads play the selected pad at the pitches of `keyLayout`. */
+  isKeys: boolean;
+  keyLayout: KeyLayout;
+  /** `erase` acts as `play` outside a take. */
+  holdAction: 'play' | 'repeat' | 'erase';
+  repeatRate: RepeatRate;
+}
+
+export const INITIAL_PAD_MODES: PadModes = {
+  isKeys: false,
+  keyLayout: { scale: 'minor', octave: -1 },
+  holdAction: 'play',
+  repeatRate: '1/16',
+};
