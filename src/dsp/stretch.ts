@@ -11,6 +11,8 @@ import { CUT_LEAD_MS, detectTransients, selectTransientCuts } from './transients
  */
 
 const HOP_SECONDS = 0.023;
+/** How far a grain may move from its nominal position, in hops. The range covers one period of a bass note. */
+const SEARCH_HOPS = 0.45;
 /** The part of a hit that is never repeated. */
 const ATTACK_SECONDS = 0.035;
 /** The crossfade that ends where a hit starts. */
@@ -25,6 +27,7 @@ interface Grain {
   fadeFrames: number;
   /** Correlation with the previous grain, 0 to 1. */
   similarity: number;
+  gain: number;
 }
 
 /** Returns a grain for the start and for each hit, followed by one that marks the end. */
@@ -32,13 +35,16 @@ async function listAnchors(source: PcmSource, frameCount: number, task: TaskOpti
   const { cuts } = selectTransientCuts(await detectTransients(source, task), HIT_SENSITIVITY, Infinity);
   const fadeFrames = Math.round(HIT_FADE_SECONDS * source.sampleRate);
   const leadFrames = (CUT_LEAD_MS * source.sampleRate) / 1000;
-  const anchors = [{ outputFrame: 0, sourceFrame: 0, fadeFrames: 0, similarity: 1 }];
+  const anchors = [{ outputFrame: 0, sourceFrame: 0, fadeFrames: 0, similarity: 1, gain: 1 }];
   for (const cut of cuts) {
     const outputFrame = Math.round(((cut + leadFrames) * frameCount) / source.frameCount - leadFrames) - fadeFrames;
     if (outputFrame > anchors[anchors.length - 1].outputFrame + 2 * fadeFrames)
-      anchors.push({ outputFrame, sourceFrame: cut - fadeFrames, fadeFrames, similarity: 1 });
+      anchors.push({ outputFrame, sourceFrame: cut - fadeFrames, fadeFrames, similarity: 1, gain: 1 });
   }
-  return [...anchors, { outputFrame: frameCount, sourceFrame: source.frameCount, fadeFrames: 0, similarity: 1 }];
+  return [
+    ...anchors,
+    { outputFrame: frameCount, sourceFrame: source.frameCount, fadeFrames: 0, similarity: 1, gain: 1 },
+  ];
 }
 
 /** Generates the grains that fill the output between the attack of `anchor` and `nextAnchor`. */
@@ -53,6 +59,7 @@ function* generateGrains(anchor: Grain, nextAnchor: Grain, sampleRate: number, f
   const speed = (sourceLength - attackFrames) / (outputLength - attackFrames);
   const minFrame = anchor.sourceFrame + attackFrames;
   let previous = anchor;
+  let previousMagnitude = 0;
   for (let offset = attackFrames; offset < outputLength; offset += hopFrames) {
     const outputFrame = anchor.outputFrame + offset;
     const continuationFrame = previous.sourceFrame + outputFrame - previous.outputFrame;
@@ -60,28 +67,39 @@ function* generateGrains(anchor: Grain, nextAnchor: Grain, sampleRate: number, f
     if (remainingFrames < hopFrames) return;
     const maxFrame = Math.max(minFrame, nextAnchor.sourceFrame - Math.min(2 * hopFrames, remainingFrames));
     const nominalFrame = Math.round(minFrame + (offset - attackFrames + hopFrames) * speed - hopFrames);
-    const searchStart = Math.max(minFrame, Math.min(nominalFrame - (hopFrames >> 1), maxFrame - hopFrames));
-    const { frame, similarity } = findAlignment(
+    const searchEnd = clamp(nominalFrame + Math.round(SEARCH_HOPS * hopFrames), minFrame, maxFrame);
+    const searchStart = Math.max(
+      minFrame,
+      Math.min(previous.sourceFrame, maxFrame - hopFrames),
+      searchEnd - Math.round(2 * SEARCH_HOPS * hopFrames),
+    );
+    const { frame, similarity, magnitude, referenceMagnitude } = findAlignment(
       continuationFrame,
       searchStart,
-      Math.min(maxFrame, searchStart + hopFrames),
+      searchEnd,
       hopFrames,
     );
-    yield (previous = { outputFrame, sourceFrame: frame, fadeFrames: hopFrames, similarity });
+    // A step back into a decay must not raise the level, which would sound like a second hit.
+    const maxMagnitude = previous.gain * Math.max(previousMagnitude, referenceMagnitude);
+    const gain = magnitude > maxMagnitude && maxMagnitude > 0 ? maxMagnitude / magnitude : 1;
+    previousMagnitude = magnitude;
+    yield (previous = { outputFrame, sourceFrame: frame, fadeFrames: hopFrames, similarity, gain });
   }
 }
 
-/** Crossfades `output`, which holds the previous grain, to `input`. The gain keeps the power of unlike grains constant. */
-function crossfadeGrain(output: Float32Array, input: Float32Array, grain: Grain, skippedFrames: number): number {
-  const frameCount = clamp(grain.fadeFrames - skippedFrames, 0, input.length);
+/** Fades from the previous grain, which `output` holds, to `input`. `boost` keeps the power of unlike grains constant. */
+function writeGrain(output: Float32Array, input: Float32Array, grain: Grain, skippedFrames: number): void {
+  const { gain } = grain;
+  const fadeEnd = clamp(grain.fadeFrames - skippedFrames, 0, input.length);
   const boost = 4 * (Math.sqrt(2 / (1 + grain.similarity)) - 1);
   const step = 1 / grain.fadeFrames;
-  for (let frame = 0; frame < frameCount; frame++) {
+  for (let frame = 0; frame < fadeEnd; frame++) {
     const position = (skippedFrames + frame) * step;
     const weight = position * position * (3 - 2 * position);
-    output[frame] = (output[frame] * (1 - weight) + input[frame] * weight) * (1 + boost * weight * (1 - weight));
+    output[frame] = (output[frame] * (1 - weight) + input[frame] * gain * weight) * (1 + boost * weight * (1 - weight));
   }
-  return frameCount;
+  if (gain === 1) output.set(input.subarray(fadeEnd), fadeEnd);
+  else for (let frame = fadeEnd, end = input.length; frame < end; frame++) output[frame] = input[frame] * gain;
 }
 
 async function renderGrains(source: PcmSource, grains: readonly Grain[], startFrame: number, frameCount: number) {
@@ -102,8 +120,7 @@ async function renderGrains(source: PcmSource, grains: readonly Grain[], startFr
     channels.forEach((channel, channelIndex) => {
       const input = channel.subarray(sourceStart - readStart, sourceEnd - readStart);
       const output = outputs[channelIndex].subarray(grain.outputFrame + skippedFrames - startFrame);
-      const fadedFrames = crossfadeGrain(output, input, grain, skippedFrames);
-      output.set(input.subarray(fadedFrames), fadedFrames);
+      writeGrain(output, input, grain, skippedFrames);
     });
   }
   return outputs;

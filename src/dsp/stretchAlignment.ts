@@ -10,6 +10,9 @@ export interface Alignment {
   frame: number;
   /** Normalized correlation, 0 to 1. */
   similarity: number;
+  /** The magnitudes of the matched window and of the reference window. */
+  magnitude: number;
+  referenceMagnitude: number;
 }
 
 /** Returns the frame from `minFrame` to `maxFrame` whose next `frameCount` frames best match those at `referenceFrame`. */
@@ -75,9 +78,14 @@ export async function createAlignmentSearch(source: PcmSource, task: TaskOptions
     // A parabola through three scores locates the maximum between two values of the decimated signal.
     const [before, peak, after] = [getScore(index - 1), getScore(index), getScore(index + 1)];
     const fraction = peak > Math.max(before, after) ? (before - after) / (2 * (before - 2 * peak + after)) : 0;
+    const [magnitude, referenceMagnitude] = [index, reference].map((start) =>
+      correlateWindows(signal, start, start, length, 1),
+    );
     return {
+      magnitude,
+      referenceMagnitude,
       frame: clamp(referenceFrame + Math.round((index + fraction - reference) * factor), minFrame, maxFrame),
-      similarity: peak > 0 ? Math.min(1, peak / getScore(reference)) : 0,
+      similarity: peak > 0 ? Math.min(1, peak / referenceMagnitude) : 0,
     };
   };
 }

@@ -1,16 +1,17 @@
 import { MAX_BPM, MIN_BPM } from './limits';
 import type { Sample } from './sample';
 
-/** A number before the unit takes precedence, because one after it is often an index: "Loop 93 BPM 01". */
-const NAME_PATTERNS = [/(?:^|\D)(\d{2,3}(?:[.,]\d+)?)[\s_-]*bpm/g, /bpm[\s_=:-]*(\d{2,3}(?:[.,]\d+)?)(?!\d)/g];
-/** Digits that touch the unit take precedence over both: "Break 45 bpm93". */
-const ADJACENT_PATTERNS = [/(?:^|\D)(\d{2,3}(?:[.,]\d+)?)bpm/g, /bpm(\d{2,3}(?:[.,]\d+)?)(?!\d)/g];
+const NUMBER = String.raw`0?([1-9]\d{1,2}(?:[.,]\d+)?)`;
+/** A number that touches the unit takes precedence, then one before it: "Break 45 bpm93", "Break 93 BPM 45". */
+const NAME_PATTERNS = ['', String.raw`[\s_=:-]+`].flatMap((gap) => [
+  new RegExp(String.raw`(?:^|\D)${NUMBER}${gap}bpm`, 'g'),
+  new RegExp(String.raw`bpm${gap}${NUMBER}(?!\d)`, 'g'),
+]);
 
 /** Returns the tempo in a name such as "Break 93bpm", "93.5 BPM keys" or "loop_bpm93". */
 export function parseNameBpm(name: string): number | undefined {
   const text = name.normalize('NFKC').toLowerCase();
-  return [...ADJACENT_PATTERNS, ...NAME_PATTERNS]
-    .flatMap((pattern) => [...text.matchAll(pattern)])
+  return NAME_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)])
     .map((match) => Number(match[1].replace(',', '.')))
     .find((bpm) => bpm >= MIN_BPM && bpm <= MAX_BPM);
 }

@@ -27,7 +27,7 @@ export function listDrumRecordings(directory: string): DrumRecording[] {
   return manifest.recordings.map((recording) => ({ ...recording, path: join(directory, recording.path) }));
 }
 
-function decodeRecording(path: string, speed = 1): Float32Array {
+export function decodeRecording(path: string, speed = 1): Float32Array {
   const effects = ['gain', '-3', 'speed', String(speed), 'rate', String(SAMPLE_RATE)];
   return new Float32Array(
     new Uint8Array(execFileSync('sox', [path, '-t', 'f32', '-', ...effects], { maxBuffer: 2 ** 30 })).buffer,
@@ -86,22 +86,29 @@ export async function scoreTempo({ path, downbeatSeconds }: DrumRecording, seed:
   return score;
 }
 
-/**
- * Detects the hits before and after stretching by `ratio`. A hit is on time or lost according to where any sensitivity
- * finds it afterwards; a hit is added if no sensitivity finds it before.
- */
-export async function scoreStretch({ path }: DrumRecording, ratio: number) {
-  const source = createMemorySource([decodeRecording(path)], SAMPLE_RATE);
+/** Tests whether `attack` occurs in `audio` within the tolerance of `expectedFrame`, with an error under −20 dB. */
+function hasAttackNear(audio: Float32Array, attack: Float32Array, expectedFrame: number): boolean {
+  const maxError = 0.01 * attack.reduce((sum, value) => sum + value * value, 0);
+  const toleranceFrames = Math.floor(STRETCH_TOLERANCE_SECONDS * SAMPLE_RATE);
+  for (let start = expectedFrame - toleranceFrames; start <= expectedFrame + toleranceFrames; start++) {
+    if (attack.reduce((sum, value, frame) => sum + (value - audio[start + frame]) ** 2, 0) <= maxError) return true;
+  }
+  return false;
+}
+
+/** A hit is on time if its first 10 ms are at its scaled position, and added if no sensitivity finds it in the source. */
+export async function scoreStretch(audio: Float32Array, ratio: number) {
+  const source = createMemorySource([audio], SAMPLE_RATE);
   const stretched = await stretchSource(source, Math.round(ratio * source.frameCount));
-  const output = createMemorySource(await stretched.readFrames(0, stretched.frameCount), SAMPLE_RATE);
-  const findScaledSeconds = async (sensitivity?: number) =>
-    (await findCutSeconds(source, sensitivity)).map((seconds) => seconds * ratio);
-  const [expected, actual] = [await findScaledSeconds(), await findCutSeconds(output)];
-  const [allExpected, allActual] = [await findScaledSeconds(Infinity), await findCutSeconds(output, Infinity)];
+  const [output] = await stretched.readFrames(0, stretched.frameCount);
+  const hitFrames = (await findCutSeconds(source)).map((seconds) => Math.round(seconds * SAMPLE_RATE));
+  const possibleSeconds = (await findCutSeconds(source, Infinity)).map((seconds) => seconds * ratio);
+  const outputSeconds = await findCutSeconds(createMemorySource([output], SAMPLE_RATE));
   return {
-    hitCount: expected.length,
-    onTimeCount: countMatches(expected, allActual, STRETCH_TOLERANCE_SECONDS),
-    lostCount: expected.length - countMatches(expected, allActual, ONSET_TOLERANCE_SECONDS / 2),
-    addedCount: actual.length - countMatches(allExpected, actual, ONSET_TOLERANCE_SECONDS / 2),
+    hitCount: hitFrames.length,
+    onTimeCount: hitFrames.filter((frame) =>
+      hasAttackNear(output, audio.subarray(frame, frame + SAMPLE_RATE / 100), Math.round(frame * ratio)),
+    ).length,
+    addedCount: outputSeconds.length - countMatches(possibleSeconds, outputSeconds, ONSET_TOLERANCE_SECONDS / 2),
   };
 }
