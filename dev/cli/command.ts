@@ -5,5 +5,6 @@ export interface Command {
   parameters: string[];
   /** Writes its results to the storage-relative `stagingDirectory`, which is copied to the output only on success. */
   runCommand(library: Library, stagingDirectory: string, commandArguments: string[]): Promise<void>;
-  getOutputDirectory(commandArguments: string[]): string;
+  /** Absent for a command that writes no file. */
+  getOutputDirectory?(commandArguments: string[]): string;
 }

@@ -9,6 +9,7 @@ import { getUserMessage, UserError } from '@/src/utils/errors';
 
 import { createNodeServices } from '../node/createNodeServices';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
+import { analyzeCommand } from './analyzeCommand';
 import type { Command } from './command';
 import { exportCommand } from './exportCommand';
 import { exportKitCommand } from './exportKitCommand';
@@ -19,6 +20,7 @@ const STAGING_DIRECTORY = 'output';
 const COMMANDS = new Map<string, Command>([
   ['export', exportCommand],
   ['import', importCommand],
+  ['analyze', analyzeCommand],
   ['export-midi', exportMidiCommand],
   ['export-kit', exportKitCommand],
 ]);
@@ -39,6 +41,7 @@ async function runCli([verb, ...commandArguments]: string[]): Promise<void> {
   try {
     const library = await openLibrary(createNodeServices(createNodeFileSystem(rootDirectory)));
     await command.runCommand(library, STAGING_DIRECTORY, commandArguments);
+    if (!command.getOutputDirectory) return;
     const outputDirectory = command.getOutputDirectory(commandArguments);
     const outputPaths = (await listFilesRecursively(library.fileSystem, STAGING_DIRECTORY)).map((path) =>
       join(outputDirectory, path),

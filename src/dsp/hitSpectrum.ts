@@ -1,5 +1,7 @@
 import FFT from 'fft.js';
 
+import { sumBy } from '@/src/utils/math';
+
 import type { PcmSource } from './pcm';
 
 const WINDOW_SECONDS = 0.023;
@@ -20,8 +22,8 @@ function listBandEdges(windowFrames: number, sampleRate: number): number[] {
   return [...bins];
 }
 
-/** Returns a function that measures the hit that starts at a frame of the mono or stereo `source`. */
-export function createHitAnalyzer(source: PcmSource): (frame: number) => Promise<HitSpectrum> {
+/** Measures hits of the mono or stereo `source`. */
+export function createHitAnalyzer(source: PcmSource) {
   const windowFrames = 2 ** Math.round(Math.log2(source.sampleRate * WINDOW_SECONDS));
   const window = Array.from({ length: windowFrames }, (_, index) => Math.sin((Math.PI * index) / windowFrames) ** 2);
   const bandEdges = listBandEdges(windowFrames, source.sampleRate);
@@ -49,7 +51,7 @@ export function createHitAnalyzer(source: PcmSource): (frame: number) => Promise
     });
   }
 
-  return async (frame) => {
+  async function measureHit(frame: number): Promise<HitSpectrum> {
     const startFrame = Math.max(0, frame - 1.5 * windowFrames);
     const channels = await source.readFrames(
       startFrame,
@@ -60,5 +62,9 @@ export function createHitAnalyzer(source: PcmSource): (frame: number) => Promise
     );
     // The louder of two windows keeps the beating of a ringing cymbal from counting as a rise.
     return { attack, background: near.map((power, band) => Math.max(power, far[band])) };
-  };
+  }
+
+  // A wider band has more bins, so its rise is less likely to be chance.
+  const widths = bandEdges.slice(1).map((endBin, band) => (endBin - bandEdges[band]) ** 0.25);
+  return { measureHit, bandWeights: widths.map((width) => width / sumBy(widths, Number)) };
 }

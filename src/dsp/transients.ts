@@ -25,7 +25,7 @@ const MIN_CANDIDATE_RISE_DECIBELS = 1.5;
 /** Band power below this fraction of the loudest hit's power is treated as background. */
 const SPECTRUM_FLOOR_RATIO = 1e-6;
 /** The mean rise per band that a hit needs at sensitivity 0 and at `MAX_SENSITIVITY`; geometric between them. */
-const RISE_DECIBELS = { atMin: 9, atMax: 0.36 };
+const RISE_DECIBELS = { atMin: 9, atMax: 0.3 };
 /** How far a hit may lie below the loudest one at sensitivity 0 and at `MAX_SENSITIVITY`. */
 const RANGE_DECIBELS = { atMin: 4, atMax: 80 };
 
@@ -121,7 +121,7 @@ async function findCandidateFrames(source: PcmSource, task: TaskOptions): Promis
 export async function detectTransients(source: PcmSource, task: TaskOptions = {}): Promise<Transient[]> {
   // The hit at frame 0 is measured because it may be the loudest.
   const frames = [0, ...(await findCandidateFrames(source, createSubtask(task, 0, 2)))];
-  const measureHit = createHitAnalyzer(source);
+  const { measureHit, bandWeights } = createHitAnalyzer(source);
   const spectra: HitSpectrum[] = [];
   const powers: number[] = [];
   for (const frame of frames) {
@@ -137,13 +137,10 @@ export async function detectTransients(source: PcmSource, task: TaskOptions = {}
   const transients: Transient[] = [];
   for (let index = 1; index < frames.length; index++) {
     const { attack, background } = spectra[index];
-    const risesDecibels = attack.map((power, band) =>
-      Math.max(0, 10 * Math.log10((power + floor) / (background[band] + floor))),
+    const weightedRises = attack.map(
+      (power, band) => bandWeights[band] * Math.max(0, 10 * Math.log10((power + floor) / (background[band] + floor))),
     );
-    const minSensitivity = getMinSensitivity(
-      sumBy(risesDecibels, Number) / attack.length,
-      10 * Math.log10(maxPower / powers[index]),
-    );
+    const minSensitivity = getMinSensitivity(sumBy(weightedRises, Number), 10 * Math.log10(maxPower / powers[index]));
     if (minSensitivity <= MAX_SENSITIVITY) {
       const bandRises = attack.map((power, band) => Math.max(0, power ** 0.25 - background[band] ** 0.25));
       transients.push({ frame: frames[index], minSensitivity, bandRises });
