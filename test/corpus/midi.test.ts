@@ -36,7 +36,7 @@ for (const { path, absolutePath, expected } of listCorpusEntries('midi')) {
     assert.equal(tempos.length, expected.tempoEventCount);
     assert.deepEqual(countNotesByChannel(channels), expected.noteCountsByChannel);
 
-    const { song, report } = await addMidiTracks(createSong('Corpus'), sequence, true);
+    const { song, report } = await addMidiTracks(createSong('Corpus'), sequence, { usesFileTiming: true });
     const counts = Object.values(expected.noteCountsByChannel);
     assertValidSong(song);
     assertClose(song.project.bpm, expected.firstTempoBpm ?? 120, 0.005);

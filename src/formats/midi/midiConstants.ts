@@ -1,5 +1,7 @@
 /** The note number of pad 0. */
 export const FIRST_PAD_NOTE = 36;
+/** In a melody, the note number that plays a pad at its own pitch. */
+export const MELODY_ROOT_NOTE = 60;
 export const CHANNELS_PER_PORT = 16;
 export const MICROSECONDS_PER_MINUTE = 60e6;
 /** Loops over events and notes check the time slice at this interval. */

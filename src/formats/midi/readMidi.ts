@@ -1,45 +1,32 @@
-import { strFromU8 } from 'fflate';
-import { parseMidi, type MidiData, type MidiEvent, type MidiHeader } from 'midi-file';
+import { parseMidi, type MidiData, type MidiHeader } from 'midi-file';
 
-import { MAX_VELOCITY, TICKS_PER_QUARTER } from '@/src/model/limits';
+import { TICKS_PER_QUARTER } from '@/src/model/limits';
 import { UserError } from '@/src/utils/errors';
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
-import { concatBytes, encodeLatin1 } from '../bytes';
+import { concatBytes } from '../bytes';
 import { createCorruptMidiError, splitMidiChunks } from './midiChunks';
-import { CHANNELS_PER_PORT, MICROSECONDS_PER_MINUTE, EVENTS_PER_YIELD } from './midiConstants';
+import { readMidiTrack, type MidiNote, type MidiTrack, type TimedValue } from './readMidiTrack';
+import { applySustainPedal } from './sustainPedal';
 
 const DEFAULT_BPM = 120;
-
-/** Times are in the file's own ticks. */
-export interface MidiNote {
-  noteNumber: number;
-  velocity: number;
-  startTime: number;
-  /** Null if the file never releases the note. */
-  endTime: number | null;
-}
 
 export interface MidiChannel {
   /** `port × 16 + channel`, both counted from 0. */
   index: number;
-  /** The name of the first track chunk that has notes on this channel and on no other. */
+  /** The names of the track chunks with notes on this channel, if each has a name and notes on no other channel. */
   name: string | null;
+  /** Ordered by start time, with the sustain pedal applied. */
   notes: MidiNote[];
 }
 
-interface TimedValue<Value> {
-  time: number;
-  value: Value;
-}
-
-export interface MidiSequence {
+/** Times are in the file's own ticks, and lists are ordered by time. */
+export interface MidiSequence extends Pick<MidiTrack, 'tempos' | 'timeSignatures' | 'markers'> {
   header: MidiHeader;
   /** Converts the file's ticks to the song's. */
   tickScale: number;
-  /** BPM values, ordered by time. */
-  tempos: TimedValue<number>[];
-  timeSignatures: TimedValue<{ num: number; den: number }>[];
+  /** The time that every track chunk reaches. Some DAWs end the tempo track with their project, long after the clip. */
+  endTime: number;
   /** The channels that have notes, ordered by index. */
   channels: MidiChannel[];
 }
@@ -52,17 +39,29 @@ function parseChunks(...chunks: Uint8Array[]): MidiData {
   }
 }
 
-/** midi-file decodes text as Latin-1, while current DAWs write UTF-8. */
-function decodeText(latin1Text: string): string {
-  const utf8Text = strFromU8(encodeLatin1(`${latin1Text}   `));
-  return (utf8Text.includes('\ufffd') ? latin1Text : utf8Text).replaceAll('\0', '').trim();
-}
-
 function getTickScale({ ticksPerBeat, framesPerSecond = 0, ticksPerFrame = 0 }: MidiHeader, bpm: number): number {
   const frameRate = framesPerSecond === 29 ? 29.97 : framesPerSecond;
   const ticksPerQuarter = ticksPerBeat ?? (frameRate * ticksPerFrame * 60) / bpm;
   if (ticksPerQuarter === 0) throw createCorruptMidiError('its time resolution is zero');
   return TICKS_PER_QUARTER / ticksPerQuarter;
+}
+
+function mergeByTime<Value>(tracks: MidiTrack[], listValues: (track: MidiTrack) => TimedValue<Value>[]) {
+  return tracks.flatMap(listValues).sort((first, second) => first.time - second.time);
+}
+
+async function mergeChannel(tracks: MidiTrack[], index: number, signal?: AbortSignal): Promise<MidiChannel> {
+  await yieldIfDue(signal);
+  const channelTracks = tracks.filter((track) => track.notesByChannel.has(index));
+  const notes = channelTracks.flatMap((track) => track.notesByChannel.get(index) ?? []);
+  if (channelTracks.length > 1) notes.sort((first, second) => first.startTime - second.startTime);
+  const sustainChanges = mergeByTime(tracks, (track) =>
+    track.sustainChanges.filter(({ value }) => value.channelIndex === index),
+  );
+  const endTime = channelTracks.reduce((latest, track) => Math.max(latest, track.endTime), 0);
+  await applySustainPedal(notes, sustainChanges, endTime, signal);
+  const names = new Set(channelTracks.map((track) => (track.notesByChannel.size === 1 ? track.name : '')));
+  return { index, name: names.has('') ? null : [...names].join(' + '), notes };
 }
 
 /** Reads a type 0 or type 1 Standard MIDI File. Throws a `UserError` for any other input. */
@@ -75,53 +74,23 @@ export async function readMidi(bytes: Uint8Array, task: TaskOptions = {}): Promi
       `This is a type ${header.format} MIDI file. Save it as type 0 or type 1 and import it again.`,
     );
   }
-  const tempos: MidiSequence['tempos'] = [];
-  const timeSignatures: MidiSequence['timeSignatures'] = [];
+  const tracks: MidiTrack[] = [];
+  for (const chunk of trackChunks) {
+    tracks.push(await readMidiTrack(parseChunks(headerChunk, chunk).tracks[0], task.signal));
+    task.onProgress?.(tracks.length / trackChunks.length);
+  }
   const channels: MidiChannel[] = [];
-
-  async function readTrack(events: MidiEvent[]): Promise<void> {
-    const heldNotes = new Map<number, MidiNote[]>();
-    const usedChannels = new Set<MidiChannel>();
-    let time = 0;
-    let port = 0;
-    let name = '';
-    for (let eventIndex = 0; eventIndex < events.length; eventIndex++) {
-      if (eventIndex % EVENTS_PER_YIELD === 0) await yieldIfDue(task.signal);
-      const event = events[eventIndex];
-      if (event.type === 'endOfTrack') break;
-      if (event.deltaTime < 0) throw createCorruptMidiError('an event has an invalid time');
-      time += event.deltaTime;
-      if (event.type === 'noteOn' || event.type === 'noteOff') {
-        const { noteNumber, velocity } = event;
-        if (!(velocity <= MAX_VELOCITY)) throw createCorruptMidiError('a note has an invalid velocity');
-        const index = port * CHANNELS_PER_PORT + event.channel;
-        const key = index * 256 + noteNumber;
-        const queue = heldNotes.get(key) ?? [];
-        heldNotes.set(key, queue);
-        if (event.type === 'noteOn') {
-          const note = { noteNumber, velocity, startTime: time, endTime: null };
-          usedChannels.add((channels[index] ??= { index, name: null, notes: [] }));
-          channels[index].notes.push(note);
-          queue.push(note);
-        } else {
-          const note = queue.shift();
-          if (note) note.endTime = time;
-        }
-      } else if (event.type === 'portPrefix') port = event.port;
-      else if (event.type === 'trackName') name ||= decodeText(event.text);
-      else if (event.type === 'setTempo' && event.microsecondsPerBeat > 0)
-        tempos.push({ time, value: MICROSECONDS_PER_MINUTE / event.microsecondsPerBeat });
-      else if (event.type === 'timeSignature')
-        timeSignatures.push({ time, value: { num: event.numerator, den: event.denominator } });
-    }
-    if (usedChannels.size === 1 && name) [...usedChannels][0].name ??= name;
+  for (const index of new Set(tracks.flatMap((track) => [...track.notesByChannel.keys()]))) {
+    channels.push(await mergeChannel(tracks, index, task.signal));
   }
-
-  for (const [index, chunk] of trackChunks.entries()) {
-    await readTrack(parseChunks(headerChunk, chunk).tracks[0]);
-    task.onProgress?.((index + 1) / trackChunks.length);
-  }
-  for (const values of [tempos, timeSignatures]) values.sort((first, second) => first.time - second.time);
-  const tickScale = getTickScale(header, tempos[0]?.value ?? DEFAULT_BPM);
-  return { header, tickScale, tempos, timeSignatures, channels: channels.filter(Boolean) };
+  const tempos = mergeByTime(tracks, (track) => track.tempos);
+  return {
+    header,
+    tickScale: getTickScale(header, tempos[0]?.value ?? DEFAULT_BPM),
+    endTime: tracks.reduce((earliest, track) => Math.min(earliest, track.endTime), Infinity),
+    tempos,
+    timeSignatures: mergeByTime(tracks, (track) => track.timeSignatures),
+    markers: mergeByTime(tracks, (track) => track.markers),
+    channels: channels.sort((first, second) => first.index - second.index),
+  };
 }

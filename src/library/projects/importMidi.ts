@@ -24,11 +24,11 @@ export function readMidiFile({ fileSystem }: Library, file: PickedFile, task?: T
   });
 }
 
-/** Returns a new, unstored song with the tracks, tempo and time signature of a MIDI file. */
+/** Returns a new, unstored song with the tracks, tempo, time signature and sections of a MIDI file. */
 export async function importMidiAsSong(
   library: Library,
   file: PickedFile,
 ): Promise<{ song: Song; report: MidiImportReport }> {
   const song = createSong(createName(splitExtension(file.name).baseName));
-  return addMidiTracks(song, await readMidiFile(library, file), true);
+  return addMidiTracks(song, await readMidiFile(library, file), { usesFileTiming: true });
 }
