@@ -7,6 +7,7 @@ import { createApiClient, type ApiClient } from '@/src/store/api/apiClient';
 import { createCatalog, type Catalog } from '@/src/store/catalog';
 import { openDownloadQueue, type DownloadQueue } from '@/src/store/downloads/downloadQueue';
 import { createPurchases, type Purchases } from '@/src/store/purchases';
+import { waitForMs } from '@/src/utils/tasks';
 
 /** The app's side of the sound store. */
 export interface Storefront {
@@ -33,7 +34,7 @@ export async function openStorefront(services: Services, library: Library): Prom
       session,
       fileSystem: library.fileSystem,
       downloader: services.downloader,
-      waitForDelay: (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      waitForDelay: waitForMs,
       installArchive: (packId, archive, signal) => installPack(library, packId, archive, signal),
     }),
   };

@@ -1,115 +1,143 @@
-import { copySource, sliceSource, type PcmSource } from '@/src/dsp/pcm';
-import { resampleCycle } from '@/src/dsp/resample';
-import { concatSources, reverseSource } from '@/src/dsp/sourceEdits';
+import { copySource, createMemorySource } from '@/src/dsp/pcm';
 import { getBufferChannels, type EngineBuffer } from '@/src/platform/audioBackend';
+import { createAudioFileCache } from '@/src/storage/audioFileCache';
+import { writeWavFile } from '@/src/storage/audioFiles';
 import type { Library } from '@/src/storage/library';
-import { mapInBatches } from '@/src/utils/tasks';
+import { TEMPORARY_STRETCH_DIRECTORY } from '@/src/storage/paths';
+import { throwIfAborted, waitForMs } from '@/src/utils/tasks';
 
-import type { BufferSpec, LoopRegion } from './layerSound';
+import { withStretchedSource, withUnstretchedSource, type SourceOperation } from './bufferSources';
+import type { BufferSpec } from './bufferSpec';
 
-type BufferServices = Pick<Library, 'samples' | 'audioBackend'>;
+/** Each step of a drag asks for another stretch or loop. A costly one is made only if it is still needed after this delay. */
+const DEBOUNCE_MS = 150;
+const MAX_IMMEDIATE_LOOP_FRAMES = 2 ** 20;
 
-/** A longer cycle is cut from the converted sample that is cached on disk, instead of being resampled on every load. */
-const MAX_RESAMPLED_CYCLE_FRAMES = 65536;
-
-/** Returns one period of the loop. `alternate` does not repeat its turning frames. */
-function createCycleSource(loop: PcmSource, mode: LoopRegion['mode']): PcmSource {
-  if (mode === 'forward') return loop;
-  if (mode === 'reverse') return reverseSource(loop);
-  return concatSources(loop, reverseSource(sliceSource(loop, 1, loop.frameCount - 1)));
+export interface LoadedBuffer {
+  spec: BufferSpec;
+  buffer: EngineBuffer;
 }
 
-function fillCycle(
-  { samples }: BufferServices,
-  spec: BufferSpec,
-  region: LoopRegion,
-  targets: Float32Array[],
-): Promise<void> {
-  const { sample, sampleRate } = spec;
-  const cycleFrames = targets[0].length;
-  if (cycleFrames <= MAX_RESAMPLED_CYCLE_FRAMES) {
-    return samples.withAudio(sample, sample.sampleRate, (source) => {
-      const cycle = createCycleSource(sliceSource(source, region.startFrame, region.endFrame), region.mode);
-      return copySource(resampleCycle(cycle, cycleFrames), targets);
-    });
-  }
-  return samples.withAudio(sample, sampleRate, (source) => {
-    const loopFrames = Math.min(
-      source.frameCount,
-      region.mode === 'alternate' ? Math.ceil(cycleFrames / 2) + 1 : cycleFrames,
-    );
-    const startFrame = Math.min(
-      Math.round((region.startFrame * sampleRate) / sample.sampleRate),
-      source.frameCount - loopFrames,
-    );
-    const cycle = createCycleSource(sliceSource(source, startFrame, startFrame + loopFrames), region.mode);
-    // Rounding can leave `cycle` a frame or two shorter than `cycleFrames`.
-    return copySource(sliceSource(concatSources(cycle, cycle), 0, cycleFrames), targets);
-  });
-}
-
-async function readLayerBuffer(services: BufferServices, spec: BufferSpec): Promise<EngineBuffer> {
-  const { sample, sampleRate, loopRegion, loopStartFrame } = spec;
-  const buffer = services.audioBackend.createBuffer(sample.channels, spec.frameCount, sampleRate);
-  const channels = getBufferChannels(buffer);
-  await services.samples.withAudio(sample, sampleRate, (source) => {
-    const introStartFrame = Math.floor(((loopRegion?.introStartFrame ?? 0) * sampleRate) / sample.sampleRate);
-    return copySource(
-      loopRegion ? sliceSource(source, introStartFrame, introStartFrame + loopStartFrame) : source,
-      channels,
-    );
-  });
-  if (loopRegion)
-    await fillCycle(
-      services,
-      spec,
-      loopRegion,
-      channels.map((channel) => channel.subarray(loopStartFrame)),
-    );
-  return buffer;
-}
-
-/** Holds the buffers of the open project, for playback and export alike. */
+/** Reads the audio of layers, for playback and export alike, and holds the buffers that are retained. */
 export interface LayerBufferCache {
-  /** Loads `specs` in order and drops every other buffer. Rejects with the first failure, after trying all of them. */
-  retainBuffers(specs: readonly BufferSpec[]): Promise<void>;
-  getLoadedBuffer(spec: BufferSpec): EngineBuffer | undefined;
+  /** Opens the frames of `spec`, in the retained buffer if it is loaded and otherwise on disk. */
+  withSource<Result>(spec: BufferSpec, operation: SourceOperation<Result>, signal?: AbortSignal): Promise<Result>;
   /** Returns the retained buffer, or reads one without retaining it. */
-  loadBuffer(spec: BufferSpec): Promise<EngineBuffer>;
+  loadBuffer(spec: BufferSpec, signal?: AbortSignal): Promise<EngineBuffer>;
+  /** Drops every buffer that is not in `specs`, and cancels its load. */
+  retainBuffers(specs: readonly BufferSpec[]): void;
+  /** Returns the retained buffer of `spec` or, until that is stretched, another length of the same audio. */
+  getPlayableBuffer(spec: BufferSpec): LoadedBuffer | undefined;
+  /** Gives a retained `spec` a playable buffer without stretching anything. */
+  loadPlayableBuffer(spec: BufferSpec): Promise<void>;
+  /** Gives a retained `spec` its own buffer. */
+  loadFinalBuffer(spec: BufferSpec): Promise<void>;
+  /** Deletes the stretched audio on disk that is not retained, if the retained stretches have changed. */
+  deleteUnusedFiles(): Promise<void>;
 }
 
 interface CacheEntry {
-  loading?: Promise<EngineBuffer>;
-  buffer?: EngineBuffer;
+  spec: BufferSpec;
+  controller: AbortController;
+  content?: LoadedBuffer;
+  /** The loads in progress, by the key of the content that they read. */
+  loads: Map<string, Promise<void>>;
 }
 
-export function createLayerBufferCache(services: BufferServices): LayerBufferCache {
-  let entries = new Map<string, CacheEntry>();
+const getUnstretchedKey = (spec: BufferSpec) => (spec.unstretched ?? spec).key;
 
-  async function loadBuffer(spec: BufferSpec): Promise<EngineBuffer> {
-    const entry = entries.get(spec.key) ?? {};
-    try {
-      entry.buffer = await (entry.loading ??= readLayerBuffer(services, spec));
-      return entry.buffer;
-    } catch (error) {
-      entry.loading = undefined;
-      throw error;
-    }
+export function createLayerBufferCache(
+  { samples, audioBackend, fileSystem }: Pick<Library, 'samples' | 'audioBackend' | 'fileSystem'>,
+  stretchDirectory = TEMPORARY_STRETCH_DIRECTORY,
+): LayerBufferCache {
+  const stretchedFiles = createAudioFileCache(fileSystem, stretchDirectory);
+  let entries = new Map<string, CacheEntry>();
+  let storedKeyList = '';
+
+  function getFinalBuffer({ key }: BufferSpec): EngineBuffer | undefined {
+    const content = entries.get(key)?.content;
+    return content?.spec.key === key ? content.buffer : undefined;
+  }
+
+  function withSource<Result>(spec: BufferSpec, operation: SourceOperation<Result>, signal?: AbortSignal) {
+    const { unstretched } = spec;
+    const buffer = getFinalBuffer(spec);
+    if (buffer) return operation(createMemorySource(getBufferChannels(buffer), spec.sampleRate));
+    if (!unstretched) return withUnstretchedSource(samples, spec, operation);
+    const writeFile = (path: string) =>
+      withStretchedSource(
+        samples,
+        spec,
+        unstretched,
+        (source) => writeWavFile(fileSystem, path, source, { signal }),
+        signal,
+      );
+    return stretchedFiles.withFile(spec.key, writeFile, operation);
+  }
+
+  function readBuffer(spec: BufferSpec, signal?: AbortSignal): Promise<EngineBuffer> {
+    const copyToBuffer: SourceOperation<EngineBuffer> = async (source) => {
+      throwIfAborted(signal);
+      const buffer = audioBackend.createBuffer(spec.sample.channels, spec.frameCount, spec.sampleRate);
+      await copySource(source, getBufferChannels(buffer), { signal });
+      return buffer;
+    };
+    return withSource(spec, copyToBuffer, signal);
+  }
+
+  const needsStretch = async (spec: BufferSpec) =>
+    spec.unstretched !== undefined && !(await stretchedFiles.hasFile(spec.key));
+
+  async function readContent(entry: CacheEntry, spec: BufferSpec): Promise<void> {
+    const { signal } = entry.controller;
+    if ((spec.loopRegion && spec.frameCount > MAX_IMMEDIATE_LOOP_FRAMES) || (await needsStretch(spec)))
+      await waitForMs(DEBOUNCE_MS);
+    throwIfAborted(signal);
+    const buffer = await readBuffer(spec, signal);
+    if (entry.content?.spec.key !== entry.spec.key) entry.content = { spec, buffer };
+  }
+
+  function loadContent(entry: CacheEntry, spec: BufferSpec): Promise<void> {
+    const load = entry.loads.get(spec.key) ?? readContent(entry, spec).finally(() => entry.loads.delete(spec.key));
+    entry.loads.set(spec.key, load);
+    return load;
   }
 
   return {
-    loadBuffer,
-    getLoadedBuffer: (spec) => entries.get(spec.key)?.buffer,
-    async retainBuffers(specs) {
-      entries = new Map(specs.map(({ key }) => [key, entries.get(key) ?? {}]));
-      const errors: unknown[] = [];
-      await mapInBatches(
-        specs.filter(({ key }) => !entries.get(key)?.buffer),
-        async (spec) => {
-          if (entries.has(spec.key)) await loadBuffer(spec).catch((error: unknown) => errors.push(error));
-        },
-      );
-      if (errors.length > 0) throw errors[0];
+    withSource,
+    loadBuffer: async (spec, signal) => getFinalBuffer(spec) ?? readBuffer(spec, signal),
+    getPlayableBuffer: ({ key }) => entries.get(key)?.content,
+
+    retainBuffers(specs) {
+      const previousEntries = entries;
+      const contents = new Map<string, LoadedBuffer>();
+      for (const { spec, content } of entries.values()) if (content) contents.set(getUnstretchedKey(spec), content);
+      const createEntry = (spec: BufferSpec): CacheEntry => ({
+        spec,
+        controller: new AbortController(),
+        content: contents.get(getUnstretchedKey(spec)),
+        loads: new Map(),
+      });
+      entries = new Map(specs.map((spec) => [spec.key, previousEntries.get(spec.key) ?? createEntry(spec)]));
+      for (const [key, { controller }] of previousEntries) if (!entries.has(key)) controller.abort();
+    },
+
+    async loadPlayableBuffer(spec) {
+      const playableSpec = ((await needsStretch(spec)) && spec.unstretched) || spec;
+      const entry = entries.get(spec.key);
+      if (entry && !entry.content) await loadContent(entry, playableSpec);
+    },
+
+    async loadFinalBuffer(spec) {
+      const entry = entries.get(spec.key);
+      if (entry && !getFinalBuffer(spec)) await loadContent(entry, spec);
+    },
+
+    async deleteUnusedFiles() {
+      const keys = [...entries.values()].flatMap(({ spec }) => (spec.unstretched ? spec.key : []));
+      if (keys.join() === storedKeyList) return;
+      storedKeyList = keys.join();
+      await stretchedFiles.deleteOtherFiles(keys);
     },
   };
 }

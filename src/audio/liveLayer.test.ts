@@ -19,13 +19,13 @@ test('a layer ends if its alternate loop is turned off during the backward pass'
   }
   const context = library.audioBackend.createOfflineContext(128, 48000);
   const layer = createLiveLayer(context, {
-    ...(await loadSound('alternate')),
+    parts: [await loadSound('alternate')],
     gain: 1,
     startFrame: 0,
     destination: context.destination,
     disposeGraph: () => undefined,
   });
   assert.equal(layer.getEndFrame(), Infinity);
-  layer.updateSound(await loadSound('off'), 1, 1500, 1600);
+  layer.updateSound([await loadSound('off')], 1, 1500, 1600);
   assert.equal(layer.getEndFrame(), 1500);
 });

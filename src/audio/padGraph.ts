@@ -1,6 +1,6 @@
 import { createLfoTable, LFO_CYCLE_FRAMES } from '@/src/dsp/lfo';
 import type { EngineBuffer, EngineContext, EngineNode, EngineParam, EngineSource } from '@/src/platform/audioBackend';
-import { convertGainToDecibels } from '@/src/utils/math';
+import { convertGainToDecibels, sumBy } from '@/src/utils/math';
 
 import { convertFrameToTime, RENDER_QUANTUM_FRAMES } from './contextTime';
 import type { LayerSound, LfoParameters } from './layerSound';
@@ -16,6 +16,8 @@ export interface PadGraphOptions {
 }
 
 export interface PadGraph {
+  /** An upper bound of the control events that building the graph sent to the audio thread. */
+  eventCount: number;
   /** Ramps the continuous parameters between two frames. `sound` must have the graph's `getTopologyKey`. */
   rampParameters(sound: LayerSound, gain: number, startFrame: number, endFrame: number): void;
   /** Call at most once. */
@@ -26,6 +28,8 @@ export interface PadGraph {
 
 type ParameterValues = ReturnType<typeof getParameterValues>;
 
+/** On the phone's engine, creating or setting a param takes two events, and any other setter or `start` takes one. */
+const NODE_EVENT_COUNTS = { source: 11, biquad: 13, other: 4 };
 const CUTOFF_SMOOTHING_HZ = 40;
 const CRITICALLY_DAMPED_Q = 0.5;
 
@@ -62,6 +66,10 @@ function createSmoothingFilter(context: EngineContext): EngineNode {
   filter.frequency.value = CUTOFF_SMOOTHING_HZ;
   filter.Q.value = convertGainToDecibels(CRITICALLY_DAMPED_Q);
   return filter;
+}
+
+function getNodeEventCount(node: EngineNode): number {
+  return NODE_EVENT_COUNTS['playbackRate' in node ? 'source' : 'frequency' in node ? 'biquad' : 'other'];
 }
 
 function getParameterValues({ buffer, detuneCents, pan, filter, lfo }: LayerSound, gain: number) {
@@ -171,6 +179,7 @@ export function createPadGraph(context: EngineContext, options: PadGraphOptions)
     source.start(convertToTime(options.startFrame), convertToTime(offsetFrame));
 
   return {
+    eventCount: sumBy(connections, ([node]) => getNodeEventCount(node)),
     rampParameters(nextSound, gain, startFrame, endFrame) {
       const nextValues = getParameterValues(nextSound, gain);
       for (const [name, param] of params) {

@@ -1,145 +1,116 @@
-import { getMatchingLayers, isGated, type Pad } from '@/src/model/pad';
+import { isGated } from '@/src/model/pad';
 import { getAudibleTracks, getKit, type Song } from '@/src/model/song';
-import type { EngineContext, EngineGain, EngineNode } from '@/src/platform/audioBackend';
+import type { EngineContext, EngineNode } from '@/src/platform/audioBackend';
 import { createChokeResolver } from '@/src/sequencing/chokes';
-import { getBreakpoints, getEndOffset, getLevelAtOffset } from '@/src/sequencing/envelope';
-import { convertMsToFrames, getReleaseFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
+import { convertMsToFrames, getReleaseFrames, type Voice } from '@/src/sequencing/voices';
 
-import { COMMAND_LEAD_FRAMES, convertFrameToTime, getCurrentFrame } from './contextTime';
-import { createLiveLayer, type LiveLayer, type LoadedSound } from './liveLayer';
-import type { PadGraph } from './padGraph';
+import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
+import { createLiveVoice, type LiveVoice } from './liveVoice';
+import type { LoadedSounds } from './loadedSounds';
 
-const MAX_POLYPHONY = 96;
+export const MAX_POLYPHONY = 96;
 const PARAMETER_RAMP_MS = 15;
+/** A voice played by touch starts, and so ends, up to one audio callback late. */
+const DISPOSAL_DELAY_FRAMES = 4 * COMMAND_LEAD_FRAMES;
 
 /** The voices that sound on a live context. Frames are context frames. */
 export interface VoicePool {
-  /** Starts `voice` at its `startFrame` and applies chokes between it and the other voices. */
-  startVoice(voice: Voice): void;
+  /**
+   * Starts `voice` at its `startFrame` and applies chokes between it and the other voices. Returns an upper bound of the
+   * control events that this sent to the audio thread.
+   */
+  startVoice(voice: Voice): number;
   /** Starts the release of `voice` now if its pad is gated. */
   releaseVoice(voice: Voice): void;
+  /** Drops `voice` and the chokes that it caused, if it starts at least `COMMAND_LEAD_FRAMES` from now. */
+  cancelVoice(voice: Voice): void;
   /** Fades out every voice, and cancels those that have not started. */
   stopVoices(): void;
   /** Queues the pads, tracks and tempo of `song` for the sounding voices. */
   applySong(song: Song): void;
   /** Applies queued parameters and frees finished voices. */
   processVoices(): void;
+  getVoiceCount(): number;
 }
 
-interface PoolEntry {
+interface VoicePoolOptions extends Pick<LoadedSounds, 'getLayerSounds'> {
+  /** Returns the node to which a new voice of the track connects. */
+  getTrackInput(trackId: string): EngineNode;
+}
+
+interface PoolEntry extends LiveVoice {
   voice: Voice;
-  envelope: EngineGain;
-  layersByIndex: Map<number, LiveLayer>;
   isHeld: boolean;
+  /** The voice whose onset chokes or steals this one. */
+  chokingVoice?: Voice;
 }
-
-type SoundLookup = (pad: Pad, layerIndex: number, pitch: number) => LoadedSound | null;
 
 export function createVoicePool(
   context: EngineContext,
-  destination: EngineNode,
-  getLoadedSound: SoundLookup,
+  { getLayerSounds, getTrackInput }: VoicePoolOptions,
 ): VoicePool {
   const { sampleRate } = context;
-  let entries: PoolEntry[] = [];
+  const entries = new Map<Voice, PoolEntry>();
+  const chokes = createChokeResolver(chokeVoice);
   let disposals: { frame: number; disconnectNodes(): void }[] = [];
   let queuedSong: Song | null = null;
   let rampEndFrame = 0;
   const getCommandFrame = () => getCurrentFrame(context) + COMMAND_LEAD_FRAMES;
-  const findEntry = (voice: Voice) => entries.find((entry) => entry.voice === voice);
-  const chokes = createChokeResolver((voice, frame) => {
-    const entry = findEntry(voice);
-    if (entry) fadeOutEntry(entry, 'chokeOffset', Math.max(frame, getCurrentFrame(context)));
-    else voice.chokeOffset = frame - voice.startFrame;
-  });
+  const scheduleDisposal = (frame: number, disconnectNodes: () => void) => disposals.push({ frame, disconnectNodes });
 
-  function disposeGraph(graph: PadGraph, frame: number): void {
-    graph.stopSources(frame);
-    disposals.push({ frame, disconnectNodes: graph.disconnectNodes });
-  }
-
-  /** Schedules the envelope of `voice` from `offset` on. */
-  function scheduleEnvelope({ voice, envelope }: PoolEntry, offset: number): void {
-    const breakpoints = getBreakpoints(voice);
-    const getTime = (frameOffset: number) => convertFrameToTime(voice.startFrame + frameOffset, sampleRate);
-    envelope.gain.setValueAtTime(getLevelAtOffset(breakpoints, offset), getTime(offset));
-    for (const breakpoint of breakpoints) {
-      if (breakpoint.offset > offset)
-        envelope.gain.linearRampToValueAtTime(breakpoint.level, getTime(breakpoint.offset));
-    }
-  }
-
-  function fadeOutEntry(entry: PoolEntry, stage: 'releaseOffset' | 'chokeOffset', frame: number): void {
-    const { voice, envelope } = entry;
-    const offset = Math.max(0, frame - voice.startFrame);
-    if (offset >= voice[stage]) return;
-    voice[stage] = offset;
-    envelope.gain.cancelAndHoldAtTime(convertFrameToTime(voice.startFrame + offset, sampleRate));
-    scheduleEnvelope(entry, offset);
+  function chokeVoice(voice: Voice, chokingVoice: Voice): void {
+    const entry = entries.get(voice);
+    const frame = Math.max(chokingVoice.startFrame, getCurrentFrame(context));
+    if (entry?.fadeOut('chokeOffset', frame)) entry.chokingVoice = chokingVoice;
   }
 
   function removeEntry(entry: PoolEntry, frame: number): void {
-    entries = entries.filter((candidate) => candidate !== entry);
+    entries.delete(entry.voice);
     chokes.removeVoice(entry.voice);
-    for (const layer of entry.layersByIndex.values()) layer.stopLayer(frame);
-    disposals.push({ frame, disconnectNodes: () => entry.envelope.disconnect(destination) });
+    entry.disposeNodes(frame);
+  }
+
+  function cancelEntry(entry: PoolEntry, frame: number): void {
+    entry.cancelOnset(frame);
+    removeEntry(entry, entry.voice.startFrame);
+    for (const other of entries.values()) {
+      if (other.chokingVoice !== entry.voice) continue;
+      other.chokingVoice = undefined;
+      other.cancelChoke();
+      chokes.removeVoice(other.voice);
+      chokes.addVoice(other.voice);
+    }
   }
 
   function silenceEntry(entry: PoolEntry, frame: number): void {
-    if (entry.voice.startFrame < frame) return fadeOutEntry(entry, 'chokeOffset', frame);
-    const time = convertFrameToTime(frame - 1, sampleRate);
-    entry.envelope.gain.cancelAndHoldAtTime(time);
-    entry.envelope.gain.setValueAtTime(0, time);
-    removeEntry(entry, entry.voice.startFrame);
+    entry.chokingVoice = undefined;
+    if (entry.voice.startFrame < frame) entry.fadeOut('chokeOffset', frame);
+    else cancelEntry(entry, frame);
   }
 
-  function startVoice(voice: Voice): void {
-    const { pad, startFrame } = voice;
-    const entry: PoolEntry = {
-      voice,
-      envelope: context.createGain(),
-      layersByIndex: new Map(),
-      isHeld: voice.noteId === null,
-    };
-    chokes.addVoice(voice);
-    if (voice.attackFrames > 0) entry.envelope.gain.value = 0;
-    scheduleEnvelope(entry, 0);
-    entry.envelope.connect(destination);
-    for (const layer of getMatchingLayers(pad, voice.velocity)) {
-      const layerIndex = pad.layers.indexOf(layer);
-      const loadedSound = getLoadedSound(pad, layerIndex, voice.pitch);
-      if (!loadedSound) continue;
-      const options = {
-        ...loadedSound,
-        gain: getVoiceGain(voice),
-        startFrame,
-        destination: entry.envelope,
-        disposeGraph,
-      };
-      entry.layersByIndex.set(layerIndex, createLiveLayer(context, options));
-    }
-    entries.push(entry);
-    const overlapping = entries.filter(
-      (other) => other.voice.chokeOffset === Infinity && getEndFrame(other) > startFrame,
+  /** Steals the voice with the least sound left to play. Among equals it is the oldest. */
+  function limitPolyphony(newVoice: Voice): void {
+    const { startFrame } = newVoice;
+    if (entries.size <= MAX_POLYPHONY) return;
+    const candidates = [...entries.values()].filter(
+      ({ voice, getEndFrame }) =>
+        voice !== newVoice &&
+        voice.startFrame <= startFrame &&
+        Math.min(getEndFrame(), voice.startFrame + voice.chokeOffset) > startFrame,
     );
-    if (overlapping.length > MAX_POLYPHONY) fadeOutEntry(overlapping[0], 'chokeOffset', startFrame);
+    if (candidates.length < MAX_POLYPHONY) return;
+    const energies = candidates.map((entry) => entry.estimateEnergy(startFrame));
+    chokeVoice(candidates[energies.indexOf(Math.min(...energies))].voice, newVoice);
   }
 
-  function getEndFrame({ voice, layersByIndex }: PoolEntry): number {
-    let soundEndFrame = voice.startFrame;
-    for (const layer of layersByIndex.values()) soundEndFrame = Math.max(soundEndFrame, layer.getEndFrame());
-    return Math.min(soundEndFrame, voice.startFrame + getEndOffset(getBreakpoints(voice)));
-  }
-
-  function updateEntries(song: Song, startFrame: number, endFrame: number): void {
+  function assignPads(song: Song, frame: number): void {
     const audibleTracks = getAudibleTracks(song.tracks);
-    for (const entry of entries) {
-      const { voice } = entry;
+    for (const [voice, entry] of entries) {
       // A pad played by touch sounds even if its track is muted.
       const track = (voice.noteId === null ? song.tracks : audibleTracks).find(({ id }) => id === voice.track.id);
       const pad = track && getKit(song, track.kitId).pads[voice.pad.index];
       if (!track || !pad || pad.muted || pad.layers.length < voice.pad.layers.length) {
-        silenceEntry(entry, startFrame);
+        silenceEntry(entry, frame);
         continue;
       }
       chokes.removeVoice(voice);
@@ -148,53 +119,69 @@ export function createVoicePool(
       if (voice.releaseOffset === Infinity) {
         voice.releaseFrames = getReleaseFrames(pad, sampleRate);
         // A one-shot whose pad became gated has had its note-off; a new loop would otherwise never end.
-        if (isGated(pad) && !entry.isHeld) fadeOutEntry(entry, 'releaseOffset', startFrame);
-      }
-      for (const [layerIndex, layer] of entry.layersByIndex) {
-        const loadedSound = getLoadedSound(pad, layerIndex, voice.pitch);
-        if (loadedSound) layer.updateSound(loadedSound, getVoiceGain(voice), startFrame, endFrame);
+        if (isGated(pad) && !entry.isHeld) entry.fadeOut('releaseOffset', frame);
       }
     }
   }
 
   /** Waits for the previous ramp to end, which also keeps each param under the phone's limit of 64 queued events. */
-  function applyQueuedSong(): void {
+  function updateEntries(): void {
     const startFrame = getCommandFrame();
-    if (!queuedSong || startFrame < rampEndFrame) return;
-    rampEndFrame = startFrame + convertMsToFrames(PARAMETER_RAMP_MS, sampleRate);
-    updateEntries(queuedSong, startFrame, rampEndFrame);
+    if (startFrame < rampEndFrame) return;
+    if (queuedSong) assignPads(queuedSong, startFrame);
+    for (const entry of entries.values()) {
+      if (!queuedSong && !entry.isNextPartDue(startFrame)) continue;
+      rampEndFrame = startFrame + convertMsToFrames(PARAMETER_RAMP_MS, sampleRate);
+      entry.updateLayers(startFrame, rampEndFrame);
+    }
     queuedSong = null;
   }
 
   return {
-    startVoice,
+    getVoiceCount: () => entries.size,
+
+    startVoice(voice) {
+      const destination = getTrackInput(voice.track.id);
+      const liveVoice = createLiveVoice(context, voice, { destination, getLayerSounds, scheduleDisposal });
+      // Only a voice that starts at once has a finger to release it.
+      const isHeld = voice.noteId === null && voice.startFrame <= getCurrentFrame(context);
+      entries.set(voice, { ...liveVoice, voice, isHeld });
+      chokes.addVoice(voice);
+      limitPolyphony(voice);
+      return liveVoice.eventCount;
+    },
 
     releaseVoice(voice) {
-      const entry = findEntry(voice);
+      const entry = entries.get(voice);
       if (!entry) return;
       entry.isHeld = false;
-      if (isGated(voice.pad)) fadeOutEntry(entry, 'releaseOffset', getCommandFrame());
+      if (isGated(voice.pad)) entry.fadeOut('releaseOffset', getCommandFrame());
+    },
+
+    cancelVoice(voice) {
+      const entry = entries.get(voice);
+      const frame = getCommandFrame();
+      if (entry && voice.startFrame >= frame) cancelEntry(entry, frame);
     },
 
     stopVoices() {
       const frame = getCommandFrame();
-      for (const entry of entries) silenceEntry(entry, frame);
+      for (const entry of entries.values()) silenceEntry(entry, frame);
     },
 
     applySong(song) {
-      queuedSong = entries.length > 0 ? song : null;
-      applyQueuedSong();
+      queuedSong = song;
+      updateEntries();
     },
 
     processVoices() {
-      applyQueuedSong();
+      updateEntries();
       const currentFrame = getCurrentFrame(context);
-      for (const entry of entries) {
-        // A voice played by touch starts up to one audio callback after its `startFrame`.
-        if (getEndFrame(entry) + 4 * COMMAND_LEAD_FRAMES <= currentFrame) removeEntry(entry, currentFrame);
+      for (const entry of entries.values()) {
+        if (entry.getEndFrame() + DISPOSAL_DELAY_FRAMES <= currentFrame) removeEntry(entry, currentFrame);
       }
       disposals = disposals.filter((disposal) => {
-        const isPending = disposal.frame + 4 * COMMAND_LEAD_FRAMES > currentFrame;
+        const isPending = disposal.frame + DISPOSAL_DELAY_FRAMES > currentFrame;
         if (!isPending) disposal.disconnectNodes();
         return isPending;
       });

@@ -17,7 +17,7 @@ test('an audition plays a pad with its tune, level, pan and gate, at the rate of
   const { left, right } = await recordLiveOutput(library, createSong('Empty'), {
     frameCount: 16 * STEP_FRAMES,
     actions: {
-      [STEP_FRAMES]: (editor) => (audition = createKitAudition(library, editor, kit.pads)).loadSounds(),
+      [STEP_FRAMES]: (editor) => (audition = createKitAudition(editor, kit.pads)).loadSounds(),
       [2 * STEP_FRAMES]: () => void (releasePad = audition.triggerPad(0, 127)),
       [10 * STEP_FRAMES]: () => releasePad(),
     },

@@ -135,6 +135,6 @@ test('a kit whose sample manifests have not been read yet loads its sounds', asy
   loadKit(editor, kit);
   await stateChange;
   await waitUntilLoaded(editor);
-  const buffer = editor.engine.buffers.getLoadedBuffer({ key: `${kit.pads[0].layers[0].sampleId}:44100` });
+  const { buffer } = editor.engine.buffers.getPlayableBuffer({ key: `${kit.pads[0].layers[0].sampleId}:44100` });
   assert.deepEqual([...buffer.getChannelData(0)], [0.5]);
 });

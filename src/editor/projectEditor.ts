@@ -1,4 +1,5 @@
 import { createLiveEngine, type LiveEngine } from '@/src/audio/liveEngine';
+import { AUDIO_BUDGET_BYTES } from '@/src/audio/memoryBudget';
 import { createTransport, type RecordMode, type Transport } from '@/src/audio/transport';
 import { createLayerRenderer, type LayerRenderer } from '@/src/export/layerRenders';
 import { getSampleIds } from '@/src/model/kit';
@@ -56,14 +57,15 @@ export interface EditorDependencies {
 export async function openProjectEditor(
   { library, settings, services }: EditorDependencies,
   projectId: string,
+  audioBudgetBytes = AUDIO_BUDGET_BYTES,
 ): Promise<ProjectEditor> {
   const storedSong = await library.projects.loadSong(projectId);
   await library.samples.loadItems(getSampleIds(storedSong.kits));
 
-  const history = createSongHistory(storedSong, library);
+  const history = createSongHistory(storedSong, library, audioBudgetBytes);
   const selection = createStore(createInitialSelection(storedSong));
   const autosave = startAutosave(history, library.projects);
-  const engine = createLiveEngine(library, services.audioSession, history);
+  const engine = createLiveEngine(library, services.audioSession, history, audioBudgetBytes);
   const transport = createTransport(engine, history, settings);
   const outputError = createStore<unknown>(null);
   const padPlayer = createPadPlayer({ history, selection, engine, transport, settings, onError: outputError.setState });

@@ -1,3 +1,4 @@
+import { assertWithinBudget, AUDIO_BUDGET_BYTES } from '@/src/audio/memoryBudget';
 import { nameTracksBySound } from '@/src/edits/trackEdits';
 import type { NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
@@ -34,9 +35,17 @@ function estimateLaneBytes(previous: Song, next: Song): number {
 }
 
 /** Creates the undo history of an open song. Every edit passes through it, so it holds the rules that all edits share. */
-export function createSongHistory(song: Song, { samples }: Pick<Library, 'samples'>): EditHistory<Song> {
+export function createSongHistory(
+  song: Song,
+  { samples }: Pick<Library, 'samples'>,
+  audioBudgetBytes = AUDIO_BUDGET_BYTES,
+): EditHistory<Song> {
   return createEditHistory(song, {
-    finalizeEdit: (previous, next) => nameTracksBySound(previous, next, samples.getState().items),
+    finalizeEdit(previous, next) {
+      const { items } = samples.getState();
+      assertWithinBudget(next, previous, items, audioBudgetBytes);
+      return nameTracksBySound(previous, next, items);
+    },
     estimateStepBytes: (previous, next) =>
       estimateLaneBytes(previous, next) +
       sumBy(previous.tracks, ({ id }) => estimateNoteBytes(getTrackNotes(previous, id), getTrackNotes(next, id))),

@@ -19,12 +19,12 @@ function isChokedBy(earlierVoice: Voice, laterVoice: Voice): boolean {
   return earlierVoice.pad.index !== laterVoice.pad.index || laterVoice.pad.voiceMode === 'mono';
 }
 
-function setChokeFrame(voice: Voice, frame: number): void {
-  voice.chokeOffset = Math.min(voice.chokeOffset, frame - voice.startFrame);
+function setChokeOffset(voice: Voice, chokingVoice: Voice): void {
+  voice.chokeOffset = Math.min(voice.chokeOffset, chokingVoice.startFrame - voice.startFrame);
 }
 
-/** `chokeVoice` receives each choked voice with the onset frame of a voice that chokes it. The earliest frame counts. */
-export function createChokeResolver(chokeVoice = setChokeFrame): ChokeResolver {
+/** `chokeVoice` receives each choked voice with a voice that chokes it. Of several, the earliest one counts. */
+export function createChokeResolver(chokeVoice = setChokeOffset): ChokeResolver {
   /** Each list is ordered by `compareVoices`. */
   const voicesByGroup = new Map<string | null, Voice[]>();
   return {
@@ -37,10 +37,10 @@ export function createChokeResolver(chokeVoice = setChokeFrame): ChokeResolver {
       for (let index = previousIndex; index >= 0 && isChokedBy(voices[index], voice); index--) {
         // A voice that its successor chokes is already silent, as are all before it.
         if (index < previousIndex && isChokedBy(voices[index], voices[index + 1])) break;
-        chokeVoice(voices[index], voice.startFrame);
+        chokeVoice(voices[index], voice);
       }
       const chokingVoice = voices.slice(previousIndex + 1).find((other) => isChokedBy(voice, other));
-      if (chokingVoice) chokeVoice(voice, chokingVoice.startFrame);
+      if (chokingVoice) chokeVoice(voice, chokingVoice);
       voices.splice(previousIndex + 1, 0, voice);
     },
 

@@ -11,9 +11,12 @@ export const TAKES_DIRECTORY = 'takes';
 export const IMPORTS_DIRECTORY = 'imports';
 /** Deleted at every launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
+/** Stretched audio that belongs to no open project. */
+export const TEMPORARY_STRETCH_DIRECTORY = `${TEMPORARY_DIRECTORY}/stretched`;
 
 export const getProjectDirectory = (projectId: string) => `${PROJECTS_DIRECTORY}/${projectId}`;
 export const getNotesDirectory = (projectId: string) => `${getProjectDirectory(projectId)}/notes`;
+export const getStretchDirectory = (projectId: string) => `${getProjectDirectory(projectId)}/stretched`;
 export const getKitReportPath = (kitId: string) => `${KITS_DIRECTORY}/${kitId}/report.json`;
 export const getSampleDirectory = (sampleId: string) => `${SAMPLES_DIRECTORY}/${sampleId}`;
 export const getSampleAudioPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/audio.wav`;

@@ -13,6 +13,10 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancellationError();
 }
 
+export function waitForMs(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 export function isYieldDue(): boolean {
   return Math.abs(Date.now() - sliceStartMs) >= TIME_SLICE_MS;
 }

@@ -9,13 +9,12 @@ import { getBankIndex, type Pad } from '@/src/model/pad';
 
 /** Keeps the sounds of one bank of `pads` loaded and playable. */
 export function useKitAudition(pads: readonly Pad[], bankIndex: number) {
-  const { library, settings, playHaptic } = useApplication();
+  const { settings, playHaptic } = useApplication();
   const editor = useEditor();
   const auditionRef = useRef<KitAudition>(null);
   const openAudition = useCallback(
     (signal: AbortSignal) => {
       const audition = createKitAudition(
-        library,
         editor,
         pads.filter((pad) => getBankIndex(pad.index) === bankIndex),
       );
@@ -23,7 +22,7 @@ export function useKitAudition(pads: readonly Pad[], bankIndex: number) {
       signal.addEventListener('abort', audition.close);
       return audition.loadSounds();
     },
-    [library, editor, pads, bankIndex],
+    [editor, pads, bankIndex],
   );
   const { isPending, error } = useAsyncValue(openAudition);
 
