@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 
 import { createLayerBufferCache } from '@/src/audio/layerBuffers';
 import { createLayerRenderer } from '@/src/export/layerRenders';
+import { writeMidiFiles } from '@/src/export/midiFile';
 import { planExport } from '@/src/export/planExport';
 import { renderExport } from '@/src/export/renderExport';
 import { readUnpackedArchive } from '@/src/library/backups/unpackedArchive';
@@ -18,5 +19,6 @@ export const exportCommand: Command = {
     const plan = await planExport(library, song, request);
     const layerRenderer = createLayerRenderer(library, createLayerBufferCache(library));
     await renderExport(library, plan, { layerRenderer, outputDirectory: stagingDirectory });
+    await writeMidiFiles(library.fileSystem, plan, stagingDirectory);
   },
 };

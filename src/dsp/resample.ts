@@ -23,7 +23,7 @@ function computeGreatestCommonDivisor(first: number, second: number): number {
 }
 
 /** Kaiser-windowed sinc with unity DC gain, centered `fraction` of a frame after tap `halfWidth - 1`. */
-function createKernel(halfWidth: number, cutoff: number, fraction: number): Float32Array {
+export function createKernel(halfWidth: number, cutoff: number, fraction: number): Float32Array {
   const kernel = new Float32Array(2 * halfWidth);
   let sum = 0;
   for (let tap = 0; tap < kernel.length; tap++) {
@@ -37,7 +37,7 @@ function createKernel(halfWidth: number, cutoff: number, fraction: number): Floa
 }
 
 /** `kernel.length` is a multiple of 4. */
-function convolveAt(input: Float32Array, startIndex: number, kernel: Float32Array): number {
+export function convolveAt(input: Float32Array, startIndex: number, kernel: Float32Array): number {
   let sum = 0;
   for (let tap = 0, index = startIndex, tapCount = kernel.length; tap < tapCount; tap += 4, index += 4) {
     sum +=
@@ -50,7 +50,7 @@ function convolveAt(input: Float32Array, startIndex: number, kernel: Float32Arra
 }
 
 /** Reads a range that may extend past either end of `source`, where it is silent or, if `isPeriodic`, repeats. */
-async function readExtended(source: PcmSource, startFrame: number, frameCount: number, isPeriodic: boolean) {
+export async function readExtended(source: PcmSource, startFrame: number, frameCount: number, isPeriodic: boolean) {
   const channels = Array.from({ length: source.channelCount }, () => new Float32Array(frameCount));
   for (let offset = 0; offset < frameCount;) {
     const periodIndex = Math.floor((startFrame + offset) / source.frameCount);

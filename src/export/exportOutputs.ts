@@ -1,23 +1,22 @@
-import type { ExportedFile, ExportOptions } from '@/src/model/exportJob';
+import { RETURN_STEM_LABEL, type ExportedFile, type ExportOptions } from '@/src/model/exportJob';
 import { getPadLabel, getPadName } from '@/src/model/pad';
-import type { Project } from '@/src/model/project';
 import type { SampleMap } from '@/src/model/sample';
 import { getAudibleTracks, getTrackNotes, type Song } from '@/src/model/song';
 import type { Voice } from '@/src/sequencing/voices';
-import { createNameDeduplicator, sanitizeFileName } from '@/src/utils/fileNames';
+import { createNameDeduplicator } from '@/src/utils/fileNames';
 
-import type { LayerVoice } from './exportVoices';
+import { getOutputName } from './delivery/exportNames';
+import type { PlannedRange } from './delivery/exportRanges';
 
-/** With the BPM, label, suffix and extension, a file name stays under the 255-byte limit of FAT, APFS and ext4. */
-const MAX_NAME_PART_BYTES = 112;
-
-type OutputIdentity = Pick<ExportedFile, 'stemLabel' | 'name' | 'colorIndex'>;
+const RETURN_NAMES = { reverb: 'Reverb', delay: 'Delay' };
+const MIX = { stemKey: null, stemLabel: null, name: 'Full mix', colorIndex: 0 };
 
 /** One file of a job. A stem is a filter over the voices of the whole mix, so chokes across tracks are kept. */
-export interface ExportOutput extends OutputIdentity {
-  fileName: string;
-  /** The `getStemKey` of the voices in this file; null for the mix. */
+export interface ExportOutput extends Pick<ExportedFile, 'fileName' | 'stemLabel' | 'name' | 'colorIndex' | 'section'> {
+  /** The `getStemKey` of the voices in this file or a `ReturnKey`; null for the mix. */
   stemKey: string | null;
+  /** Index into `ExportPlan.ranges`. */
+  rangeIndex: number;
 }
 
 export function getStemKey({ track, pad }: Voice, stemGrouping: ExportOptions['stemGrouping']): string {
@@ -26,11 +25,6 @@ export function getStemKey({ track, pad }: Voice, stemGrouping: ExportOptions['s
 
 function getPadStemKey(kitId: string, padIndex: number): string {
   return `${kitId}:${padIndex}`;
-}
-
-/** Returns `<project>_<bpm>bpm`, the start of every exported file name. */
-export function getExportBaseName({ name, bpm }: Project): string {
-  return `${sanitizeFileName(name, MAX_NAME_PART_BYTES)}_${Number(bpm.toFixed(3))}bpm`;
 }
 
 function listTrackStems(song: Song) {
@@ -64,23 +58,31 @@ export function listOutputs(
   song: Song,
   samples: SampleMap,
   options: ExportOptions,
-  voices: readonly LayerVoice[],
+  ranges: readonly PlannedRange[],
 ): ExportOutput[] {
-  const outputs: Omit<ExportOutput, 'fileName'>[] = [];
-  if (options.mode === 'stems') {
-    const stems = options.stemGrouping === 'track' ? listTrackStems(song) : listPadStems(song, samples);
-    const soundingKeys =
-      options.skipSilentStems && new Set(voices.map(({ voice }) => getStemKey(voice, options.stemGrouping)));
-    outputs.push(...stems.filter((stem) => !soundingKeys || soundingKeys.has(stem.stemKey)));
-  }
-  if (options.mode === 'mix' || options.includeMix)
-    outputs.push({ stemKey: null, stemLabel: null, name: 'Full mix', colorIndex: 0 });
-
-  const baseName = getExportBaseName(song.project);
+  const { mode, stemGrouping, skipSilentStems, includeMix, format } = options;
+  const dryStems = stemGrouping === 'track' ? listTrackStems(song) : listPadStems(song, samples);
   const deduplicateName = createNameDeduplicator();
-  return outputs.map((output) => {
-    const suffix =
-      output.stemLabel === null ? 'Mix' : `${output.stemLabel}_${sanitizeFileName(output.name, MAX_NAME_PART_BYTES)}`;
-    return { ...output, fileName: `${deduplicateName(`${baseName}_${suffix}`)}.${options.format}` };
-  });
+
+  function listStems({ voices, returnKeys }: PlannedRange) {
+    const soundingKeys = skipSilentStems && new Set(voices.map(({ voice }) => getStemKey(voice, stemGrouping)));
+    return [
+      ...dryStems.filter((stem) => !soundingKeys || soundingKeys.has(stem.stemKey)),
+      ...returnKeys.map((key) => ({
+        stemKey: key,
+        stemLabel: RETURN_STEM_LABEL,
+        name: RETURN_NAMES[key],
+        colorIndex: 0,
+      })),
+    ];
+  }
+
+  return ranges.flatMap((range, rangeIndex) =>
+    (mode === 'mix' ? [MIX] : [...listStems(range), ...(includeMix ? [MIX] : [])]).map((output) => ({
+      ...output,
+      rangeIndex,
+      section: range.section,
+      fileName: `${deduplicateName(getOutputName(song.project, range.label, output))}.${format}`,
+    })),
+  );
 }

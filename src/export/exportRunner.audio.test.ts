@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createFailingMp3Encoder } from '@/test/fakes/failingMp3Encoder';
+import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
+import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { createTestRenderer, exportSong } from '@/test/support/exportSong';
 import { createTestLibrary, forEachWriteFault } from '@/test/support/library';
 import { createNoise } from '@/test/support/signals';
@@ -48,6 +50,30 @@ test('a kill or a full disk at any write step leaves all files or none, and a re
       if (job?.state === 'failed') assert.equal((await exportSong(library, song, job)).files.length, 2);
     },
   );
+});
+
+for (const stepIndex of [0, 6]) {
+  test(`if every write fails from step ${stepIndex}, the history says that the job failed`, async () => {
+    const fileSystem = createFaultyFileSystem(createMemoryFileSystem());
+    const library = await createTestLibrary({ fileSystem });
+    const song = await buildSong(library, TWO_TRACKS);
+    const runner = createExportRunner(library);
+    fileSystem.injectFault('kill', stepIndex);
+    const { id } = await runJob(library, song, {}, runner);
+    assert.equal(runner.history.getState().get(id).state, 'failed');
+    fileSystem.clearFault();
+    await runner.history.deleteJob(id);
+    assert.equal(runner.history.getState().size, 0);
+  });
+}
+
+test('a second job is refused at once while the first is running', async () => {
+  const library = await createTestLibrary();
+  const plan = await planExport(library, await buildSong(library, TWO_TRACKS), {});
+  const runner = createExportRunner(library);
+  const firstJob = runner.runJob(plan, createTestRenderer(library));
+  assert.throws(() => runner.runJob(plan, createTestRenderer(library)), { code: 'export-in-progress' });
+  assert.equal((await firstJob).state, 'done');
 });
 
 test('an encoder failure marks the job failed, closes the stream and leaves no file', async () => {

@@ -1,5 +1,5 @@
-import type { ExportJob } from '@/src/model/exportJob';
-import { withTemporaryPath } from '@/src/storage/files';
+import { getRelativePath, type ExportJob } from '@/src/model/exportJob';
+import { listFilesRecursively, withTemporaryPath } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
 import { getExportFilesDirectory } from '@/src/storage/paths';
 import { CancellationError, getUserMessage, reportUnexpectedError, UserError } from '@/src/utils/errors';
@@ -7,16 +7,16 @@ import { createStore, type ReadableStore } from '@/src/utils/store';
 import { throwIfAborted } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
+import { createJobHistory, type JobHistory } from './delivery/jobHistory';
+import { getFirstJobId } from './delivery/repeatExport';
 import type { LayerRenderer } from './layerRenders';
-import { exportMidiFile } from './midiFile';
+import { writeMidiFiles } from './midiFile';
 import type { ExportPlan } from './planExport';
 import { renderExport, type RenderProgress } from './renderExport';
 import { createStemNotes, STEM_NOTES_FILE_NAME } from './stemNotes';
 
 const PROGRESS_INTERVAL_MS = 100;
 const INTERRUPTED_MESSAGE = 'Chopwax was closed before this export finished.';
-/** Where each phase starts and ends on the progress bar. */
-const PHASE_RANGES = { sounds: [0, 0.1], levels: [0.1, 0.15], files: [0.15, 1] };
 
 export interface ActiveExport {
   jobId: string;
@@ -32,23 +32,55 @@ export interface ActiveExport {
 
 /** Runs one export job at a time and stores its states. The observable value is the running job. */
 export interface ExportRunner extends ReadableStore<ActiveExport | null> {
-  /** Resolves with the job in a final state. It rejects only if that state cannot be stored. */
+  history: JobHistory;
+  /** Resolves with the job in a final state. If another job is running, it throws a `UserError` synchronously. */
   runJob(plan: ExportPlan, layerRenderer: LayerRenderer): Promise<ExportJob>;
   cancelJob(): void;
   /** Loads the stored jobs and marks those that a previous launch left unfinished as failed. */
   recoverJobs(): Promise<void>;
 }
 
-export function getOverallFraction(progress: RenderProgress, outputCount: number): number {
-  const [start, end] = PHASE_RANGES[progress.phase];
+/** Returns where each phase starts and ends on the progress bar. A loudness target moves the mixing into `levels`. */
+function getPhaseRanges({ options }: ExportPlan) {
+  const filesStart = options.loudnessTarget === null ? 0.15 : 0.5;
+  return { sounds: [0, 0.1], levels: [0.1, filesStart], files: [filesStart, 1] };
+}
+
+export function getOverallFraction(progress: RenderProgress, plan: ExportPlan): number {
+  const [start, end] = getPhaseRanges(plan)[progress.phase];
   const phaseFraction =
-    progress.phase === 'files' ? (progress.outputIndex + progress.fraction) / outputCount : progress.fraction;
+    progress.phase === 'files' ? (progress.outputIndex + progress.fraction) / plan.outputs.length : progress.fraction;
   return start + (end - start) * phaseFraction;
+}
+
+function createJob({ song: { project }, options, repeat, estimatedFrameCount }: ExportPlan): ExportJob {
+  const previousJob = repeat?.previousJob;
+  return {
+    ...options,
+    id: createUuid(),
+    projectId: project.id,
+    project,
+    state: 'queued',
+    outputPaths: [],
+    files: [],
+    frameCount: estimatedFrameCount,
+    appliedGain: 1,
+    version: repeat?.version ?? 1,
+    previous: previousJob && {
+      id: previousJob.id,
+      firstJobId: getFirstJobId(previousJob),
+      version: previousJob.version,
+      appliedGain: previousJob.appliedGain,
+    },
+    removedNames: [],
+    createdAt: new Date().toISOString(),
+  };
 }
 
 export function createExportRunner(library: Library): ExportRunner {
   const { fileSystem, exportJobs } = library;
   const store = createStore<ActiveExport | null>(null);
+  const history = createJobHistory(library);
   let abortController = new AbortController();
 
   async function saveJob(job: ExportJob): Promise<ExportJob> {
@@ -56,25 +88,28 @@ export function createExportRunner(library: Library): ExportRunner {
     return job;
   }
 
-  async function endWithoutFiles(job: ExportJob, changes: Pick<ExportJob, 'state' | 'error'>): Promise<ExportJob> {
-    await fileSystem.deletePath(getExportFilesDirectory(job.id));
-    return saveJob({ ...job, ...changes });
-  }
-
-  function createProgressReporter(jobId: string, { outputs }: ExportPlan) {
+  function createProgressReporter(jobId: string, plan: ExportPlan) {
+    const { outputs } = plan;
     const waveforms: (readonly number[])[] = [];
-    let filesStartMs = 0;
+    let passIndex = -1;
+    let passStartMs = 0;
     let reportedAtMs = 0;
     return (progress: RenderProgress) => {
       const nowMs = Date.now();
-      if (progress.phase === 'files') waveforms[progress.outputIndex] = progress.waveform;
-      else filesStartMs = nowMs;
+      if (progress.phase === 'files') {
+        if (progress.passIndex !== passIndex) {
+          passIndex = progress.passIndex;
+          passStartMs = nowMs;
+          waveforms.length = 0;
+        }
+        waveforms[progress.outputIndex] = progress.waveform;
+      }
       if (nowMs - reportedAtMs < PROGRESS_INTERVAL_MS) return;
       reportedAtMs = nowMs;
-      const fraction = getOverallFraction(progress, outputs.length);
-      const writtenFraction = fraction - PHASE_RANGES.files[0];
+      const fraction = getOverallFraction(progress, plan);
+      const writtenFraction = fraction - getPhaseRanges(plan).files[0];
       const remainingSeconds =
-        writtenFraction > 0 ? ((nowMs - filesStartMs) / 1000) * ((1 - fraction) / writtenFraction) : null;
+        writtenFraction > 0 ? ((nowMs - passStartMs) / 1000) * ((1 - fraction) / writtenFraction) : null;
       // The waveform of the current output is still being mutated, so it is copied.
       const snapshots = waveforms.map((waveform, index) => (index === waveforms.length - 1 ? [...waveform] : waveform));
       store.setState({ jobId, outputs, progress, fraction, remainingSeconds, waveforms: snapshots });
@@ -93,34 +128,19 @@ export function createExportRunner(library: Library): ExportRunner {
       const result = await renderExport(library, plan, { layerRenderer, outputDirectory, signal, onProgress });
       throwIfAborted(signal);
       const filesDirectory = getExportFilesDirectory(job.id);
-      const outputPaths = result.files.map(({ fileName }) => `${filesDirectory}/${fileName}`);
+      const outputPaths = result.files.map((file) => `${filesDirectory}/${getRelativePath(file)}`);
       const finishedJob: ExportJob = { ...job, ...result, outputPaths, state: 'done' };
-      if (job.mode === 'stems') {
+      if (job.mode === 'stems')
         await fileSystem.writeText(`${outputDirectory}/${STEM_NOTES_FILE_NAME}`, createStemNotes(finishedJob));
-        if (job.includeMidi) await exportMidiFile(fileSystem, plan.song, outputDirectory, { signal }, job);
-      }
-      for (const { name } of await fileSystem.listDirectory(outputDirectory)) {
-        await fileSystem.moveFile(`${outputDirectory}/${name}`, `${filesDirectory}/${name}`);
-      }
+      await writeMidiFiles(fileSystem, plan, outputDirectory, signal);
+      for (const path of await listFilesRecursively(fileSystem, outputDirectory))
+        await fileSystem.moveFile(`${outputDirectory}/${path}`, `${filesDirectory}/${path}`);
       return finishedJob;
     });
   }
 
-  async function runJob(plan: ExportPlan, layerRenderer: LayerRenderer): Promise<ExportJob> {
-    if (store.getState()) throw new UserError('export-in-progress', 'Another export is still running.');
-    const { project } = plan.song;
-    const job: ExportJob = {
-      ...plan.options,
-      id: createUuid(),
-      projectId: project.id,
-      project,
-      state: 'queued',
-      outputPaths: [],
-      files: [],
-      frameCount: plan.estimatedFrameCount,
-      appliedGain: 1,
-      createdAt: new Date().toISOString(),
-    };
+  async function executeJob(plan: ExportPlan, layerRenderer: LayerRenderer): Promise<ExportJob> {
+    const job = createJob(plan);
     abortController = new AbortController();
     const reportProgress = createProgressReporter(job.id, plan);
     reportProgress({ phase: 'sounds', fraction: 0 });
@@ -130,9 +150,10 @@ export function createExportRunner(library: Library): ExportRunner {
       return await saveJob(await renderJob(job, plan, layerRenderer, reportProgress));
     } catch (error) {
       reportUnexpectedError(error);
-      return await endWithoutFiles(
-        job,
-        error instanceof CancellationError ? { state: 'cancelled' } : { state: 'failed', error: getUserMessage(error) },
+      return await history.endWithoutFiles(
+        error instanceof CancellationError
+          ? { ...job, state: 'cancelled' }
+          : { ...job, state: 'failed', error: getUserMessage(error) },
       );
     } finally {
       store.setState(null);
@@ -144,13 +165,19 @@ export function createExportRunner(library: Library): ExportRunner {
     const interruptedJobs = [...exportJobs.getState().items.values()].filter(
       ({ id, state }) => (state === 'queued' || state === 'rendering') && id !== store.getState()?.jobId,
     );
-    for (const job of interruptedJobs) await endWithoutFiles(job, { state: 'failed', error: INTERRUPTED_MESSAGE });
+    for (const job of interruptedJobs)
+      await history.endWithoutFiles({ ...job, state: 'failed', error: INTERRUPTED_MESSAGE });
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    runJob,
+    history,
+    runJob(plan, layerRenderer) {
+      if (store.getState())
+        throw new UserError('export-in-progress', 'Another export is still running. Try again when it has finished.');
+      return executeJob(plan, layerRenderer);
+    },
     recoverJobs,
     cancelJob: () => abortController.abort(),
   };

@@ -23,15 +23,14 @@ export interface WrittenFile extends OutputLevels {
   byteCount: number;
 }
 
-export async function writeWavExport(
+/** Writes a stereo WAV file with the chunks of `trailer` after its audio. */
+export async function writeStereoWav(
   writer: FileWriter,
-  { project, options, frameCount, streamPcm }: AudioFileRequest,
+  { sampleRate, bitDepth }: Pick<ExportOptions, 'sampleRate' | 'bitDepth'>,
+  { frameCount, streamPcm }: Pick<AudioFileRequest, 'frameCount' | 'streamPcm'>,
+  trailer: Uint8Array,
 ): Promise<WrittenFile> {
-  const { sampleRate, bitDepth } = options;
   const format = { sampleRate, bitDepth, channelCount: 2 };
-  const beatCount = Math.round((frameCount / sampleRate) * (project.bpm / 60));
-  const loopChunks = options.tailMode === 'wrap' ? [createSamplerChunk(sampleRate, frameCount)] : [];
-  const trailer = concatBytes(createAcidChunk(project.bpm, project.timeSignature, beatCount), ...loopChunks);
   const header = createWavHeader(format, frameCount, trailer.length);
   const getOffset = (frame: number) => header.length + frame * getBytesPerFrame(format);
 
@@ -42,6 +41,14 @@ export async function writeWavExport(
   });
   await writer.writeBytes(trailer, getOffset(frameCount));
   return { ...levels, byteCount: getOffset(frameCount) + trailer.length };
+}
+
+export function writeWavExport(writer: FileWriter, request: AudioFileRequest): Promise<WrittenFile> {
+  const { project, options, frameCount } = request;
+  const beatCount = Math.round((frameCount / options.sampleRate) * (project.bpm / 60));
+  const loopChunks = options.tailMode === 'wrap' ? [createSamplerChunk(options.sampleRate, frameCount)] : [];
+  const trailer = concatBytes(createAcidChunk(project.bpm, project.timeSignature, beatCount), ...loopChunks);
+  return writeStereoWav(writer, options, request, trailer);
 }
 
 export function writeMp3Export(

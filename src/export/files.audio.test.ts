@@ -44,7 +44,8 @@ for (const request of FORMATS) {
         format,
       } = JSON.parse(runProgram('ffprobe', ['-v', 'warning', '-show_streams', '-show_format', '-of', 'json', path]));
       assert.deepEqual([stream.channels, Number(stream.sample_rate)], [2, request.sampleRate]);
-      if (request.format === 'wav') assert.equal(stream.codec_name, `pcm_s${request.bitDepth}le`);
+      if (request.format === 'wav')
+        assert.equal(stream.codec_name, `pcm_${request.bitDepth === 32 ? 'f' : 's'}${request.bitDepth}le`);
       else
         assert.deepEqual(
           [stream.bit_rate / 1000, format.tags.title, format.tags.TBPM],

@@ -11,6 +11,7 @@ import {
   assertSignalsClose,
   createConstant,
   createNoise,
+  createSine,
   LSB_24,
   measureRms,
   sumSignals,
@@ -103,7 +104,7 @@ test('a stem that exceeds the ceiling sets the gain even if the mix does not', a
 
 test('the ceiling of an MP3 is −1 dBFS', async () => {
   const [{ peak }] = await renderFiles(
-    { pads: [createConstantPad(0.95)], tracks: [{ notes: [0] }] },
+    { pads: [{ audio: createSine(1000, 4800, 48000, 0.95) }], tracks: [{ notes: [0] }] },
     { format: 'mp3' },
   );
   assertClose(convertGainToDecibels(peak), -1, 1e-4);

@@ -1,7 +1,7 @@
 import { getBytesPerFrame } from '@/src/dsp/pcm';
 import { estimateMp3Bytes } from '@/src/formats/audio/mp3Tags';
 import { MAX_WAV_BYTES } from '@/src/formats/audio/wavChunks';
-import { exportRequestSchema, type ExportOptions } from '@/src/model/exportJob';
+import { exportRequestSchema, isZipped, type ExportJob, type ExportOptions } from '@/src/model/exportJob';
 import { LOW_STORAGE_BYTES } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
@@ -10,20 +10,30 @@ import { parseOrThrow } from '@/src/model/validation';
 import type { Library } from '@/src/storage/library';
 import { createMissingSampleError } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
+import { sumBy } from '@/src/utils/math';
 import { mapInBatches } from '@/src/utils/tasks';
-import { formatByteCount, formatCount } from '@/src/utils/text';
+import { formatByteCount } from '@/src/utils/text';
 
+import { listRanges, resolveBars, type PlannedRange } from './delivery/exportRanges';
 import { listOutputs, type ExportOutput } from './exportOutputs';
-import { scheduleRange, type RangeSchedule } from './exportVoices';
+import { scheduleRange } from './exportVoices';
+import { SPOOL_BYTES_PER_FRAME } from './mastering/spool';
 import { estimateTemporaryBytes } from './renderRanges';
 
 /** Upper bound of the headers and tags of one file. */
 const METADATA_BYTES = 1024;
 
 /** Everything that is known about a job before any audio is rendered. */
-export interface ExportPlan extends RangeSchedule {
+export interface ExportPlan {
+  song: Song;
   options: ExportOptions;
+  /** One range, or one per section. */
+  ranges: PlannedRange[];
   outputs: ExportOutput[];
+  /** Set if the plan repeats a finished job. */
+  repeat?: { previousJob: ExportJob; version: number };
+  /** The sum over `ranges`. */
+  estimatedFrameCount: number;
   estimatedByteCount: number;
   freeByteCount: number;
   isStorageLow: boolean;
@@ -38,21 +48,18 @@ export function createNothingAudibleError(): UserError {
 
 /** Validates `request` and fills in the defaults that depend on the song. */
 export function resolveExportOptions(song: Song, samples: SampleMap, request: unknown): ExportOptions {
-  const { lengthBars } = song.project;
   const parsedRequest = parseOrThrow(
     exportRequestSchema,
     request,
     'invalid-export-options',
     'These export settings aren’t valid.',
   );
-  const { fromBar = 1, toBar = lengthBars, sampleRate = getProjectSampleRate(song.kits, samples) } = parsedRequest;
-  if (fromBar > toBar || toBar > lengthBars) {
-    throw new UserError(
-      'invalid-range',
-      `Bars ${fromBar}–${toBar} aren’t a range in this song, which has ${formatCount(lengthBars, 'bar')}.`,
-    );
-  }
-  return { ...parsedRequest, fromBar, toBar, sampleRate };
+  return {
+    ...parsedRequest,
+    ...resolveBars(song.project, parsedRequest),
+    sampleRate: parsedRequest.sampleRate ?? getProjectSampleRate(song.kits, samples),
+    loudnessTarget: parsedRequest.mode === 'mix' ? parsedRequest.loudnessTarget : null,
+  };
 }
 
 function estimateFileBytes(options: ExportOptions, frameCount: number): number {
@@ -74,18 +81,26 @@ export async function planExport(
 ): Promise<ExportPlan> {
   const samples = library.samples.getState().items;
   const options = resolveExportOptions(song, samples, request);
-  const schedule = await scheduleRange(song, samples, options, signal);
-  if (schedule.voices.length === 0) throw createNothingAudibleError();
-  await mapInBatches(schedule.requests, async ({ sound, padIndex }) => {
+  const ranges: PlannedRange[] = [];
+  for (const { bars, ...names } of listRanges(song.project, options))
+    ranges.push({ ...(await scheduleRange(song, samples, { ...options, ...bars }, signal)), ...names });
+  if (ranges.every((range) => range.voices.length === 0)) throw createNothingAudibleError();
+  const requestsByKey = new Map(ranges.flatMap((range) => range.requests).map((entry) => [entry.key, entry]));
+  await mapInBatches([...requestsByKey.values()], async ({ sound, padIndex }) => {
     if (!(await library.fileSystem.hasFile(sound.buffer.sample.filePath)))
       throw createMissingSampleError(`pad ${getPadLabel(padIndex)}`);
   });
 
-  const outputs = listOutputs(song, samples, options, schedule.voices);
-  const estimatedByteCount = outputs.length * estimateFileBytes(options, schedule.estimatedFrameCount);
-  // Sharing stems makes a zip of the same size, after the temporary files are deleted.
-  const zipByteCount = options.mode === 'stems' ? estimatedByteCount : 0;
-  const requiredByteCount = estimatedByteCount + Math.max(zipByteCount, estimateTemporaryBytes([schedule]));
+  const outputs = listOutputs(song, samples, options, ranges);
+  const estimatedFrameCount = sumBy(ranges, (range) => range.estimatedFrameCount);
+  const estimatedByteCount = sumBy(outputs, ({ rangeIndex }) =>
+    estimateFileBytes(options, ranges[rangeIndex].estimatedFrameCount),
+  );
+  const spoolByteCount = options.loudnessTarget === null ? 0 : estimatedFrameCount * SPOOL_BYTES_PER_FRAME;
+  // Sharing makes a zip of the same size, after the temporary files are deleted.
+  const zipByteCount = isZipped(options) ? estimatedByteCount : 0;
+  const requiredByteCount =
+    estimatedByteCount + Math.max(zipByteCount, estimateTemporaryBytes(ranges) + spoolByteCount);
   const freeByteCount = await library.fileSystem.getFreeByteCount();
   if (freeByteCount < requiredByteCount) {
     throw new UserError(
@@ -94,9 +109,11 @@ export async function planExport(
     );
   }
   return {
-    ...schedule,
+    song,
     options,
+    ranges,
     outputs,
+    estimatedFrameCount,
     estimatedByteCount,
     freeByteCount,
     isStorageLow: freeByteCount < LOW_STORAGE_BYTES,

@@ -111,7 +111,7 @@ testSongProperty('block reuse changes no 24-bit sample', async (library, song) =
     });
     return Buffer.from(concatBytes(...parts));
   }
-  await withRenderedRanges(createTestRenderer(library), [plan], {}, async ([range]) => {
+  await withRenderedRanges(createTestRenderer(library), plan.ranges, {}, async ([range]) => {
     const mix = await range.openOutput(null);
     assert.ok(mix.blocks.some((block) => block.remainingRepeatCount > 0));
     const blocks = mix.blocks.map((block, index) => ({ ...block, contentId: index, remainingRepeatCount: 0 }));

@@ -1,21 +1,22 @@
-import type { ExportedFile, ExportJob } from '@/src/model/exportJob';
-import type { CoreServices } from '@/src/platform/services';
-import { convertDecibelsToGain } from '@/src/utils/math';
-import { withResource } from '@/src/utils/tasks';
+import { getRelativePath, type ExportedFile, type ExportJob } from '@/src/model/exportJob';
+import { withTemporaryPath } from '@/src/storage/files';
+import { convertDecibelsToGain, sumBy } from '@/src/utils/math';
 
-import { encodeBlocks } from './encodeBlocks';
-import { writeMp3Export, writeWavExport, type AudioFileRequest } from './fileWriters';
+import { listRemovedNames, type IdentifiedOutput } from './delivery/previousFiles';
+import { writeOutput, type WritingServices } from './delivery/writeOutput';
 import type { LayerRenderer } from './layerRenders';
+import { createClippingStage, createLoudnessStage, type LevelStage } from './mastering/levelStage';
 import { createNothingAudibleError, type ExportPlan } from './planExport';
-import { withRenderedRanges } from './renderRanges';
+import { withRenderedRanges, type RenderedRange } from './renderRanges';
 
-const CEILING_DECIBELS = { wav: -0.1, mp3: -1 };
+/** An MP3's overshoot varies from one encoding to the next, so each further pass leaves this much more room. */
+const PASS_MARGIN_DECIBELS = 0.2;
 
 export type RenderProgress =
   | { phase: 'sounds' | 'levels'; fraction: number }
-  | { phase: 'files'; fraction: number; outputIndex: number; waveform: readonly number[] };
+  | { phase: 'files'; fraction: number; passIndex: number; outputIndex: number; waveform: readonly number[] };
 
-export type RenderResult = Pick<ExportJob, 'files' | 'frameCount' | 'appliedGain'>;
+export type RenderResult = Pick<ExportJob, 'files' | 'frameCount' | 'appliedGain' | 'master' | 'removedNames'>;
 
 export interface RenderOptions {
   layerRenderer: LayerRenderer;
@@ -25,53 +26,69 @@ export interface RenderOptions {
   onProgress?: (progress: RenderProgress) => void;
 }
 
-/** Renders each distinct sound once, finds the clipping gain, and streams every output of `plan` to its file. */
+/** Renders each distinct sound once, sets the level of the job, and streams every output of `plan` to its file. */
 export function renderExport(
-  { fileSystem, mp3Encoder }: Pick<CoreServices, 'fileSystem' | 'mp3Encoder'>,
+  services: WritingServices,
   plan: ExportPlan,
   { layerRenderer, outputDirectory, signal, onProgress }: RenderOptions,
 ): Promise<RenderResult> {
-  const { options, outputs } = plan;
-  const { project } = plan.song;
-  const task = { signal, onProgress: (fraction: number) => onProgress?.({ phase: 'sounds', fraction }) };
-  return withRenderedRanges(layerRenderer, [plan], task, async ([{ frameCount, openOutput }]) => {
-    // The mix counts even when it is not written, so that the stems can be summed without clipping.
-    const ceiling = convertDecibelsToGain(CEILING_DECIBELS[options.format]);
-    const stemKeys = outputs.map((output) => output.stemKey);
-    const measuredKeys = options.preventClipping ? [...new Set([null, ...stemKeys])] : [];
-    let peak = ceiling;
-    for (const [index, stemKey] of measuredKeys.entries()) {
-      onProgress?.({ phase: 'levels', fraction: index / measuredKeys.length });
-      peak = await (await openOutput(stemKey)).findPeak(peak, stemKeys.includes(stemKey));
+  const { fileSystem } = services;
+  const { loudnessTarget, skipSilentStems } = plan.options;
+  const createTask = (phase: 'sounds' | 'levels') => ({
+    signal,
+    onProgress: (fraction: number) => onProgress?.({ phase, fraction }),
+  });
+
+  /** Writes all files, and again with lower peaks for as long as a decoded MP3 is too loud. */
+  async function writeFiles(outputs: readonly IdentifiedOutput[], initialStage: LevelStage) {
+    for (let stage = initialStage, passIndex = 0; ; passIndex++) {
+      const files: ExportedFile[] = [];
+      for (const [outputIndex, output] of outputs.entries()) {
+        const reportProgress = (fraction: number, waveform: readonly number[]) =>
+          onProgress?.({ phase: 'files', fraction, passIndex, outputIndex, waveform });
+        files.push(
+          await writeOutput(services, plan, output, { stage, outputDirectory, signal, onProgress: reportProgress }),
+        );
+      }
+      const decodedPeak = files.reduce((peak, file) => Math.max(peak, file.levels?.truePeak ?? 0), 0);
+      if (plan.options.format === 'wav' || decodedPeak <= stage.maxDecodedPeak) return { files, stage };
+      const margin = convertDecibelsToGain(-PASS_MARGIN_DECIBELS * (passIndex + 1));
+      stage = await stage.lowerPeaks((margin * stage.maxDecodedPeak) / decodedPeak);
     }
-    const appliedGain = ceiling / peak;
+  }
+
+  async function exportRanges(ranges: readonly RenderedRange[], spoolDirectory: string): Promise<RenderResult> {
+    const outputs: IdentifiedOutput[] = [];
+    for (const output of plan.outputs) {
+      const { frameCount, computeFingerprint } = ranges[output.rangeIndex];
+      outputs.push({ ...output, frameCount, fingerprint: await computeFingerprint(output.stemKey) });
+    }
+    const task = createTask('levels');
+    const { files: writtenFiles, stage } = await writeFiles(
+      outputs,
+      loudnessTarget === null
+        ? await createClippingStage(plan, ranges, outputs, task)
+        : await createLoudnessStage(plan, ranges, { ...task, loudnessTarget, fileSystem, spoolDirectory }),
+    );
 
     const files: ExportedFile[] = [];
-    for (const [outputIndex, { stemKey, ...output }] of outputs.entries()) {
-      const audio = await openOutput(stemKey);
-      const request: AudioFileRequest = {
-        project,
-        options,
-        frameCount,
-        title: stemKey === null ? project.name : `${project.name} - ${output.name}`,
-        streamPcm: (bitDepth, writeBlock) =>
-          encodeBlocks(audio, writeBlock, {
-            bitDepth,
-            gain: appliedGain,
-            ditherSeed: stemKey === null ? 0 : output.colorIndex + 1,
-            signal,
-            onProgress: (fraction, { waveform }) => onProgress?.({ phase: 'files', fraction, outputIndex, waveform }),
-          }),
-      };
-      const path = `${outputDirectory}/${output.fileName}`;
-      const file = await withResource(fileSystem.openWriter(path), (writer) =>
-        options.format === 'wav' ? writeWavExport(writer, request) : writeMp3Export(writer, mp3Encoder, request),
-      );
+    for (const file of writtenFiles) {
       // A stem can have notes and still be silent, for example if its sample is.
-      if (options.skipSilentStems && stemKey !== null && file.peak === 0) await fileSystem.deletePath(path);
-      else files.push({ ...output, ...file, waveform: file.waveform.map((value) => Number(value.toPrecision(3))) });
+      if (skipSilentStems && file.stemLabel !== null && file.peak === 0)
+        await fileSystem.deletePath(`${outputDirectory}/${getRelativePath(file)}`);
+      else files.push(file);
     }
     if (files.length === 0) throw createNothingAudibleError();
-    return { files, frameCount, appliedGain };
-  });
+    return {
+      files,
+      frameCount: sumBy(ranges, (range) => range.frameCount),
+      appliedGain: stage.gain,
+      master: stage.master,
+      removedNames: plan.repeat ? listRemovedNames(plan.repeat.previousJob, files) : [],
+    };
+  }
+
+  return withRenderedRanges(layerRenderer, plan.ranges, createTask('sounds'), (ranges) =>
+    withTemporaryPath(fileSystem, (spoolDirectory) => exportRanges(ranges, spoolDirectory)),
+  );
 }

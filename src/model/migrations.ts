@@ -41,7 +41,7 @@ const migrateSongToVersion2 = migrateChildren({
 const migrateExportJobToVersion2: Migration = (job) => ({
   loudnessTarget: null,
   splitBySection: false,
-  ...migrateChildren({ project: migrateProjectToVersion2 })(job),
+  ...migrateChildren({ project: migrateProjectToVersion2, files: addFields({ frameCount: job.frameCount }) })(job),
 });
 
 export const PROJECT_MIGRATIONS = [migrateSongToVersion2];

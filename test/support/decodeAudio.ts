@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -25,6 +25,17 @@ export function decodeStereo(bytes) {
     new Float32Array(values.length / 2).map((_, frame) => values[2 * frame + channel]),
   );
   return { left, right };
+}
+
+/** Returns the integrated loudness in LUFS and the true peak in dBTP that ffmpeg's EBU R 128 meter reads, to 0.1. */
+export function measureWithFfmpeg(bytes) {
+  const { stderr } = withTemporaryFile(bytes, 'bin', (path) =>
+    spawnSync('ffmpeg', ['-nostats', '-i', path, '-af', 'ebur128=peak=true:framelog=verbose', '-f', 'null', '-'], {
+      encoding: 'utf8',
+    }),
+  );
+  const [, loudness, truePeakDecibels] = /[^]*I: +(\S+) LUFS[^]*Peak: +(\S+) dBFS/.exec(stderr).map(Number);
+  return { loudness, truePeakDecibels };
 }
 
 /** Converts the audio file in `bytes` with ffmpeg to the container of `extension`. */

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import decodeWav from '@audio/decode-wav';
 
 import { createLayerBufferCache } from '@/src/audio/layerBuffers';
+import { planRepeat } from '@/src/export/delivery/repeatExport';
 import { createExportRunner } from '@/src/export/exportRunner';
 import { createLayerRenderer } from '@/src/export/layerRenders';
 import { planExport } from '@/src/export/planExport';
@@ -28,12 +29,20 @@ function decodeJobFiles(library, job) {
   );
 }
 
-/** Runs an export job, at 48 kHz unless `request` differs, and returns the job with its decoded files. */
-export async function exportSong(library, song, request = {}, layerRenderer = createTestRenderer(library)) {
-  const plan = await planExport(library, song, { sampleRate: 48000, ...request });
+async function runPlan(library, plan, layerRenderer) {
   const job = await createExportRunner(library).runJob(plan, layerRenderer);
   assert.equal(job.state, 'done', job.error);
   return { job, files: await decodeJobFiles(library, job) };
+}
+
+/** Runs an export job, at 48 kHz unless `request` differs, and returns the job with its decoded files. */
+export async function exportSong(library, song, request = {}, layerRenderer = createTestRenderer(library)) {
+  return runPlan(library, await planExport(library, song, { sampleRate: 48000, ...request }), layerRenderer);
+}
+
+/** Repeats or retries `job` on `song`, and returns as `exportSong` does. */
+export async function repeatExport(library, song, job) {
+  return runPlan(library, await planRepeat(library, song, job), createTestRenderer(library));
 }
 
 /** Builds the song of `description` (see `buildSong`) in a new library and returns its decoded export files. */

@@ -6,8 +6,8 @@ export interface Mp3Format {
   bitrate: 128 | 160 | 192 | 256 | 320;
 }
 
-const PCM_FRAMES_PER_MP3_FRAME = 1152;
-const LAME_ENCODER_DELAY_FRAMES = 576;
+export const PCM_FRAMES_PER_MP3_FRAME = 1152;
+export const LAME_ENCODER_DELAY_FRAMES = 576;
 const BITRATE_INDEXES = { 128: 9, 160: 10, 192: 11, 256: 13, 320: 14 };
 const INFO_OFFSET = 36;
 const LAME_OFFSET = INFO_OFFSET + 120;
@@ -26,7 +26,7 @@ export function updateCrc16(initialCrc: number, bytes: Uint8Array): number {
   return crc;
 }
 
-function getMeanFrameBytes({ bitrate, sampleRate }: Mp3Format): number {
+export function getMeanFrameBytes({ bitrate, sampleRate }: Mp3Format): number {
   return (PCM_FRAMES_PER_MP3_FRAME * bitrate * 125) / sampleRate;
 }
 

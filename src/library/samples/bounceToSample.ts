@@ -13,7 +13,7 @@ import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
 
 import { importAudioFile } from './importAudio';
 
-/** Renders the mix of the range and tail in `request`, at the project's sample rate, as a new sample. */
+/** Renders the mix of the range and tail in `request`, at the project's sample rate and level, as a new sample. */
 export async function bounceToSample(
   library: Library,
   layerRenderer: LayerRenderer,
@@ -24,7 +24,15 @@ export async function bounceToSample(
   const plan = await planExport(
     library,
     song,
-    { ...request, mode: 'mix', format: 'wav', bitDepth: 24, sampleRate: undefined },
+    {
+      ...request,
+      mode: 'mix',
+      format: 'wav',
+      bitDepth: 24,
+      sampleRate: undefined,
+      loudnessTarget: null,
+      splitBySection: false,
+    },
     task.signal,
   );
   const { fromBar, toBar, sampleRate } = plan.options;
@@ -39,7 +47,7 @@ export async function bounceToSample(
       layerRenderer,
       outputDirectory,
       signal: task.signal,
-      onProgress: (progress) => createSubtask(task, 0, 2).onProgress?.(getOverallFraction(progress, 1)),
+      onProgress: (progress) => createSubtask(task, 0, 2).onProgress?.(getOverallFraction(progress, plan)),
     });
     const name = fromBar === toBar ? `Bounce ${fromBar}` : `Bounce ${fromBar}–${toBar}`;
     return importAudioFile(

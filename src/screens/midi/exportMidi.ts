@@ -2,7 +2,7 @@ import { chooseDelivery } from '@/src/components/dialogs/chooseDelivery';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { getExportBaseName } from '@/src/export/exportOutputs';
+import { getExportBaseName } from '@/src/export/delivery/exportNames';
 import { exportMidiFile, getMidiFileName } from '@/src/export/midiFile';
 import { getAudibleTracks, getTrackNotes } from '@/src/model/song';
 import type { Services } from '@/src/platform/services';

@@ -1,0 +1,66 @@
+import type { ExportedFile, ExportJob } from '@/src/model/exportJob';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { withResource } from '@/src/utils/tasks';
+
+import type { ExportOutput } from '../exportOutputs';
+import type { ExportPlan } from '../planExport';
+
+/** An output with what is known of its audio before it is mixed. */
+export interface IdentifiedOutput extends ExportOutput {
+  frameCount: number;
+  fingerprint: string;
+}
+
+/** Returns the index of the file of `job` that has the sound of `output` before gain, or −1. */
+export function findEquivalentFileIndex(job: ExportJob, { stemKey, section, fingerprint }: IdentifiedOutput): number {
+  return job.files.findIndex(
+    (file) => file.fingerprint === fingerprint && file.stemKey === stemKey && file.section?.id === section?.id,
+  );
+}
+
+function hasFingerprints(job: ExportJob): boolean {
+  return job.files.every((file) => file.fingerprint !== undefined);
+}
+
+async function hasCompleteFile(fileSystem: FileSystem, path: string, byteCount: number): Promise<boolean> {
+  if (!(await fileSystem.hasFile(path))) return false;
+  return withResource(fileSystem.openReader(path), async (reader) => reader.byteCount === byteCount);
+}
+
+type Comparison =
+  { comparison: 'identical'; file: ExportedFile; path: string } | { comparison?: 'equivalent' | 'changed' };
+
+/** Compares `output` at `gain` with the job that `plan` repeats. An identical file has the bytes of a new render. */
+export async function compareWithPreviousJob(
+  fileSystem: FileSystem,
+  plan: ExportPlan,
+  output: IdentifiedOutput,
+  gain: number,
+): Promise<Comparison> {
+  const job = plan.repeat?.previousJob;
+  if (!job || !hasFingerprints(job)) return {};
+  const index = findEquivalentFileIndex(job, output);
+  if (index < 0 || job.appliedGain !== gain) return { comparison: 'changed' };
+  const [file, path] = [job.files[index], job.outputPaths[index]];
+  // The names are in the tags, and the number in the file name seeds the dither.
+  const isIdentical =
+    file.fileName === output.fileName &&
+    file.name === output.name &&
+    file.section?.name === output.section?.name &&
+    job.project.name === plan.song.project.name &&
+    file.frameCount === output.frameCount &&
+    (await hasCompleteFile(fileSystem, path, file.byteCount));
+  return isIdentical ? { comparison: 'identical', file, path } : { comparison: 'equivalent' };
+}
+
+/** Returns the names of the sections and stems that `previousJob` has and `files` lack. */
+export function listRemovedNames(previousJob: ExportJob, files: readonly ExportedFile[]): string[] {
+  if (!hasFingerprints(previousJob)) return [];
+  const sectionIds = new Set(files.map((file) => file.section?.id));
+  const stemKeys = new Set(files.map((file) => file.stemKey));
+  const names = previousJob.files.flatMap(({ section, stemKey, name }) => {
+    if (section && !sectionIds.has(section.id)) return section.name;
+    return stemKeys.has(stemKey) ? [] : name;
+  });
+  return [...new Set(names)];
+}

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+import { unzipSync } from 'fflate';
+
+import { readFileBytes } from '@/src/storage/files';
+import { getExportFilesDirectory } from '@/src/storage/paths';
+import { exportSong, repeatExport } from '@/test/support/exportSong';
+import { createTestLibrary, relaunchLibrary } from '@/test/support/library';
+import { assertClose, createConstant, createNoise } from '@/test/support/signals';
+import { buildSong } from '@/test/support/songs';
+
+import { prepareChangedFiles, prepareSharedFile } from '../deliverExport';
+
+const SONG = {
+  project: {
+    bpm: 240,
+    lengthBars: 2,
+    sections: ['Intro', 'Hook'].map((name, index) => ({ id: name, name, fromBar: index + 1, toBar: index + 1 })),
+  },
+  pads: [
+    { audio: createConstant(0.8, 3000) },
+    { audio: createConstant(0.8, 3000), level: 0.5 },
+    { audio: createNoise(20_000), muteGroup: 1, tune: 3 },
+  ],
+  tracks: [
+    { name: 'Kick', notes: [0, 3840] },
+    { name: 'Snare', notes: [0, 4800] },
+    { name: 'Hat', notes: [3600, 4500] },
+  ],
+};
+
+const changeItem = (items, index, changes) => items.with(index, { ...items[index], ...changes });
+const changeProject = (changes) => (song) => ({ ...song, project: { ...song.project, ...changes } });
+const changeTrack = (index, changes) => (song) => ({ ...song, tracks: changeItem(song.tracks, index, changes) });
+const changePad = (index, changes) => (song) => ({
+  ...song,
+  kits: changeItem(song.kits, 0, { pads: changeItem(song.kits[0].pads, index, changes) }),
+});
+const changeLastNote = (index, changes) => (song) => {
+  const { id } = song.tracks[index];
+  return { ...song, notesByTrackId: { ...song.notesByTrackId, [id]: changeItem(song.notesByTrackId[id], 1, changes) } };
+};
+
+async function exportTwice(request, editSong, description = SONG) {
+  const library = await createTestLibrary();
+  const song = await buildSong(library, description);
+  const first = await exportSong(library, song, request);
+  return { library, song, first, second: await repeatExport(library, editSong(song), first.job) };
+}
+
+const STEMS = { mode: 'stems', includeMix: true };
+const listComparisons = ({ files }) => files.map((file) => file.comparison);
+
+test('after one track changes, the other stems keep their gain and bytes, and the changed files share alone', async () => {
+  const { library, first, second } = await exportTwice(STEMS, changePad(0, { level: 0.2 }));
+  assert.ok(first.job.appliedGain < 1);
+  assert.equal(second.job.appliedGain, first.job.appliedGain);
+  assert.deepEqual(listComparisons(second), ['changed', 'identical', 'identical', 'changed']);
+  assert.deepEqual(second.files[2].bytes, first.files[2].bytes);
+  assert.match(await prepareSharedFile(library, second.job, {}), /\/Test_240bpm_Stems_v2\.zip$/);
+  const zipPath = await prepareChangedFiles(library, second.job, {});
+  assert.deepEqual(Object.keys(unzipSync(await readFileBytes(library.fileSystem, zipPath))), [
+    'Test_240bpm_01_Kick.wav',
+    'Test_240bpm_Mix.wav',
+  ]);
+});
+
+test('an earlier gain that would clip is lowered, and every file is then changed', async () => {
+  const { second } = await exportTwice(STEMS, changePad(1, { level: 1 }));
+  assertClose(second.job.appliedGain, 10 ** (-0.1 / 20) / 1.6, 1e-6);
+  assert.deepEqual(listComparisons(second), ['changed', 'changed', 'changed', 'changed']);
+});
+
+test('a single mix gets the gain of a new export', async () => {
+  assert.equal((await exportTwice({}, changePad(0, { level: 0.2 }))).second.job.appliedGain, 1);
+});
+
+test('versions count up after a relaunch, and a version outlives the one that it repeats', async () => {
+  const { library: firstLibrary, song, first, second } = await exportTwice(STEMS, changePad(0, { level: 0.2 }));
+  const library = await relaunchLibrary(firstLibrary.fileSystem);
+  const third = await repeatExport(library, song, library.exportJobs.getState().items.get(first.job.id));
+  assert.deepEqual([second.job.version, third.job.version], [2, 3]);
+  assert.deepEqual(listComparisons(third), ['identical', 'identical', 'identical', 'identical']);
+  await library.exportJobs.deleteItem(first.job.id);
+  const zipBytes = await readFileBytes(library.fileSystem, await prepareSharedFile(library, second.job, {}));
+  assert.deepEqual(unzipSync(zipBytes)['Test_240bpm_03_Hat.wav'], first.files[2].bytes);
+});
+
+test('the range of a repeated or retried job follows the song or its section', async () => {
+  const movedHook = { id: 'Hook', name: 'Drop', fromBar: 1, toBar: 3 };
+  const editSong = changeProject({ lengthBars: 5, sections: [movedHook] });
+  const description = { ...SONG, project: { ...SONG.project, lengthBars: 3 } };
+  const cases = [
+    [{}, [1, 5]],
+    [{ fromBar: 2, toBar: 2 }, [1, 3]],
+    [{ sectionId: 'Hook' }, [1, 3]],
+    [{ fromBar: 2, toBar: 3 }, [2, 3]],
+  ];
+  for (const [request, expected] of cases) {
+    const { library, song, first, second } = await exportTwice(request, editSong, description);
+    const retry = await repeatExport(library, editSong(song), { ...first.job, state: 'cancelled' });
+    for (const { job } of [second, retry]) assert.deepEqual([job.fromBar, job.toBar], expected);
+    assert.equal(retry.job.version, 1);
+  }
+  await assert.rejects(exportTwice({ sectionId: 'Intro' }, editSong), { code: 'missing-section' });
+});
+
+const EDITS = {
+  project: (_, changes) => changeProject(changes),
+  track: changeTrack,
+  pad: changePad,
+  note: changeLastNote,
+};
+const CHANGES = {
+  project: [
+    { name: 'Other' },
+    { bpm: 240.0001 },
+    { swing: 60 },
+    { lengthBars: 3 },
+    { timeSignature: { num: 8, den: 8 } },
+    { reverb: { decaySeconds: 0.3 } },
+    { delay: { timeTicks: 240, feedback: 0.2 } },
+  ],
+  track: [
+    { name: 'A/B' },
+    { name: 'A:B' },
+    { number: 9 },
+    { volume: 0.5 },
+    { solo: true },
+    { pan: 0.4 },
+    { filter: -0.5 },
+    { reverbSend: 0.3 },
+    { delaySend: 0.3 },
+    { automation: { volume: [0, 5000].map((tick) => ({ tick, value: tick / 5000 })) } },
+  ],
+  pad: [
+    { name: 'Other' },
+    { tune: -24 },
+    { level: 1 },
+    { pan: -1 },
+    { muteGroup: 1 },
+    { attackMs: 20 },
+    { playMode: 'gate', releaseMs: 30 },
+    { voiceMode: 'mono' },
+    { loopMode: 'alternate' },
+    { filter: { type: 'lowpass', cutoffHz: 900, resonance: 0.5 } },
+    { tempoMode: 'repitch', sourceBpm: 200 },
+  ],
+  note: [{ tick: 7600 }, { velocity: 60 }, { pitch: 5 }, { durationTicks: 900 }, { padIndex: 2 }],
+};
+const editArbitrary = fc.oneof(
+  ...Object.entries(CHANGES).map(([kind, changes]) =>
+    fc.tuple(fc.constant(kind), fc.nat(2), fc.constantFrom(...changes)),
+  ),
+);
+const requestArbitrary = fc
+  .tuple(
+    fc.constantFrom({ bitDepth: 16 }, { bitDepth: 24 }, { bitDepth: 32 }, { format: 'mp3', bitrate: 128 }),
+    fc.constantFrom(STEMS, STEMS, { mode: 'stems', stemGrouping: 'pad' }, { loudnessTarget: -9 }),
+    fc.record({ tailMode: fc.constantFrom('auto', 'fixed', 'wrap'), splitBySection: fc.boolean() }),
+  )
+  .map((parts) => Object.assign({ tailSeconds: 0.1 }, ...parts));
+
+test('a reused file never differs from a fresh render', async () => {
+  const applyEdits = (song, edits) => edits.reduce((result, [kind, ...rest]) => EDITS[kind](...rest)(result), song);
+  const editsArbitrary = fc.array(editArbitrary, { minLength: 1, maxLength: 3 });
+  let reusedCount = 0;
+  await fc.assert(
+    fc.asyncProperty(requestArbitrary, editsArbitrary, editArbitrary, async (request, initialEdits, edit) => {
+      const library = await createTestLibrary();
+      const song = applyEdits(await buildSong(library, SONG), initialEdits);
+      const { job } = await exportSong(library, song, request);
+      const repeated = await repeatExport(library, applyEdits(song, [edit]), job);
+      for (const { id } of [job, repeated.job]) await library.fileSystem.deletePath(getExportFilesDirectory(id));
+      const fresh = await repeatExport(library, applyEdits(song, [edit]), job);
+      assert.ok(!listComparisons(fresh).includes('identical'));
+      for (const [index, { bytes, fileName }] of fresh.files.entries())
+        assert.ok(Buffer.from(bytes).equals(repeated.files[index].bytes), fileName);
+      reusedCount += listComparisons(repeated).filter((comparison) => comparison === 'identical').length;
+    }),
+    { seed: 2027, numRuns: 24, endOnFailure: true },
+  );
+  assert.ok(reusedCount > 20, `reusedCount ${reusedCount}`);
+});

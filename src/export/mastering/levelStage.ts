@@ -1,0 +1,108 @@
+import { applyLimiterGains } from '@/src/dsp/limiter';
+import type { PcmSource } from '@/src/dsp/pcm';
+import { isFloatFormat, isZipped, type ExportJob } from '@/src/model/exportJob';
+import type { FileSystem } from '@/src/platform/fileSystem';
+import { convertDecibelsToGain } from '@/src/utils/math';
+import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
+
+import { findEquivalentFileIndex, type IdentifiedOutput } from '../delivery/previousFiles';
+import type { ExportOutput } from '../exportOutputs';
+import type { FloatStream } from '../floatStream';
+import type { ExportPlan } from '../planExport';
+import type { RenderedRange } from '../renderRanges';
+import { createMasterSearch } from './loudnessMaster';
+import { createSourceStream, spoolStream } from './spool';
+
+const CEILING_DECIBELS = { wav: -0.1, mp3: -1 };
+/** −1 dBTP, less the spread between true-peak meters. */
+export const LIMITER_CEILING = convertDecibelsToGain(-1.05);
+const MAX_DECODED_PEAK = convertDecibelsToGain(-0.05);
+const MAX_DECODED_MASTER_PEAK = convertDecibelsToGain(-0.55);
+/** The peak that set an earlier gain must not seem to exceed the ceiling by a rounding error. */
+const ROUNDING_TOLERANCE = 1 + 1e-9;
+
+/** The audio of a job's files at their final level. */
+export interface LevelStage {
+  /** The encoder applies it to every stream. */
+  gain: number;
+  master?: ExportJob['master'];
+  /** The true peak that a decoded MP3 must stay under. */
+  maxDecodedPeak: number;
+  openStream(output: ExportOutput): Promise<FloatStream>;
+  /** Returns the stage whose peaks are `ratio` times those of this one. */
+  lowerPeaks(ratio: number): Promise<LevelStage>;
+}
+
+function createGainStage(ranges: readonly RenderedRange[], gain: number, maxDecodedPeak = Infinity): LevelStage {
+  return {
+    gain,
+    maxDecodedPeak,
+    openStream: ({ rangeIndex, stemKey }) => ranges[rangeIndex].openOutput(stemKey),
+    lowerPeaks: async (ratio) => createGainStage(ranges, gain * ratio, maxDecodedPeak),
+  };
+}
+
+/** Returns the one gain that keeps `outputs` under the ceiling. A repeated set of files starts from its earlier gain. */
+export async function createClippingStage(
+  { options, repeat }: ExportPlan,
+  ranges: readonly RenderedRange[],
+  outputs: readonly IdentifiedOutput[],
+  { onProgress }: TaskOptions,
+): Promise<LevelStage> {
+  if (!options.preventClipping || isFloatFormat(options)) return createGainStage(ranges, 1);
+  const previousJob = isZipped(options) ? repeat?.previousJob : undefined;
+  const preferredGain = previousJob?.appliedGain ?? 1;
+  const ceiling = convertDecibelsToGain(CEILING_DECIBELS[options.format]);
+  const hasMix = outputs.some((output) => output.stemKey === null);
+  // The mix counts even when it is not written, so that the stems can be summed without clipping.
+  const measuredOutputs = [
+    ...ranges.map((_, rangeIndex) => ({ rangeIndex, stemKey: null })),
+    ...outputs.filter(
+      (output) => output.stemKey !== null && (!previousJob || findEquivalentFileIndex(previousJob, output) < 0),
+    ),
+  ];
+  const maxPeak = (ROUNDING_TOLERANCE * ceiling) / preferredGain;
+  let peak = maxPeak;
+  for (const [index, { rangeIndex, stemKey }] of measuredOutputs.entries()) {
+    onProgress?.(index / measuredOutputs.length);
+    peak = await (await ranges[rangeIndex].openOutput(stemKey)).findPeak(peak, stemKey !== null || hasMix);
+  }
+  return createGainStage(ranges, peak > maxPeak ? ceiling / peak : preferredGain, MAX_DECODED_PEAK);
+}
+
+interface LoudnessStageOptions extends TaskOptions {
+  loudnessTarget: number;
+  fileSystem: FileSystem;
+  /** Must exist as long as the stage is used. */
+  spoolDirectory: string;
+}
+
+/** Brings the mixes of `ranges` together to `loudnessTarget`, with one gain and a limiter. Silence stays as it is. */
+export async function createLoudnessStage(
+  { options }: ExportPlan,
+  ranges: readonly RenderedRange[],
+  { loudnessTarget, fileSystem, spoolDirectory, ...task }: LoudnessStageOptions,
+): Promise<LevelStage> {
+  const mixes: PcmSource[] = [];
+  for (const [index, range] of ranges.entries()) {
+    const subtask = createSubtask(createSubtask(task, 0, 2), index, ranges.length);
+    const stream = await range.openOutput(null);
+    mixes.push(await spoolStream(fileSystem, `${spoolDirectory}/${index}`, stream, options.sampleRate, subtask));
+  }
+  const isLoop = options.tailMode === 'wrap';
+  const findMaster = await createMasterSearch(mixes, { loudnessTarget, isLoop }, createSubtask(task, 1, 2));
+  if (!findMaster) return createGainStage(ranges, 1);
+
+  const createStage = async (ceiling: number): Promise<LevelStage> => {
+    const { gain, limiterGains, ...master } = await findMaster(ceiling);
+    return {
+      gain,
+      master,
+      maxDecodedPeak: MAX_DECODED_MASTER_PEAK,
+      openStream: async ({ rangeIndex }) =>
+        createSourceStream(applyLimiterGains(mixes[rangeIndex], limiterGains[rangeIndex])),
+      lowerPeaks: (ratio) => createStage(ceiling * ratio),
+    };
+  };
+  return createStage(LIMITER_CEILING);
+}

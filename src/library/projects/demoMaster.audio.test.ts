@@ -1,0 +1,25 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+
+import { measureWithFfmpeg } from '@/test/support/decodeAudio';
+import { exportSong } from '@/test/support/exportSong';
+import { createTestLibrary } from '@/test/support/library';
+import { assertClose } from '@/test/support/signals';
+
+import { installStarterKit } from '../kits/starterKit';
+import { createDemoSong } from './demoSong';
+
+for (const loudnessTarget of [-14, -9]) {
+  for (const [format, maxTruePeak] of Object.entries({ wav: -1, mp3: -0.5 })) {
+    test(`the demo as ${format} reaches ${loudnessTarget} LUFS under ${maxTruePeak} dBTP`, async () => {
+      const library = await createTestLibrary();
+      const kit = await installStarterKit(library, (soundId) => readFile(`assets/starter-kit/${soundId}.wav`));
+      const request = { format, loudnessTarget, sampleRate: 44100 };
+      const { files } = await exportSong(library, createDemoSong(kit), request);
+      const { loudness, truePeakDecibels } = measureWithFfmpeg(files[0].bytes);
+      assertClose(loudness, loudnessTarget, 0.3);
+      assert.ok(truePeakDecibels <= maxTruePeak, `true peak ${truePeakDecibels}`);
+    });
+  }
+}
