@@ -7,7 +7,6 @@ import type { ReadableStore } from '@/src/utils/store';
 
 import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
 import type { LiveOutput } from './liveEngine';
-import { hasCutoffSteps } from './padGraph';
 
 const LOOKAHEAD_MS = 200;
 /** The phone's engine drops control events beyond about 1,024 between two render quanta. */
@@ -41,12 +40,6 @@ interface ScheduledVoice {
   /** Taken before the voice pool updates `voice`. */
   key: string;
   isStarted: boolean;
-}
-
-/** Returns an upper bound of the control events that creating the nodes of `voice` sends to the audio thread. */
-function estimateEventCount({ pad }: Voice): number {
-  const lfoEventCount = pad.lfo.depth === 0 ? 0 : hasCutoffSteps(pad.lfo) ? 28 : 18;
-  return 6 + pad.layers.length * (16 + (pad.filter.type === 'off' ? 0 : 22) + lfoEventCount);
 }
 
 /** The key covers every property that the voice pool cannot change once it has created the voice's nodes. */
@@ -92,8 +85,7 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
       if (entry.isStarted) continue;
       entry.isStarted = true;
       entry.voice.startFrame = Math.max(entry.voice.startFrame, currentFrame);
-      voicePool.startVoice(entry.voice);
-      batch.eventCount += estimateEventCount(entry.voice);
+      batch.eventCount += voicePool.startVoice(entry.voice);
     }
   }
 
@@ -104,7 +96,8 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
       if (voice.startFrame < fromFrame) return true;
       const index = additions.findIndex((addition) => addition.key === key);
       if (index >= 0) additions.splice(index, 1);
-      return index >= 0 || isStarted;
+      else if (isStarted) voicePool.cancelVoice(voice);
+      return index >= 0;
     });
     enqueueVoices(additions);
   }

@@ -6,14 +6,14 @@ export interface PadModes {
   /** The pads play the selected pad at the pitches of `keyLayout`. */
   isKeys: boolean;
   keyLayout: KeyLayout;
-  /** `erase` acts as `play` outside a take. */
-  holdAction: 'play' | 'repeat' | 'erase';
+  /** `erase` acts as `play` outside a take. `mute` applies to touches only, so the screen handles it. */
+  padAction: 'play' | 'repeat' | 'erase' | 'mute';
   repeatRate: RepeatRate;
 }
 
 export const INITIAL_PAD_MODES: PadModes = {
   isKeys: false,
   keyLayout: { scale: 'minor', octave: -1 },
-  holdAction: 'play',
+  padAction: 'play',
   repeatRate: '1/16',
 };

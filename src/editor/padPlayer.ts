@@ -1,7 +1,7 @@
 import type { LiveEngine, LiveOutput } from '@/src/audio/liveEngine';
 import type { Transport } from '@/src/audio/transport';
 import { MAX_VELOCITY } from '@/src/model/limits';
-import type { Song } from '@/src/model/song';
+import { getKit, type Song } from '@/src/model/song';
 import type { Settings } from '@/src/settings/settingsStore';
 import { createStore, patchState, type ReadableStore, type Store } from '@/src/utils/store';
 
@@ -48,6 +48,7 @@ export function createPadPlayer(options: PadPlayerOptions): PadPlayer {
   const modes = createStore(INITIAL_PAD_MODES);
   const recorder = createTakeRecorder(options);
   const repeater = createPadRepeater(engine, transport, history);
+  const getTrack = () => getSelectedTrack(history.getState(), selection.getState().trackId);
   const isRecording = () => transport.getState().recordMode !== 'off';
 
   function playHit(output: LiveOutput, hit: PadHit, isRecorded: boolean): HeldPad {
@@ -69,8 +70,8 @@ export function createPadPlayer(options: PadPlayerOptions): PadPlayer {
     const stopSounding = repeater.startRepeats(output, hit, voice);
     const stopRecording = recorder.recordRepeats(output, hit);
     const unsubscribe = modes.subscribe(() => {
-      const { holdAction, repeatRate } = modes.getState();
-      if (holdAction !== 'repeat') release();
+      const { padAction, repeatRate } = modes.getState();
+      if (padAction !== 'repeat') release();
       else if (repeatRate !== hit.rate) updateHit({ rate: repeatRate });
     });
 
@@ -94,15 +95,15 @@ export function createPadPlayer(options: PadPlayerOptions): PadPlayer {
   }
 
   function performHit(output: LiveOutput, hit: PadHit): HeldPad {
-    const { holdAction, repeatRate, isKeys } = modes.getState();
-    if (holdAction === 'repeat') return repeatHit(output, { ...hit, rate: repeatRate });
-    if (holdAction !== 'erase' || !isRecording()) return playHit(output, hit, true);
+    const { padAction, repeatRate, isKeys } = modes.getState();
+    if (padAction === 'repeat') return repeatHit(output, { ...hit, rate: repeatRate });
+    if (padAction !== 'erase' || !isRecording()) return playHit(output, hit, true);
     return { release: recorder.erasePad({ ...hit, pitch: isKeys ? hit.pitch : null }) };
   }
 
   /** Runs `startHit` at once, or as soon as the output has resumed. */
   function holdPad(press: PadPress, startHit: (output: LiveOutput, hit: PadHit) => HeldPad): HeldPad {
-    const hit = { ...press, trackId: getSelectedTrack(history.getState(), selection.getState().trackId).id };
+    const hit = { ...press, trackId: getTrack().id };
     const output = engine.getRunningOutput();
     if (output) return startHit(output, hit);
     const pendingPad = engine.resumeOutput().then((resumedOutput) => startHit(resumedOutput, hit), onError);
@@ -117,8 +118,14 @@ export function createPadPlayer(options: PadPlayerOptions): PadPlayer {
   transport.subscribe(() => {
     const hasTakeEnded = wasRecording && !isRecording();
     wasRecording = isRecording();
-    if (hasTakeEnded && modes.getState().holdAction === 'erase') patchState(modes, { holdAction: 'play' });
+    if (hasTakeEnded && modes.getState().padAction === 'erase') patchState(modes, { padAction: 'play' });
   });
+  for (const store of [selection, history]) {
+    store.subscribe(() => {
+      const { layers } = getKit(history.getState(), getTrack().kitId).pads[selection.getState().padIndex];
+      if (modes.getState().isKeys && layers.length === 0) patchState(modes, { isKeys: false });
+    });
+  }
 
   return {
     modes,

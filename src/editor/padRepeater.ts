@@ -56,11 +56,11 @@ export function createPadRepeater(
       cursor: createPlayCursor(songStore.getState().project, { sampleRate, startTick: 0, startFrame, countInBars: 0 }),
       songStore,
       getLoopRange: () => ({ startTick: 0, endTick: Infinity }),
-      listVoices: (span) =>
-        transport.getState().isPlaying || engine.getRunningOutput() !== output ? [] : listRepeatVoices(span),
+      listVoices: (span) => (transport.getState().isPlaying ? [] : listRepeatVoices(span)),
       onVoiceOnset: transport.voiceOnsets.emit,
     });
-    return { scheduler, removeListener: engine.addProcessListener(scheduler.scheduleAhead) };
+    const processClock = () => (engine.getRunningOutput() === output ? scheduler.scheduleAhead() : stopAllRepeats());
+    return { scheduler, removeListener: engine.addProcessListener(processClock) };
   }
 
   function rescheduleRepeats(): void {
@@ -71,6 +71,11 @@ export function createPadRepeater(
     freeClock = null;
   }
 
+  function stopAllRepeats(): void {
+    touchesByHit.clear();
+    rescheduleRepeats();
+  }
+
   // A repeat takes the place of an equal note, such as the one that it recorded in the previous pass.
   transport.addVoiceTransform((voices, span) => {
     const repeats = listRepeatVoices(span);
@@ -79,8 +84,8 @@ export function createPadRepeater(
   // Held pads move to the song's grid when it starts, and Stop silences them like every other sound.
   transport.subscribe(() => {
     if (touchesByHit.size === 0) return;
-    if (!transport.getState().isPlaying) touchesByHit.clear();
-    rescheduleRepeats();
+    if (transport.getState().isPlaying) rescheduleRepeats();
+    else stopAllRepeats();
   });
 
   return {

@@ -39,3 +39,8 @@ export function clampKeyLayout({ scale, octave }: KeyLayout): KeyLayout {
   const maxOctave = Math.ceil((2 * MAX_PITCH_SEMITONES - spanSemitones) / SEMITONES_PER_OCTAVE) + MIN_OCTAVE;
   return { scale, octave: clamp(octave, MIN_OCTAVE, maxOctave) };
 }
+
+/** Formats `+3`, `0` or `−12`. */
+export function formatPitch(pitch: number): string {
+  return pitch < 0 ? `−${-pitch}` : pitch > 0 ? `+${pitch}` : '0';
+}
