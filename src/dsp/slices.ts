@@ -13,9 +13,11 @@ export function getSliceRanges(cuts: readonly number[], frameCount: number): Fra
   return [0, ...cuts].map((start, index) => ({ start, end: cuts[index] ?? frameCount }));
 }
 
-/** `frame` must lie inside a slice, not on its edge. */
-export function insertCut(cuts: readonly number[], frame: number): number[] {
-  return [...cuts, frame].sort((first, second) => first - second);
+/** Converts any `frames` to cuts: ordered, distinct, and inside audio of `frameCount` frames. */
+export function normalizeCuts(frames: readonly number[], frameCount: number): number[] {
+  return [...new Set(frames)]
+    .filter((frame) => frame > 0 && frame < frameCount)
+    .sort((first, second) => first - second);
 }
 
 export function findSliceIndex(slices: readonly FrameRange[], frame: number): number {

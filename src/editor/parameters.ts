@@ -1,3 +1,10 @@
+import { editPads, type PadScope } from '@/src/edits/padEdits';
+import {
+  setLayerParameter,
+  setPadParameter,
+  type LayerParameterName,
+  type PadParameterName,
+} from '@/src/edits/padParameters';
 import { updateProject, updateTrack } from '@/src/edits/songEdits';
 import type { Song } from '@/src/model/song';
 
@@ -5,6 +12,8 @@ import type { Song } from '@/src/model/song';
 export type ParameterTarget =
   | { scope: 'project'; name: 'bpm' | 'swing' | 'lengthBars' }
   | { scope: 'timeSignature'; name: 'num' }
+  | (PadScope & { scope: 'pad'; name: PadParameterName })
+  | (PadScope & { scope: 'layer'; layerIndex: number; name: LayerParameterName })
   | { scope: 'track'; trackId: string; name: 'volume' };
 
 export function applyParameter(song: Song, target: ParameterTarget, value: number): Song {
@@ -14,6 +23,10 @@ export function applyParameter(song: Song, target: ParameterTarget, value: numbe
       return updateProject(song, changes);
     case 'timeSignature':
       return updateProject(song, { timeSignature: { ...song.project.timeSignature, ...changes } });
+    case 'pad':
+      return editPads(song, target, (pad) => setPadParameter(pad, target.name, value));
+    case 'layer':
+      return editPads(song, target, (pad) => setLayerParameter(pad, target.layerIndex, target.name, value));
     case 'track':
       return updateTrack(song, target.trackId, changes);
   }

@@ -1,39 +1,111 @@
-import { MIN_LOOP_FRAMES } from '@/src/model/limits';
-import { getFirstSample, type Layer, type Pad } from '@/src/model/pad';
-import type { SampleMap } from '@/src/model/sample';
+import { getEditedRange, type SampleEdit } from '@/src/dsp/sampleEdit';
+import { MAX_CUTOFF_HZ, MIN_LOOP_FRAMES } from '@/src/model/limits';
+import {
+  createEmptyPad,
+  createSampleLayer,
+  createSamplePad,
+  getFirstSample,
+  getLoopPoints,
+  getMatchingLayers,
+  type Layer,
+  type LoopPoints,
+  type Pad,
+} from '@/src/model/pad';
+import type { Sample, SampleMap } from '@/src/model/sample';
+import { getKit, type Song } from '@/src/model/song';
 
-/** Loop points are frames of the first layer's sample, so they span the new first sample if its length differs. */
-export function setLayers(pad: Pad, layers: Layer[], samples: SampleMap): Pad {
-  const nextPad = { ...pad, layers, name: layers.length > 0 ? pad.name : undefined };
-  const frameCount = getFirstSample(nextPad, samples)?.frames ?? 0;
-  if (frameCount === getFirstSample(pad, samples)?.frames) return nextPad;
-  return {
-    ...nextPad,
-    loopStart: 0,
-    loopEnd: frameCount,
-    loopMode: frameCount < MIN_LOOP_FRAMES ? 'off' : pad.loopMode,
-  };
+import { setPads } from './songEdits';
+
+/** A new pad's cutoff is fully open, at which a high-pass or band-pass filter would silence it. */
+export const INITIAL_CUTOFF_HZ = 1000;
+
+/** The pads that an edit applies to. */
+export interface PadScope {
+  kitId: string;
+  padIndexes: readonly number[];
+}
+
+/** Returns `song` itself if `editPad` changes no value. */
+export function editPads(song: Song, { kitId, padIndexes }: PadScope, editPad: (pad: Pad) => Pad): Song {
+  const { pads } = getKit(song, kitId);
+  const changedPads = padIndexes
+    .map((index) => ({ ...editPad(pads[index]), index }))
+    .filter((pad) => JSON.stringify(pad) !== JSON.stringify(pads[pad.index]));
+  return changedPads.length > 0 ? setPads(song, kitId, changedPads) : song;
 }
 
 export function updateLayer(layers: readonly Layer[], layerIndex: number, changes: Partial<Layer>): Layer[] {
   return layers.map((layer, index) => (index === layerIndex ? { ...layer, ...changes } : layer));
 }
 
+function setLoopPoints(pad: Pad, points: LoopPoints, frameCount: number): Pad {
+  return {
+    ...pad,
+    ...getLoopPoints(points, frameCount),
+    loopMode: frameCount < MIN_LOOP_FRAMES ? 'off' : pad.loopMode,
+  };
+}
+
+/** Loop points and tempo describe the first layer's sample, so a first sample of another length brings its own. */
+function setLayers(pad: Pad, layers: Layer[], samples: SampleMap): Pad {
+  const sample = samples.get(layers[0].sampleId);
+  if (!sample || sample.frames === getFirstSample(pad, samples)?.frames) return { ...pad, layers };
+  const samplePad = createSamplePad(pad.index, sample);
+  const { sourceBpm } = samplePad;
+  const tempoMode = sourceBpm ? pad.tempoMode : 'off';
+  return setLoopPoints({ ...pad, layers, sourceBpm, tempoMode }, samplePad, sample.frames);
+}
+
+/** The first layer of a pad starts from default settings, because an empty pad shows none. */
+export function addLayer(pad: Pad, sample: Sample): Pad {
+  return pad.layers.length === 0
+    ? createSamplePad(pad.index, sample)
+    : { ...pad, layers: [...pad.layers, createSampleLayer(sample.id)] };
+}
+
+/** The nearest remaining layers take over the velocities that only the removed layer played. */
+export function removeLayer(pad: Pad, layerIndex: number, samples: SampleMap): Pad {
+  const removedLayer = pad.layers[layerIndex];
+  const layers = pad.layers.filter((_, index) => index !== layerIndex).map((layer) => ({ ...layer }));
+  if (layers.length === 0) return createEmptyPad(pad.index);
+  for (let velocity = removedLayer.velMin; velocity <= removedLayer.velMax; velocity++) {
+    if (getMatchingLayers({ ...pad, layers }, velocity).length > 0) continue;
+    const distances = layers.map(({ velMin, velMax }) => Math.max(velMin - velocity, velocity - velMax));
+    for (const layer of layers.filter((_, index) => distances[index] === Math.min(...distances))) {
+      layer.velMin = Math.min(layer.velMin, velocity);
+      layer.velMax = Math.max(layer.velMax, velocity);
+    }
+  }
+  return setLayers(pad, layers, samples);
+}
+
 /** Keeps the layer's velocity range and plays the new sample from its start. */
 export function replaceLayerSample(pad: Pad, layerIndex: number, sampleId: string, samples: SampleMap): Pad {
   if (pad.layers[layerIndex].sampleId === sampleId) return pad;
-  return setLayers(pad, updateLayer(pad.layers, layerIndex, { sampleId, offsetSamples: 0 }), samples);
+  // The name of a pad with one layer describes the replaced sample.
+  const name = pad.layers.length === 1 ? undefined : pad.name;
+  return setLayers({ ...pad, name }, updateLayer(pad.layers, layerIndex, { sampleId, offsetSamples: 0 }), samples);
 }
 
-/** A one-shot ignores its release, so raising the release switches the pad to `gate`. */
-export function getReleaseChanges(pad: Pad, releaseMs: number): Pick<Pad, 'releaseMs' | 'playMode'> {
-  return { releaseMs, playMode: releaseMs > pad.releaseMs ? 'gate' : pad.playMode };
+/**
+ * Replaces the layer's sample with `sample`, the result of `edit` on it. The start offset and the loop stay on the same
+ * audio. A reversed sample, and one that ends before the offset, plays from its start.
+ */
+export function assignEditedSample(pad: Pad, layerIndex: number, sample: Sample, edit: SampleEdit): Pad {
+  const offset = pad.layers[layerIndex].offsetSamples - edit.range.start;
+  const offsetSamples = edit.isReversed || offset >= sample.frames ? 0 : Math.max(0, offset);
+  const editedPad = { ...pad, layers: updateLayer(pad.layers, layerIndex, { sampleId: sample.id, offsetSamples }) };
+  if (layerIndex > 0) return editedPad;
+  const { start, end } = getEditedRange(edit, { start: pad.loopStart, end: pad.loopEnd });
+  return setLoopPoints(editedPad, { loopStart: start, loopEnd: end }, sample.frames);
 }
 
-/** Returns the loop points within a sample of `frameCount` frames, or the whole sample if they leave no valid loop. */
-export function getLoopPoints(pad: Pad, frameCount: number): Pick<Pad, 'loopStart' | 'loopEnd'> {
-  const loopEnd = Math.min(pad.loopEnd, frameCount);
-  return loopEnd - pad.loopStart >= MIN_LOOP_FRAMES
-    ? { loopStart: pad.loopStart, loopEnd }
-    : { loopStart: 0, loopEnd: frameCount };
+export function setLoopMode(pad: Pad, loopMode: Pad['loopMode'], samples: SampleMap): Pad {
+  return { ...pad, ...getLoopPoints(pad, getFirstSample(pad, samples)?.frames ?? pad.loopEnd), loopMode };
+}
+
+export function setFilterType(pad: Pad, type: Pad['filter']['type']): Pad {
+  const { filter } = pad;
+  const isUnmodified = type !== 'off' && type !== filter.type && filter.cutoffHz === MAX_CUTOFF_HZ;
+  return { ...pad, filter: { ...filter, type, cutoffHz: isUnmodified ? INITIAL_CUTOFF_HZ : filter.cutoffHz } };
 }

@@ -17,6 +17,7 @@ import {
 } from './limits';
 import { nameSchema } from './names';
 import { sourceBpmSchema, type Sample, type SampleMap } from './sample';
+import { getStatedBpm } from './statedTempo';
 
 /** Note values of one LFO cycle; `T` marks a triplet. */
 export const LFO_SYNC_VALUES = [
@@ -53,8 +54,11 @@ export const padSchema = z
     /** When absent, the pad shows the name of its first sample. */
     name: nameSchema.optional(),
     layers: z.array(layerSchema).max(MAX_LAYER_COUNT),
-    /** Semitones; the fraction is the fine tune. */
-    tune: z.number().min(-MAX_TUNE_SEMITONES).max(MAX_TUNE_SEMITONES),
+    /** Semitones. The distance from the nearest whole number is the fine tune, also at both ends of the range. */
+    tune: z
+      .number()
+      .min(-MAX_TUNE_SEMITONES - 0.5)
+      .max(MAX_TUNE_SEMITONES + 0.49),
     level: z.number().min(0).max(1),
     pan: z.number().min(-1).max(1),
     attackMs: z.int().min(0).max(MAX_ENVELOPE_MS),
@@ -117,9 +121,25 @@ export function createSampleLayer(sampleId: string): Layer {
   return { sampleId, velMin: 1, velMax: MAX_VELOCITY, offsetSamples: 0 };
 }
 
-/** Creates a pad with default parameters that plays `sample`. */
+export type LoopPoints = Pick<Pad, 'loopStart' | 'loopEnd'>;
+
+/** Limits `points` to a sample of `frameCount` frames. Returns the whole sample if that leaves no valid loop. */
+export function getLoopPoints(points: LoopPoints, frameCount: number): LoopPoints {
+  const loopStart = Math.max(points.loopStart, 0);
+  const loopEnd = Math.min(points.loopEnd, frameCount);
+  return loopEnd - loopStart >= MIN_LOOP_FRAMES ? { loopStart, loopEnd } : { loopStart: 0, loopEnd: frameCount };
+}
+
+/** Creates a pad that plays `sample`, with its loop points and its stated tempo. Neither is turned on. */
 export function createSamplePad(index: number, sample: Sample): Pad {
-  return { ...createEmptyPad(index), layers: [createSampleLayer(sample.id)], loopEnd: sample.frames };
+  const { startFrame = 0, endFrame = 0 } = sample.loop ?? {};
+  const sourceBpm = getStatedBpm(sample);
+  return {
+    ...createEmptyPad(index),
+    layers: [createSampleLayer(sample.id)],
+    ...getLoopPoints({ loopStart: startFrame, loopEnd: endFrame }, sample.frames),
+    ...(sourceBpm && { sourceBpm }),
+  };
 }
 
 export function getBankIndex(padIndex: number): number {

@@ -5,6 +5,8 @@ import { nameSchema } from './names';
 
 export const sourceBpmSchema = z.number().min(MIN_SOURCE_BPM).max(MAX_SOURCE_BPM);
 
+const cutFramesSchema = z.array(z.int().positive()).max(PAD_COUNT - 1);
+
 export const sampleSchema = z.object({
   id: z.guid(),
   name: nameSchema,
@@ -25,10 +27,9 @@ export const sampleSchema = z.object({
     .refine((loop) => loop.startFrame < loop.endFrame, 'endFrame must be greater than startFrame')
     .optional(),
   /** The frames at which the Slicer cuts, ascending. */
-  cutFrames: z
-    .array(z.int().positive())
-    .max(PAD_COUNT - 1)
-    .optional(),
+  cutFrames: cutFramesSchema.optional(),
+  /** Marks slice `index` of the sample `sourceId`, cut at `cutFrames`, and every edit of that slice. */
+  chop: z.object({ sourceId: z.guid(), index: z.int().min(0), cutFrames: cutFramesSchema }).optional(),
   createdAt: z.iso.datetime({ offset: true }),
 });
 

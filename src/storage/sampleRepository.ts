@@ -26,7 +26,10 @@ import {
 /** Frames per value of a sample's peaks file. */
 export const PEAK_BUCKET_FRAMES = 128;
 
-export type SampleFields = Pick<Sample, 'name' | 'source' | 'parentId' | 'bpm' | 'isOneShot' | 'loop' | 'cutFrames'>;
+export type SampleFields = Pick<
+  Sample,
+  'name' | 'source' | 'parentId' | 'bpm' | 'isOneShot' | 'loop' | 'cutFrames' | 'chop'
+>;
 
 /** The sample library. A sample's audio never changes; an edit creates a new sample. */
 export interface SampleRepository extends Collection<Sample> {

@@ -27,25 +27,21 @@ async function runPadMenuItem(page, name) {
   await clickMenuItem(page, name);
 }
 
-test(
-  'check 6: holding a pad with loop mode alternate plays start to end to start',
-  { tag: '@acceptance' },
-  async ({ page }) => {
-    const ramp = createRamp(4800);
-    await openPads(page, { pads: [{ audio: ramp }] });
-    await clickButton(page, 'Edit');
-    await selectTab(page, 'Loop');
-    await selectOption(page, 'Alternate');
-    await clickButton(page, 'Done');
-    await waitForSounds(page);
+test('holding a pad with loop mode alternate plays start to end to start', { tag: '@acceptance' }, async ({ page }) => {
+  const ramp = createRamp(4800);
+  await openPads(page, { pads: [{ audio: ramp }] });
+  await clickButton(page, 'Edit');
+  await selectTab(page, 'Loop');
+  await selectOption(page, 'Alternate');
+  await clickButton(page, 'Done');
+  await waitForSounds(page);
 
-    const held = await captureHeldSound(page, getPad(page, 'A01'), 1.1);
-    const expected = Float32Array.from({ length: 48_000 }, (_, frame) => ramp[4799 - Math.abs(4799 - (frame % 9598))]);
-    expect(measureMaxDifference(held.subarray(0, 48_000), expected)).toBeLessThan(1e-3);
-    await expect(getPad(page, 'A01')).toBeVisible();
-    await expect.poll(async () => measurePeak((await captureOutput(page, 0.1, () => {})).values)).toBe(0);
-  },
-);
+  const held = await captureHeldSound(page, getPad(page, 'A01'), 1.1);
+  const expected = Float32Array.from({ length: 48_000 }, (_, frame) => ramp[4799 - Math.abs(4799 - (frame % 9598))]);
+  expect(measureMaxDifference(held.subarray(0, 48_000), expected)).toBeLessThan(1e-3);
+  await expect(getPad(page, 'A01')).toBeVisible();
+  await expect.poll(async () => measurePeak((await captureOutput(page, 0.1, () => {})).values)).toBe(0);
+});
 
 test('a long press opens the editor every time, but not while recording', async ({ page }) => {
   await openPads(page, { pads: [{ audio: sine }] });
@@ -83,6 +79,24 @@ test('undo stops at the edits made before the editor opened, and every tool is a
     await selectTab(page, toolName);
     await expectAccessible(page);
   }
+});
+
+test('undo returns to the pad and the tool that it changes, and the loop length follows the tune', async ({ page }) => {
+  await openPads(page, { pads: [{ audio: sine, loopMode: 'forward' }, { audio: sine }] });
+  await enterNumber(page, 'BPM', 93);
+  await clickButton(page, 'Undo');
+  await clickButton(page, 'Edit');
+  await selectTab(page, 'Mix');
+  await expect(getButton(page, 'Redo')).toBeHidden();
+  await clickButton(page, 'Tune: 0 st');
+  await submitPrompt(page, '11');
+  await clickButton(page, 'Increase Tune');
+  await selectTab(page, 'Loop');
+  await expect(page.getByText('Repeats 150 ms')).toBeVisible();
+  await clickButton(page, 'Next pad');
+  await clickButton(page, 'Undo');
+  await expect(page.getByRole('heading', { name: 'A01 · Sound 1' })).toBeVisible();
+  expect(await getSliderValue(page, 'Tune')).toBe(11);
 });
 
 test('a second finger changes the tune of a held pad', async ({ page }) => {

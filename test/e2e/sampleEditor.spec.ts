@@ -1,8 +1,17 @@
 import { measurePeak } from '@/src/dsp/peaks';
-import { createConstant, createRamp, measureMaxDifference } from '@/test/support/signals';
+import { createConstant, createRamp, createSine, measureMaxDifference, measureMaxStep } from '@/test/support/signals';
 
 import { expectAccessible } from './support/accessibility';
-import { clickButton, dragBy, enterNumber, getButton, getPad, selectTab, waitForSounds } from './support/app';
+import {
+  clickButton,
+  clickSwitch,
+  dragBy,
+  enterNumber,
+  getButton,
+  getPad,
+  selectTab,
+  waitForSounds,
+} from './support/app';
 import { captureSound, captureTrigger, getSlider, getSliderValue, openLayerSample, openPads } from './support/editors';
 import { expect, test } from './support/fixtures';
 
@@ -15,7 +24,7 @@ async function openSampleEditor(page, audio) {
 }
 
 test(
-  'check 5: reversing a pad’s sample creates a new sample and keeps the original',
+  'reversing a pad’s sample creates a new sample and keeps the original',
   { tag: '@acceptance' },
   async ({ page }) => {
     const { project, kits } = await openPads(page, { pads: [{ audio: ramp }] });
@@ -66,6 +75,28 @@ test('trim, normalize, gain and undo are heard in the audition and in the saved 
   const saved = await captureTrigger(page, 'A01');
   expect(saved.length).toBe(expected.length);
   expect(measurePeak(saved)).toBeCloseTo(0.98855, 3);
+});
+
+test('handles snap to zero crossings, a loop keeps playing through edits, and fades are saved', async ({ page }) => {
+  await openSampleEditor(page, createSine(55, 12_000));
+  await clickSwitch(page, 'Snap to zero');
+  await dragBy(page, getSlider(page, 'Selection start'), 55);
+  // The fourth crossing of 55 Hz at 48 kHz.
+  await expect(getButton(page, 'Selection start frame: 1746')).toBeVisible();
+  await enterNumber(page, 'Selection end seconds', 0.15);
+  await clickSwitch(page, 'Loop');
+  const looped = await captureSound(page, 0.4, () => clickButton(page, 'Play selection'));
+  const cycleFrames = 7200 - 1746;
+  expect(measureMaxDifference(looped.subarray(0, 6000), looped.subarray(cycleFrames, cycleFrames + 6000))).toBeLessThan(
+    1e-4,
+  );
+
+  await selectTab(page, 'Fade');
+  await enterNumber(page, 'Fade out', 10);
+  await expect(getButton(page, 'Stop selection')).toBeVisible();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Assign to pad A01');
+  expect(measureMaxStep(Float32Array.of(0, ...(await captureTrigger(page, 'A01')), 0))).toBeLessThan(0.005);
 });
 
 test('the waveform pinches, scrolls and zooms down to single frames', async ({ page }) => {

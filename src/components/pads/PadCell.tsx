@@ -6,13 +6,14 @@ import { CARD_RADIUS } from '@/constants/dimensions';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { appendAlpha, getPadColor } from '@/src/theme/audioColors';
+import { appendAlpha } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import type { Emitter } from '@/src/utils/store';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { NameText } from '../NameText';
 import { Waveform } from '../Waveform';
 import { usePadLight, type PadLightEvent } from './usePadLight';
 
@@ -21,6 +22,7 @@ interface PadCellProps {
   /** Null for an empty pad. */
   name: string | null;
   sample: Sample | undefined;
+  color: string;
   isMuted: boolean;
   isSelected: boolean;
   /** Shows a plus sign on an empty pad. */
@@ -34,6 +36,7 @@ export const PadCell = memo(function PadCell({
   padIndex,
   name,
   sample,
+  color,
   isMuted,
   isSelected,
   isAssignable,
@@ -45,7 +48,6 @@ export const PadCell = memo(function PadCell({
   const litStyle = usePadLight(lights, padIndex);
 
   const label = getPadLabel(padIndex);
-  const color = name === null || isMuted ? colors.inactiveWaveform : getPadColor(colors, name, padIndex);
   const frameStyle =
     name === null
       ? {
@@ -68,9 +70,7 @@ export const PadCell = memo(function PadCell({
           {isMuted && <Icon name="mute" size={13} color={textColor} />}
         </View>
         <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />
-        <AppText variant="tool" color={textColor} numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
+        <NameText name={name ?? ''} variant="tool" color={textColor} textStyle={styles.name} />
       </>
     );
   }

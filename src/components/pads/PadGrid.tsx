@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSamples } from '@/src/hooks/useApplication';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { usePadColors } from '@/src/hooks/usePadColors';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import { getFirstSample, getPadName, type Pad } from '@/src/model/pad';
@@ -44,6 +45,7 @@ export function PadGrid({
   style,
 }: PadGridProps) {
   const samples = useSamples();
+  const padColors = usePadColors(pads);
   const { width, height, onLayout } = useLayoutSize();
   const [ownLights] = useState(createEmitter<PadLightEvent>);
   const lights = externalLights ?? ownLights;
@@ -86,6 +88,7 @@ export function PadGrid({
               padIndex={padIndex}
               name={pads[padIndex].layers.length > 0 ? getPadName(pads[padIndex], samples) : null}
               sample={getFirstSample(pads[padIndex], samples)}
+              color={padColors[padIndex]}
               isMuted={pads[padIndex].muted}
               isSelected={isPadSelected?.(padIndex) ?? false}
               isAssignable={isAssignable}

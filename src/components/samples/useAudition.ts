@@ -4,14 +4,18 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { startAudition, type Audition } from '@/src/audio/audition';
 import { sliceSource, type PcmSource } from '@/src/dsp/pcm';
+import { repeatSource } from '@/src/dsp/repeatSource';
 import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useEditor } from '@/src/hooks/useEditor';
 
 import { showError } from '../dialogs/dialogs';
 
+const MAX_LOOP_SECONDS = 3600;
+
 interface AuditionRequest {
   range: FrameRange;
+  audio: PcmSource;
   audition?: Audition;
 }
 
@@ -29,9 +33,11 @@ export function useAudition(source: PcmSource) {
     setIsPlaying(false);
   }, [playheadFrame]);
 
-  function playRange(range: FrameRange): void {
+  function playRange(range: FrameRange, { isLooped = false } = {}): void {
     stopAudition();
-    const request: AuditionRequest = { range };
+    const slice = sliceSource(source, range.start, range.end);
+    const audio = isLooped ? repeatSource(slice, MAX_LOOP_SECONDS * source.sampleRate) : slice;
+    const request: AuditionRequest = { range, audio };
     currentRequest.current = request;
     setIsPlaying(true);
     function handleEnd(error?: unknown) {
@@ -42,16 +48,16 @@ export function useAudition(source: PcmSource) {
     engine
       .resumeOutput()
       .then((output) => {
-        if (currentRequest.current === request)
-          request.audition = startAudition(engine, output, sliceSource(source, range.start, range.end), handleEnd);
+        if (currentRequest.current === request) request.audition = startAudition(engine, output, audio, handleEnd);
       })
       .catch(handleEnd);
   }
 
   useAnimationFrames(isPlaying, () => {
     const request = currentRequest.current;
-    if (request?.audition)
-      playheadFrame.set(request.range.start + request.audition.getProgress() * getRangeLength(request.range));
+    if (!request?.audition) return;
+    const playedFrames = request.audition.getProgress() * (request.audio.frameCount - 1);
+    playheadFrame.set(request.range.start + (playedFrames % getRangeLength(request.range)));
   });
   useEffect(() => stopAudition, [source, stopAudition]);
   useFocusEffect(useCallback(() => stopAudition, [stopAudition]));

@@ -2,14 +2,16 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { TRIM_HANDLE_WIDTH } from '@/constants/dimensions';
+import { appendAlpha } from '@/src/theme/audioColors';
 import { createStylesHook } from '@/src/theme/useColors';
 
 import { getAdjustableProps } from '../adjustableProps';
 import { AppText } from '../AppText';
 import { TrimHandle } from '../TrimFrame';
+import { FLAG_WIDTH } from './selectFlagIndexes';
 
-export const FLAG_WIDTH = 22;
-const LINE_WIDTH = 2;
+const LINE_WIDTH = 1;
+const TICK_HEIGHT = 8;
 
 /** A position on a waveform that can be dragged from `minFrame` to `maxFrame`. */
 export interface Marker {
@@ -78,9 +80,14 @@ const useStyles = createStylesHook((colors) => ({
   marker: { position: 'absolute', top: 0, bottom: 0 },
   start: { borderTopLeftRadius: 10, borderBottomLeftRadius: 10 },
   end: { borderTopRightRadius: 10, borderBottomRightRadius: 10 },
-  /** Markers too close for a flag are thinner, so that they do not hide the waveform. */
-  line: { width: LINE_WIDTH / 2, backgroundColor: colors.highlight },
-  flaggedLine: { width: LINE_WIDTH, zIndex: 1 },
+  /** A marker without a flag is faint above a solid tick, so that many of them do not hide the waveform. */
+  line: {
+    width: LINE_WIDTH,
+    borderBottomWidth: TICK_HEIGHT,
+    borderColor: colors.highlight,
+    backgroundColor: appendAlpha(colors.highlight, 0.25),
+  },
+  flaggedLine: { zIndex: 1, backgroundColor: colors.highlight },
   flag: {
     width: FLAG_WIDTH,
     height: FLAG_WIDTH,

@@ -5,21 +5,24 @@ import { WaveformEditor, type WaveformEditorProps } from './WaveformEditor';
 
 export const RANGE_EDGES = ['start', 'end'] as const;
 
-export interface RangeProps {
+export type EdgeHandler = (edge: keyof FrameRange, frame: number) => void;
+
+interface RangeEditorProps extends Pick<
+  WaveformEditorProps,
+  'audio' | 'edit' | 'color' | 'playheadFrame' | 'onTap' | 'style'
+> {
   /** Names the handles, as in “Loop start”. */
   label: string;
   range: FrameRange;
-  onChange(range: FrameRange): void;
-  onChangeEnd(): void;
-}
-
-interface RangeEditorProps
-  extends RangeProps, Pick<WaveformEditorProps, 'audio' | 'edit' | 'color' | 'playheadFrame' | 'onTap' | 'style'> {
   minLength: number;
+  /** Runs for each step of a drag. */
+  onEdgeDrag?: EdgeHandler;
+  /** Runs at the end of a drag, and for a key press. */
+  onEdgeChange: EdgeHandler;
 }
 
 /** A zoomable waveform with a yellow frame around `range`. */
-export function RangeEditor({ label, range, minLength, color, onChange, ...props }: RangeEditorProps) {
+export function RangeEditor({ label, range, minLength, color, onEdgeDrag, onEdgeChange, ...props }: RangeEditorProps) {
   return (
     <WaveformEditor
       {...props}
@@ -37,7 +40,8 @@ export function RangeEditor({ label, range, minLength, color, onChange, ...props
           maxFrame: getRangeLength(props.edit.range),
         },
       ]}
-      onMarkerChange={(index, frame) => onChange({ ...range, [RANGE_EDGES[index]]: frame })}
+      onMarkerDrag={(index, frame) => onEdgeDrag?.(RANGE_EDGES[index], frame)}
+      onMarkerChange={(index, frame) => onEdgeChange(RANGE_EDGES[index], frame)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { getFadeGain } from '@/src/dsp/fades';
 import { measurePyramidPeak } from '@/src/dsp/peakPyramid';
 import { measurePeak } from '@/src/dsp/peaks';
 import {
@@ -33,11 +34,10 @@ export function measureBars(
     const barStart = Math.floor(range.start + index * framesPerBar);
     const barEnd = Math.max(barStart + 1, Math.floor(range.start + (index + 1) * framesPerBar));
     const { start, end } = getSourceRange(edit, { start: barStart, end: barEnd });
-    if (!detail) return edit.gain * measurePyramidPeak(pyramid, start, end);
+    const gain = edit.gain * getFadeGain(edit.fades, Math.floor((barStart + barEnd) / 2));
+    if (!detail) return gain * measurePyramidPeak(pyramid, start, end);
     const offset = detail.range.start;
-    return (
-      edit.gain * Math.max(...detail.channels.map((channel) => measurePeak(channel, start - offset, end - offset)))
-    );
+    return gain * Math.max(...detail.channels.map((channel) => measurePeak(channel, start - offset, end - offset)));
   });
 }
 
@@ -45,10 +45,9 @@ export function measureBars(
 export function getFrameValues(edit: SampleEdit, range: FrameRange, detail: DetailWindow): number[][] {
   const { start, end } = getSourceRange(edit, range);
   return detail.channels.map((channel) => {
-    const values = Array.from(
-      channel.subarray(start - detail.range.start, end - detail.range.start),
-      (value) => value * edit.gain,
+    const values = Array.from(channel.subarray(start - detail.range.start, end - detail.range.start));
+    return (edit.isReversed ? values.reverse() : values).map(
+      (value, offset) => value * edit.gain * getFadeGain(edit.fades, range.start + offset),
     );
-    return edit.isReversed ? values.reverse() : values;
   });
 }

@@ -1,14 +1,29 @@
-import { replaceLayerSample } from '@/src/edits/padEdits';
-import { setPads, updatePad } from '@/src/edits/songEdits';
-import { createSamplePad } from '@/src/model/pad';
+import type { SampleEdit } from '@/src/dsp/sampleEdit';
+import {
+  addLayer,
+  assignEditedSample,
+  editPads,
+  removeLayer,
+  replaceLayerSample,
+  setFilterType,
+  setLoopMode,
+  type PadScope,
+} from '@/src/edits/padEdits';
+import { setPads } from '@/src/edits/songEdits';
+import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
-import { getKit } from '@/src/model/song';
 import { patchState } from '@/src/utils/store';
 
 import { bindEdit, type CommandContext } from './commandContext';
 
 export function createPadCommands({ history, selection, library }: CommandContext) {
+  const getSamples = () => library.samples.getState().items;
   const replacePads = bindEdit(history.applyEdit, setPads);
+  const changePads = bindEdit(history.applyEdit, editPads);
+  const changePad = (kitId: string, padIndex: number, editPad: (pad: Pad) => Pad) =>
+    changePads({ kitId, padIndexes: [padIndex] }, editPad);
+  const updatePads = (scope: PadScope, changes: Partial<Pad>) => changePads(scope, (pad) => ({ ...pad, ...changes }));
+
   return {
     replacePads,
     /** Puts `sample` on a pad with default settings and selects that pad. */
@@ -16,12 +31,31 @@ export function createPadCommands({ history, selection, library }: CommandContex
       replacePads(kitId, [createSamplePad(padIndex, sample)]);
       patchState(selection, { padIndex });
     },
-    replaceLayerSample: (kitId: string, padIndex: number, layerIndex: number, sampleId: string) =>
-      history.applyEdit((song) => {
-        const pad = getKit(song, kitId).pads[padIndex];
-        return setPads(song, kitId, [replaceLayerSample(pad, layerIndex, sampleId, library.samples.getState().items)]);
-      }),
+    renamePad: (kitId: string, padIndex: number, name: string) =>
+      changePad(kitId, padIndex, (pad) => ({ ...pad, name })),
+    pastePad: (kitId: string, padIndex: number, copiedPad: Pad) => changePad(kitId, padIndex, () => copiedPad),
     setPadMuted: (kitId: string, padIndex: number, muted: boolean) =>
-      history.applyEdit((song) => updatePad(song, kitId, padIndex, { muted })),
+      updatePads({ kitId, padIndexes: [padIndex] }, { muted }),
+
+    addLayer: (kitId: string, padIndex: number, sample: Sample) =>
+      changePad(kitId, padIndex, (pad) => addLayer(pad, sample)),
+    removeLayer: (kitId: string, padIndex: number, layerIndex: number) =>
+      changePad(kitId, padIndex, (pad) => removeLayer(pad, layerIndex, getSamples())),
+    replaceLayerSample: (kitId: string, padIndex: number, layerIndex: number, sampleId: string) =>
+      changePad(kitId, padIndex, (pad) => replaceLayerSample(pad, layerIndex, sampleId, getSamples())),
+    assignEditedSample: (kitId: string, padIndex: number, layerIndex: number, sample: Sample, edit: SampleEdit) =>
+      changePad(kitId, padIndex, (pad) => assignEditedSample(pad, layerIndex, sample, edit)),
+
+    clearPads: (scope: PadScope) => changePads(scope, ({ index }) => createEmptyPad(index)),
+    setPadsMuted: (scope: PadScope, muted: boolean) => updatePads(scope, { muted }),
+    setVoiceMode: (scope: PadScope, voiceMode: Pad['voiceMode']) => updatePads(scope, { voiceMode }),
+    setPlayMode: (scope: PadScope, playMode: Pad['playMode']) => updatePads(scope, { playMode }),
+    setTempoFit: (scope: PadScope, fit: { sourceBpm: number; tempoMode?: Pad['tempoMode'] }) => updatePads(scope, fit),
+    setLoopMode: (scope: PadScope, loopMode: Pad['loopMode']) =>
+      changePads(scope, (pad) => setLoopMode(pad, loopMode, getSamples())),
+    setFilterType: (scope: PadScope, type: Pad['filter']['type']) =>
+      changePads(scope, (pad) => setFilterType(pad, type)),
+    setLfoOptions: (scope: PadScope, options: Partial<Pick<Pad['lfo'], 'shape' | 'target' | 'sync'>>) =>
+      changePads(scope, (pad) => ({ ...pad, lfo: { ...pad.lfo, ...options } })),
   };
 }

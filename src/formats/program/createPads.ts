@@ -39,7 +39,7 @@ function createPad(
     pad: {
       ...createSamplePad(index, firstSample),
       ...parameters,
-      ...(hasLoop && { loopMode: 'forward', loopStart: loopStartFrame }),
+      ...(hasLoop && { loopMode: 'forward', loopStart: loopStartFrame, loopEnd: firstSample.frames }),
       level: Math.min(1, level),
       tune: clamp(tune, -MAX_TUNE_SEMITONES, MAX_TUNE_SEMITONES),
       layers: layers.map(({ sample, settings, velMin, velMax }) => ({

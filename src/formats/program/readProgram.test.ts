@@ -34,7 +34,7 @@ test('any bytes after a valid header give a valid kit that drops no sample', () 
         bytes.set(Buffer.from(header, 'latin1'));
         const program = await readProgram(createByteSource(bytes), 'Kit.pgm');
         const createSound = () => ({
-          sample: { id: crypto.randomUUID(), frames: 100 },
+          sample: { id: crypto.randomUUID(), name: 'Sound', frames: 100 },
           settings: DEFAULT_SOUND_SETTINGS,
         });
         const soundsByName = new Map(
@@ -51,7 +51,7 @@ test('any bytes after a valid header give a valid kit that drops no sample', () 
 
 test('a program with a mutated header is read or refused', async () => {
   const readBytes = (bytes) => readProgram(createByteSource(bytes), 'Kit.pgm');
-  const { pads } = createKit('Kit', 'user', [createSamplePad(0, { id: 'kick', frames: 100 })]);
+  const { pads } = createKit('Kit', 'user', [createSamplePad(0, { id: 'kick', name: 'Sound', frames: 100 })]);
   await assertMutationsHandled(createMpc1000Bytes([{ names: ['kick'] }]), readBytes, 48);
   await assertMutationsHandled(writeMpc2000(pads, () => 'kick', 'Kit').bytes, readBytes, 48);
 });

@@ -8,14 +8,30 @@ import { measurePeak } from '@/src/dsp/peaks';
 import { applySampleEdit } from '@/src/dsp/sampleEdit';
 import { convertGainToDecibels } from '@/src/utils/math';
 import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
-import { assertClose, assertSignalsClose, createNoise, createSine, LSB_24 } from '@/test/support/signals';
+import {
+  assertClose,
+  assertSignalsClose,
+  createConstant,
+  createNoise,
+  createRamp,
+  createSine,
+  LSB_24,
+} from '@/test/support/signals';
 import { addTestSample } from '@/test/support/songs';
 
 import { loadSampleAudio, measureRangePeak } from './sampleAudio';
-import { createDraft, getSelectedEdit, normalizeDraft, reverseDraft, saveSampleEdit, trimDraft } from './sampleDraft';
+import {
+  createDraft,
+  getSelectedEdit,
+  normalizeDraft,
+  resolveDraft,
+  reverseDraft,
+  saveSampleEdit,
+  trimDraft,
+} from './sampleDraft';
 
-const saveDraft = (library, parent, draft, task) =>
-  saveSampleEdit(library.samples, parent, getSelectedEdit(draft), task);
+const saveDraft = async ({ samples }, parent, draft, task) =>
+  saveSampleEdit(samples, parent.id, await resolveDraft(await loadSampleAudio(samples, parent.id), draft), task);
 
 test('any sequence of selections, trims and reversals equals the same steps on an array, with the exact peak', async () => {
   const library = await createTestLibrary();
@@ -81,6 +97,46 @@ test('normalizing a quiet 16-bit sample peaks at −0.1 dBFS and keeps the stere
   assertClose(convertGainToDecibels(measurePeak(right)), -0.1, 1e-4);
   assertClose(measurePeak(left) / measurePeak(right), 0.5, 1e-6);
   assert.throws(() => normalizeDraft(draft, 0), { code: 'silent-selection' });
+});
+
+test('the normalization gain follows a selection that is widened afterwards', async () => {
+  const library = await createTestLibrary();
+  const parent = await addTestSample(library, createRamp(1000));
+  const draft = normalizeDraft({ ...createDraft(1000), selection: { start: 0, end: 100 } }, 0.05);
+  const { id } = await saveDraft(library, parent, { ...draft, selection: { start: 0, end: 800 } });
+  assertSignalsClose((await readSampleChannels(library, id))[0], createRamp(800, 10 ** (-0.1 / 20)), 1e-6);
+});
+
+test('fades follow the selection, turn with a reversal, shrink to fit and precede normalization', async () => {
+  const library = await createTestLibrary();
+  const parent = await addTestSample(library, createConstant(0.5, 20));
+  const draft = { ...createDraft(20), selection: { start: 3, end: 11 }, fadeInFrames: 2, fadeOutFrames: 4 };
+  const readSaved = async (savedDraft) => [
+    ...(await readSampleChannels(library, (await saveDraft(library, parent, savedDraft)).id))[0],
+  ];
+  const expected = [0, 0.25, 0.5, 0.5, 0.375, 0.25, 0.125, 0];
+  assert.deepEqual(await readSaved(draft), expected);
+  assert.deepEqual(await readSaved(reverseDraft(draft)), expected.toReversed());
+  const overlongDraft = { ...draft, fadeInFrames: 10, fadeOutFrames: 10 };
+  assert.deepEqual(await readSaved(overlongDraft), [0, 0.125, 0.25, 0.375, 0.375, 0.25, 0.125, 0]);
+  assertClose(
+    convertGainToDecibels(Math.max(...(await readSaved({ ...overlongDraft, isNormalized: true })))),
+    -0.1,
+    1e-4,
+  );
+});
+
+test('an edit keeps the tempo, and the loop points and markers on the same audio', async () => {
+  const library = await createTestLibrary();
+  const fields = { bpm: 93, loop: { startFrame: 300, endFrame: 500 }, cutFrames: [50, 200, 600] };
+  const source = createMemorySource([createNoise(1000)], 48000);
+  const parent = await library.samples.createSample({ name: 'Loop', source: 'imported', ...fields }, source);
+  const draft = { ...createDraft(1000), selection: { start: 100, end: 900 } };
+  const { bpm, loop, cutFrames } = await saveDraft(library, parent, reverseDraft(draft));
+  assert.deepEqual(
+    { bpm, loop, cutFrames },
+    { bpm: 93, loop: { startFrame: 400, endFrame: 600 }, cutFrames: [300, 700] },
+  );
 });
 
 test('gain saturates at full scale', async () => {

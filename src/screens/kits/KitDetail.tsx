@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/src/components/Screen';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { usePadColors } from '@/src/hooks/usePadColors';
 import type { Kit } from '@/src/model/kit';
 import { getBankIndex } from '@/src/model/pad';
 import { readImportReport } from '@/src/storage/importReports';
@@ -41,6 +42,8 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
   const [playedIndex, setPlayedIndex] = useState<number>();
   const bankPads = kit.pads.filter((pad) => getBankIndex(pad.index) === bankIndex);
   const shownPad = bankPads.find((pad) => pad.index === playedIndex) ?? bankPads.find((pad) => pad.layers.length > 0);
+  const cardPad = shownPad ?? bankPads[0];
+  const padColors = usePadColors(kit.pads);
   const hint = !shownPad ? 'This bank is empty' : playedIndex === undefined ? 'Tap a pad to hear it' : null;
 
   function handlePadDown(padIndex: number, velocity: number) {
@@ -69,7 +72,7 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
             />
           )
         )}
-        <PlayedPadCard pad={shownPad ?? bankPads[0]} status={isLoading ? 'Loading sounds…' : hint} />
+        <PlayedPadCard pad={cardPad} color={padColors[cardPad.index]} status={isLoading ? 'Loading sounds…' : hint} />
         <BankSelector style={styles.banks} value={bankIndex} onChange={setBankIndex} />
         <PadGrid
           pads={kit.pads}

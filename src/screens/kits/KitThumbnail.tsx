@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { AudioHue } from '@/constants/colors';
 import { getPadRows, GRID_SIZE } from '@/src/components/pads/padLayout';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
 import type { Kit } from '@/src/model/kit';
-import { getPadName } from '@/src/model/pad';
-import { getPadColor } from '@/src/theme/audioColors';
+import { getPadHues } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
 
 import { listUsedBanks } from './kitText';
@@ -21,16 +21,12 @@ const SIZE = (GRID_SIZE - 1) * CELL_PITCH + SQUARE_SIZE + STROKE_WIDTH;
 /** The first used bank of `kit` as a grid of pad colors. */
 export const KitThumbnail = memo(function KitThumbnail({ kit }: { kit: Kit }) {
   const colors = useColors();
-  const pads = getPadRows(listUsedBanks(kit)[0] ?? 0)
-    .flat()
-    .map((index) => kit.pads[index]);
+  const padIndexes = getPadRows(listUsedBanks(kit)[0] ?? 0).flat();
   // A string is a stable selection, so importing other samples does not render this again.
-  const padNames = useStore(useApplication().library.samples, ({ items }) =>
-    pads.map((pad) => getPadName(pad, items)).join('\0'),
-  ).split('\0');
+  const hues = useStore(useApplication().library.samples, ({ items }) => getPadHues(kit.pads, items).join()).split(',');
   const pathsByColor: Record<string, string> = {};
-  for (const [cellIndex, pad] of pads.entries()) {
-    const color = pad.layers.length > 0 ? getPadColor(colors, padNames[cellIndex], pad.index) : colors.controlFill;
+  for (const [cellIndex, padIndex] of padIndexes.entries()) {
+    const color = hues[padIndex] ? colors.audio[hues[padIndex] as AudioHue] : colors.controlFill;
     const [x, y] = [cellIndex % GRID_SIZE, Math.floor(cellIndex / GRID_SIZE)].map(
       (cell) => cell * CELL_PITCH + STROKE_WIDTH / 2,
     );

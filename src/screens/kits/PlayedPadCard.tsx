@@ -9,16 +9,13 @@ import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { getFirstSample, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
 import { getSampleSeconds } from '@/src/model/sample';
-import { getPadColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
-import { useColors } from '@/src/theme/useColors';
 import { formatSeconds } from '@/src/utils/text';
 
 const MIN_HEIGHT_WITH_WAVEFORM = 68;
 
 /** Shows the auditioned `pad` in the height that the grid leaves. `status` replaces the pad's length. */
-export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null }) {
-  const colors = useColors();
+export function PlayedPadCard({ pad, color, status }: { pad: Pad; color: string; status: string | null }) {
   const samples = useSamples();
   const sample = getFirstSample(pad, samples);
   const peaks = useSampleOverview(sample);
@@ -40,9 +37,7 @@ export function PlayedPadCard({ pad, status }: { pad: Pad; status: string | null
           {status ?? details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      {sample && fitsWaveform && (
-        <Waveform peaks={peaks} color={getPadColor(colors, name, pad.index)} style={styles.waveform} />
-      )}
+      {sample && fitsWaveform && <Waveform peaks={peaks} color={color} style={styles.waveform} />}
     </Surface>
   );
 }

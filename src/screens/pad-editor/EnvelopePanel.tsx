@@ -1,12 +1,12 @@
 import { AppText } from '@/src/components/AppText';
+import { formatMilliseconds } from '@/src/components/samples/formatMilliseconds';
 import { Slider } from '@/src/components/Slider';
 import { getScalePosition, getScaleValue, type ValueScale } from '@/src/components/valueScale';
-import { getReleaseChanges } from '@/src/edits/padEdits';
+import { MILLISECONDS_UNIT } from '@/src/components/valueUnits';
 import { MAX_ENVELOPE_MS } from '@/src/model/limits';
 import { isGated, type Pad } from '@/src/model/pad';
 
 import { CurveGraph, type GraphPoint } from './CurveGraph';
-import { formatMilliseconds } from './formatMilliseconds';
 import { LabeledOptions } from './LabeledOptions';
 import type { PadEditing } from './usePadEditing';
 
@@ -28,13 +28,20 @@ function describePlayMode(pad: Pad): string {
     : 'Plays to the end, however briefly you tap.';
 }
 
-export function EnvelopePanel({ pad, changePad, endChange, commitChange }: PadEditing) {
+export function EnvelopePanel({ pad, scope, commands, setParameter, endGesture }: PadEditing) {
   const attackEnd = { x: STAGE_WIDTH * getScalePosition(TIME_SCALE, pad.attackMs), y: 1 };
   const releaseEnd = { x: NOTE_OFF_X + STAGE_WIDTH * getScalePosition(TIME_SCALE, pad.releaseMs), y: 0 };
   const releasePoints = isGated(pad) ? [{ x: NOTE_OFF_X, y: 1 }, releaseEnd, { x: 1, y: 0 }] : [{ x: 1, y: 1 }];
-  const changeAttack = (attackMs: number) => changePad({ attackMs });
-  const changeRelease = (releaseMs: number) => changePad(getReleaseChanges(pad, releaseMs));
-  const sliderProps = { ...TIME_SCALE, step: 1, formatValue: formatMilliseconds, onChangeEnd: endChange };
+  const changeAttack = (attackMs: number) => setParameter('attackMs', attackMs);
+  const changeRelease = (releaseMs: number) => setParameter('releaseMs', releaseMs);
+  const sliderProps = {
+    ...TIME_SCALE,
+    step: 1,
+    defaultValue: 0,
+    unit: MILLISECONDS_UNIT,
+    formatValue: formatMilliseconds,
+    onChangeEnd: endGesture,
+  };
   return (
     <>
       <CurveGraph
@@ -46,7 +53,7 @@ export function EnvelopePanel({ pad, changePad, endChange, commitChange }: PadEd
           { name: 'release', ...releaseEnd, onMove: ({ x }: GraphPoint) => changeRelease(getStageMs(x - NOTE_OFF_X)) },
         ]}
         isActive
-        onMoveEnd={endChange}
+        onMoveEnd={endGesture}
       />
       <Slider {...sliderProps} label="Attack" value={pad.attackMs} onChange={changeAttack} />
       <Slider {...sliderProps} label="Release" value={pad.releaseMs} onChange={changeRelease} />
@@ -54,7 +61,7 @@ export function EnvelopePanel({ pad, changePad, endChange, commitChange }: PadEd
         label="Play mode"
         options={PLAY_MODE_OPTIONS}
         value={pad.playMode}
-        onChange={(playMode) => commitChange({ playMode })}
+        onChange={(playMode) => commands.setPlayMode(scope, playMode)}
       />
       <AppText variant="footnote" color="secondaryText">
         {describePlayMode(pad)}

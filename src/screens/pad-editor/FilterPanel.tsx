@@ -2,6 +2,8 @@ import { getFilterQ } from '@/src/audio/layerSound';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Slider } from '@/src/components/Slider';
 import { getScalePosition, getScaleValue, type ValueScale } from '@/src/components/valueScale';
+import { HERTZ_UNIT, PERCENT_UNIT } from '@/src/components/valueUnits';
+import { INITIAL_CUTOFF_HZ } from '@/src/edits/padEdits';
 import { MAX_CUTOFF_HZ, MIN_CUTOFF_HZ } from '@/src/model/limits';
 import type { Pad } from '@/src/model/pad';
 import { convertGainToDecibels, roundToMultiple } from '@/src/utils/math';
@@ -18,8 +20,6 @@ const TYPE_OPTIONS = [
   { value: 'highpass', label: 'High-pass' },
   { value: 'bandpass', label: 'Band-pass' },
 ] as const;
-/** A new pad's cutoff is fully open, at which a high-pass or band-pass filter would silence it. */
-const INITIAL_CUTOFF_HZ = 1000;
 const CUTOFF_SCALE: ValueScale = { min: MIN_CUTOFF_HZ, max: MAX_CUTOFF_HZ, scale: 'logarithmic' };
 const DECIBEL_SCALE: ValueScale = { min: -36, max: 22 };
 const getGainPosition = (gain: number) => getScalePosition(DECIBEL_SCALE, convertGainToDecibels(gain));
@@ -41,19 +41,10 @@ function getFilterGain({ type, cutoffHz, resonance }: Filter, frequencyHz: numbe
   return { lowpass: 1, highpass: ratio ** 2, bandpass: damping }[type] / Math.hypot(1 - ratio ** 2, damping);
 }
 
-export function FilterPanel({ pad: { filter }, changePad, endChange, commitChange }: PadEditing) {
-  /** Moving a control of a filter that is off turns it on. */
-  const changeFilter = (changes: Partial<Filter>) =>
-    changePad({ filter: { ...filter, type: filter.type === 'off' ? 'lowpass' : filter.type, ...changes } });
-  const moveHandle = ({ x, y }: GraphPoint) =>
-    changeFilter({
-      cutoffHz: Math.round(getScaleValue(CUTOFF_SCALE, x)),
-      resonance: roundToMultiple(getScalePosition(HANDLE_SCALE, y), 0.01),
-    });
-
-  function selectType(type: Filter['type']) {
-    const isUnmodified = type !== 'off' && type !== filter.type && filter.cutoffHz === MAX_CUTOFF_HZ;
-    commitChange({ filter: { ...filter, type, cutoffHz: isUnmodified ? INITIAL_CUTOFF_HZ : filter.cutoffHz } });
+export function FilterPanel({ pad: { filter }, scope, commands, setParameter, endGesture }: PadEditing) {
+  function moveHandle({ x, y }: GraphPoint) {
+    setParameter('cutoffHz', Math.round(getScaleValue(CUTOFF_SCALE, x)));
+    setParameter('resonance', roundToMultiple(getScalePosition(HANDLE_SCALE, y), 0.01));
   }
 
   return (
@@ -71,17 +62,25 @@ export function FilterPanel({ pad: { filter }, changePad, endChange, commitChang
           },
         ]}
         isActive={filter.type !== 'off'}
-        onMoveEnd={endChange}
+        onMoveEnd={endGesture}
       />
-      <OptionGroup label="Filter type" options={TYPE_OPTIONS} value={filter.type} onChange={selectType} isStretched />
+      <OptionGroup
+        label="Filter type"
+        options={TYPE_OPTIONS}
+        value={filter.type}
+        onChange={(type) => commands.setFilterType(scope, type)}
+        isStretched
+      />
       <Slider
         {...CUTOFF_SCALE}
         label="Cutoff"
         value={filter.cutoffHz}
         step={1}
         formatValue={formatHertz}
-        onChange={(cutoffHz) => changeFilter({ cutoffHz })}
-        onChangeEnd={endChange}
+        unit={HERTZ_UNIT}
+        defaultValue={filter.type === 'off' ? MAX_CUTOFF_HZ : INITIAL_CUTOFF_HZ}
+        onChange={(cutoffHz) => setParameter('cutoffHz', cutoffHz)}
+        onChangeEnd={endGesture}
       />
       <Slider
         label="Resonance"
@@ -90,8 +89,10 @@ export function FilterPanel({ pad: { filter }, changePad, endChange, commitChang
         max={1}
         step={0.01}
         formatValue={formatPercent}
-        onChange={(resonance) => changeFilter({ resonance })}
-        onChangeEnd={endChange}
+        unit={PERCENT_UNIT}
+        defaultValue={0}
+        onChange={(resonance) => setParameter('resonance', resonance)}
+        onChangeEnd={endGesture}
       />
     </>
   );

@@ -4,8 +4,10 @@ import { getLfoRateHz } from '@/src/audio/layerSound';
 import { AppText } from '@/src/components/AppText';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
+import { formatMilliseconds } from '@/src/components/samples/formatMilliseconds';
 import { Slider } from '@/src/components/Slider';
 import { getScalePosition, getScaleValue, type ValueScale } from '@/src/components/valueScale';
+import { HERTZ_UNIT, PERCENT_UNIT } from '@/src/components/valueUnits';
 import { createLfoTable, LFO_CYCLE_FRAMES } from '@/src/dsp/lfo';
 import { useProject } from '@/src/hooks/useEditor';
 import { MAX_LFO_RATE_HZ, MIN_LFO_RATE_HZ } from '@/src/model/limits';
@@ -14,7 +16,6 @@ import { roundToMultiple } from '@/src/utils/math';
 import { formatPercent } from '@/src/utils/text';
 
 import { CurveGraph, sampleCurve, type GraphPoint } from './CurveGraph';
-import { formatMilliseconds } from './formatMilliseconds';
 import { LabeledOptions } from './LabeledOptions';
 import type { PadEditing } from './usePadEditing';
 
@@ -45,33 +46,34 @@ function getRateControl({ sync, rateHz }: Lfo) {
         step: 1,
         value: LFO_SYNC_VALUES.indexOf(sync),
         formatValue: (index: number) => LFO_SYNC_VALUES[index],
-        getChanges: (index: number) => ({ sync: LFO_SYNC_VALUES[index] }),
+        defaultValue: LFO_SYNC_VALUES.indexOf('1/4'),
+        unit: null,
+        parameterName: 'lfoSyncIndex' as const,
       }
     : {
         scale: { min: MIN_LFO_RATE_HZ, max: MAX_LFO_RATE_HZ, scale: 'logarithmic' } as const,
         step: 0.01,
         value: rateHz,
         formatValue: (value: number) => `${value.toFixed(value < 10 ? 2 : 1)} Hz`,
-        getChanges: (value: number) => ({ rateHz: value }),
+        defaultValue: 1,
+        unit: HERTZ_UNIT,
+        parameterName: 'lfoRateHz' as const,
       };
 }
 
-export function LfoPanel({ pad, changePad, endChange, commitChange }: PadEditing) {
+export function LfoPanel({ pad, scope, commands, setParameter, endGesture }: PadEditing) {
   const { lfo } = pad;
   const { bpm } = useProject();
   const table = useMemo(() => createLfoTable(lfo.shape, pad.index), [lfo.shape, pad.index]);
-  const { scale: rateScale, getChanges: getRateChanges, ...rate } = getRateControl(lfo);
+  const { scale: rateScale, parameterName, ...rate } = getRateControl(lfo);
   const ratePosition = getScalePosition(rateScale, rate.value);
   const cycleCount = getScaleValue(DRAWN_CYCLES_SCALE, ratePosition);
   const drawnDepth = lfo.depth || INACTIVE_DRAWN_DEPTH;
 
-  const changeLfo = (changes: Partial<Lfo>) => changePad({ lfo: { ...lfo, ...changes } });
-  const commitLfo = (changes: Partial<Lfo>) => commitChange({ lfo: { ...lfo, ...changes } });
-  const moveHandle = ({ x, y }: GraphPoint) =>
-    changeLfo({
-      ...getRateChanges(roundToMultiple(getScaleValue(rateScale, x), rate.step)),
-      depth: roundToMultiple(getScalePosition(CREST_SCALE, y), 0.01),
-    });
+  function moveHandle({ x, y }: GraphPoint) {
+    setParameter(parameterName, roundToMultiple(getScaleValue(rateScale, x), rate.step));
+    setParameter('lfoDepth', roundToMultiple(getScalePosition(CREST_SCALE, y), 0.01));
+  }
 
   return (
     <>
@@ -84,13 +86,13 @@ export function LfoPanel({ pad, changePad, endChange, commitChange }: PadEditing
         gridLines={[{ x: 1 / cycleCount, label: formatMilliseconds(1000 / getLfoRateHz(lfo, bpm)) }]}
         handles={[{ name: 'lfo', x: ratePosition, y: getScaleValue(CREST_SCALE, lfo.depth), onMove: moveHandle }]}
         isActive={lfo.depth > 0}
-        onMoveEnd={endChange}
+        onMoveEnd={endGesture}
       />
       <OptionGroup
         label="Shape"
         options={SHAPE_OPTIONS}
         value={lfo.shape}
-        onChange={(shape) => commitLfo({ shape })}
+        onChange={(shape) => commands.setLfoOptions(scope, { shape })}
         isStretched
       />
 
@@ -98,14 +100,14 @@ export function LfoPanel({ pad, changePad, endChange, commitChange }: PadEditing
         {...rateScale}
         {...rate}
         label="Rate"
-        onChange={(value) => changeLfo(getRateChanges(value))}
-        onChangeEnd={endChange}
+        onChange={(value) => setParameter(parameterName, value)}
+        onChangeEnd={endGesture}
         labelAccessory={
           <Pill
             label="Sync"
             aria-label="Sync to tempo"
             isSelected={Boolean(lfo.sync)}
-            onPress={() => commitLfo({ sync: lfo.sync ? null : '1/4' })}
+            onPress={() => commands.setLfoOptions(scope, { sync: lfo.sync ? null : '1/4' })}
           />
         }
       />
@@ -116,14 +118,16 @@ export function LfoPanel({ pad, changePad, endChange, commitChange }: PadEditing
         max={1}
         step={0.01}
         formatValue={formatPercent}
-        onChange={(depth) => changeLfo({ depth })}
-        onChangeEnd={endChange}
+        unit={PERCENT_UNIT}
+        defaultValue={0}
+        onChange={(depth) => setParameter('lfoDepth', depth)}
+        onChangeEnd={endGesture}
       />
       <LabeledOptions
         label="Target"
         options={TARGET_OPTIONS}
         value={lfo.target}
-        onChange={(target) => commitLfo({ target })}
+        onChange={(target) => commands.setLfoOptions(scope, { target })}
       />
       {lfo.target === 'cutoff' && pad.filter.type === 'off' && (
         <AppText variant="footnote" color="warning">

@@ -1,20 +1,22 @@
 import { useMemo } from 'react';
 
+import { getPadSpeed } from '@/src/audio/layerSound';
 import { AppText } from '@/src/components/AppText';
+import { runAction } from '@/src/components/dialogs/dialogs';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { OptionGroup } from '@/src/components/OptionGroup';
+import { formatMilliseconds } from '@/src/components/samples/formatMilliseconds';
 import { RangeEditor } from '@/src/components/waveform-editor/RangeEditor';
 import { RangeFields } from '@/src/components/waveform-editor/RangeFields';
 import { createFullHeightEdit } from '@/src/components/waveform-editor/waveformData';
 import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
-import { getLoopPoints } from '@/src/edits/padEdits';
+import { useProject } from '@/src/hooks/useEditor';
 import { useSampleAudio } from '@/src/hooks/useSampleAudio';
 import { MIN_LOOP_FRAMES } from '@/src/model/limits';
-import { getFirstSample } from '@/src/model/pad';
+import { getFirstSample, getLoopPoints } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 
-import { formatMilliseconds } from './formatMilliseconds';
 import type { PadEditing } from './usePadEditing';
 
 const MODE_OPTIONS = [
@@ -24,21 +26,18 @@ const MODE_OPTIONS = [
   { value: 'alternate', label: 'Alternate' },
 ] as const;
 const MODE_DIRECTIONS = { forward: 'forward', reverse: 'backward', alternate: 'back and forth' };
+const EDGE_PARAMETERS = { start: 'loopStart', end: 'loopEnd' } as const;
 
-/** Returns the props that the handles and the fields share. Moving a loop point turns the loop on. */
-function getLoopRangeProps({ pad, samples, changePlayedFrames, endChange }: PadEditing) {
-  const frameCount = getFirstSample(pad, samples)?.frames ?? pad.loopEnd;
-  const { loopStart, loopEnd } = getLoopPoints(pad, frameCount);
+/** Loop points are frames of one sample, so they change on this pad only. */
+function getLoopEditing({ pad, samples, setParameter }: PadEditing) {
+  const { loopStart, loopEnd } = getLoopPoints(pad, getFirstSample(pad, samples)?.frames ?? pad.loopEnd);
   return {
-    label: 'Loop',
     range: { start: loopStart, end: loopEnd },
-    onChange: ({ start, end }: FrameRange) =>
-      changePlayedFrames({
-        loopStart: start,
-        loopEnd: end,
-        loopMode: pad.loopMode === 'off' ? 'forward' : pad.loopMode,
-      }),
-    onChangeEnd: endChange,
+    moveEdge(edge: keyof FrameRange, frame: number) {
+      // An imported pad that never looped may store other points than those shown.
+      if (loopEnd !== pad.loopEnd) setParameter('loopEnd', loopEnd, [pad.index]);
+      setParameter(EDGE_PARAMETERS[edge], frame, [pad.index]);
+    },
   };
 }
 
@@ -48,9 +47,13 @@ export function LoopWaveform(editing: PadEditing) {
   const edit = useMemo(() => audio && createFullHeightEdit(audio), [audio]);
   if (error !== undefined) return <EmptyState title="Can’t show this sound" message={getUserMessage(error)} />;
   if (!audio || !edit) return <LoadingState label="Opening sample" />;
+  const { range, moveEdge } = getLoopEditing(editing);
   return (
     <RangeEditor
-      {...getLoopRangeProps(editing)}
+      label="Loop"
+      range={range}
+      onEdgeDrag={moveEdge}
+      onEdgeChange={editing.endGesture}
       audio={audio}
       edit={edit}
       minLength={MIN_LOOP_FRAMES}
@@ -61,26 +64,34 @@ export function LoopWaveform(editing: PadEditing) {
 }
 
 export function LoopPanel(editing: PadEditing) {
-  const { pad, samples, commitChange } = editing;
+  const { pad, samples, scope, commands } = editing;
+  const speed = getPadSpeed(pad, useProject().bpm);
   const sample = getFirstSample(pad, samples);
-  const rangeProps = getLoopRangeProps(editing);
-  const { range } = rangeProps;
+  const { range, moveEdge } = getLoopEditing(editing);
   return (
     <>
       <OptionGroup
         label="Loop mode"
         options={MODE_OPTIONS}
         value={pad.loopMode}
-        onChange={(loopMode) => commitChange({ loopMode, loopStart: range.start, loopEnd: range.end })}
+        onChange={(loopMode) => runAction('Can’t make this change', () => commands.setLoopMode(scope, loopMode))}
         isStretched
       />
       {sample && (
         <>
-          <RangeFields {...rangeProps} frameCount={sample.frames} />
+          <RangeFields
+            label="Loop"
+            range={range}
+            frameCount={sample.frames}
+            sampleRate={sample.sampleRate}
+            bpm={pad.sourceBpm}
+            onChange={moveEdge}
+            onChangeEnd={editing.endGesture}
+          />
           <AppText variant="footnote" color="secondaryText">
             {pad.loopMode === 'off'
               ? 'Choose a mode or drag a handle to make the pad repeat while you hold it.'
-              : `Repeats ${formatMilliseconds((1000 * getRangeLength(range)) / sample.sampleRate)} ${MODE_DIRECTIONS[pad.loopMode]} while you hold the pad.`}
+              : `Repeats ${formatMilliseconds((1000 * getRangeLength(range)) / sample.sampleRate / speed)} ${MODE_DIRECTIONS[pad.loopMode]} while you hold the pad.`}
           </AppText>
         </>
       )}

@@ -1,10 +1,11 @@
 import { AppText } from '@/src/components/AppText';
 import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { Slider } from '@/src/components/Slider';
+import { GAIN_UNIT, PAN_UNIT } from '@/src/components/valueUnits';
+import { splitTune } from '@/src/edits/padParameters';
 import { useSelectedKit } from '@/src/hooks/useEditor';
 import { MAX_MUTE_GROUP, MAX_TUNE_SEMITONES } from '@/src/model/limits';
 import { getPadLabel, type Pad } from '@/src/model/pad';
-import { clamp, roundToMultiple } from '@/src/utils/math';
 import { formatGain } from '@/src/utils/text';
 
 import { LabeledOptions } from './LabeledOptions';
@@ -28,12 +29,9 @@ function describeChokes(pad: Pad, pads: readonly Pad[]): string {
   return `${voiceText}\n${labels.length > 0 ? `It also cuts off ${formatPadRanges(labels)}.` : 'No other pad is in this mute group.'}`;
 }
 
-export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing) {
+export function MixPanel({ pad, scope, commands, setParameter, endGesture }: PadEditing) {
   const { pads } = useSelectedKit();
-  const semitones = Math.round(pad.tune);
-  const cents = Math.round((pad.tune - semitones) * 100);
-  const changeTune = (tune: number) =>
-    changePad({ tune: clamp(roundToMultiple(tune, 0.01), -MAX_TUNE_SEMITONES, MAX_TUNE_SEMITONES) });
+  const { semitones, cents } = splitTune(pad.tune);
   return (
     <>
       <Slider
@@ -43,8 +41,10 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
         max={1}
         step={0.01}
         formatValue={formatGain}
-        onChange={(level) => changePad({ level })}
-        onChangeEnd={endChange}
+        unit={GAIN_UNIT}
+        defaultValue={1}
+        onChange={(level) => setParameter('level', level)}
+        onChangeEnd={endGesture}
       />
       <Slider
         label="Pan"
@@ -53,8 +53,9 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
         max={1}
         step={0.05}
         formatValue={formatPan}
-        onChange={(pan) => changePad({ pan })}
-        onChangeEnd={endChange}
+        unit={PAN_UNIT}
+        onChange={(pan) => setParameter('pan', pan)}
+        onChangeEnd={endGesture}
       />
       <Slider
         label="Tune"
@@ -64,8 +65,10 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
         max={MAX_TUNE_SEMITONES}
         step={1}
         formatValue={(value) => formatSigned(value, 'st')}
-        onChange={(value) => changeTune(value + cents / 100)}
-        onChangeEnd={endChange}
+        unit={{ symbol: 'st' }}
+        hasStepButtons
+        onChange={(value) => setParameter('semitones', value)}
+        onChangeEnd={endGesture}
       />
       {/* +50 cents is −50 cents from the next semitone. */}
       <Slider
@@ -75,8 +78,10 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
         max={49}
         step={1}
         formatValue={(value) => formatSigned(value, 'ct')}
-        onChange={(value) => changeTune(semitones + value / 100)}
-        onChangeEnd={endChange}
+        unit={{ symbol: 'ct' }}
+        hasStepButtons
+        onChange={(value) => setParameter('cents', value)}
+        onChangeEnd={endGesture}
       />
       <Slider
         label="Mute group"
@@ -85,14 +90,16 @@ export function MixPanel({ pad, changePad, endChange, commitChange }: PadEditing
         max={MAX_MUTE_GROUP}
         step={1}
         formatValue={(group) => (group === 0 ? 'None' : String(group))}
-        onChange={(muteGroup) => changePad({ muteGroup })}
-        onChangeEnd={endChange}
+        defaultValue={0}
+        hasStepButtons
+        onChange={(muteGroup) => setParameter('muteGroup', muteGroup)}
+        onChangeEnd={endGesture}
       />
       <LabeledOptions
         label="Voices"
         options={VOICE_MODE_OPTIONS}
         value={pad.voiceMode}
-        onChange={(voiceMode) => commitChange({ voiceMode })}
+        onChange={(voiceMode) => commands.setVoiceMode(scope, voiceMode)}
       />
       <AppText variant="footnote" color="secondaryText">
         {describeChokes(pad, pads)}

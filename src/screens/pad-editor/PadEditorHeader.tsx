@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/src/components/IconButton';
+import { OptionGroup } from '@/src/components/OptionGroup';
 import { Pill } from '@/src/components/Pill';
 import { navigateBack, ScreenHeader } from '@/src/components/Screen';
 import { useEditor } from '@/src/hooks/useEditor';
@@ -11,15 +12,14 @@ import { layout } from '@/src/theme/layout';
 
 import { showPadMenu } from './showPadMenu';
 import type { PadEditing } from './usePadEditing';
-import { useScreenHistory } from './useScreenHistory';
 
 /** The title and the controls that apply in every panel. */
 export function PadEditorHeader(editing: PadEditing) {
-  const { pad, samples, commitChange } = editing;
-  const { song, history, transport, togglePlayback } = useEditor();
+  const { pad, samples, scope, chopCount, history, commands } = editing;
+  const { transport, togglePlayback } = useEditor();
   const getProjectPath = useProjectPath();
   const isPlaying = useStore(transport, (state) => state.isPlaying);
-  const { canUndo, canRedo } = useScreenHistory(song, history);
+  const { canUndo, canRedo } = useStore(history.availability);
   return (
     <>
       <ScreenHeader
@@ -36,13 +36,34 @@ export function PadEditorHeader(editing: PadEditing) {
           label={isPlaying ? 'Stop beat' : 'Play beat'}
           onPress={togglePlayback}
         />
-        <Pill icon="mute" label="Mute" isSelected={pad.muted} onPress={() => commitChange({ muted: !pad.muted })} />
+        <Pill
+          icon="mute"
+          label="Mute"
+          isSelected={pad.muted}
+          onPress={() => commands.setPadsMuted(scope, !pad.muted)}
+        />
         <View style={layout.fill} />
         {canRedo && <Pill icon="redo" label="Redo" onPress={history.redoEdit} style={layout.shrink} />}
         <Pill icon="more" aria-label="Pad menu" onPress={() => showPadMenu(editing)} />
       </View>
+      {chopCount > 1 && (
+        <OptionGroup
+          label="Apply changes to"
+          options={[
+            { value: false, label: 'This pad' },
+            { value: true, label: `All ${chopCount} chops` },
+          ]}
+          value={editing.editsAllChops}
+          onChange={(editsAllChops) => editing.changeView({ editsAllChops })}
+          isStretched
+          style={[layout.inset, styles.scope]}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 5, paddingVertical: 2 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 5, paddingVertical: 2 },
+  scope: { marginTop: -2, marginBottom: 2 },
+});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CARD_RADIUS, SCREEN_INSET } from '@/constants/dimensions';
@@ -25,7 +24,7 @@ import { MixPanel } from './MixPanel';
 import { PadEditorHeader } from './PadEditorHeader';
 import { TriggerRow } from './TriggerRow';
 import { useLayerActions } from './useLayerActions';
-import { usePadEditing } from './usePadEditing';
+import { usePadEditing, type ToolId } from './usePadEditing';
 
 const PANELS = {
   layers: LayersPanel,
@@ -35,7 +34,6 @@ const PANELS = {
   lfo: LfoPanel,
   loop: LoopPanel,
 };
-type ToolId = keyof typeof PANELS;
 /** These panels have a graph that grows to fill a pane. */
 const GRAPH_TOOL_IDS: readonly ToolId[] = ['envelope', 'filter', 'lfo'];
 
@@ -55,12 +53,11 @@ function listTools(pad: Pad): Tool<ToolId>[] {
 
 export function PadEditorScreen() {
   const editing = usePadEditing();
-  const { pad, color } = editing;
+  const { pad, color, toolId } = editing;
   const { addLayer } = useLayerActions(editing);
   const loadingError = useStore(useEditor().engine.loading, (state) => state.error);
   const isTwoPane = useIsTwoPane();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const [toolId, setToolId] = useState<ToolId>('layers');
   const Panel = PANELS[toolId];
   const label = getPadLabel(pad.index);
   const isLoopTool = toolId === 'loop';
@@ -102,7 +99,7 @@ export function PadEditorScreen() {
       )}
       <TriggerRow pad={pad} color={color} height={isCompact ? 52 : 72} />
       <ProjectAlerts />
-      <ToolStrip tools={listTools(pad)} selectedId={toolId} onSelect={setToolId} />
+      <ToolStrip tools={listTools(pad)} selectedId={toolId} onSelect={(id) => editing.changeView({ toolId: id })} />
     </Screen>
   );
 }

@@ -1,22 +1,23 @@
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptName } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
-import { createEmptyPad, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
+import { getPadLabel, getPadName, type Pad } from '@/src/model/pad';
 
+import { showPadTempoDialog } from './PadTempoSection';
 import type { PadEditing } from './usePadEditing';
 
 /** Outlives the screen, so that a pad can be pasted into another kit or project. */
 let copiedPad: Pad | null = null;
 
-export function showPadMenu({ pad, samples, commitChange }: PadEditing): Promise<void> {
+export function showPadMenu(editing: PadEditing): Promise<void> {
+  const { kitId, pad, samples, scope, commands } = editing;
   const label = getPadLabel(pad.index);
   const isEmpty = pad.layers.length === 0;
   const canPaste = copiedPad?.layers.every((layer) => samples.has(layer.sampleId));
-  const replacePad = (replacement: Pad) => commitChange({ name: undefined, ...replacement });
 
   async function renamePad() {
     const name = await promptName('Rename pad', getPadName(pad, samples));
-    if (name !== null) commitChange({ name });
+    if (name !== null) commands.renamePad(kitId, pad.index, name);
   }
 
   function copyPad() {
@@ -26,14 +27,20 @@ export function showPadMenu({ pad, samples, commitChange }: PadEditing): Promise
 
   return showActionMenu(`Pad ${label}`, [
     { label: 'Rename pad', icon: 'edit', isDisabled: isEmpty, onSelect: renamePad },
+    { label: 'Set tempo', icon: 'metronome', isDisabled: isEmpty, onSelect: () => showPadTempoDialog(editing) },
     { label: 'Copy pad', icon: 'copy', isDisabled: isEmpty, onSelect: copyPad },
-    { label: 'Paste pad', icon: 'paste', isDisabled: !canPaste, onSelect: () => copiedPad && replacePad(copiedPad) },
     {
-      label: 'Clear pad',
+      label: 'Paste pad',
+      icon: 'paste',
+      isDisabled: !canPaste,
+      onSelect: () => copiedPad && commands.pastePad(kitId, pad.index, copiedPad),
+    },
+    {
+      label: scope.padIndexes.length > 1 ? `Clear all ${scope.padIndexes.length} chops` : 'Clear pad',
       icon: 'delete',
       isDisabled: isEmpty,
       isDestructive: true,
-      onSelect: () => replacePad(createEmptyPad(pad.index)),
+      onSelect: () => commands.clearPads(scope),
     },
   ]);
 }

@@ -1,49 +1,90 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { runAction } from '@/src/components/dialogs/dialogs';
-import type { PadEditSession } from '@/src/editor/padEditSession';
+import type { ParameterTarget } from '@/src/editor/parameters';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { createScreenHistory, type ScreenHistory } from '@/src/editor/screenHistory';
+import type { PadScope } from '@/src/edits/padEdits';
+import type { LayerParameterName, PadParameterName } from '@/src/edits/padParameters';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
+import { usePadColors } from '@/src/hooks/usePadColors';
 import { useStore } from '@/src/hooks/useStore';
-import { getPadName, type Pad } from '@/src/model/pad';
+import { getPadChop, listChopPads } from '@/src/model/chops';
+import type { Pad } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
-import { getPadColor } from '@/src/theme/audioColors';
-import { useColors } from '@/src/theme/useColors';
+import { createStore, patchState } from '@/src/utils/store';
 
-/** The props of every panel. A refused change is shown to the user. */
-export interface PadEditing extends Omit<PadEditSession, 'deferredChanges'> {
+export type ToolId = 'layers' | 'mix' | 'envelope' | 'filter' | 'lfo' | 'loop';
+
+interface PadEditorView {
+  toolId: ToolId;
+  /** The selected layer; −1 for an empty pad. */
+  layerIndex: number;
+  editsAllChops: boolean;
+}
+
+/** The props of every panel. */
+export interface PadEditing extends PadEditorView, Pick<ProjectEditor, 'commands' | 'endGesture'> {
+  kitId: string;
   pad: Pad;
   samples: SampleMap;
   color: string;
-  /** The selected layer; −1 for an empty pad. */
-  layerIndex: number;
-  selectLayer(layerIndex: number): void;
-}
-
-function showErrorsOf<Parameters extends unknown[]>(operation: (...parameters: Parameters) => void) {
-  return (...parameters: Parameters) => void runAction('Can’t make this change', () => operation(...parameters));
+  /** The number of pads that play chops of this pad's source; 0 if it plays no chop. */
+  chopCount: number;
+  /** This pad, or all chops of its source. */
+  scope: PadScope;
+  history: ScreenHistory;
+  changeView(changes: Partial<PadEditorView>): void;
+  /** Applies to `scope` unless `padIndexes` is given. An invalid value is shown to the user. */
+  setParameter(name: PadParameterName, value: number, padIndexes?: readonly number[]): void;
+  /** Applies to the selected layer of this pad. */
+  setLayerParameter(name: LayerParameterName, value: number): void;
 }
 
 /** Edits the selected pad. */
 export function usePadEditing(): PadEditing {
   const editor = useEditor();
-  const colors = useColors();
   const samples = useSamples();
-  const kit = useSelectedKit();
-  const padIndex = useSelectedPadIndex();
-  const session = useMemo(() => editor.createPadEditSession(kit.id, padIndex), [editor, kit.id, padIndex]);
-  const pad = { ...kit.pads[padIndex], ...useStore(session.deferredChanges) };
-  const isSilent = pad.muted || pad.layers.length === 0;
-  const [layerIndex, selectLayer] = useState(0);
+  const { id: kitId, pads } = useSelectedKit();
+  const pad = pads[useSelectedPadIndex()];
+  const [viewStore] = useState(() =>
+    createStore<PadEditorView>({ toolId: 'layers', layerIndex: 0, editsAllChops: false }),
+  );
+  const [history] = useState(() =>
+    createScreenHistory(editor.song, editor.history, {
+      getView: () => ({ view: viewStore.getState(), padIndex: editor.selection.getState().padIndex }),
+      showView({ view, padIndex }) {
+        viewStore.setState(view);
+        patchState(editor.selection, { padIndex });
+      },
+    }),
+  );
+  useEffect(() => history.trackEdits(), [history]);
+
+  const view = useStore(viewStore);
+  const layerIndex = Math.min(view.layerIndex, pad.layers.length - 1);
+  const chop = getPadChop(pad, samples);
+  const chopPads = chop ? listChopPads(pads, chop.sourceId, samples) : [];
+  const scope = { kitId, padIndexes: (chop && view.editsAllChops ? chopPads : [pad]).map(({ index }) => index) };
+  const applyValue = (target: ParameterTarget, value: number) =>
+    void runAction('Can’t make this change', () => editor.setParameter(target, value));
   return {
+    ...view,
+    layerIndex,
+    kitId,
     pad,
-    layerIndex: Math.min(layerIndex, pad.layers.length - 1),
-    selectLayer,
     samples,
-    color: isSilent ? colors.inactiveWaveform : getPadColor(colors, getPadName(pad, samples), padIndex),
-    changePad: showErrorsOf(session.changePad),
-    changePlayedFrames: showErrorsOf(session.changePlayedFrames),
-    endChange: showErrorsOf(session.endChange),
-    commitChange: showErrorsOf(session.commitChange),
+    color: usePadColors(pads)[pad.index],
+    chopCount: chopPads.length,
+    scope,
+    history,
+    commands: editor.commands,
+    endGesture: editor.endGesture,
+    changeView: (changes) => patchState(viewStore, changes),
+    setParameter: (name, value, padIndexes = scope.padIndexes) =>
+      applyValue({ scope: 'pad', kitId, padIndexes, name }, value),
+    setLayerParameter: (name, value) =>
+      applyValue({ scope: 'layer', kitId, padIndexes: [pad.index], layerIndex, name }, value),
   };
 }

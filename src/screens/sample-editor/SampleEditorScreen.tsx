@@ -1,89 +1,120 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
+import { Icon } from '@/src/components/Icon';
 import { IconButton } from '@/src/components/IconButton';
 import { describeSampleFormat, formatPreciseTime } from '@/src/components/samples/sampleText';
 import { useAudition } from '@/src/components/samples/useAudition';
 import { ScreenHeader } from '@/src/components/Screen';
+import { formatTempo } from '@/src/components/tempo/formatTempo';
+import { Touchable } from '@/src/components/Touchable';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
 import { RangeEditor } from '@/src/components/waveform-editor/RangeEditor';
 import { SampleScreen, type SampleContentProps } from '@/src/components/waveform-editor/SampleScreen';
 import { applySampleEdit, getRangeLength } from '@/src/dsp/sampleEdit';
-import { createEditHistory } from '@/src/editor/editHistory';
-import { useStore } from '@/src/hooks/useStore';
-import { createDraft, getSelectedEdit, getVisibleEdit } from '@/src/library/samples/sampleDraft';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { getAudioColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 
+import { PlaybackNotice } from '../project/PlaybackNotice';
 import { SampleTools } from './SampleTools';
+import { useSampleDraft, type DraftEditing } from './useSampleDraft';
 import { useSaveSample } from './useSaveSample';
 
-function SampleEditor({ audio, onBack }: SampleContentProps) {
-  const colors = useColors();
-  const { sample } = audio;
-  const [history] = useState(() => createEditHistory(createDraft(sample.frames)));
-  const draft = useStore(history);
-  const { selection } = draft;
-  const { range, isReversed, gain } = getVisibleEdit(draft);
-  const edit = useMemo(() => ({ range, isReversed, gain }), [range, isReversed, gain]);
-  const { isPlaying, playheadFrame, playRange, stopAudition } = useAudition(
-    useMemo(() => applySampleEdit(audio.source, edit), [audio, edit]),
-  );
-  const { hasUnsavedEdits, saveSample } = useSaveSample(sample, getSelectedEdit(draft), onBack);
+interface SampleEditorHeaderProps extends SampleContentProps, Pick<DraftEditing, 'draft'> {
+  onSave(): void;
+}
 
-  const playFrom = (start: number) =>
-    playRange({ start, end: start < selection.end ? selection.end : getRangeLength(range) });
+/** Holds the state of saving, so that its changes do not render the waveform and the tools. */
+function SampleEditorHeader({ audio, draft, onBack, onSave }: SampleEditorHeaderProps) {
+  const { hasUnsavedEdits, saveSample } = useSaveSample(audio, draft, onBack);
 
   function handleSave() {
-    stopAudition();
+    onSave();
     void saveSample();
   }
 
   return (
+    <ScreenHeader
+      title={audio.sample.name}
+      subtitle={hasUnsavedEdits ? 'Sample Editor · Edited' : 'Sample Editor'}
+      onBack={onBack}
+      right={<IconButton icon="check" label="Save" variant="accent" onPress={handleSave} />}
+    />
+  );
+}
+
+/** The selection's length, over its tempo or else the sample's format. */
+function SelectionReadout({ audio: { sample }, draft, tempo, correctTempo }: DraftEditing) {
+  const lengthText = formatPreciseTime(getRangeLength(draft.selection) / sample.sampleRate, 3);
+  const detailText = tempo ? formatTempo(tempo) : describeSampleFormat(sample);
+  return (
+    <Touchable aria-label={`${lengthText}, ${detailText}. Set the tempo`} onPress={correctTempo} style={styles.readout}>
+      <AppText variant="readout" numberOfLines={1}>
+        {lengthText}
+      </AppText>
+      <View style={styles.detail}>
+        <AppText variant="tool" color={tempo ? 'accent' : 'secondaryText'} numberOfLines={1} style={layout.shrink}>
+          {detailText}
+        </AppText>
+        <Icon name="chevronDown" size={12} color={tempo ? 'accent' : 'secondaryText'} />
+      </View>
+    </Touchable>
+  );
+}
+
+function SampleEditor({ audio, onBack }: SampleContentProps) {
+  const colors = useColors();
+  const editing = useSampleDraft(audio);
+  const { draft, visibleEdit, isLooping } = editing;
+  const { selection } = draft;
+  const source = useMemo(() => applySampleEdit(audio.source, visibleEdit), [audio, visibleEdit]);
+  const { isPlaying, playheadFrame, playRange, stopAudition } = useAudition(source);
+
+  const playSelection = () => playRange(selection, { isLooped: isLooping });
+  const playFrom = (start: number) =>
+    isLooping ? playSelection() : playRange({ start, end: start < selection.end ? selection.end : source.frameCount });
+  const restartLoop = useStableCallback(() => isPlaying && playSelection());
+  useEffect(() => {
+    if (!isLooping) return;
+    restartLoop();
+    return stopAudition;
+  }, [isLooping, source, selection, restartLoop, stopAudition]);
+
+  return (
     <>
-      <ScreenHeader
-        title={sample.name}
-        subtitle={hasUnsavedEdits ? 'Sample Editor · Edited' : 'Sample Editor'}
-        onBack={onBack}
-        right={<IconButton icon="check" label="Save" variant="accent" onPress={handleSave} />}
-      />
+      <SampleEditorHeader audio={audio} draft={draft} onBack={onBack} onSave={stopAudition} />
       <RangeEditor
         label="Selection"
         audio={audio}
-        edit={edit}
+        edit={visibleEdit}
         range={selection}
         minLength={1}
-        color={getAudioColor(colors, sample.name)}
+        color={getAudioColor(colors, audio.sample.name)}
         playheadFrame={playheadFrame}
-        onChange={(nextRange) => history.applyGestureEdit((current) => ({ ...current, selection: nextRange }))}
-        onChangeEnd={history.endGesture}
+        onEdgeChange={editing.moveHandle}
         onTap={playFrom}
         style={layout.fill}
       />
       <View style={[layout.row, layout.inset, styles.transport]}>
-        <View style={layout.fill}>
-          <AppText variant="readout" numberOfLines={1}>
-            {formatPreciseTime(getRangeLength(selection) / sample.sampleRate, 3)}
-          </AppText>
-          <AppText variant="tool" color="secondaryText" numberOfLines={1}>
-            {describeSampleFormat(sample)}
-          </AppText>
-        </View>
+        <SelectionReadout {...editing} />
         <IconButton
           icon={isPlaying ? 'stop' : 'play'}
-          label={isPlaying ? 'Stop' : 'Play selection'}
+          label={isPlaying ? 'Stop selection' : 'Play selection'}
           variant="plain"
           color="text"
           size={40}
-          onPress={() => (isPlaying ? stopAudition() : playFrom(selection.start))}
+          onPress={isPlaying ? stopAudition : playSelection}
         />
         <View style={styles.history}>
-          <UndoRedoButtons history={history} />
+          <UndoRedoButtons history={editing.history} />
         </View>
       </View>
-      <SampleTools audio={audio} history={history} draft={draft} />
+      <PlaybackNotice />
+      <SampleTools {...editing} />
     </>
   );
 }
@@ -93,6 +124,8 @@ export function SampleEditorScreen({ sampleId }: { sampleId: string }) {
 }
 
 const styles = StyleSheet.create({
-  transport: { paddingVertical: 14 },
+  transport: { paddingVertical: 8, gap: 2 },
+  readout: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   history: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 5 },
 });

@@ -7,20 +7,22 @@ import { ToolStrip, type Tool } from '@/src/components/ToolStrip';
 import { getRangeLength } from '@/src/dsp/sampleEdit';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 
-import { GainPanel, NormalizePanel, ReversePanel, TrimPanel, type ToolPanelProps } from './ToolPanels';
+import { FadePanel, GainPanel, NormalizePanel, ReversePanel, TrimPanel } from './ToolPanels';
+import type { DraftEditing } from './useSampleDraft';
 
-const PANELS = { trim: TrimPanel, reverse: ReversePanel, normalize: NormalizePanel, gain: GainPanel };
+const PANELS = { trim: TrimPanel, fade: FadePanel, reverse: ReversePanel, normalize: NormalizePanel, gain: GainPanel };
 type ToolId = keyof typeof PANELS;
 
-/** The selected tool's panel over the tool strip. A wide window shows all four panels instead. */
-export function SampleTools(props: ToolPanelProps) {
+/** The selected tool's panel over the tool strip. A wide window shows all panels instead. */
+export function SampleTools(props: DraftEditing) {
   const { audio, draft } = props;
   const isTwoPane = useIsTwoPane();
   const [selectedId, setSelectedId] = useState<ToolId>('trim');
   const tools: Tool<ToolId>[] = [
     { id: 'trim', label: 'Trim', icon: 'cut', isApplied: getRangeLength(draft.selection) < audio.sample.frames },
+    { id: 'fade', label: 'Fade', icon: 'envelope', isApplied: draft.fadeInFrames + draft.fadeOutFrames > 0 },
     { id: 'reverse', label: 'Reverse', icon: 'reverse', isApplied: draft.isReversed },
-    { id: 'normalize', label: 'Normalize', icon: 'normalize', isApplied: draft.normalizationGain !== 1 },
+    { id: 'normalize', label: 'Normalize', icon: 'normalize', isApplied: draft.isNormalized },
     { id: 'gain', label: 'Gain', icon: 'volume', isApplied: draft.gainDecibels !== 0 },
   ];
   return (
@@ -30,7 +32,7 @@ export function SampleTools(props: ToolPanelProps) {
           const Panel = PANELS[id];
           return (
             (isTwoPane || id === selectedId) && (
-              <Surface key={id} style={styles.panel}>
+              <Surface key={id} style={[styles.panel, (id === 'reverse' || id === 'normalize') && styles.narrowPanel]}>
                 <Panel {...props} />
               </Surface>
             )
@@ -48,10 +50,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: '40%',
-    minHeight: 120,
+    minHeight: 140,
     paddingHorizontal: 12,
-    paddingTop: 8,
-    paddingBottom: 12,
-    justifyContent: 'space-between',
+    paddingVertical: 4,
+    justifyContent: 'center',
   },
+  narrowPanel: { flexBasis: '22%' },
 });

@@ -7,11 +7,18 @@ import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { useAssignToPad } from '@/src/components/pads/useAssignToPad';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
-import { createIdentityEdit, isSameEdit, type SampleEdit } from '@/src/dsp/sampleEdit';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
-import { saveSampleEdit } from '@/src/library/samples/sampleDraft';
+import type { SampleAudio } from '@/src/library/samples/sampleAudio';
+import {
+  createDraft,
+  getDraftKey,
+  getSelectedEdit,
+  resolveDraft,
+  saveSampleEdit,
+  type SampleDraft,
+} from '@/src/library/samples/sampleDraft';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
 
@@ -30,10 +37,11 @@ function requestNextStep(sample: Sample, assignLabel: string) {
 }
 
 /**
- * Saves `edit` of `parent` and offers what to do with it; leaving with an unsaved edit asks first. The route parameter
- * `layer` names the layer of the selected pad that `parent` was opened from, which assigning then replaces.
+ * Saves `draft` of `audio` and offers what to do with it; leaving with an unsaved edit asks first. The route parameter
+ * `layer` names the layer of the selected pad that `audio` was opened from, which assigning then replaces.
  */
-export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => void) {
+export function useSaveSample(audio: SampleAudio, draft: SampleDraft, onDone: () => void) {
+  const parent = audio.sample;
   const { samples } = useApplication().library;
   const { commands } = useEditor();
   const getProjectPath = useProjectPath();
@@ -42,8 +50,8 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
   const pad = kit.pads[useSelectedPadIndex()];
   const layerIndex = Number(useLocalSearchParams<{ layer?: string }>().layer);
   const isLayerSample = pad.layers[layerIndex]?.sampleId === parent.id;
-  const [savedVersions, setSavedVersions] = useState([{ edit: createIdentityEdit(parent.frames), sample: parent }]);
-  const savedSample = savedVersions.find((version) => isSameEdit(version.edit, edit))?.sample;
+  const [samplesByDraftKey, setSamplesByDraftKey] = useState({ [getDraftKey(createDraft(parent.frames))]: parent });
+  const savedSample: Sample | undefined = samplesByDraftKey[getDraftKey(draft)];
   const [isSaving, setIsSaving] = useState(false);
 
   useDiscardConfirmation({
@@ -54,13 +62,15 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
   });
 
   async function writeSample(): Promise<Sample> {
-    const sample = await runTask('Saving sample', (task) => saveSampleEdit(samples, parent, edit, task));
-    setSavedVersions([...savedVersions, { edit, sample }]);
+    const sample = await runTask('Saving sample', async (task) =>
+      saveSampleEdit(samples, parent.id, await resolveDraft(audio, draft), task),
+    );
+    setSamplesByDraftKey({ ...samplesByDraftKey, [getDraftKey(draft)]: sample });
     return sample;
   }
 
   function assignToLayer(sample: Sample): void {
-    commands.replaceLayerSample(kit.id, pad.index, layerIndex, sample.id);
+    commands.assignEditedSample(kit.id, pad.index, layerIndex, sample, getSelectedEdit(draft));
     onDone();
   }
 
@@ -74,7 +84,8 @@ export function useSaveSample(parent: Sample, edit: SampleEdit, onDone: () => vo
         isLayerSample ? `Assign to pad ${getPadLabel(pad.index)}` : 'Assign to pad',
       );
       if (nextStep === 'assign') await (isLayerSample ? assignToLayer : assignToPad)(sample);
-      if (nextStep === 'slice') router.replace(getProjectPath(`samples/${sample.id}/slice`));
+      if (nextStep === 'slice')
+        router.replace(getProjectPath(`samples/${sample.id}/slice${isLayerSample ? `?pad=${pad.index}` : ''}`));
       if (nextStep === 'done') onDone();
     });
     setIsSaving(false);

@@ -79,7 +79,6 @@ function Slicer({ audio, onBack }: SampleContentProps) {
         markers={createMarkers(slices)}
         playheadFrame={playheadFrame}
         onMarkerChange={slicing.moveSliceStart}
-        onChangeEnd={slicing.history.endGesture}
         onTap={playSliceAt}
         style={styles.waveform}
       />

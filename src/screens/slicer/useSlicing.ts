@@ -3,7 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { getRangeLength } from '@/src/dsp/sampleEdit';
-import { createEqualCuts, findSliceIndex, getSliceRanges, insertCut } from '@/src/dsp/slices';
+import { createEqualCuts, findSliceIndex, getSliceRanges, normalizeCuts } from '@/src/dsp/slices';
 import { DEFAULT_SENSITIVITY, detectTransients, selectTransientCuts, type Transient } from '@/src/dsp/transients';
 import { createEditHistory } from '@/src/editor/editHistory';
 import { useApplication } from '@/src/hooks/useApplication';
@@ -95,7 +95,7 @@ export function useSlicing(sample: Sample) {
     history.applyEdit((current) => ({ ...current, cuts: nextCuts, hasManualEdits: true }));
 
   function moveSliceStart(sliceIndex: number, frame: number) {
-    changeState({ cuts: cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)), hasManualEdits: true });
+    editCuts(cuts.map((cut, index) => (index === sliceIndex - 1 ? frame : cut)));
     selectFrame(frame);
   }
 
@@ -103,7 +103,7 @@ export function useSlicing(sample: Sample) {
   function addCut() {
     const { start, end } = selectedSlice;
     const frame = selectedFrame > start ? selectedFrame : Math.floor((start + end) / 2);
-    editCuts(insertCut(cuts, frame));
+    editCuts(normalizeCuts([...cuts, frame], sample.frames));
     selectFrame(frame);
   }
 

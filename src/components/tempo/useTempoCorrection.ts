@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useSampleTempo } from '@/src/hooks/useSampleTempo';
+import { useStore } from '@/src/hooks/useStore';
+import { updateSample } from '@/src/library/samples/updateSample';
+import type { Sample } from '@/src/model/sample';
+
+import { runAction } from '../dialogs/dialogs';
+import { showTempoDialog } from './showTempoDialog';
+
+/**
+ * The tempo of `range` of a sample, and the dialog that stores a correction with the sample. `padBpm` takes precedence
+ * over the sample's tempo until the first correction.
+ */
+export function useTempoCorrection({ id, sampleRate }: Sample, range: FrameRange, padBpm?: number) {
+  const { samples } = useApplication().library;
+  const [bpm, setBpm] = useState(padBpm);
+  const tempo = useSampleTempo(
+    useStore(samples, ({ items }) => items.get(id)),
+    { range, bpm },
+  );
+
+  function saveTempo(nextBpm?: number) {
+    setBpm(nextBpm);
+    void runAction('Couldn’t save the tempo', () =>
+      updateSample(samples, id, { bpm: nextBpm, isOneShot: nextBpm === undefined }),
+    );
+  }
+
+  const correctTempo = () =>
+    showTempoDialog({
+      seconds: getRangeLength(range) / sampleRate,
+      initialBpm: tempo?.bpm,
+      onChange: saveTempo,
+      onClear: saveTempo,
+    });
+  return { tempo, correctTempo };
+}
