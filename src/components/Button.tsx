@@ -28,6 +28,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, style, onPres
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      isDebounced
       {...props}
       onPress={isBusy ? undefined : onPress}
       style={[styles.button, { backgroundColor: colors[fill] }, style]}

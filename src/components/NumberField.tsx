@@ -33,23 +33,19 @@ export function NumberField({
   ...options
 }: NumberFieldProps) {
   const { value, min, max, step } = options;
-  const drag = useRef({ startValue: value, hasMoved: false });
+  const startValue = useRef(value);
   const gesture = useDragGesture('both', {
-    onBegin: () => (drag.current = { startValue: value, hasMoved: false }),
+    onBegin: () => (startValue.current = value),
     onMove({ x, y, startX, startY }) {
-      drag.current.hasMoved = true;
       const change = dragStep * Math.trunc((x - startX - (y - startY)) / POINTS_PER_DRAG_STEP);
-      const nextValue = clamp(roundToMultiple(drag.current.startValue + change, step), min, max);
+      const nextValue = clamp(roundToMultiple(startValue.current + change, step), min, max);
       if (nextValue !== value) onChange(nextValue);
     },
     onEnd: () => onChangeEnd?.(),
   });
 
   async function handlePress() {
-    // In a browser, a drag that ends on the field is followed by a click.
-    const { hasMoved } = drag.current;
-    drag.current.hasMoved = false;
-    const typedValue = hasMoved ? null : await promptNumber({ ...options, title: label });
+    const typedValue = await promptNumber({ ...options, title: label });
     if (typedValue === null) return;
     onChange(typedValue);
     onChangeEnd?.();

@@ -1,16 +1,6 @@
 import { clickButton, clickSwitch, createProject, enterNumber, getButton, selectTab } from './support/app';
 import { expect, test } from './support/fixtures';
-
-/** Taps a button twice with the page's clock paused, so that a slow machine does not lengthen the interval. */
-async function doubleTapButton(page, name, expectFirstResult) {
-  await getButton(page, name).hover();
-  const { x, y, width, height } = await getButton(page, name).boundingBox();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await expectFirstResult();
-  await page.touchscreen.tap(x + width / 2 + 4, y + height / 2 + 4);
-  await page.clock.resume();
-}
+import { doubleTapButton } from './support/touch';
 
 test('a double tap opens a menu once and goes back one screen', async ({ page }) => {
   await page.clock.install();

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 
+import { TouchBlocker } from '../TouchBlocker';
 import { dialogStack, runningTaskCount, type DialogEntry } from './dialogStack';
 
 function DialogLayer({ entries }: { entries: readonly DialogEntry[] }) {
@@ -37,12 +38,10 @@ function DialogLayer({ entries }: { entries: readonly DialogEntry[] }) {
       style={styles.layer}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-      <Pressable
+      <TouchBlocker
         testID="dialog-backdrop"
-        accessible={false}
-        tabIndex={-1}
         style={StyleSheet.absoluteFill}
-        onPress={topEntry.hasLightDismiss ? topEntry.dismiss : null}
+        onTap={() => topEntry.hasLightDismiss && topEntry.dismiss?.()}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
         <SafeAreaView style={styles.passThrough}>
@@ -72,7 +71,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
       <View {...coveredProps} collapsable={false} style={layout.fill}>
         {children}
       </View>
-      {hasRunningTask && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {hasRunningTask && <TouchBlocker style={StyleSheet.absoluteFill} />}
       {isOpen && <DialogLayer entries={entries} />}
     </>
   );
