@@ -31,7 +31,7 @@ export interface AudioInput {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
-  /** `listener` runs when an input is connected or removed, or the permission changes. An open stream must be reopened. */
+  /** `listener` runs when an open stream must be reopened: the inputs or the permission changed, or its buffers stopped. */
   addChangeListener(listener: () => void): () => void;
   openStream(options: InputStreamOptions): Promise<InputStream>;
 }

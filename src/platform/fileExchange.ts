@@ -31,7 +31,7 @@ export interface ExternalFile {
 export interface PickedDirectory {
   name: string;
   /** Lists all files below the directory, lazily, so that a caller can stop at a limit. */
-  listFiles(): Iterable<ExternalFile>;
+  listFiles(): Iterable<ExternalFile> | AsyncIterable<ExternalFile>;
 }
 
 export interface FilePicker {
@@ -64,7 +64,10 @@ export class CorruptZipError extends Error {
 export interface Archiver {
   /** Reads the central directory only. */
   listEntries(zipPath: string): Promise<ZipEntry[]>;
-  /** Applies no limits; `withExtractedArchive` does. A failure may leave files in `targetDirectory`. */
+  /**
+   * Stops at an entry that exceeds its declared size; `withExtractedArchive` applies the other limits. A failure may
+   * leave files in `targetDirectory`.
+   */
   extractZip(zipPath: string, targetDirectory: string, task?: TaskOptions): Promise<void>;
   /** Stores the contents of `sourceDirectory` uncompressed. A failure may leave a partial file at `zipPath`. */
   createZip(sourceDirectory: string, zipPath: string, task?: TaskOptions): Promise<void>;

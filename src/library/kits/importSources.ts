@@ -40,7 +40,7 @@ export async function copyPickedDirectory(
   const freeByteCount = await fileSystem.getFreeByteCount();
   const externalFiles: ExternalFile[] = [];
   let byteCount = 0;
-  for (const file of directory.listFiles()) {
+  for await (const file of directory.listFiles()) {
     await yieldIfDue(task.signal);
     if (isSystemFile(file.relativePath)) continue;
     byteCount += file.byteCount;

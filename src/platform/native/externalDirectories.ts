@@ -1,7 +1,6 @@
-import { Directory, type File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 
-/** Android document providers other than the device's storage, such as Downloads, put ids in their URIs, not names. */
-const OPAQUE_URI = /^content:\/\/(?!com\.android\.externalstorage\.documents\/)/;
+import { listDocuments, type DocumentEntry } from '@/modules/document-tree';
 
 /** Returns null if the user cancels, which expo-file-system reports as a rejection. */
 export async function pickDirectory(): Promise<Directory | null> {
@@ -13,13 +12,13 @@ export async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** On Android, the name of a top-level entry starts with the id of its volume. */
-export function getEntryName(entry: Directory | File): string {
-  return entry.name.replace(/^(primary|[\dA-F]{4}-[\dA-F]{4}):/, '');
-}
-
-export function listNamedEntries(directory: Directory): { name: string; entry: Directory | File }[] {
-  // Only `info` returns display names, in the order of `list`. It also walks the whole subtree.
-  const displayNames = OPAQUE_URI.test(directory.uri) ? directory.info().files : undefined;
-  return directory.list().map((entry, index) => ({ name: displayNames?.[index] ?? getEntryName(entry), entry }));
+/** For Android's documents, expo-file-system has display names only in `info`, which walks the subtree synchronously. */
+export async function listExternalDirectory(uri: string): Promise<DocumentEntry[]> {
+  if (uri.startsWith('content://')) return listDocuments(uri);
+  return new Directory(uri).list().map((entry) => ({
+    uri: entry.uri,
+    name: entry.name,
+    isDirectory: entry instanceof Directory,
+    byteCount: entry instanceof File ? entry.size : 0,
+  }));
 }

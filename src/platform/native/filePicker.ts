@@ -1,29 +1,36 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import { getPickedFilePath, type ExternalFile, type FilePicker, type PickedFile } from '../fileExchange';
-import { getEntryName, listNamedEntries, pickDirectory } from './externalDirectories';
+import { listExternalDirectory, pickDirectory } from './externalDirectories';
 import { prepareFile } from './fileSystem';
 
-function* listFiles(directory: Directory, pathPrefix = ''): Iterable<ExternalFile> {
-  for (const { name, entry } of listNamedEntries(directory)) {
+/** On Android, the name of a top-level directory starts with the id of its volume. */
+const VOLUME_PREFIX = /^(primary|[\dA-F]{4}-[\dA-F]{4}):/;
+
+/** `uri` may be the user's original, so it is never moved. */
+const copyExternalFile = (uri: string, targetPath: string) => new File(uri).copy(prepareFile(targetPath));
+
+async function* listFiles(directoryUri: string, pathPrefix = ''): AsyncIterable<ExternalFile> {
+  for (const { uri, name, isDirectory, byteCount } of await listExternalDirectory(directoryUri)) {
     const relativePath = pathPrefix + name;
-    if (entry instanceof Directory) yield* listFiles(entry, `${relativePath}/`);
-    else yield { relativePath, byteCount: entry.size, copyTo: (targetPath) => entry.copy(prepareFile(targetPath)) };
+    if (isDirectory) yield* listFiles(uri, `${relativePath}/`);
+    else yield { relativePath, byteCount, copyTo: (targetPath) => copyExternalFile(uri, targetPath) };
   }
 }
 
 export const nativeFilePicker: FilePicker = {
   async pickDirectory() {
     const directory = await pickDirectory();
-    return directory && { name: getEntryName(directory), listFiles: () => listFiles(directory) };
+    return directory && { name: directory.name.replace(VOLUME_PREFIX, ''), listFiles: () => listFiles(directory.uri) };
   },
   async pickFiles({ targetDirectory, allowsMultiple }) {
-    const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
+    // The picker would copy on the main thread.
+    const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: false });
     const files: PickedFile[] = [];
     for (const { name, uri } of assets ?? []) {
       const path = getPickedFilePath(targetDirectory, files.length, name);
-      await new File(uri).move(prepareFile(path));
+      await copyExternalFile(uri, path);
       files.push({ name, path });
     }
     return files;

@@ -3,7 +3,7 @@ import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { createNameDeduplicator, splitExtension } from '@/src/utils/fileNames';
 
 import type { FileSharing } from '../fileExchange';
-import { getEntryName, pickDirectory } from './externalDirectories';
+import { listExternalDirectory, pickDirectory } from './externalDirectories';
 import { resolveFile } from './fileSystem';
 
 const CONTENT_TYPES = new Map<string, SharingOptions>([
@@ -22,7 +22,7 @@ export const nativeFileSharing: FileSharing = {
     const parentDirectory = await pickDirectory();
     if (!parentDirectory) return false;
     const deduplicateName = createNameDeduplicator();
-    for (const entry of parentDirectory.list()) deduplicateName(getEntryName(entry));
+    for (const { name } of await listExternalDirectory(parentDirectory.uri)) deduplicateName(name);
     const outputDirectory = parentDirectory.createDirectory(deduplicateName(directoryName));
     try {
       for (const path of paths) await resolveFile(path).copy(outputDirectory);

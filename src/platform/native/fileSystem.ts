@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { excludeFromBackup } from '@/modules/backup-exclusion';
 import { getDirectoryPrefix } from '@/src/utils/fileNames';
@@ -82,5 +83,6 @@ export const nativeFileSystem: FileSystem = {
     if (exists) (isDirectory ? resolveDirectory(path) : resolveFile(path)).delete();
   },
 
-  getFreeByteCount: async () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` leaves out what iOS purges on demand, and counts Android's reserved blocks.
+  getFreeByteCount: getFreeDiskStorageAsync,
 };
