@@ -6,7 +6,6 @@ import { usePressGesture } from '@/src/hooks/usePressGesture';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 
 import { guardLastPress, isPositionGuarded, recordPress } from './DoubleTapGuard';
-import { preventEmulatedClick } from './preventEmulatedClick';
 
 /** react-native-web otherwise delays `onPressIn` by 50 ms. */
 const WEB_PRESS_PROPS = { delayPressIn: 0 };
@@ -105,7 +104,7 @@ export function Touchable({
         onPressIn={({ timeStamp }: GestureResponderEvent) => (touchTimeMs.current = timeStamp)}
         onPress={(event) => isPointerEvent(event) || activateControl()}
         onAccessibilityTap={activateControl}
-        onTouchEnd={preventEmulatedClick}
+
         style={[styles.control, style, isPressed && styles.pressed, props.disabled && styles.disabled]}
       />
     </GestureDetector>

@@ -6,7 +6,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 
 import { recordPress } from '../DoubleTapGuard';
-import { preventEmulatedClick } from '../preventEmulatedClick';
 
 interface FingerHandlers {
   /** Runs on touch-down, before any render, and returns the handler of that finger's release. */
@@ -59,7 +58,7 @@ export function TouchSurface({ onFingerDown, onFingerMove, ...props }: ViewProps
   useEffect(() => releaseAllTouches, [releaseAllTouches]);
   return (
     <GestureDetector gesture={gesture}>
-      <View {...props} collapsable={false} onTouchEnd={preventEmulatedClick} />
+      <View {...props} collapsable={false} />
     </GestureDetector>
   );
 }

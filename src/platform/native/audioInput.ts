@@ -13,7 +13,7 @@ const STALL_CHECK_INTERVAL_MS = 250;
 const STALL_CHECK_COUNT = 4;
 const MAX_CONSECUTIVE_STALL_COUNT = 3;
 
-const stalls = createEmitter();
+const stalls = createEmitter<void>();
 let consecutiveStallCount = 0;
 
 /** iOS stops the stream's engine when the hardware format changes, and expo-audio neither reports nor repairs that. */
