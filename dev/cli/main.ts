@@ -10,6 +10,7 @@ import { getUserMessage, UserError } from '@/src/utils/errors';
 import { createNodeServices } from '../node/createNodeServices';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
 import { analyzeCommand } from './analyzeCommand';
+import { isPhoneEngineSelected, loadPhoneAudioEngine } from '../node/phoneAudioEngine';
 import type { Command } from './command';
 import { exportCommand } from './exportCommand';
 import { exportKitCommand } from './exportKitCommand';
@@ -37,9 +38,11 @@ async function runCli([verb, ...commandArguments]: string[]): Promise<void> {
   if (!command || commandArguments.length < command.parameters.filter((name) => name.startsWith('<')).length) {
     throw new UserError('usage', getUsage());
   }
+  const phoneEngine = isPhoneEngineSelected() ? loadPhoneAudioEngine() : null;
   const rootDirectory = await mkdtemp(join(tmpdir(), 'chopwax-cli-'));
   try {
-    const library = await openLibrary(createNodeServices(createNodeFileSystem(rootDirectory)));
+    const services = createNodeServices(createNodeFileSystem(rootDirectory));
+    const library = await openLibrary({ ...services, audioBackend: (phoneEngine ?? services).audioBackend });
     await command.runCommand(library, STAGING_DIRECTORY, commandArguments);
     if (!command.getOutputDirectory) return;
     const outputDirectory = command.getOutputDirectory(commandArguments);
@@ -54,6 +57,7 @@ async function runCli([verb, ...commandArguments]: string[]): Promise<void> {
     });
     console.log(outputPaths.join('\n'));
   } finally {
+    phoneEngine?.close();
     await rm(rootDirectory, { recursive: true, force: true });
   }
 }

@@ -12,14 +12,14 @@ export const STEP_FRAMES = 1024;
 
 export async function waitUntilLoaded({ engine }) {
   await new Promise((resolve) => setTimeout(resolve, 0));
-  await waitForState(engine.loading, (state) => !state.isLoading);
+  await waitForState(engine.loading, (state) => !state.isLoading && !state.isStretching);
 }
 
 /**
  * Opens `song` in a project editor on a manual audio clock and records `frameCount` frames of its live output, with the
  * master gain removed. `actions` maps frames, multiples of `STEP_FRAMES`, to functions of the editor and its services.
  */
-export async function recordLiveOutput(library, song, { frameCount, actions, settings = {} }) {
+export async function recordLiveOutput(library, song, { frameCount, actions, settings = {}, audioBudgetBytes }) {
   await library.projects.saveSong(song);
   // The engine's own timer would race the manual clock.
   mock.timers.enable({ apis: ['setInterval'] });
@@ -36,6 +36,7 @@ export async function recordLiveOutput(library, song, { frameCount, actions, set
       services,
     },
     song.project.id,
+    audioBudgetBytes,
   );
   try {
     await waitUntilLoaded(editor);
