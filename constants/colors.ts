@@ -21,6 +21,8 @@ export const LIGHT_COLORS = {
   inactiveWaveform: '#B4B4B9',
   sliderTrack: '#D1D1D6',
   sliderThumb: '#FFFFFF',
+  whiteKey: '#FFFFFF',
+  blackKey: '#3A3A3C',
   backdrop: 'rgba(0, 0, 0, 0.4)',
   dimOverlay: 'rgba(242, 242, 247, 0.7)',
   audio: {
@@ -60,6 +62,8 @@ export const DARK_COLORS: Colors = {
   inactiveWaveform: '#636366',
   sliderTrack: '#38383A',
   sliderThumb: '#FFFFFF',
+  whiteKey: '#C7C7CC',
+  blackKey: '#2C2C2E',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   dimOverlay: 'rgba(0, 0, 0, 0.6)',
   audio: {

@@ -1,12 +1,13 @@
 import { MAX_BAR_COUNT } from '@/src/model/limits';
-import type { BarRange, NoteEvent } from '@/src/model/project';
+import type { BarRange, NoteEvent, Section } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
-import { getNotesInRange } from '@/src/sequencing/notes';
 import { countBars, getBarTicks, getTickRange } from '@/src/sequencing/ticks';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
 import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
+import { joinAutomation } from './automationEdits';
+import { getBarNotes } from './barNotes';
 import { copyNote, shiftNote } from './notes';
 import { updateProject } from './songEdits';
 
@@ -16,8 +17,40 @@ export interface BarSegment extends BarRange {
   copiedTrackIds?: readonly string[];
 }
 
+interface Placement extends BarSegment {
+  deltaBars: number;
+}
+
+/** Appends `note` and keeps `notes` ordered by tick: an early note may precede the last notes of the previous segment. */
+function appendInOrder(notes: NoteEvent[], note: NoteEvent): void {
+  let index = notes.length;
+  for (; index > 0 && notes[index - 1].tick > note.tick; index--) notes[index] = notes[index - 1];
+  notes[index] = note;
+}
+
+/** Moves each section with its first bar. It ends where its bars stop being consecutive. */
+function moveSections(sections: readonly Section[], placements: readonly Placement[]): Section[] {
+  const ranges: Placement[] = [];
+  for (const placement of placements) {
+    if (placement.copiedTrackIds || countBars(placement) === 0) continue;
+    const range = ranges.at(-1);
+    if (range?.deltaBars === placement.deltaBars && range.toBar + 1 === placement.fromBar)
+      range.toBar = placement.toBar;
+    else ranges.push({ ...placement });
+  }
+  return ranges.flatMap(({ fromBar, toBar, deltaBars }) =>
+    sections
+      .filter((section) => section.fromBar >= fromBar && section.fromBar <= Math.min(toBar, MAX_BAR_COUNT - deltaBars))
+      .map((section) => ({
+        ...section,
+        fromBar: section.fromBar + deltaBars,
+        toBar: Math.min(MAX_BAR_COUNT, Math.min(section.toBar, toBar) + deltaBars),
+      })),
+  );
+}
+
 /**
- * Rebuilds the timeline as `segments` in order. Bars that no segment moves are deleted with their notes and sections.
+ * Rebuilds the timeline as `segments` in order. Bars that no segment moves are deleted with their notes, lanes and sections.
  * Whatever lies past the end of the song stays past the end.
  */
 export async function joinBarSegments(song: Song, segments: readonly BarSegment[], task: TaskOptions): Promise<Song> {
@@ -42,23 +75,16 @@ export async function joinBarSegments(song: Song, segments: readonly BarSegment[
       const { copiedTrackIds, deltaBars } = placement;
       if (copiedTrackIds?.includes(id) === false) continue;
       const deltaTicks = deltaBars * getBarTicks(timeSignature);
-      for (const note of getNotesInRange(getTrackNotes(song, id), getTickRange(placement, timeSignature))) {
-        notes.push(copiedTrackIds ? copyNote(note, id, deltaTicks) : shiftNote(note, deltaTicks));
+      for (const note of getBarNotes(song.project, getTrackNotes(song, id), placement)) {
+        appendInOrder(notes, copiedTrackIds ? copyNote(note, id, deltaTicks) : shiftNote(note, deltaTicks));
         if (isYieldDue()) await yieldIfDue(task.signal);
       }
     }
     task.onProgress?.((index + 1) / song.tracks.length);
   }
 
-  const sections = placements.flatMap(({ fromBar, toBar, deltaBars, copiedTrackIds }) =>
-    song.project.sections
-      .filter((section) => !copiedTrackIds && section.fromBar >= fromBar && section.fromBar <= toBar)
-      .filter((section) => section.fromBar + deltaBars <= MAX_BAR_COUNT)
-      .map((section) => ({
-        ...section,
-        fromBar: section.fromBar + deltaBars,
-        toBar: Math.min(MAX_BAR_COUNT, Math.min(section.toBar, toBar) + deltaBars),
-      })),
-  );
-  return updateProject({ ...song, notesByTrackId }, { lengthBars, sections });
+  const ranges = placements.map((placement) => getTickRange(placement, timeSignature));
+  const tracks = song.tracks.map((track) => ({ ...track, automation: joinAutomation(track.automation, ranges) }));
+  const sections = moveSections(song.project.sections, placements);
+  return updateProject({ ...song, tracks, notesByTrackId }, { lengthBars, sections });
 }

@@ -1,22 +1,16 @@
-import { MAX_BAR_COUNT, TICKS_PER_QUARTER } from '@/src/model/limits';
+import { MAX_BAR_COUNT, MAX_PITCH_SEMITONES, MAX_VELOCITY, TICKS_PER_QUARTER } from '@/src/model/limits';
 import type { NoteEvent, Project } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
-import { getStep, getStepTicks } from '@/src/sequencing/gridSteps';
-import { findFirstNoteIndex, getNoteKey, getNotesInRange } from '@/src/sequencing/notes';
-import {
-  getBarNumber,
-  getBarTicks,
-  getBeatTicks,
-  getNearestGridTick,
-  getSongTicks,
-  isTriplet,
-} from '@/src/sequencing/ticks';
-import { sumBy } from '@/src/utils/math';
+import { getStepTicks } from '@/src/sequencing/gridSteps';
+import { findFirstNoteIndex, getNoteKey } from '@/src/sequencing/notes';
+import { mergeStackedNotes } from '@/src/sequencing/soundingNotes';
+import { shouldBypassSwing } from '@/src/sequencing/swing';
+import { getBarNumber, getNearestGridTick, getSongTicks } from '@/src/sequencing/ticks';
+import { clamp, sumBy } from '@/src/utils/math';
 
-import { copyNote, createNote, setTrackNotes } from './notes';
+import { setTrackNotes } from './notes';
 import { updateProject } from './songEdits';
 
-const ENTERED_VELOCITY = 100;
 /** The shortest duration that resizing gives a note with quantize off. */
 const MIN_RESIZED_TICKS = 30;
 
@@ -52,43 +46,35 @@ export function setVelocity(song: Song, trackId: string, notes: readonly NoteEve
   );
 }
 
-/** As `upsertNotes`, and removes the other notes that have the pad, pitch and tick of one of `notes`. */
-export function overwriteNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
+export function offsetVelocity(song: Song, trackId: string, notes: readonly NoteEvent[], delta: number): Song {
+  const changedNotes = notes.map((note) => ({ ...note, velocity: clamp(note.velocity + delta, 1, MAX_VELOCITY) }));
+  return upsertNotes(song, trackId, changedNotes);
+}
+
+/** Returns the notes of a track that have the pad, pitch and tick of one of `notes`. */
+function findCoveredNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): NoteEvent[] {
   const ticksByKey: Record<number, Set<number> | undefined> = {};
   for (const note of notes) (ticksByKey[getNoteKey(note)] ??= new Set()).add(note.tick);
-  const coveredNotes = getTrackNotes(song, trackId).filter((note) => ticksByKey[getNoteKey(note)]?.has(note.tick));
-  return upsertNotes(removeNotes(song, trackId, coveredNotes), trackId, notes);
+  return getTrackNotes(song, trackId).filter((note) => ticksByKey[getNoteKey(note)]?.has(note.tick));
 }
 
-/** Returns the notes that are nearer to the grid line at `stepTick` than to its neighbors. */
-export function getStepNotes(project: Project, notes: readonly NoteEvent[], stepTick: number): NoteEvent[] {
-  const startTick = (getStep(project, stepTick - 1).startTick + stepTick) / 2;
-  return getNotesInRange(notes, { startTick, endTick: (stepTick + getStep(project, stepTick).endTick) / 2 });
+/** As `upsertNotes`, and removes the other notes that `notes` cover. */
+export function overwriteNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
+  return upsertNotes(removeNotes(song, trackId, findCoveredNotes(song, trackId, notes)), trackId, notes);
 }
 
-/** Creates a note of one step, as entered by hand. */
-export function createStepNote(project: Project, trackId: string, padIndex: number, tick: number): NoteEvent {
-  const timing = { tick, durationTicks: getStepTicks(project), bypassSwing: isTriplet(project.quantize) };
-  return createNote({ trackId, padIndex, velocity: ENTERED_VELOCITY, ...timing });
-}
-
-/** Fills or empties the steps of a pad that start at `stepTicks`. A step that has a note keeps it when filled. */
-export function setSteps(
+/** Replaces each of `notes` with the entry of `changedNotes` at its index. A stack that moves in time becomes one note. */
+export function replaceNotes(
   song: Song,
   trackId: string,
-  padIndex: number,
-  stepTicks: readonly number[],
-  isOn: boolean,
+  notes: NoteEvent[],
+  changedNotes: readonly NoteEvent[],
 ): Song {
-  const getPadNotes = (tick: number) =>
-    getStepNotes(song.project, getTrackNotes(song, trackId), tick).filter((note) => note.padIndex === padIndex);
-  if (!isOn) return removeNotes(song, trackId, stepTicks.flatMap(getPadNotes));
-  const emptyTicks = stepTicks.filter((tick) => getPadNotes(tick).length === 0);
-  return upsertNotes(
-    song,
-    trackId,
-    emptyTicks.map((tick) => createStepNote(song.project, trackId, padIndex, tick)),
+  const soundingNotes = new Set(mergeStackedNotes(notes));
+  const keptNotes = changedNotes.filter(
+    ({ tick }, index) => tick === notes[index].tick || soundingNotes.has(notes[index]),
   );
+  return overwriteNotes(removeNotes(song, trackId, notes), trackId, keptNotes);
 }
 
 /** Rounds `deltaTicks` to whole steps and limits it so that `notes`, ordered by tick, stay in the song. */
@@ -99,12 +85,38 @@ export function getMoveDelta(project: Project, notes: readonly NoteEvent[], delt
   return Math.max(minUnits, Math.min(maxUnits, Math.round(deltaTicks / unitTicks))) * unitTicks;
 }
 
-/** Returns `note` as moved by hand, which resets its `origTick`. */
-export function moveNote(project: Project, note: NoteEvent, deltaTicks: number, padIndex: number): NoteEvent {
-  if (deltaTicks === 0 && padIndex === note.padIndex) return note;
+/** Returns `note` as moved in time by hand, which resets its `origTick`. */
+export function moveNote({ quantize, swingGrid }: Project, note: NoteEvent, deltaTicks: number): NoteEvent {
+  if (deltaTicks === 0) return note;
   const tick = note.tick + deltaTicks;
-  const bypassSwing = note.bypassSwing || (isTriplet(project.quantize) && deltaTicks % TICKS_PER_QUARTER !== 0);
-  return { ...note, tick, origTick: tick, padIndex, bypassSwing };
+  const isNewTriplet = shouldBypassSwing(quantize, swingGrid, 'note') && deltaTicks % TICKS_PER_QUARTER !== 0;
+  return { ...note, tick, origTick: tick, bypassSwing: note.bypassSwing || isNewTriplet };
+}
+
+export interface NoteOffset {
+  stepCount?: number;
+  semitones?: number;
+}
+
+/** Moves `notes` by the first multiple of `offset` at which they cover no other note. Without one, nothing changes. */
+export function offsetNotes(song: Song, trackId: string, notes: NoteEvent[], offset: NoteOffset): Song {
+  const { project } = song;
+  const { stepCount = 0, semitones = 0 } = offset;
+  if (stepCount === 0 && semitones === 0) return song;
+  const endTick = stepCount > 0 ? getSongTicks(project) : Infinity;
+  const remainingSong = removeNotes(song, trackId, notes);
+  for (let multiple = 1; ; multiple++) {
+    const movedNotes = notes.map((note) => ({
+      ...moveNote(project, note, multiple * stepCount * getStepTicks(project)),
+      pitch: note.pitch + multiple * semitones,
+    }));
+    if (movedNotes.some(({ tick, pitch }) => tick < 0 || tick >= endTick || Math.abs(pitch) > MAX_PITCH_SEMITONES)) {
+      return song;
+    }
+    if (findCoveredNotes(remainingSong, trackId, movedNotes).length === 0) {
+      return replaceNotes(song, trackId, notes, movedNotes);
+    }
+  }
 }
 
 /** Ends `anchorNote` on the grid line nearest to `endTick`, and changes the length of all `notes` by as much. */
@@ -124,30 +136,9 @@ export function resizeNotes(
 }
 
 /** Lengthens the song, up to its limit, so that it contains `tick`. */
-function extendSongToTick(song: Song, tick: number): Song {
+export function extendSongToTick(song: Song, tick: number): Song {
   const lengthBars = Math.min(MAX_BAR_COUNT, getBarNumber(tick, song.project.timeSignature));
   return lengthBars > song.project.lengthBars ? updateProject(song, { lengthBars }) : song;
-}
-
-/** Returns the grid line that a paste aligns: the one nearest to the first of `notes`. */
-function getAnchorTick(project: Project, notes: readonly NoteEvent[]): number {
-  return getStep(project, notes[0].tick + getStepTicks(project) / 2).startTick;
-}
-
-/** Copies `notes`, ordered by tick, to a track from `stepTick`, and lengthens the song to hold the copies. */
-export function pasteNotes(song: Song, trackId: string, notes: readonly NoteEvent[], stepTick: number) {
-  const deltaTicks = stepTick - getAnchorTick(song.project, notes);
-  const copies = notes.map((note) => copyNote(note, trackId, deltaTicks));
-  return { song: extendSongToTick(overwriteNotes(song, trackId, copies), copies[copies.length - 1].tick), copies };
-}
-
-/** Returns where a repeat of `notes` starts: whole beats later, or whole bars if they span more than half a bar. */
-export function getRepeatTick(project: Project, notes: readonly NoteEvent[]): number {
-  const anchorTick = getAnchorTick(project, notes);
-  const spanTicks = Math.max(1, notes[notes.length - 1].tick + 1 - anchorTick);
-  const barTicks = getBarTicks(project.timeSignature);
-  const unitTicks = spanTicks > barTicks / 2 ? barTicks : getBeatTicks(project.timeSignature);
-  return anchorTick + Math.ceil(spanTicks / unitTicks) * unitTicks;
 }
 
 /** Counts the notes that are silent because they start after the last bar. */

@@ -19,9 +19,9 @@ function cloneNote(note: NoteEvent, id: string, trackId: string, deltaTicks: num
   return { id, trackId, tick, padIndex, velocity, durationTicks, origTick, bypassSwing, pitch };
 }
 
-/** Offsets `tick` and `origTick` alike, so that unquantize still works at the new position. */
+/** Offsets `tick` and `origTick` alike, so that unquantize still works at the new position. Both stop at 0. */
 export function shiftNote(note: NoteEvent, deltaTicks: number): NoteEvent {
-  return deltaTicks === 0 ? note : cloneNote(note, note.id, note.trackId, deltaTicks);
+  return deltaTicks === 0 && note.tick >= 0 ? note : cloneNote(note, note.id, note.trackId, deltaTicks);
 }
 
 /** As `shiftNote`, with a new id and on the track `trackId`. */

@@ -39,20 +39,32 @@ function sortSections(sections: readonly Section[]): Section[] {
   return [...sections].sort((first, second) => first.fromBar - second.fromBar);
 }
 
-/** Stores the name and bars of `region` in its section, or in a new section if it has none. */
+/** Stores the name and bars of `region` in its section, or in a new section if it has none. A new name is made unique. */
 export function saveRegion(song: Song, { sectionId, name, fromBar, toBar }: Region): Song {
-  const otherSections = song.project.sections.filter(({ id }) => id !== sectionId);
-  const section = { id: sectionId ?? createUuid(), name, fromBar, toBar };
+  const { sections } = song.project;
+  const otherSections = sections.filter(({ id }) => id !== sectionId);
+  const hasName = sections.some((section) => section.id === sectionId && section.name === name);
+  const uniqueName = hasName
+    ? name
+    : createUniqueName(
+        name,
+        otherSections.map((section) => section.name),
+      );
+  const section = { id: sectionId ?? createUuid(), name: uniqueName, fromBar, toBar };
   return updateProject(song, { sections: sortSections([...otherSections, section]) });
 }
 
-/** Adds a section that is named `baseName` with the next free number, as in `Verse 3`. */
-function addNumberedSection(song: Song, baseName: string, { fromBar, toBar }: BarRange): Song {
-  const name = createUniqueName(
-    baseName.replace(/ \d+$/, ''),
-    song.project.sections.map((section) => section.name),
-  );
-  return saveRegion(song, { sectionId: null, name, fromBar, toBar });
+/** Removes a number that can be a count of `sections`, as in `Verse 2`, and keeps any other, as in `Drop 808`. */
+function removeCounter(name: string, sections: readonly Section[]): string {
+  return name.replace(/ [1-9]\d*$/, (suffix) => (Number(suffix) <= sections.length + 1 ? '' : suffix));
+}
+
+/** Adds a section that is named after `name` with the next free number, as in `Verse 3`. */
+function addNumberedSection(song: Song, name: string, { fromBar, toBar }: BarRange): Song {
+  const { sections } = song.project;
+  const baseName = removeCounter(name, sections);
+  const usedNames = [...sections.map((section) => section.name), ...(baseName === name ? [] : [baseName])];
+  return saveRegion(song, { sectionId: null, name: createUniqueName(baseName, usedNames), fromBar, toBar });
 }
 
 const getBaseName = (region: Region) => (region.sectionId === null ? DEFAULT_SECTION_NAME : region.name);
@@ -81,8 +93,12 @@ export async function doubleRegion(song: Song, region: Region, task: TaskOptions
   return ensureSection(await repeatBars(song, region, task), { ...region, toBar: region.toBar + countBars(region) });
 }
 
-/** Exchanges `first` with `second`, the region that follows it. */
-export function swapRegions(song: Song, first: Region, second: Region, task: TaskOptions = {}): Promise<Song> {
+/** Moves `region` so that it follows what is now bar `afterBar`, which is outside it. With 0, it starts the song. */
+export function moveRegion(song: Song, region: Region, afterBar: number, task: TaskOptions = {}): Promise<Song> {
+  const [first, second] =
+    afterBar < region.fromBar
+      ? [{ fromBar: afterBar + 1, toBar: region.fromBar - 1 }, region]
+      : [region, { fromBar: region.toBar + 1, toBar: afterBar }];
   return joinBarSegments(song, [getBarsBefore(first), second, first, getBarsAfter(song, second)], task);
 }
 

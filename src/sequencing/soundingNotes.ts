@@ -17,13 +17,8 @@ function groupCoincidentNotes(notes: readonly NoteEvent[]): Iterable<NoteEvent[]
   return groups.values();
 }
 
-/**
- * Returns the notes of `track` that start in `range` and sound, ordered by tick. A muted pad has none. Notes that
- * quantizing put on the same tick, pad and pitch sound once, as the loudest of them.
- */
-export function listSoundingNotes(song: Song, track: Track, range: TickRange): NoteEvent[] {
-  const { pads } = getKit(song, track.kitId);
-  const notes = getNotesInRange(getTrackNotes(song, track.id), range).filter((note) => !pads[note.padIndex].muted);
+/** Keeps only the loudest of the notes that quantizing put on one tick, pad and pitch. `notes` is ordered by tick. */
+export function mergeStackedNotes(notes: NoteEvent[]): NoteEvent[] {
   if (notes.every((note) => note.tick === note.origTick)) return notes;
   const duplicates = new Set<NoteEvent>();
   for (const group of groupCoincidentNotes(notes)) {
@@ -32,4 +27,12 @@ export function listSoundingNotes(song: Song, track: Track, range: TickRange): N
     for (const note of group.slice(1)) duplicates.add(note);
   }
   return notes.filter((note) => !duplicates.has(note));
+}
+
+/** Returns the notes of `track` that start in `range` and sound, ordered by tick. A muted pad has none. */
+export function listSoundingNotes(song: Song, track: Track, range: TickRange): NoteEvent[] {
+  const { pads } = getKit(song, track.kitId);
+  return mergeStackedNotes(
+    getNotesInRange(getTrackNotes(song, track.id), range).filter((note) => !pads[note.padIndex].muted),
+  );
 }

@@ -13,6 +13,7 @@ const noteArbitrary = fc.record({
     fc.nat(200).map((step) => step * 240),
   ),
   padIndex: fc.constantFrom(0, 1, 2, 63),
+  pitch: fc.constantFrom(0, 0, 7, -24),
   velocity: fc.integer({ min: 1, max: 127 }),
   durationTicks: fc.nat(5000),
 });

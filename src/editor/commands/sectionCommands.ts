@@ -4,9 +4,9 @@ import {
   deleteRegion,
   doubleRegion,
   duplicateRegion,
+  moveRegion,
   saveRegion,
   splitRegion,
-  swapRegions,
 } from '@/src/edits/sectionEdits';
 
 import { bindEdit, type CommandContext } from './commandContext';
@@ -18,7 +18,7 @@ export function createSectionCommands({ history: { applyEdit, applyAsyncEdit } }
     appendSection: bindEdit(applyAsyncEdit, appendSection),
     duplicateRegion: bindEdit(applyAsyncEdit, duplicateRegion),
     doubleRegion: bindEdit(applyAsyncEdit, doubleRegion),
-    swapRegions: bindEdit(applyAsyncEdit, swapRegions),
+    moveRegion: bindEdit(applyAsyncEdit, moveRegion),
     deleteRegion: bindEdit(applyAsyncEdit, deleteRegion),
     arrangeLoop: bindEdit(applyAsyncEdit, arrangeLoop),
   };

@@ -3,9 +3,9 @@ import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { getBarNotes } from '@/src/edits/barNotes';
 import { listRegions, type Region } from '@/src/edits/sectionEdits';
 import { getTrackNotes } from '@/src/model/song';
-import { getNotesInRange } from '@/src/sequencing/notes';
 import { countBars, formatBars, getTickRange } from '@/src/sequencing/ticks';
 
 export function duplicateSection({ commands }: ProjectEditor, region: Region): Promise<void> {
@@ -27,13 +27,22 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
   const previousRegion = regions.find(({ toBar }) => toBar === region.fromBar - 1);
   const nextRegion = regions.find(({ fromBar }) => fromBar === region.toBar + 1);
   const section = project.sections.find(({ id }) => id === region.sectionId);
-  const range = getTickRange(region, project.timeSignature);
   const playingTracks = currentSong.tracks.filter(
-    ({ id }) => getNotesInRange(getTrackNotes(currentSong, id), range).length > 0,
+    ({ id }) => getBarNotes(project, getTrackNotes(currentSong, id), region).length > 0,
   );
 
-  const swapSections = (first: Region, second: Region) =>
-    runTask('Moving', (task) => commands.swapRegions(first, second, task));
+  const moveAfterBar = (afterBar: number) => runTask('Moving', (task) => commands.moveRegion(region, afterBar, task));
+
+  function showMoveMenu() {
+    const positions = [
+      { label: 'At the start', afterBar: 0 },
+      ...regions.map(({ name, toBar }) => ({ label: `After ${name}`, afterBar: toBar })),
+    ].filter(({ afterBar }) => afterBar !== region.toBar && afterBar !== region.fromBar - 1);
+    return showActionMenu(
+      `Move ${region.name}`,
+      positions.map(({ label, afterBar }) => ({ label, onSelect: () => moveAfterBar(afterBar) })),
+    );
+  }
 
   async function renameSection() {
     const name = await promptName('Section name', section?.name ?? '');
@@ -59,7 +68,7 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
       playingTracks.map(({ id, name }) => ({
         label: name,
         onSelect() {
-          commands.clearNotesInRange(id, range);
+          commands.clearTrackBars(id, region);
           showToast(`Cleared ${name} in ${region.name}`);
         },
       })),
@@ -82,13 +91,14 @@ export function showSectionMenu(editor: ProjectEditor, region: Region): Promise<
     previousRegion !== undefined && {
       label: 'Move earlier',
       icon: 'arrowLeft',
-      onSelect: () => swapSections(previousRegion, region),
+      onSelect: () => moveAfterBar(previousRegion.fromBar - 1),
     },
     nextRegion !== undefined && {
       label: 'Move later',
       icon: 'arrowRight',
-      onSelect: () => swapSections(region, nextRegion),
+      onSelect: () => moveAfterBar(nextRegion.toBar),
     },
+    regions.length > 2 && { label: 'Move to position', icon: 'reverse', onSelect: showMoveMenu },
     { label: 'Clear a track', icon: 'erase', isDisabled: playingTracks.length === 0, onSelect: showClearMenu },
     regions.length > 1 && {
       label: 'Delete',

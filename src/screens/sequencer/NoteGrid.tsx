@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getAdjustableProps } from '@/src/components/adjustableProps';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { mergeStackedNotes } from '@/src/sequencing/soundingNotes';
 import { formatPosition, getBarNumber } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
 import { createEmitter, type Emitter } from '@/src/utils/store';
@@ -12,9 +13,10 @@ import { formatCount } from '@/src/utils/text';
 import { GridCanvas } from './GridCanvas';
 import { LABEL_WIDTH, RULER_HEIGHT, VELOCITY_LANE_HEIGHT } from './gridGeometry';
 import { createGridGesture, type GridTouchEvent } from './gridGesture';
-import { RowLabels, Ruler } from './GridLabels';
 import { updateGrid } from './gridState';
 import { Playhead } from './Playhead';
+import { RowLabels } from './RowLabels';
+import { Ruler } from './Ruler';
 import { useGridTouches } from './useGridTouches';
 import { useGridView } from './useGridView';
 
@@ -29,7 +31,7 @@ function GridContent({ cellsWidth, cellsHeight, touchEvents }: GridContentProps)
   useGridTouches(view, touchEvents);
   const { editor, geometry, visibleNotes } = view;
   const { project, scrollTick, visibleTicks } = geometry;
-  const noteCount = visibleNotes.filter((note) => geometry.isTickVisible(note.tick)).length;
+  const noteCount = mergeStackedNotes(visibleNotes.filter((note) => geometry.isTickVisible(note.tick))).length;
   const adjustableProps = getAdjustableProps({
     label: 'Note grid',
     value: getBarNumber(scrollTick, project.timeSignature),
@@ -43,7 +45,7 @@ function GridContent({ cellsWidth, cellsHeight, touchEvents }: GridContentProps)
       <View style={[layout.overlay, styles.content]}>
         <Ruler geometry={geometry} />
         <GridCanvas view={view} />
-        <RowLabels geometry={geometry} />
+        <RowLabels scale={geometry.scale} scrollRow={geometry.scrollRow} />
         <Playhead geometry={geometry} />
       </View>
     </View>

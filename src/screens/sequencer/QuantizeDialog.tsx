@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -5,8 +6,9 @@ import { Button } from '@/src/components/Button';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
 import { Slider } from '@/src/components/Slider';
+import { PERCENT_UNIT } from '@/src/components/valueUnits';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { getMeanGridDistance } from '@/src/edits/quantize';
+import { getMeanGridDistance, quantizeNotes, unquantizeNotes } from '@/src/edits/quantize';
 import { useStore } from '@/src/hooks/useStore';
 import type { Project } from '@/src/model/project';
 import { layout } from '@/src/theme/layout';
@@ -24,14 +26,21 @@ function describeDistance(project: Project, noteCount: number, distanceTicks: nu
   return `${formatCount(Number(distanceTicks.toPrecision(3)), 'tick')} off the grid on average.`;
 }
 
-/** Acts on the selected notes, or on the whole track. It stays open, because a partial quantize is often repeated. */
+/** Acts on the selected notes, or on all in the grid. It stays open, because a partial quantize is often repeated. */
 function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose(): void }) {
   const project = useProjectSettings(editor);
   const strength = useStore(getGridStore(editor), (state) => state.quantizeStrength);
-  const { notes: trackNotes, selectedNotes } = useGridNotes(editor);
-  const notes = selectedNotes.length > 0 ? selectedNotes : trackNotes;
+  const { notes: gridNotes, selectedNotes } = useGridNotes(editor);
+  const notes = selectedNotes.length > 0 ? selectedNotes : gridNotes;
   const track = editor.getSelectedTrack();
-  const distanceTicks = getMeanGridDistance(project, notes);
+  const { distanceTicks, canQuantize, canUnquantize } = useMemo(
+    () => ({
+      distanceTicks: getMeanGridDistance(project, notes),
+      canQuantize: quantizeNotes(project, notes, 1).length > 0,
+      canUnquantize: unquantizeNotes(project, notes).length > 0,
+    }),
+    [project, notes],
+  );
   return (
     <Dialog
       title="Quantize"
@@ -46,6 +55,8 @@ function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose():
           min={0}
           max={1}
           step={0.05}
+          defaultValue={1}
+          unit={PERCENT_UNIT}
           formatValue={formatPercent}
           onChange={(quantizeStrength) => updateGrid(editor, { quantizeStrength })}
         />
@@ -56,13 +67,13 @@ function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose():
           <Button
             label="Unquantize"
             variant="secondary"
-            disabled={notes.every((note) => note.tick === note.origTick)}
+            disabled={!canUnquantize}
             onPress={() => editor.commands.unquantizeNotes(track.id, notes)}
             style={layout.fill}
           />
           <Button
             label="Quantize"
-            disabled={distanceTicks * strength === 0}
+            disabled={!canQuantize || strength === 0}
             onPress={() => editor.commands.quantizeNotes(track.id, notes, strength)}
             style={layout.fill}
           />

@@ -2,45 +2,56 @@ import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { promptNumber } from '@/src/components/dialogs/prompts';
 import { Pill } from '@/src/components/Pill';
 import { showToast } from '@/src/components/Toast';
-import { getRepeatTick } from '@/src/edits/noteEdits';
+import { getBarNotes } from '@/src/edits/barNotes';
+import { createNoteClip, getClipBars, getRepeatTick, type NoteClip } from '@/src/edits/noteClips';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_VELOCITY } from '@/src/model/limits';
-import type { NoteEvent } from '@/src/model/project';
 import { getStep } from '@/src/sequencing/gridSteps';
-import { getNotesInRange } from '@/src/sequencing/notes';
-import { getBarNumber, getTickRange } from '@/src/sequencing/ticks';
+import { countBars, getBarNumber } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
 import { formatCount } from '@/src/utils/text';
 
-import { getGridStore, selectNotes, updateGrid } from './gridState';
+import { showCopyBarsDialog } from './CopyBarsDialog';
+import { getGridStore, getViewBar, selectNotes, updateGrid } from './gridState';
+import { showNoteDialog } from './NoteDialog';
 import { showQuantizeDialog } from './QuantizeDialog';
 import { useGridNotes } from './useGridNotes';
 
 /** The pills of the Select tool. */
 export function SelectionControls() {
   const editor = useEditor();
-  const { song, commands } = editor;
+  const { song, commands, transport } = editor;
   const gridStore = getGridStore(editor);
   const clipboard = useStore(gridStore, (state) => state.clipboard);
   const { notes, selectedNotes } = useGridNotes(editor);
   const isEmpty = selectedNotes.length === 0;
   const getTrackId = () => editor.getSelectedTrack().id;
   const deleteSelection = () => commands.deleteNotes(getTrackId(), selectedNotes);
+  const createClip = () => createNoteClip(song.getState().project, selectedNotes, gridStore.getState().selectedBars);
 
+  /** A step that was marked before copying is forgotten, unless the playhead was set there. */
   function copySelection() {
-    updateGrid(editor, { clipboard: selectedNotes, pasteTick: null });
-    showToast('Tap an empty step, then Paste');
+    const { pasteTick } = gridStore.getState();
+    updateGrid(editor, {
+      clipboard: createClip(),
+      pasteTick: pasteTick === transport.getStartTick() ? pasteTick : null,
+    });
+    showToast('Tap the ruler or an empty step, then Paste');
   }
 
-  function insertCopies(sourceNotes: readonly NoteEvent[], stepTick: number) {
-    selectNotes(editor, commands.pasteNotes(getTrackId(), sourceNotes, stepTick));
+  function insertCopies(clip: NoteClip, stepTick: number) {
+    const copies = commands.pasteNotes(getTrackId(), clip, stepTick);
+    const { project } = song.getState();
+    const fromBar = getBarNumber(stepTick, project.timeSignature);
+    const bars = { fromBar, toBar: fromBar + countBars(getClipBars(project, clip)) - 1 };
+    selectNotes(editor, copies, clip.isWholeBars ? bars : null);
     updateGrid(editor, { pasteTick: null, requestedTick: stepTick });
   }
 
-  function pasteClipboard() {
+  function getPasteTick() {
     const { pasteTick, scrollTick } = gridStore.getState();
-    insertCopies(clipboard, pasteTick ?? getStep(song.getState().project, scrollTick).startTick);
+    return pasteTick ?? getStep(song.getState().project, scrollTick).startTick;
   }
 
   async function editVelocity() {
@@ -51,20 +62,31 @@ export function SelectionControls() {
 
   function showSelectionMenu() {
     const { project } = song.getState();
-    const bar = getBarNumber(gridStore.getState().scrollTick, project.timeSignature);
-    const barRange = getTickRange({ fromBar: bar, toBar: bar }, project.timeSignature);
+    const bar = getViewBar(editor);
+    const bars = { fromBar: bar, toBar: bar };
     void showActionMenu(`${formatCount(selectedNotes.length, 'note')} selected`, [
       {
         label: `Select bar ${bar}`,
         icon: 'select',
-        onSelect: () => selectNotes(editor, getNotesInRange(notes, barRange)),
+        onSelect: () => selectNotes(editor, getBarNotes(project, notes, bars), bars),
       },
       { label: 'Select all', icon: 'grid', onSelect: () => selectNotes(editor, notes) },
       {
         label: 'Duplicate',
         icon: 'duplicate',
         isDisabled: isEmpty,
-        onSelect: () => insertCopies(selectedNotes, getRepeatTick(project, selectedNotes)),
+        onSelect: () => insertCopies(createClip(), getRepeatTick(project, createClip())),
+      },
+      {
+        label: 'Copy to other bars',
+        icon: 'loop',
+        onSelect: () => showCopyBarsDialog(editor, isEmpty ? undefined : getClipBars(project, createClip())),
+      },
+      {
+        label: 'Transpose, move, resize',
+        icon: 'normalize',
+        isDisabled: notes.length === 0,
+        onSelect: () => showNoteDialog(editor),
       },
       { label: 'Velocity', icon: 'volume', isDisabled: isEmpty, onSelect: editVelocity },
       { label: 'Quantize', icon: 'metronome', onSelect: () => showQuantizeDialog(editor) },
@@ -90,7 +112,7 @@ export function SelectionControls() {
         style={layout.shrink}
       />
       <Pill label="Copy" disabled={isEmpty} onPress={copySelection} />
-      <Pill label="Paste" disabled={clipboard.length === 0} onPress={pasteClipboard} />
+      <Pill label="Paste" disabled={!clipboard} onPress={() => clipboard && insertCopies(clipboard, getPasteTick())} />
       <Pill icon="delete" aria-label="Delete notes" disabled={isEmpty} onPress={deleteSelection} />
     </>
   );

@@ -1,81 +1,39 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/src/components/Button';
-import { EmptyState } from '@/src/components/EmptyState';
-import { Notice } from '@/src/components/Notice';
+import { OptionGroup } from '@/src/components/OptionGroup';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
-import { countNotesPastEnd } from '@/src/edits/noteEdits';
-import { useEditor, useSelectedTrack } from '@/src/hooks/useEditor';
-import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
-import { MAX_BAR_COUNT } from '@/src/model/limits';
-import { getTrackNotes } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
-import { clamp } from '@/src/utils/math';
 
-import { usePadSources } from '../pads/usePadSources';
-import { describeNotesPastEnd } from '../project/SongSettingsDialog';
-import { LANE_HEIGHT } from '../tracks/TrackLane';
-import { TrackList } from '../tracks/TrackList';
-import { getGridStore } from './gridState';
-import { GridTools } from './GridTools';
-import { NoteGrid } from './NoteGrid';
-import { SelectionControls } from './SelectionControls';
-import { TimingControls } from './TimingControls';
+import { getGridStore, updateGrid } from './gridState';
+import { NotesView } from './NotesView';
 
-/** The height that the note grid and its two toolbars get before the track list grows. */
-const EDITOR_HEIGHT = 410;
+const PANE_OPTIONS = [
+  { value: 'notes', label: 'Notes' },
+  { value: 'song', label: 'Song' },
+] as const;
 
-function SequencerNotice() {
-  const { song, commands } = useEditor();
-  const { isKitEmpty, loadStarterKit } = usePadSources();
-  const silentCount = useStore(song, countNotesPastEnd);
-  const canExtend = useStore(song, ({ project }) => project.lengthBars < MAX_BAR_COUNT);
-  if (silentCount > 0) {
-    const action = { label: 'Extend song', onPress: commands.extendSongToLastNote };
-    return (
-      <Notice tone="warning" message={describeNotesPastEnd(silentCount)} action={canExtend ? action : undefined} />
-    );
-  }
-  if (!isKitEmpty) return null;
-  return (
-    <Notice tone="info" message="No sounds yet." action={{ label: 'Load starter kit', onPress: loadStarterKit }} />
-  );
-}
-
-/** The track lanes above the note grid of the selected track. It fills its parent. */
+/** The notes of one track or the overview of the song, under the switch between them. It fills its parent. */
 export function SequencerPane() {
   const editor = useEditor();
-  const { height, onLayout } = useLayoutSize();
-  const { isKitEmpty, isLoadingStarterKit, loadStarterKit } = usePadSources();
-  const trackId = useSelectedTrack().id;
-  const hasNotes = useStore(editor.song, (song) => getTrackNotes(song, trackId).length > 0);
-  const isSelecting = useStore(getGridStore(editor), (state) => state.tool === 'select');
-  const hasGrid = hasNotes || !isKitEmpty;
+  const pane = useStore(getGridStore(editor), (state) => state.pane);
   return (
-    <View onLayout={onLayout} style={[layout.fill, layout.inset]}>
-      <TrackList maxLaneCount={clamp(Math.floor((height - EDITOR_HEIGHT) / LANE_HEIGHT), 2, 6)} />
-      <View style={styles.toolbar}>
-        <View style={[layout.fill, styles.toolbar]}>
-          {isSelecting && hasGrid ? <SelectionControls /> : <TimingControls />}
-        </View>
+    <View style={[layout.fill, layout.inset]}>
+      <View style={[layout.row, styles.switchRow]}>
+        <OptionGroup
+          label="View"
+          isStretched
+          options={PANE_OPTIONS}
+          value={pane}
+          onChange={(value) => updateGrid(editor, { pane: value })}
+          style={layout.fill}
+        />
         <UndoRedoButtons history={editor.history} />
       </View>
-      {hasGrid ? (
-        <>
-          <SequencerNotice />
-          <NoteGrid />
-          <View style={styles.toolbar}>
-            <GridTools />
-          </View>
-        </>
-      ) : (
-        <EmptyState icon="grid" title="No sounds yet" message="Each sound gets a row of steps here.">
-          <Button label="Load starter kit" isBusy={isLoadingStarterKit} onPress={loadStarterKit} />
-        </EmptyState>
-      )}
+      {pane === 'notes' && <NotesView />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', alignItems: 'center', gap: 4 } });
+const styles = StyleSheet.create({ switchRow: { gap: 4 } });

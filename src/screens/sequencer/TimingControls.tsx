@@ -41,6 +41,8 @@ function SwingSettings({ editor }: { editor: ProjectEditor }) {
           min={MIN_SWING}
           max={MAX_SWING}
           step={1}
+          defaultValue={MIN_SWING}
+          unit={{ symbol: '%' }}
           formatValue={formatSwing}
           onChange={(swing) => editor.setParameter({ scope: 'project', name: 'swing' }, swing)}
           onChangeEnd={editor.endGesture}
@@ -86,7 +88,6 @@ export function TimingControls() {
       <Pill
         label={`Swing ${formatSwing(project.swing)}`}
         onPress={() => showPanel('Swing', <SwingSettings editor={editor} />)}
-        style={layout.shrink}
       />
       <Pill label="Quantize" onPress={() => showQuantizeDialog(editor)} style={layout.shrink} />
     </>

@@ -5,6 +5,7 @@ import { getBarTicks, getBeatTicks } from '@/src/sequencing/ticks';
 
 import { VELOCITY_BAR_HEIGHT } from './gridActions';
 import { VELOCITY_LANE_HEIGHT, type GridGeometry } from './gridGeometry';
+import { isBlackKey } from './pianoKeys';
 
 /** Below this step width, one cell stands for a group of steps. */
 const MIN_CELL_WIDTH = 7;
@@ -23,14 +24,14 @@ function drawRoundedRect(x: number, y: number, width: number, height: number, ma
 }
 
 function drawCell(geometry: GridGeometry, row: number, startTick: number, endTick: number): string {
-  const { isRoll, stepTicks, tickWidth, rowHeight } = geometry;
+  const { viewMode, stepTicks, tickWidth, rowHeight } = geometry;
   const stepWidth = stepTicks * tickWidth;
-  const rowGap = isRoll ? 1.5 : 3;
+  const rowGap = viewMode === 'steps' ? 3 : 1.5;
   const columnGap = Math.min(rowGap, Math.max(1, stepWidth / 8));
   // A long note is cut just outside the view.
   const left = Math.max(-stepWidth - 8, geometry.getX(startTick)) + columnGap / 2;
   const right = Math.min(geometry.width + stepWidth + 8, geometry.getX(endTick)) - columnGap / 2;
-  const radius = Math.min(isRoll ? 3 : 7, stepWidth / 4);
+  const radius = Math.min(viewMode === 'steps' ? 7 : 3, stepWidth / 4);
   return drawRoundedRect(
     left,
     geometry.getY(row + 1) + rowGap / 2,
@@ -55,13 +56,28 @@ export function drawCells(geometry: GridGeometry): [string, string] {
   return paths;
 }
 
-export function drawNote(geometry: GridGeometry, note: NoteEvent): string {
-  return drawCell(geometry, geometry.rowPads.indexOf(note.padIndex), note.tick, geometry.getDrawnEndTick(note));
+/** Returns bands over the piano roll's rows of black keys. */
+export function drawBlackKeyRows({ rows, visibleRows, width, rowHeight, getY }: GridGeometry): string {
+  return visibleRows
+    .filter((row) => isBlackKey(rows[row].pitch ?? 0))
+    .map((row) => drawRoundedRect(0, getY(row + 1), width, rowHeight, 0))
+    .join('');
 }
 
-export function drawResizeHandle(geometry: GridGeometry, note: NoteEvent): string {
-  const centerY = geometry.getY(geometry.rowPads.indexOf(note.padIndex) + 0.5);
-  return drawRoundedRect(geometry.getX(geometry.getDrawnEndTick(note)) - 5, centerY - 7, 7, 14, 3.5);
+export function drawNote(geometry: GridGeometry, note: NoteEvent, selectedIds: ReadonlySet<string>): string {
+  return drawCell(geometry, geometry.getRowIndex(note), note.tick, geometry.getDrawnEndTick(note, selectedIds));
+}
+
+export function drawResizeHandle(geometry: GridGeometry, note: NoteEvent, selectedIds: ReadonlySet<string>): string {
+  const centerY = geometry.getY(geometry.getRowIndex(note) + 0.5);
+  return drawRoundedRect(geometry.getX(geometry.getDrawnEndTick(note, selectedIds)) - 5, centerY - 7, 7, 14, 3.5);
+}
+
+/** Returns a dash in the cell of `note` whose height shows its pitch among the `pitchLimit` semitones each way. */
+export function drawPitchMark(geometry: GridGeometry, note: NoteEvent, pitchLimit: number): string {
+  const stepWidth = geometry.stepTicks * geometry.tickWidth;
+  const y = geometry.getY(geometry.getRowIndex(note) + 0.5 + (0.33 * note.pitch) / pitchLimit);
+  return drawRoundedRect(geometry.getX(note.tick) + stepWidth / 4, y - 1.25, stepWidth / 2, 2.5, 1.25);
 }
 
 /** Returns the velocity bar of each of `notes`, which are ordered by tick. Bars of one tick stand side by side. */

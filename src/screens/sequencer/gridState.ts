@@ -1,7 +1,10 @@
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import type { NoteEvent } from '@/src/model/project';
+import { getBarNotes } from '@/src/edits/barNotes';
+import type { NoteClip } from '@/src/edits/noteClips';
+import type { BarRange, NoteEvent } from '@/src/model/project';
 import { getTrackNotes } from '@/src/model/song';
-import { createStore, type Store } from '@/src/utils/store';
+import { getBarNumber, getBarTicks } from '@/src/sequencing/ticks';
+import { createStore, patchState, type Store } from '@/src/utils/store';
 
 export const MIN_ZOOM = 1 / 16;
 export const MAX_ZOOM = 4;
@@ -14,11 +17,14 @@ export interface GridPosition {
 
 /** The view and tool state of the note grid. It is neither stored nor undoable. */
 export interface GridState {
+  pane: 'notes' | 'song';
   /** What a drag on the cells does. */
   tool: 'scroll' | 'paint' | 'select';
-  /** `steps` shows the pads in use and one cell per note; `roll` shows all pads and note lengths. */
-  viewMode: 'steps' | 'roll';
+  /** `steps` has the pads in use and one cell per note. `pads` (all pads) and `roll` (one pad's pitches) show lengths. */
+  viewMode: 'steps' | 'pads' | 'roll';
   zoom: number;
+  /** Shows exactly one bar, whatever `zoom` is. */
+  fitsBar: boolean;
   scrollTick: number;
   scrollRow: number;
   /** A tick that the grid scrolls into view when it next renders. */
@@ -26,7 +32,9 @@ export interface GridState {
   /** A touch on the grid during playback suspends following until playback stops. */
   follow: 'on' | 'suspended' | 'off';
   selectedIds: ReadonlySet<string>;
-  clipboard: readonly NoteEvent[];
+  /** Set if the selection was made as whole bars. */
+  selectedBars: BarRange | null;
+  clipboard: NoteClip | null;
   pasteTick: number | null;
   selectionBox: [GridPosition, GridPosition] | null;
   /** The value under the finger during a drag in the velocity lane. */
@@ -34,18 +42,19 @@ export interface GridState {
   quantizeStrength: number;
 }
 
-export const NO_SELECTION: ReadonlySet<string> = new Set();
-
 const INITIAL_STATE: GridState = {
+  pane: 'notes',
   tool: 'scroll',
   viewMode: 'steps',
   zoom: 1,
+  fitsBar: false,
   scrollTick: 0,
   scrollRow: 0,
   requestedTick: null,
   follow: 'on',
-  selectedIds: NO_SELECTION,
-  clipboard: [],
+  selectedIds: new Set(),
+  selectedBars: null,
+  clipboard: null,
   pasteTick: null,
   selectionBox: null,
   draggedVelocity: null,
@@ -90,9 +99,14 @@ export function suspendFollowing(editor: ProjectEditor): void {
   if (isFollowing) updateGrid(editor, { follow: 'suspended' });
 }
 
-/** Returns the notes of the selected track. */
+/** Returns the notes that the grid has rows for: those of the selected track or, in the piano roll, of its selected pad. */
 export function getGridNotes(editor: ProjectEditor): readonly NoteEvent[] {
-  return getTrackNotes(editor.song.getState(), editor.getSelectedTrack().id);
+  const notes = getTrackNotes(editor.song.getState(), editor.getSelectedTrack().id);
+  return filterGridNotes(notes, getGridStore(editor).getState().viewMode, editor.selection.getState().padIndex);
+}
+
+export function filterGridNotes(notes: readonly NoteEvent[], viewMode: GridState['viewMode'], padIndex: number) {
+  return viewMode === 'roll' ? notes.filter((note) => note.padIndex === padIndex) : notes;
 }
 
 export function getSelectedNotes(editor: ProjectEditor): NoteEvent[] {
@@ -100,6 +114,33 @@ export function getSelectedNotes(editor: ProjectEditor): NoteEvent[] {
   return selectedIds.size === 0 ? [] : getGridNotes(editor).filter((note) => selectedIds.has(note.id));
 }
 
-export function selectNotes(editor: ProjectEditor, notes: readonly NoteEvent[]): void {
-  updateGrid(editor, { selectedIds: new Set(notes.map((note) => note.id)) });
+export function selectNotes(
+  editor: ProjectEditor,
+  notes: readonly NoteEvent[],
+  selectedBars: BarRange | null = null,
+): void {
+  updateGrid(editor, { selectedIds: new Set(notes.map((note) => note.id)), selectedBars });
+}
+
+/** Returns the bar in which the view starts. */
+export function getViewBar(editor: ProjectEditor): number {
+  const { timeSignature, lengthBars } = editor.song.getState().project;
+  return Math.min(lengthBars, getBarNumber(getGridStore(editor).getState().scrollTick, timeSignature));
+}
+
+export function scrollToBar(editor: ProjectEditor, bar: number): void {
+  suspendFollowing(editor);
+  const scrollTick = (bar - 1) * getBarTicks(editor.song.getState().project.timeSignature);
+  updateGrid(editor, { scrollTick, requestedTick: null });
+}
+
+/** Shows the note grid of a track from `bar`, on the first pad that the track plays from there. */
+export function openTrackNotes(editor: ProjectEditor, trackId: string, bar: number): void {
+  const song = editor.song.getState();
+  const bars = { fromBar: bar, toBar: song.project.lengthBars };
+  const { padIndex } =
+    getBarNotes(song.project, getTrackNotes(song, trackId), bars).at(0) ?? editor.selection.getState();
+  patchState(editor.selection, { trackId, padIndex });
+  scrollToBar(editor, bar);
+  updateGrid(editor, { pane: 'notes' });
 }

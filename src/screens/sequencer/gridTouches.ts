@@ -1,5 +1,5 @@
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { getStepNotes } from '@/src/edits/noteEdits';
+import { getStepNotes, isOnRow, type NoteRow } from '@/src/edits/noteSteps';
 import { MAX_VELOCITY } from '@/src/model/limits';
 import type { NoteEvent } from '@/src/model/project';
 import { getStep, listSteps } from '@/src/sequencing/gridSteps';
@@ -7,6 +7,7 @@ import { patchState } from '@/src/utils/store';
 
 import type { GridGeometry, Point } from './gridGeometry';
 import type { GridPosition } from './gridState';
+import type { NoteSource } from './visibleNotes';
 
 const AUDITION_MS = 200;
 
@@ -14,6 +15,7 @@ const AUDITION_MS = 200;
 export interface GridView {
   editor: ProjectEditor;
   geometry: GridGeometry;
+  source: NoteSource;
   /** The notes on the visible rows that overlap the visible steps, ordered by tick. */
   visibleNotes: readonly NoteEvent[];
 }
@@ -25,21 +27,20 @@ export interface GridDrag {
   finishDrag?(): void;
 }
 
-export function getPadIndex({ rowPads }: GridGeometry, { row }: GridPosition): number {
-  return rowPads[Math.floor(row)];
+export function getRow({ rows }: GridGeometry, { row }: GridPosition): NoteRow {
+  return rows[Math.floor(row)];
 }
 
-/** Returns the notes at `point`: the topmost drawn there with any on its tick, or else those of the step. */
-export function findNotes({ geometry, visibleNotes }: GridView, point: Point): NoteEvent[] {
+/** Returns the notes at `point`: the topmost drawn there with any on its row and tick, or else those of the step. */
+export function findNotes({ geometry, source, visibleNotes }: GridView, point: Point): NoteEvent[] {
   const position = geometry.getPosition(point);
-  const padIndex = getPadIndex(geometry, position);
-  const padNotes = visibleNotes.filter((note) => note.padIndex === padIndex);
-  const drawnNote = padNotes.findLast(
-    (note) => note.tick <= position.tick && position.tick < geometry.getDrawnEndTick(note),
+  const rowNotes = visibleNotes.filter((note) => isOnRow(note, getRow(geometry, position)));
+  const drawnNote = rowNotes.findLast(
+    (note) => note.tick <= position.tick && position.tick < geometry.getDrawnEndTick(note, source.selectedIds),
   );
-  if (drawnNote) return padNotes.filter((note) => note.tick === drawnNote.tick);
+  if (drawnNote) return rowNotes.filter((note) => note.tick === drawnNote.tick);
   const { project } = geometry;
-  return project.quantize === 'off' ? [] : getStepNotes(project, padNotes, getStep(project, position.tick).startTick);
+  return project.quantize === 'off' ? [] : getStepNotes(project, rowNotes, getStep(project, position.tick).startTick);
 }
 
 /** Returns the start of every step from one point to another, so that a fast drag skips none. */
@@ -49,8 +50,9 @@ export function listCrossedSteps(geometry: GridGeometry, ...points: [Point, Poin
   return listSteps(geometry.project, range).map((step) => step.startTick);
 }
 
-/** Selects a pad and, unless the song is playing, sounds it briefly. */
-export function auditionPad(editor: ProjectEditor, padIndex: number, velocity = MAX_VELOCITY): void {
+/** Selects the pad of a row or note and, unless the song is playing, sounds it briefly at that pitch. */
+export function auditionRow(editor: ProjectEditor, { padIndex, pitch }: NoteRow, velocity = MAX_VELOCITY): void {
   patchState(editor.selection, { padIndex });
-  if (!editor.transport.getState().isPlaying) setTimeout(editor.triggerPad(padIndex, velocity), AUDITION_MS);
+  if (!editor.transport.getState().isPlaying)
+    setTimeout(editor.triggerPad(padIndex, velocity, pitch ?? 0), AUDITION_MS);
 }

@@ -4,42 +4,46 @@ import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useSelectedTrack } from '@/src/hooks/useEditor';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
-import { getStep } from '@/src/sequencing/gridSteps';
+import { getGridCell } from '@/src/sequencing/ticks';
 import { clamp } from '@/src/utils/math';
 import type { Emitter } from '@/src/utils/store';
 
 import { handleGridTap, startGridDrag } from './gridActions';
-import { LABEL_WIDTH, RULER_HEIGHT, type GridGeometry, type Point } from './gridGeometry';
+import { LABEL_WIDTH, RULER_HEIGHT, type GridGeometry, type GridScroll, type Point } from './gridGeometry';
 import type { GridTouchEvent } from './gridGesture';
-import { getGridStore, MAX_ZOOM, MIN_ZOOM, suspendFollowing, updateGrid, type GridState } from './gridState';
+import { getGridStore, MAX_ZOOM, MIN_ZOOM, suspendFollowing, updateGrid } from './gridState';
 import type { GridDrag, GridView } from './gridTouches';
 
 /** A released swipe travels as far as it would in this time at its last speed. */
 const MOMENTUM_SECONDS = 0.2;
-/** The part of the remaining distance that the momentum covers per frame. */
-const MOMENTUM_EASING = 0.2;
+/** With a cubic ease-out of this length, the momentum starts at the speed of the swipe. */
+const MOMENTUM_DURATION_MS = 3000 * MOMENTUM_SECONDS;
 const MAX_EDGE_SCROLL_POINTS = 8;
 
-type Scroll = Pick<GridState, 'scrollTick' | 'scrollRow'>;
+interface Momentum {
+  origin: GridScroll;
+  target: GridScroll;
+  startMs: number;
+}
 
 interface ActiveTouch {
   start: Point;
   point: Point;
   initialGeometry: GridGeometry;
-  initialZoom: number;
   drag?: GridDrag;
 }
 
-/** Returns where a swipe comes to rest, on a whole step and row. An axis that the swipe did not move stays. */
+/** Returns where a swipe comes to rest, on a whole step or bar and a whole row. An axis that the swipe did not move stays. */
 function getMomentumTarget(
   initialGeometry: GridGeometry,
-  scroll: Scroll,
+  scroll: GridScroll,
   { velocityX = 0, velocityY = 0 }: GridTouchEvent,
-): Scroll {
-  const { project, scrollTick, scrollRow, tickWidth, rowHeight, stepTicks } = initialGeometry;
+): GridScroll {
+  const { project, scrollTick, scrollRow, tickWidth, rowHeight, snapTicks } = initialGeometry;
   const tick = scroll.scrollTick - (scroll.scrollTick === scrollTick ? 0 : (velocityX * MOMENTUM_SECONDS) / tickWidth);
   const row = scroll.scrollRow + (scroll.scrollRow === scrollRow ? 0 : (velocityY * MOMENTUM_SECONDS) / rowHeight);
-  return initialGeometry.clampScroll({ tick: getStep(project, tick + stepTicks / 2).startTick, row: Math.round(row) });
+  const { startTick } = getGridCell(tick + snapTicks / 2, snapTicks, project.timeSignature);
+  return initialGeometry.clampScroll({ tick: startTick, row: Math.round(row) });
 }
 
 /** Turns the grid's touch events into edits, scrolling and zoom. */
@@ -47,7 +51,7 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
   const { editor, geometry } = view;
   const { playHaptic } = useApplication();
   const touch = useRef<ActiveTouch | null>(null);
-  const [animation, setAnimation] = useState<Scroll | 'edge' | null>(null);
+  const [animation, setAnimation] = useState<Momentum | 'edge' | null>(null);
   const trackId = useSelectedTrack().id;
 
   // A second finger can select another track during a drag, whose notes must not be written to that track.
@@ -62,12 +66,12 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     const point = { x: event.x - LABEL_WIDTH, y: event.y - RULER_HEIGHT };
     const state = getGridStore(editor).getState();
     if (phase === 'down' || phase === 'pinchStart') {
-      touch.current = { start: point, point, initialGeometry: geometry, initialZoom: state.zoom };
+      touch.current = { start: point, point, initialGeometry: geometry };
       setAnimation(null);
       suspendFollowing(editor);
     }
     if (!touch.current) return;
-    const { start, initialGeometry, initialZoom, drag } = touch.current;
+    const { start, initialGeometry, drag } = touch.current;
     if (phase === 'tap') {
       playHaptic('light');
       handleGridTap(view, start);
@@ -80,11 +84,13 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     } else if (phase === 'release') {
       drag?.finishDrag?.();
       editor.endGesture();
-      setAnimation(drag?.scrolling === 'momentum' ? getMomentumTarget(initialGeometry, state, event) : null);
+      const target = getMomentumTarget(initialGeometry, state, event);
+      setAnimation(drag?.scrolling === 'momentum' ? { origin: state, target, startMs: Date.now() } : null);
     } else if (phase === 'pinch') {
-      const zoom = clamp(initialZoom * (event.scale ?? 1), MIN_ZOOM, MAX_ZOOM);
+      const zoom = clamp(initialGeometry.zoom * (event.scale ?? 1), MIN_ZOOM, MAX_ZOOM);
       const focalTicks = start.x / initialGeometry.tickWidth;
-      updateGrid(editor, { zoom, scrollTick: initialGeometry.scrollTick + focalTicks * (1 - initialZoom / zoom) });
+      const scrollTick = initialGeometry.scrollTick + focalTicks * (1 - initialGeometry.zoom / zoom);
+      updateGrid(editor, { zoom, fitsBar: false, scrollTick });
     }
   });
 
@@ -97,19 +103,18 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     updateGrid(editor, geometry.getDraggedScroll(offset));
   }
 
-  function scrollToward(target: Scroll) {
-    const x = -geometry.getX(target.scrollTick) * MOMENTUM_EASING;
-    const y = (geometry.height - geometry.getY(target.scrollRow)) * MOMENTUM_EASING;
-    const scroll = geometry.getDraggedScroll({ x, y });
-    const hasReachedTarget =
-      Math.hypot(geometry.getX(scroll.scrollTick), geometry.height - geometry.getY(scroll.scrollRow)) < 0.3;
-    updateGrid(editor, hasReachedTarget ? target : scroll);
-    if (hasReachedTarget) setAnimation(null);
+  function advanceMomentum({ origin, target, startMs }: Momentum) {
+    const remainder = (1 - clamp((Date.now() - startMs) / MOMENTUM_DURATION_MS, 0, 1)) ** 3;
+    updateGrid(editor, {
+      scrollTick: target.scrollTick + (origin.scrollTick - target.scrollTick) * remainder,
+      scrollRow: target.scrollRow + (origin.scrollRow - target.scrollRow) * remainder,
+    });
+    if (remainder === 0) setAnimation(null);
   }
 
   useAnimationFrames(animation !== null, () => {
     if (animation === 'edge' && touch.current) scrollAtEdge(touch.current);
-    else if (animation && animation !== 'edge') scrollToward(animation);
+    else if (animation && animation !== 'edge') advanceMomentum(animation);
   });
 
   useEffect(() => touchEvents.addListener(handleEvent), [touchEvents, handleEvent]);

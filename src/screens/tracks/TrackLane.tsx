@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
-import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
+import { NameText } from '@/src/components/NameText';
 import { Pill } from '@/src/components/Pill';
 import { Touchable } from '@/src/components/Touchable';
 import { useApplication } from '@/src/hooks/useApplication';
@@ -100,14 +100,7 @@ function LaneContent({ track, isSelected, isAudible }: TrackLaneProps) {
         style={[layout.fill, layout.row]}
       >
         <View style={styles.name}>
-          <AppText
-            variant="caption"
-            color={isAudible ? 'text' : 'secondaryText'}
-            numberOfLines={1}
-            style={layout.shrink}
-          >
-            {name}
-          </AppText>
+          <NameText name={name} variant="caption" color={isAudible ? 'text' : 'secondaryText'} />
           {isSelected && <Icon name="chevronDown" size={16} color="accent" />}
         </View>
         <LaneMarks trackId={id} color={isAudible ? getTrackColor(colors, track) : colors.inactiveWaveform} />

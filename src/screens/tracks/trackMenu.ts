@@ -5,6 +5,7 @@ import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { getTrackNotes } from '@/src/model/song';
 import { formatCount } from '@/src/utils/text';
 
+import { showCopyBarsDialog } from '../sequencer/CopyBarsDialog';
 import { showTrackSound } from './TrackSoundDialog';
 
 /** Shows the menu of the selected track. */
@@ -31,6 +32,12 @@ export function showTrackMenu(editor: ProjectEditor): Promise<void> {
       },
     },
     { label: 'Volume and kit', icon: 'volume', onSelect: () => showTrackSound(editor, track) },
+    {
+      label: 'Copy to other bars',
+      icon: 'loop',
+      isDisabled: noteCount === 0,
+      onSelect: () => showCopyBarsDialog(editor),
+    },
     {
       label: 'Duplicate',
       icon: 'duplicate',
