@@ -26,7 +26,7 @@ export interface LayerBufferCache {
   loadBuffer(spec: BufferSpec, signal?: AbortSignal): Promise<EngineBuffer>;
   /** Drops every buffer that is not in `specs`, and cancels its load. */
   retainBuffers(specs: readonly BufferSpec[]): void;
-  /** Returns the retained buffer of `spec` or, until that is stretched, another length of the same audio. */
+  /** Returns the buffer of `spec` or, until that is loaded, a retained one with another stretch of the same audio. */
   getPlayableBuffer(spec: BufferSpec): LoadedBuffer | undefined;
   /** Gives a retained `spec` a playable buffer without stretching anything. */
   loadPlayableBuffer(spec: BufferSpec): Promise<void>;
@@ -57,6 +57,12 @@ export function createLayerBufferCache(
   function getFinalBuffer({ key }: BufferSpec): EngineBuffer | undefined {
     const content = entries.get(key)?.content;
     return content?.spec.key === key ? content.buffer : undefined;
+  }
+
+  function getPlayableBuffer(spec: BufferSpec): LoadedBuffer | undefined {
+    const audioKey = getUnstretchedKey(spec);
+    const hasSameAudio = (entry: CacheEntry) => entry.content && getUnstretchedKey(entry.spec) === audioKey;
+    return (entries.get(spec.key) ?? [...entries.values()].find(hasSameAudio))?.content;
   }
 
   function withSource<Result>(spec: BufferSpec, operation: SourceOperation<Result>, signal?: AbortSignal) {
@@ -106,16 +112,14 @@ export function createLayerBufferCache(
   return {
     withSource,
     loadBuffer: async (spec, signal) => getFinalBuffer(spec) ?? readBuffer(spec, signal),
-    getPlayableBuffer: ({ key }) => entries.get(key)?.content,
+    getPlayableBuffer,
 
     retainBuffers(specs) {
       const previousEntries = entries;
-      const contents = new Map<string, LoadedBuffer>();
-      for (const { spec, content } of entries.values()) if (content) contents.set(getUnstretchedKey(spec), content);
       const createEntry = (spec: BufferSpec): CacheEntry => ({
         spec,
         controller: new AbortController(),
-        content: contents.get(getUnstretchedKey(spec)),
+        content: getPlayableBuffer(spec),
         loads: new Map(),
       });
       entries = new Map(specs.map((spec) => [spec.key, previousEntries.get(spec.key) ?? createEntry(spec)]));

@@ -99,6 +99,10 @@ export function createLiveLayer(context: EngineContext, options: LiveLayerOption
         graph.rampParameters(sound, 0, startFrame, endFrame);
         disposeGraph(graph, Math.max(endFrame, positionFrame));
         graph = createPadGraph(context, { ...next, gain: 0, startFrame: positionFrame, destination, position });
+      } else {
+        // A rate that ramps reaches each frame half a ramp later than one that steps.
+        const rateChange = getMeanPlaybackRate(next.sound) - getMeanPlaybackRate(sound);
+        position.bufferFrame -= (rateChange * Math.max(0, endFrame - positionFrame)) / 2;
       }
       ({ sound, buffer } = next);
       graph.rampParameters(sound, gain, startFrame, endFrame);
