@@ -75,7 +75,7 @@ test('the MIDI file of a stems job starts with its range', async () => {
   const song = await buildSong(library, { pads: [{ audio: createImpulse() }], tracks: [{ notes: [0, 4080, 11_520] }] });
   const { job, files } = await exportSong(library, song, { mode: 'stems', includeMidi: true, fromBar: 2, toBar: 3 });
   const { channels } = await readMidi(
-    await readFileBytes(library.fileSystem, `${getExportFilesDirectory(job.id)}/Test_120bpm.mid`),
+    await readFileBytes(library.fileSystem, `${getExportFilesDirectory(job.id)}/Test_120bpm_Bars2-3.mid`),
   );
   assert.deepEqual(
     channels[0].notes.map((note) => note.startTime),

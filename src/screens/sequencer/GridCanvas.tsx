@@ -1,12 +1,10 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { useSamples } from '@/src/hooks/useApplication';
 import { useSelectedKit } from '@/src/hooks/useEditor';
+import { usePadColors } from '@/src/hooks/usePadColors';
 import { useStore } from '@/src/hooks/useStore';
-import { getPadName } from '@/src/model/pad';
-import { appendAlpha, getPadColor } from '@/src/theme/audioColors';
-import { createStylesHook, useColors } from '@/src/theme/useColors';
+import { appendAlpha } from '@/src/theme/audioColors';
+import { createStylesHook } from '@/src/theme/useColors';
 
 import { VELOCITY_LANE_HEIGHT, type GridGeometry } from './gridGeometry';
 import { getGridStore, type GridPosition } from './gridState';
@@ -28,20 +26,9 @@ function getBoxFrame({ getX, getY }: GridGeometry, [first, second]: [GridPositio
 /** The visible cells, notes and velocity bars, with the paste position and the selection box. */
 export function GridCanvas({ view: { editor, geometry, source } }: { view: GridView }) {
   const styles = useStyles();
-  const colors = useColors();
-  const samples = useSamples();
-  const { pads } = useSelectedKit();
+  const padColors = usePadColors(useSelectedKit().pads);
   const { tool, selectionBox, pasteTick, clipboard } = useStore(getGridStore(editor));
   const { scale, width, height } = geometry;
-  const padColors = useMemo(
-    () =>
-      pads.map((pad) =>
-        pad.muted || pad.layers.length === 0
-          ? colors.inactiveWaveform
-          : getPadColor(colors, getPadName(pad, samples), pad.index),
-      ),
-    [pads, colors, samples],
-  );
   const tileProps = { scale, source, padColors };
   return (
     <>
