@@ -1,5 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 
 import { z } from 'zod';
 
@@ -24,6 +24,10 @@ function defineFileVariable<Content>(description: string, parseContent: (bytes: 
 export const storageEnvironmentSchema = z.object({ DATABASE_URL: requiredText, PACK_DIRECTORY: requiredText });
 
 export const serverEnvironmentSchema = storageEnvironmentSchema.extend({
+  PACK_DIRECTORY: requiredText.refine(
+    (path) => statSync(path, { throwIfNoEntry: false })?.isDirectory(),
+    'must name an existing directory',
+  ),
   TOKEN_SECRET: requiredText.min(32, 'must have at least 32 characters'),
   SMTP_URL: requiredText.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: requiredText,

@@ -10,9 +10,12 @@ import { addAccountRoutes } from './auth/accountRoutes';
 import { addSignInRoutes } from './auth/signInRoutes';
 import { addPurchaseRoutes } from './billing/purchaseRoutes';
 import type { ServerContext } from './context';
+import { createDatabasePool } from './database/openDatabase';
 import { prepareErrorResponse } from './errorResponses';
 import { HttpError } from './errors';
-import { addPackRoutes } from './packs/packRoutes';
+import { addArchiveRoute, addCatalogRoutes } from './packs/packRoutes';
+
+const CONNECTION_COUNTS = { accounts: 5, catalog: 5, purchases: 10 };
 
 export async function createServer(context: ServerContext, logLevel: LogLevel): Promise<FastifyInstance> {
   const server = createFastify({
@@ -52,9 +55,20 @@ export async function createServer(context: ServerContext, logLevel: LogLevel): 
     await context.database.execute(sql`select 1`);
     return { status: 'ok' };
   });
-  await server.register((scope) => addSignInRoutes(scope, context));
-  addAccountRoutes(server, context);
-  addPackRoutes(server, context);
-  addPurchaseRoutes(server, context);
+
+  /** Each group of routes has its own connections, so that queries blocked in one group do not starve the others. */
+  function createGroupContext(connectionCount: number): ServerContext {
+    const database = createDatabasePool({ ...context.database.$client.options, max: connectionCount });
+    server.addHook('onClose', () => database.$client.end());
+    return { ...context, database };
+  }
+
+  const accountContext = createGroupContext(CONNECTION_COUNTS.accounts);
+  const purchaseContext = createGroupContext(CONNECTION_COUNTS.purchases);
+  await server.register((scope) => addSignInRoutes(scope, accountContext));
+  addAccountRoutes(server, accountContext);
+  addCatalogRoutes(server, createGroupContext(CONNECTION_COUNTS.catalog));
+  addPurchaseRoutes(server, purchaseContext);
+  addArchiveRoute(server, purchaseContext);
   return server;
 }

@@ -16,6 +16,7 @@ const ERROR_DEFINITIONS = {
   'invalid-receipt': [422, 'The app store didn’t recognize this purchase.'],
   'rate-limited': [429, 'Too many tries. Wait an hour and try again.'],
   'server-error': [500, 'The store has a problem right now. Try again in a moment.'],
+  'store-timeout': [504, 'The app store didn’t answer in time. Try again in a moment.'],
   'mail-unavailable': [503, 'The e-mail couldn’t be sent. Check the address and try again.'],
 } as const satisfies Record<string, readonly [statusCode: number, message: string]>;
 

@@ -11,6 +11,7 @@ import { createServer } from './createServer';
 import { openDatabase } from './database/openDatabase';
 import { describeError } from './errors';
 import { runMaintenance } from './maintenance';
+import { checkPackDirectory } from './packs/checkPackDirectory';
 
 const MAINTENANCE_INTERVAL_MS = 15 * 60_000;
 const environment = readEnvironment(serverEnvironmentSchema);
@@ -48,6 +49,7 @@ async function startServer(): Promise<void> {
     proxyCount: environment.PROXY_COUNT,
     getCurrentDate: () => new Date(),
   };
+  await checkPackDirectory(context);
   const server = await createServer(context, 'info');
   await server.listen({ host: environment.HOST, port: environment.PORT });
   const timer = setInterval(

@@ -1,6 +1,6 @@
 import { and, eq, inArray, lt } from 'drizzle-orm';
 
-import { recheckPurchases } from './billing/purchases';
+import { recheckPurchases } from './billing/storeRequests';
 import type { ServerContext } from './context';
 import { authorizationCodes, purchases, rateLimits, sessions, signInCodes } from './database/schema';
 
@@ -14,7 +14,7 @@ async function applyGoogleRefunds({ database, verifiers }: ServerContext): Promi
 }
 
 /**
- * Deletes expired rows, applies Google's refunds and settles pending orders. Every instance may run it.
+ * Deletes expired rows, applies Google's refunds and rechecks pending orders. Every instance may run it.
  * A failed store request does not stop the others; all failures are thrown at the end.
  */
 export async function runMaintenance(context: ServerContext): Promise<void> {
@@ -23,13 +23,12 @@ export async function runMaintenance(context: ServerContext): Promise<void> {
     await database.delete(table).where(lt(table.expiresAt, getCurrentDate()));
   }
   const errors: unknown[] = [];
-  const addError = (error: unknown) => errors.push(error);
-  await applyGoogleRefunds(context).catch(addError);
+  await applyGoogleRefunds(context).catch((error: unknown) => errors.push(error));
   // Google refunds an order that is not acknowledged within three days, and the app may stay closed for longer.
   const buyers = await database
     .selectDistinct({ userId: purchases.userId })
     .from(purchases)
     .where(eq(purchases.state, 'pending'));
-  for (const { userId } of buyers) if (userId) await recheckPurchases(context, userId).catch(addError);
+  for (const { userId } of buyers) if (userId) errors.push(...(await recheckPurchases(context, userId)));
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} maintenance steps failed`);
 }

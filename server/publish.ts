@@ -1,6 +1,7 @@
 import { readEnvironment, storageEnvironmentSchema } from './configuration';
 import { openDatabase } from './database/openDatabase';
 import { buildPack } from './packs/buildPack';
+import { checkPackDirectory } from './packs/checkPackDirectory';
 import { publishPack } from './packs/publishPack';
 
 async function publishDirectories(sourceDirectories: string[]): Promise<void> {
@@ -8,9 +9,14 @@ async function publishDirectories(sourceDirectories: string[]): Promise<void> {
   const environment = readEnvironment(storageEnvironmentSchema);
   const database = await openDatabase(environment.DATABASE_URL);
   try {
-    for (const sourceDirectory of sourceDirectories) {
-      const pack = await buildPack(sourceDirectory);
-      const version = await publishPack({ database, packDirectory: environment.PACK_DIRECTORY }, pack);
+    const storage = { database, packDirectory: environment.PACK_DIRECTORY };
+    const builtPacks = await Promise.all(sourceDirectories.map((sourceDirectory) => buildPack(sourceDirectory)));
+    await checkPackDirectory(
+      storage,
+      builtPacks.map(({ id }) => id),
+    );
+    for (const pack of builtPacks) {
+      const version = await publishPack(storage, pack);
       console.log(`${pack.id} is at version ${version}`);
     }
   } finally {

@@ -9,6 +9,7 @@ const fakeVerifier: ReceiptVerifier = {
       const { purchasedAtMs, reportedAtMs, ...order } = fakeOrderSchema.parse(JSON.parse(token));
       return {
         ...order,
+        environment: 'production',
         transactionKey: order.orderId,
         purchasedAt: new Date(purchasedAtMs),
         reportedAt: new Date(reportedAtMs),

@@ -21,15 +21,14 @@ export interface SignInAttempt {
   email: string;
   codeChallenge: string;
   redirectUri: string;
-  clientAddress: string;
+  clientNetwork: string;
 }
 
 /** Mails a new code. Once it is sent, it replaces any earlier one of the same authorization request. */
 export async function sendSignInCode(context: ServerContext, attempt: SignInAttempt): Promise<void> {
   const { codeChallenge } = attempt;
   const email = parseEmail(attempt.email);
-  await enforceRateLimit(context, 'mailsPerClient', attempt.clientAddress);
-  await enforceRateLimit(context, 'mailsPerAddress', email);
+  await enforceRateLimit(context, 'mailsPerClient', attempt.clientNetwork);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const row = {
     codeChallenge,
@@ -38,7 +37,16 @@ export async function sendSignInCode(context: ServerContext, attempt: SignInAtte
     attemptCount: 0,
     expiresAt: addMinutes(context.getCurrentDate(), CODE_LIFETIME_MINUTES),
   };
-  await context.mailer.sendSignInCode(email, code, CODE_LIFETIME_MINUTES);
+  const rollbacks: (() => Promise<unknown>)[] = [];
+  try {
+    rollbacks.push(await enforceRateLimit(context, 'mailsPerAddressAndClient', `${email} ${attempt.clientNetwork}`));
+    rollbacks.push(await enforceRateLimit(context, 'mailsPerAddress', email));
+    await context.mailer.sendSignInCode(email, code, CODE_LIFETIME_MINUTES);
+  } catch (error) {
+    // Only a mail that was sent counts against its address.
+    for (const rollBackCount of rollbacks) await rollBackCount();
+    throw error;
+  }
   await context.database
     .insert(signInCodes)
     .values(row)
@@ -54,7 +62,7 @@ export async function redeemSignInCode(
   const { database } = context;
   const { codeChallenge, redirectUri } = attempt;
   const now = context.getCurrentDate();
-  await enforceRateLimit(context, 'attemptsPerClient', attempt.clientAddress);
+  await enforceRateLimit(context, 'attemptsPerClient', attempt.clientNetwork);
   const isRequestRow = eq(signInCodes.codeChallenge, codeChallenge);
   const [row] = await database
     .update(signInCodes)

@@ -9,6 +9,7 @@ import { AUTHORIZATION_PATH, CLIENT_ID } from '@/src/store/api/contract';
 import type { ServerContext } from '../context';
 import { prepareErrorResponse } from '../errorResponses';
 import { HttpError } from '../errors';
+import { getClientNetwork } from './clientNetwork';
 import { redeemSignInCode, sendSignInCode, type SignInAttempt } from './signInCodes';
 import { signInFormSchema } from './signInFields';
 import { renderCodePage, renderEmailPage, renderFailurePage } from './signInPages';
@@ -60,7 +61,7 @@ export async function addSignInRoutes(server: FastifyInstance, context: ServerCo
     const { code_challenge: codeChallenge, redirect_uri: redirectUri, state } = parseQuery(request);
     const form = signInFormSchema.parse(request.body);
     const { email, code } = form;
-    const attempt: SignInAttempt = { email, codeChallenge, redirectUri, clientAddress: request.ip };
+    const attempt: SignInAttempt = { email, codeChallenge, redirectUri, clientNetwork: getClientNetwork(request.ip) };
     if (code === undefined) {
       await sendSignInCode(context, attempt);
       return sendPage(reply, renderCodePage(form));

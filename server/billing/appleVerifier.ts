@@ -63,6 +63,7 @@ export function createAppleVerifier({
       orderId: transactionId,
       productId,
       state: payload.revocationDate === undefined ? 'confirmed' : 'refunded',
+      environment: payload.environment === Environment.PRODUCTION ? 'production' : 'sandbox',
       accountId: payload.appAccountToken?.toLowerCase() ?? null,
       purchasedAt: new Date(purchaseDate),
       reportedAt: new Date(signedDate),
@@ -72,10 +73,11 @@ export function createAppleVerifier({
   return {
     verifyReceipt: (_productId, token) => verifyTransaction(token),
 
-    async findTransaction(_productId, transactionKey) {
+    // A repurchase after a refund keeps the original transaction id, under which Apple reports only that refund.
+    async findTransaction(_productId, _transactionKey, orderId) {
       for (const client of clients) {
         try {
-          const { signedTransactionInfo = '' } = await client.getTransactionInfo(transactionKey);
+          const { signedTransactionInfo = '' } = await client.getTransactionInfo(orderId);
           return await verifyTransaction(signedTransactionInfo);
         } catch (error) {
           const statusCode = error instanceof APIException ? error.httpStatusCode : null;

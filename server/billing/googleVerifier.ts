@@ -5,6 +5,7 @@ import type { ReceiptVerifiers, StoreTransaction } from './receiptVerifier';
 
 /** Indexed by Google's `purchaseState`. */
 const PURCHASE_STATES = ['confirmed', 'failed', 'pending'] as const;
+const TEST_PURCHASE_TYPE = 0;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const REQUEST_TIMEOUT_MS = 8000;
 
@@ -45,6 +46,7 @@ export function createGoogleVerifier(packageName: string, options: GoogleOptions
       orderId: data.orderId ?? '',
       productId: data.productId ?? productId,
       state: PURCHASE_STATES[data.purchaseState ?? -1] ?? 'failed',
+      environment: data.purchaseType === TEST_PURCHASE_TYPE ? 'sandbox' : 'production',
       accountId: data.obfuscatedExternalAccountId ?? null,
       purchasedAt: data.purchaseTimeMillis ? new Date(Number(data.purchaseTimeMillis)) : reportedAt,
       reportedAt,

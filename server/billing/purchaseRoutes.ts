@@ -5,8 +5,9 @@ import { receiptSchema, restoreRequestSchema, type RestoreResponse } from '@/src
 
 import { authenticateRequest } from '../auth/sessions';
 import type { ServerContext } from '../context';
-import { HttpError } from '../errors';
-import { listPurchases, recheckPurchases, recordTransaction, submitReceipt } from './purchases';
+import { describeError, HttpError } from '../errors';
+import { listPurchases, recordTransaction } from './purchases';
+import { recheckPurchases, submitReceipt } from './storeRequests';
 
 const notificationSchema = z.object({ signedPayload: z.string() });
 
@@ -23,12 +24,14 @@ export function addPurchaseRoutes(server: FastifyInstance, context: ServerContex
     await Promise.all(
       restoreRequestSchema.parse(request.body).receipts.map((receipt) =>
         submitReceipt(context, userId, receipt).catch((error) => {
-          if (!(error instanceof HttpError)) throw error;
-          refusals.push({ code: error.code, message: error.message });
+          const { code, message, statusCode } = error instanceof HttpError ? error : new HttpError('server-error');
+          if (statusCode >= 500) request.log.error(describeError(error));
+          refusals.push({ code, message });
         }),
       ),
     );
-    await recheckPurchases(context, userId);
+    // A purchase whose recheck fails keeps its stored state.
+    for (const error of await recheckPurchases(context, userId)) request.log.error(describeError(error));
     return { purchases: await listPurchases(context, userId), refusals };
   });
 

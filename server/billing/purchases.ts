@@ -1,58 +1,80 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { addHours } from 'date-fns/addHours';
+import { compareAsc } from 'date-fns/compareAsc';
+import { and, desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Purchase, Receipt } from '@/src/store/api/contract';
 
 import type { ServerContext } from '../context';
+import { runTransaction } from '../database/openDatabase';
 import { packs, purchases, users } from '../database/schema';
 import { HttpError } from '../errors';
 import type { StoreTransaction } from './receiptVerifier';
 
 type PurchaseRow = typeof purchases.$inferSelect;
 
-function formatPurchase({ packId, orderId, state, purchasedAt }: PurchaseRow, userId: string): Purchase {
-  return { packId, userId, orderId, state, purchasedAt: purchasedAt.toISOString() };
+/** Long enough for App Review, which buys in the sandbox. */
+const SANDBOX_ACCESS_HOURS = 48;
+
+/** An expired sandbox purchase is reported as refunded: the pack stays on the device and is no longer owned. */
+export function formatPurchase({ getCurrentDate }: ServerContext, row: PurchaseRow, userId: string): Purchase {
+  const { packId, orderId, state, purchasedAt, expiresAt } = row;
+  const hasExpired = state === 'confirmed' && expiresAt !== null && expiresAt <= getCurrentDate();
+  return { packId, userId, orderId, state: hasExpired ? 'refunded' : state, purchasedAt: purchasedAt.toISOString() };
 }
 
-function getNextState(row: PurchaseRow, { state, reportedAt }: StoreTransaction): Purchase['state'] {
-  if (reportedAt < row.reportedAt) return row.state;
+/** Apple's orders of one product share a row. The result is positive if `transaction` is about a later order than `row`. */
+function compareOrders(row: PurchaseRow, { orderId, purchasedAt }: StoreTransaction): number {
+  return row.store === 'apple' && orderId !== row.orderId ? compareAsc(purchasedAt, row.purchasedAt) : 0;
+}
+
+/** Returns the fields of `row` that `transaction` replaces. A statement never replaces a newer one. */
+function getStatementChanges(row: PurchaseRow, transaction: StoreTransaction): Partial<PurchaseRow> {
+  const { state, orderId, purchasedAt, reportedAt } = transaction;
+  const order = compareOrders(row, transaction) || compareAsc(reportedAt, row.reportedAt);
+  if (order < 0) return {};
   // Apple can reverse a refund with a newer statement. Google cannot, and may still list a voided order as purchased.
-  if (row.state === 'refunded') return row.store === 'apple' && reportedAt > row.reportedAt ? state : 'refunded';
+  const staysRefunded = row.state === 'refunded' && !(row.store === 'apple' && order > 0);
   // Google reports both a declined payment and a refund as canceled.
-  return row.state === 'confirmed' && state === 'failed' ? 'refunded' : state;
+  const isRefunded = staysRefunded || (row.state === 'confirmed' && state === 'failed');
+  return { orderId, purchasedAt, reportedAt, state: isRefunded ? 'refunded' : state };
 }
 
 /**
  * Stores `transaction`. Its owner is the first of: the stored owner, the account that the app attached to the payment,
- * and `claimantId`. A deleted account does not count, so its buyer can restore into a new one.
+ * and `requestingUserId`. A deleted account does not count, so its buyer can restore into a new one. A repurchase
+ * belongs to its own payer.
  */
 export async function recordTransaction(
-  { database }: ServerContext,
+  { database, getCurrentDate }: ServerContext,
   store: Receipt['store'],
   transaction: StoreTransaction,
   requestingUserId: string | null,
 ): Promise<PurchaseRow> {
-  const { transactionKey, orderId, state, purchasedAt, reportedAt } = transaction;
+  const { transactionKey, orderId, state, environment, purchasedAt, reportedAt } = transaction;
   const [pack] = await database.select({ id: packs.id }).from(packs).where(eq(packs.productId, transaction.productId));
   if (!pack) throw new HttpError('not-found');
   const accountId = z.guid().safeParse(transaction.accountId).data;
-  const userId =
-    accountId && (await database.$count(users, eq(users.id, accountId))) > 0 ? accountId : requestingUserId;
+  const payerId = accountId && (await database.$count(users, eq(users.id, accountId))) > 0 ? accountId : null;
 
-  const storedRow = await database.transaction(async (scope) => {
+  const storedRow = await runTransaction(database, async (scope) => {
     // The update on conflict changes nothing; it locks the existing row and returns it.
     const [row] = await scope
       .insert(purchases)
-      .values({ store, transactionKey, orderId, packId: pack.id, userId, state, purchasedAt, reportedAt })
+      .values({ store, transactionKey, orderId, packId: pack.id, state, purchasedAt, reportedAt })
       .onConflictDoUpdate({ target: [purchases.store, purchases.transactionKey], set: { store } })
       .returning();
-    if (row.packId !== pack.id) throw new HttpError('invalid-receipt');
+    if (row.packId !== pack.id || (row.environment ?? environment) !== environment)
+      throw new HttpError('invalid-receipt');
+    const isRepurchase = compareOrders(row, transaction) > 0;
+    const startsSandboxAccess = environment === 'sandbox' && (row.expiresAt === null || isRepurchase);
     const [updatedRow] = await scope
       .update(purchases)
       .set({
-        ...(reportedAt >= row.reportedAt && { orderId, purchasedAt, reportedAt }),
-        userId: row.userId ?? userId,
-        state: getNextState(row, transaction),
+        ...getStatementChanges(row, transaction),
+        ...(startsSandboxAccess && { expiresAt: addHours(getCurrentDate(), SANDBOX_ACCESS_HOURS) }),
+        environment,
+        userId: (isRepurchase ? payerId : null) ?? row.userId ?? payerId ?? requestingUserId,
       })
       .where(and(eq(purchases.store, store), eq(purchases.transactionKey, transactionKey)))
       .returning();
@@ -62,50 +84,17 @@ export async function recordTransaction(
   return storedRow;
 }
 
-export async function submitReceipt(
-  context: ServerContext,
-  userId: string,
-  { store, productId, token }: Receipt,
-): Promise<Purchase> {
-  const row = await recordTransaction(
-    context,
-    store,
-    await context.verifiers[store].verifyReceipt(productId, token),
-    userId,
-  );
-  if (row.userId !== userId) throw new HttpError('receipt-claimed');
-  return formatPurchase(row, userId);
-}
-
-export async function listPurchases({ database }: ServerContext, userId: string): Promise<Purchase[]> {
-  const rows = await database
+export async function listPurchases(context: ServerContext, userId: string): Promise<Purchase[]> {
+  const rows = await context.database
     .select()
     .from(purchases)
     .where(eq(purchases.userId, userId))
     .orderBy(desc(purchases.purchasedAt));
-  return rows.map((row) => formatPurchase(row, userId));
+  return rows.map((row) => formatPurchase(context, row, userId));
 }
 
-/** Asks the stores for the present state of the user's pending and confirmed purchases. */
-export async function recheckPurchases(context: ServerContext, userId: string): Promise<void> {
-  const rows = await context.database
-    .select({ store: purchases.store, transactionKey: purchases.transactionKey, productId: packs.productId })
-    .from(purchases)
-    .innerJoin(packs, eq(packs.id, purchases.packId))
-    .where(and(eq(purchases.userId, userId), inArray(purchases.state, ['pending', 'confirmed'])));
-  await Promise.all(
-    rows.map(async ({ store, transactionKey, productId }) => {
-      const transaction = await context.verifiers[store].findTransaction(productId, transactionKey);
-      if (!transaction) return;
-      // The row stays pending until the acknowledgement succeeds, so that the next maintenance run retries it.
-      const { acknowledgePurchase, ...statement } = transaction;
-      if (statement.state === 'confirmed') await acknowledgePurchase?.();
-      await recordTransaction(context, store, statement, userId);
-    }),
+export async function isPackOwned(context: ServerContext, userId: string, packId: string): Promise<boolean> {
+  return (await listPurchases(context, userId)).some(
+    (purchase) => purchase.packId === packId && purchase.state === 'confirmed',
   );
-}
-
-export async function isPackOwned({ database }: ServerContext, userId: string, packId: string): Promise<boolean> {
-  const isGrant = and(eq(purchases.userId, userId), eq(purchases.packId, packId), eq(purchases.state, 'confirmed'));
-  return (await database.$count(purchases, isGrant)) > 0;
 }

@@ -7,6 +7,8 @@ export interface StoreTransaction {
   orderId: string;
   productId: string;
   state: Purchase['state'];
+  /** A sandbox purchase, or a Google test purchase, was not paid for. */
+  environment: 'production' | 'sandbox';
   /** The user id that the app attached to the purchase. */
   accountId: string | null;
   purchasedAt: Date;
@@ -20,7 +22,7 @@ export interface ReceiptVerifier {
   /** Throws the `invalid-receipt` error if the store did not issue `token`, and another error if it cannot tell. */
   verifyReceipt(productId: string, token: string): Promise<StoreTransaction>;
   /** Returns the present state of a purchase, or null if the store has no record of it. */
-  findTransaction(productId: string, transactionKey: string): Promise<StoreTransaction | null>;
+  findTransaction(productId: string, transactionKey: string, orderId: string): Promise<StoreTransaction | null>;
 }
 
 export interface ReceiptVerifiers {

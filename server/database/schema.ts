@@ -2,6 +2,8 @@ import { index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } fro
 
 import type { Pack, Purchase, Receipt } from '@/src/store/api/contract';
 
+import type { StoreTransaction } from '../billing/receiptVerifier';
+
 const defineTimestamp = () => timestamp({ withTimezone: true }).notNull();
 const defineOwner = () =>
   uuid()
@@ -74,6 +76,10 @@ export const purchases = pgTable(
     state: text().$type<Purchase['state']>().notNull(),
     purchasedAt: defineTimestamp(),
     reportedAt: defineTimestamp(),
+    /** Null for a row of release 1.0, until the store's next statement about it. */
+    environment: text().$type<StoreTransaction['environment']>(),
+    /** When a sandbox purchase stops granting access. */
+    expiresAt: timestamp({ withTimezone: true }),
   },
   (table) => [
     primaryKey({ name: 'purchases_key', columns: [table.store, table.transactionKey] }),

@@ -13,18 +13,16 @@ import { getArchivePath, getPreviewPath } from './packFiles';
 
 const parametersSchema = z.object({ id: packIdSchema, version: z.coerce.number().int().positive().optional() });
 
-export function addPackRoutes(server: FastifyInstance, context: ServerContext): void {
-  const { database } = context;
+async function findRequestedVersion({ database }: ServerContext, request: FastifyRequest) {
+  const { id, version } = parametersSchema.parse(request.params);
+  const [pack] = await database.select({ version: packs.version }).from(packs).where(eq(packs.id, id));
+  if (!pack || (version ?? 0) > pack.version) throw new HttpError('not-found');
+  return { id, version: version ?? pack.version };
+}
 
-  async function findRequestedVersion(request: FastifyRequest): Promise<{ id: string; version: number }> {
-    const { id, version } = parametersSchema.parse(request.params);
-    const [pack] = await database.select({ version: packs.version }).from(packs).where(eq(packs.id, id));
-    if (!pack || (version ?? 0) > pack.version) throw new HttpError('not-found');
-    return { id, version: version ?? pack.version };
-  }
-
+export function addCatalogRoutes(server: FastifyInstance, context: ServerContext): void {
   server.get('/packs', async (): Promise<Pack[]> => {
-    const rows = await database.select().from(packs).orderBy(desc(packs.createdAt), packs.id);
+    const rows = await context.database.select().from(packs).orderBy(desc(packs.createdAt), packs.id);
     return rows.map(({ id, productId, version, listing }) => ({
       ...listing,
       id,
@@ -35,13 +33,15 @@ export function addPackRoutes(server: FastifyInstance, context: ServerContext): 
   });
 
   server.get('/packs/:id/preview', async (request, reply) => {
-    const { id, version } = await findRequestedVersion(request);
+    const { id, version } = await findRequestedVersion(context, request);
     return reply.header('Cache-Control', 'no-cache').sendFile(getPreviewPath(id, version));
   });
+}
 
+export function addArchiveRoute(server: FastifyInstance, context: ServerContext): void {
   server.get('/packs/:id/archives/:version', async (request, reply) => {
     const userId = await authenticateRequest(context, request);
-    const { id, version } = await findRequestedVersion(request);
+    const { id, version } = await findRequestedVersion(context, request);
     if (!(await isPackOwned(context, userId, id))) throw new HttpError('not-owned');
     return reply.sendFile(getArchivePath(id, version));
   });

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
+import { runTransaction } from '../database/openDatabase';
 import { packs } from '../database/schema';
 import type { BuiltPack } from './buildPack';
 import { getArchivePath, getPreviewPath } from './packFiles';
@@ -14,7 +15,7 @@ export function publishPack(
   { database, packDirectory }: Pick<ServerContext, 'database' | 'packDirectory'>,
   { archive, previewMp3, ...pack }: BuiltPack,
 ): Promise<number> {
-  return database.transaction(async (scope) => {
+  return runTransaction(database, async (scope) => {
     await scope.execute(sql`select pg_advisory_xact_lock(hashtext(${pack.id}))`);
     const [currentPack] = await scope.select().from(packs).where(eq(packs.id, pack.id));
     const hasArchive = currentPack && existsSync(join(packDirectory, getArchivePath(pack.id, currentPack.version)));

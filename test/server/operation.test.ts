@@ -50,7 +50,7 @@ test('the production entry refuses to start and names every missing or invalid v
     assert.ok(stderr.includes(line), stderr);
 });
 
-test('the production entry serves the health check and stops on SIGTERM', async (context) => {
+test('the production entry exits on a wrong PACK_DIRECTORY, and otherwise serves until SIGTERM', async (context) => {
   const server = await startServer(context);
   const [certificatePath, keyPath, accountPath] = ['root.cer', 'key.p8', 'account.json'].map((name) =>
     join(server.context.packDirectory, name),
@@ -70,6 +70,14 @@ test('the production entry serves the health check and stops on SIGTERM', async 
     APPLE_ROOT_CERTIFICATE_PATH: certificatePath,
     GOOGLE_SERVICE_ACCOUNT_PATH: accountPath,
   };
+  for (const [directory, pattern] of [
+    ['missing', /PACK_DIRECTORY: must name/],
+    ['docs', /PACK_DIRECTORY: docs lacks drums.1.zip/],
+  ]) {
+    const { status, stderr } = runScript({ ...env, PACK_DIRECTORY: directory }, 'server/main.ts');
+    assert.equal(status, 1);
+    assert.match(stderr, pattern);
+  }
   const child = spawn(process.execPath, getNodeArguments('server/main.ts'), {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],

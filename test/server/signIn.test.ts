@@ -111,7 +111,7 @@ test('mails and attempts are limited per address and per client for an hour', as
     server.advanceClock(60);
     return responses.filter(({ status }) => status !== 429).length;
   }
-  assert.equal(await countAcceptedRequests(8, () => ({ email })), HOURLY_LIMITS.mailsPerAddress);
+  assert.equal(await countAcceptedRequests(8, () => ({ email })), HOURLY_LIMITS.mailsPerAddressAndClient);
   assert.equal(await countAcceptedRequests(33, (index) => ({ email: index + email })), HOURLY_LIMITS.mailsPerClient);
   assert.equal(await countAcceptedRequests(63, () => ({ email, code: '1' })), HOURLY_LIMITS.attemptsPerClient);
   assert.equal(await countAcceptedRequests(1, () => ({ email })), 1);
