@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { createFetchDownloader } from '@/dev/portable/fetchDownloader';
 import { installPack } from '@/src/library/kits/installPack';
+import { renameKit } from '@/src/library/kits/manageKits';
 import { getSampleIds } from '@/src/model/kit';
 import { listFilesRecursively } from '@/src/storage/files';
 import { getSegmentsDirectory } from '@/src/storage/paths';
@@ -165,6 +166,21 @@ test('a new version replaces the kits and keeps the earlier sounds for projects'
   await queue.startDownload(update);
   assert.deepEqual([...library.kits.getState().items.keys()], queue.getDownload().installation.kitIds);
   assert.equal(library.samples.getState().items.size, 4);
+});
+
+test('a pack stays installed while it has a kit, and its update keeps a renamed kit’s name', async (context) => {
+  const { library, queue, update } = await createUpdateFixture(context);
+  const [firstKit, secondKit] = library.kits.getState().items.values();
+  await library.kits.deleteItem(firstKit.id);
+  await renameKit(library, secondKit, 'Mine');
+  assert.deepEqual(findInstallation(queue.getDownload(), library.kits.getState().items).kitIds, [secondKit.id]);
+  await queue.startDownload(update);
+  const updatedKits = [...library.kits.getState().items.values()];
+  assert.deepEqual(
+    updatedKits.map(({ name }) => name),
+    [firstKit.name, 'Mine'],
+  );
+  assert.notDeepEqual(updatedKits[1].pads, secondKit.pads);
 });
 
 test('the installed version stays playable when its update fails or is cancelled', async (context) => {

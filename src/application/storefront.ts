@@ -23,7 +23,7 @@ export interface Storefront {
 export async function openStorefront(services: Services, library: Library): Promise<Storefront> {
   const api = createApiClient(services.serverUrl);
   const session = await openSession(api, services.secretStore);
-  return {
+  const storefront: Storefront = {
     api,
     session,
     signInFlow: createSignInFlow(api, session, services),
@@ -38,6 +38,23 @@ export async function openStorefront(services: Services, library: Library): Prom
       installArchive: (packId, archive, signal) => installPack(library, packId, archive, signal),
     }),
   };
+  retryDownloadsOnRecovery(storefront, services.connectivity);
+  return storefront;
+}
+
+/** Restarts the failed downloads when the user signs in or the connection returns. */
+function retryDownloadsOnRecovery({ session, downloads }: Storefront, connectivity: Services['connectivity']): void {
+  const canDownload = () => connectivity.getState() && session.getState().user !== null;
+  let couldDownload = canDownload();
+  function handleChange(): void {
+    const hasRecovered = canDownload() && !couldDownload;
+    couldDownload = canDownload();
+    for (const { pack, state } of downloads.getState().values()) {
+      if (hasRecovered && state === 'failed') void downloads.startDownload(pack);
+    }
+  }
+  session.subscribe(handleChange);
+  connectivity.subscribe(handleChange);
 }
 
 /** Completes the purchases and downloads that the previous launch left unfinished. Signed out, it makes no request. */

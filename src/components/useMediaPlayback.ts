@@ -5,6 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
 import type { MediaPlayer, Playback } from '@/src/platform/device';
+import { UserError } from '@/src/utils/errors';
 
 import { showError } from './dialogs/dialogs';
 
@@ -45,7 +46,15 @@ export function useMediaPlayer(): MediaPlayback {
     function onEnded(error?: unknown) {
       if (currentRequest.current !== request) return;
       stopMedia();
-      if (error) void showError('Couldn’t play this sound', error);
+      const message =
+        'url' in media
+          ? 'The preview didn’t load. Check your connection and try again.'
+          : 'Its file is missing or can’t be read.';
+      if (error)
+        void showError(
+          'Couldn’t play this sound',
+          error instanceof UserError ? error : new UserError('playback-failed', message, { cause: error }),
+        );
     }
     mediaPlayer.startPlayback(media, { startSeconds, isLooping, onEnded }).then((playback) => {
       request.playback = playback;

@@ -1,6 +1,7 @@
 import { buildSeedPack } from '@/dev/seed/buildSeedPack';
 import { SEED_PACKS } from '@/dev/seed/seedPacks';
 import { SERVER_URL_KEY } from '@/dev/store/addresses';
+import { packs } from '@/server/database/schema';
 import { measurePeak } from '@/src/dsp/peaks';
 import { startStoreServer } from '@/test/support/storeServer';
 
@@ -87,7 +88,7 @@ async function restorePurchases(page, outcome) {
   await clickMenuItem(page, outcome);
 }
 
-test('check 11: signed out, Buy shows the sign-in screen first', { tag: '@acceptance' }, async ({ page, server }) => {
+test('signed out, Buy shows the sign-in screen first', { tag: '@acceptance' }, async ({ page, server }) => {
   await openPack(page);
   await clickButton(page, 'Buy for $3.99');
   await expect(page.getByRole('heading', { name: 'Sign in to buy Crate Dust' })).toBeVisible();
@@ -164,6 +165,8 @@ test('a pending purchase shows Processing, and a refunded pack stays downloaded 
   await expect(page.getByText('Still processing')).toBeVisible();
   await expect(getVisibleText(page, /^Processing$/)).toBeVisible();
 
+  await restorePurchases(page, 'Pending');
+  await expect(page.getByText('Your payment is still processing')).toBeVisible();
   await restorePurchases(page, 'Confirmed');
   await getPackButton(page).click();
   await page.getByRole('button', { name: /^Download ·/ }).click();
@@ -185,7 +188,7 @@ test.describe('with failing requests', () => {
   test.use({ allowedConsolePattern: /Failed to load resource|Disconnected from Metro/ });
 
   test(
-    'check 10: offline, the Store needs a connection and owned packs still load',
+    'offline, the Store needs a connection and owned packs still load',
     { tag: '@acceptance' },
     async ({ page, server, context }) => {
       await installOutputRecorder(page);
@@ -237,7 +240,47 @@ test.describe('with failing requests', () => {
     await expect(getPackButton(page)).toContainText('Owned');
   });
 
-  test('a refused token returns the user to sign-in', async ({ page, server }) => {
+  test('a failed download continues when the connection returns and after sign-in', async ({
+    page,
+    server,
+    context,
+  }) => {
+    let requestCount = 0;
+    await page.route(/archives/, (route) => route.fulfill({ status: 403, body: String(++requestCount) }));
+    await buyPack(page, server, 'Confirmed');
+    await expect(getButton(page, 'Retry Crate Dust')).toBeVisible();
+    await context.setOffline(true);
+    await context.setOffline(false);
+    await expect.poll(() => requestCount).toBe(2);
+    await page.goto('/account');
+    await clickButton(page, 'Sign out');
+    await page.unroute(/archives/);
+    await page.goto('/downloads');
+    await clickButton(page, 'Sign in');
+    await signIn(page, server);
+    await expect(getButton(page, 'Play Crate Dust in a new project')).toBeVisible({ timeout: 60_000 });
+  });
+
+  test('an owned pack offers no purchase while purchases load, and its update shows in the grid', async ({
+    page,
+    server,
+  }) => {
+    await buyPack(page, server, 'Confirmed');
+    await waitForDownload(page);
+    await server.context.database.update(packs).set({ version: 2 });
+    const pendingRoute = new Promise((resolve) => page.route(/purchases$/, resolve, { times: 1 }));
+    await openPack(page);
+    await expect(getVisibleText(page, 'Checking…')).toBeVisible();
+    await expect(getButton(page, 'Buy for $3.99')).toBeHidden();
+    await (await pendingRoute).continue();
+    await clickButton(page, 'Play preview');
+    await expect(page.getByText('The preview didn’t load.')).toBeVisible();
+    await clickButton(page, 'OK');
+    await clickButton(page, 'Back');
+    await expect(getPackButton(page)).toContainText('Update');
+  });
+
+  test('a rejected token returns the user to sign-in', async ({ page, server }) => {
     await page.goto('/account');
     await signIn(page, server);
     await expect(page.getByText('No packs yet')).toBeVisible();

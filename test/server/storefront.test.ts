@@ -7,6 +7,7 @@ import { createFakeOrder, createFakeReceipt } from '@/dev/store/fakeOrder';
 import { openStorefront, resumeStorefront } from '@/src/application/storefront';
 import { createRequestError } from '@/src/store/api/requestErrors';
 import { getOwnership } from '@/src/store/ownership';
+import { createStore } from '@/src/utils/store';
 import { createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
 import { createTestLibrary } from '@/test/support/library';
 
@@ -19,6 +20,7 @@ async function createPhone(server) {
   const library = await createTestLibrary();
   const services = {
     serverUrl: `${server.url}/`,
+    connectivity: createStore(true),
     keyValueStore,
     secretStore: { ...createMemoryKeyValueStore(secrets), removeItem: async (key) => void secrets.delete(key) },
     billing: createFakeBilling(keyValueStore, async () => phone.orderState),

@@ -1,10 +1,11 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Separator } from '@/src/components/ListSection';
 import { Surface } from '@/src/components/Surface';
 import { SearchField } from '@/src/components/TextField';
+import { useSearchQuery } from '@/src/hooks/useSearchQuery';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import type { Sample } from '@/src/model/sample';
 import type { CollectionState } from '@/src/storage/collection';
@@ -13,7 +14,7 @@ import { matchesQuery } from '@/src/utils/text';
 
 import type { MediaPlayback } from '../useMediaPlayback';
 import { SampleRow } from './SampleRow';
-import { SOURCE_LABELS } from './sampleText';
+import { getSourceLabel } from './sampleText';
 import { sortNewestFirst } from './sortSamples';
 
 interface SampleBrowserProps {
@@ -28,14 +29,14 @@ interface SampleBrowserProps {
 /** A search field over a virtualized list of every stored sample. The search covers names and sources. */
 export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSelect }: SampleBrowserProps) {
   const { items, isLoaded } = listing;
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query).trim();
   const samples = useMemo(() => sortNewestFirst(items.values()), [items]);
+  const [query, setQuery] = useSearchQuery(samples.length, '');
+  const deferredQuery = useDeferredValue(query).trim();
   const matches = useMemo(
     () =>
       deferredQuery === ''
         ? samples
-        : samples.filter(({ name, source }) => matchesQuery(`${name} ${SOURCE_LABELS[source]}`, deferredQuery)),
+        : samples.filter((sample) => matchesQuery(`${sample.name} ${getSourceLabel(sample)}`, deferredQuery)),
     [samples, deferredQuery],
   );
   const handleSelect = useStableCallback(onSelect);

@@ -1,7 +1,7 @@
 import { getSampleSeconds, type Sample } from '@/src/model/sample';
 import { formatClockTime, formatSampleRate, formatSeconds } from '@/src/utils/text';
 
-export const SOURCE_LABELS: Record<Sample['source'], string> = {
+const SOURCE_LABELS: Record<Sample['source'], string> = {
   recorded: 'Recorded',
   imported: 'Imported',
   purchased: 'Purchased',
@@ -10,8 +10,13 @@ export const SOURCE_LABELS: Record<Sample['source'], string> = {
   bounced: 'Bounced',
 };
 
+/** An edit keeps the `source` of its parent. */
+export function getSourceLabel({ source, parentId }: Sample): string {
+  return parentId && source !== 'sliced' ? 'Edited' : SOURCE_LABELS[source];
+}
+
 export function formatSampleSummary(sample: Sample): string {
-  return `${formatSeconds(getSampleSeconds(sample))} · ${SOURCE_LABELS[sample.source]}`;
+  return `${formatSeconds(getSampleSeconds(sample))} · ${getSourceLabel(sample)}`;
 }
 
 export function describeSampleFormat({ sampleRate, channels }: Sample): string {

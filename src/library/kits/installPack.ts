@@ -1,7 +1,7 @@
 import { forEachChunk, type PcmSource } from '@/src/dsp/pcm';
-import { createKit } from '@/src/model/kit';
+import { createKit, type Kit } from '@/src/model/kit';
 import { createName } from '@/src/model/names';
-import { createSamplePad, type Pad } from '@/src/model/pad';
+import { createSamplePad, getPadName, type Pad } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import { withAudioFile } from '@/src/storage/audioFiles';
@@ -48,7 +48,24 @@ function installSample({ fileSystem, samples }: Library, file: PickedFile, signa
   });
 }
 
-/** Adds a pack archive's kits to the library in place of its earlier version's, and returns their ids. Projects keep their own copies. */
+function listPackKits({ kits }: Library, packId: string): Kit[] {
+  return [...kits.getState().items.values()].filter((kit) => kit.source === 'purchased' && kit.packId === packId);
+}
+
+/** Each version of a pack has new kit ids, so a kit is recognized by having most of the sound names of its predecessor. */
+function findPreviousKit({ samples }: Library, candidates: readonly Kit[], kit: PackManifest['kits'][number]) {
+  const soundNames = new Set(kit.pads.map(({ name }) => createName(name)));
+  let best: { kit?: Kit; overlap: number } = { overlap: 0.5 };
+  for (const candidate of candidates) {
+    const pads = candidate.pads.filter((pad) => pad.layers.length > 0);
+    const sharedCount = pads.filter((pad) => soundNames.has(getPadName(pad, samples.getState().items))).length;
+    const overlap = candidate.id === kit.id || candidate.name === kit.name ? Infinity : sharedCount / pads.length;
+    if (overlap > best.overlap) best = { kit: candidate, overlap };
+  }
+  return best.kit;
+}
+
+/** Adds a pack archive's kits to the library and returns their ids. An installed kit is replaced but keeps its name. */
 export function installPack(
   library: Library,
   packId: string,
@@ -58,7 +75,10 @@ export function installPack(
   return withExtractedArchive(library, archive, { signal }, async (directory) => {
     const { kits } = await readPackManifest(library, packId, directory);
     await Promise.all([library.kits.loadAll(), library.samples.loadAll()]);
+    let unmatchedKits = listPackKits(library, packId);
     for (const kit of kits) {
+      const previousKit = findPreviousKit(library, unmatchedKits, kit);
+      unmatchedKits = unmatchedKits.filter((candidate) => candidate !== previousKit);
       await withSampleRollback(library, async (scopedLibrary) => {
         const pads: Pad[] = [];
         for (const { name, file, ...parameters } of kit.pads) {
@@ -67,17 +87,14 @@ export function installPack(
         }
         if (library.kits.getState().readFailures.get(kit.id) === 'corrupt') await library.kits.deleteItem(kit.id);
         await library.kits.saveItem(kit.id, {
-          ...createKit(createName(kit.name), 'purchased', pads),
+          ...createKit(previousKit?.name ?? createName(kit.name), 'purchased', pads),
           id: kit.id,
           packId,
         });
       });
     }
     const kitIds = kits.map((kit) => kit.id);
-    for (const kit of library.kits.getState().items.values()) {
-      if (kit.source === 'purchased' && kit.packId === packId && !kitIds.includes(kit.id))
-        await library.kits.deleteItem(kit.id);
-    }
+    for (const { id } of listPackKits(library, packId)) if (!kitIds.includes(id)) await library.kits.deleteItem(id);
     return kitIds;
   });
 }

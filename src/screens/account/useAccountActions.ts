@@ -3,9 +3,18 @@ import { useState } from 'react';
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { showToast } from '@/src/components/Toast';
 import { useStorefront } from '@/src/hooks/useStorefront';
+import type { Purchase } from '@/src/store/api/contract';
 import { formatCount } from '@/src/utils/text';
 
 type PendingAction = 'restore' | 'delete';
+
+function describeRestore(records: readonly Purchase[]): string {
+  const packIds = new Set(records.flatMap(({ packId, state }) => (state === 'confirmed' ? packId : [])));
+  if (packIds.size > 0) return `${formatCount(packIds.size, 'pack')} restored`;
+  return records.some(({ state }) => state === 'pending')
+    ? 'Your payment is still processing'
+    : 'No purchases to restore';
+}
 
 export function useAccountActions() {
   const { session, purchases } = useStorefront();
@@ -24,10 +33,7 @@ export function useAccountActions() {
     restorePurchases: () =>
       runPendingAction('restore', 'Couldn’t restore everything', async () => {
         await purchases.restorePurchases();
-        const packIds = new Set(
-          purchases.getState().records?.flatMap(({ packId, state }) => (state === 'confirmed' ? packId : [])),
-        );
-        showToast(packIds.size > 0 ? `${formatCount(packIds.size, 'pack')} restored` : 'No purchases to restore');
+        showToast(describeRestore(purchases.getState().records ?? []));
       }),
 
     async confirmDeletion() {

@@ -29,6 +29,7 @@ function DownloadList() {
     compareNaturally(first.pack.name, second.pack.name),
   );
   const unfinishedDownloads = downloads.filter(({ state }) => state !== 'done');
+  const hasWaitingDownloads = unfinishedDownloads.some(({ state }) => state !== 'paused');
   const installations = downloads.flatMap((download) => findInstallation(download, kits.items) ?? []);
 
   if (!kits.isLoaded) return <LoadingState label="Loading downloads" />;
@@ -47,8 +48,10 @@ function DownloadList() {
     <ScrollView contentContainerStyle={layout.column}>
       {unfinishedDownloads.length > 0 && (
         <>
-          {!isOnline && <Notice tone="warning" message="You’re offline. Connect to finish these downloads." />}
-          {isOnline && !user && (
+          {hasWaitingDownloads && !isOnline && (
+            <Notice tone="warning" message="You’re offline. Connect to finish these downloads." />
+          )}
+          {hasWaitingDownloads && isOnline && !user && (
             <Notice
               tone="warning"
               message="Sign in to finish these downloads."

@@ -13,6 +13,7 @@ import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useProject } from '@/src/hooks/useEditor';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import { useSearchQuery } from '@/src/hooks/useSearchQuery';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { useStarterKit } from '@/src/hooks/useStarterKit';
 import { useStore } from '@/src/hooks/useStore';
@@ -45,7 +46,7 @@ export function KitsScreen() {
   const installStarterKit = useStarterKit();
   const preparation = useAsyncValue(useStableCallback(() => library.kits.loadAll().then(installStarterKit)));
   const [category, setCategory] = useState<KitCategory>('own');
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useSearchQuery(items.size, '');
   const [selectedKitId, setSelectedKitId] = useState<string>();
 
   const kits = useMemo(
@@ -61,7 +62,6 @@ export function KitsScreen() {
   );
   const startImport = useKitImport((importedKits) => {
     setCategory('imported');
-    setQuery('');
     if (isTwoPane || importedKits.length === 1) openKit(importedKits[0]);
   });
 

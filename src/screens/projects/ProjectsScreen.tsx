@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
@@ -13,6 +13,7 @@ import { SearchField } from '@/src/components/TextField';
 import { UnreadableItemRow } from '@/src/components/UnreadableItemRow';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
+import { useSearchQuery } from '@/src/hooks/useSearchQuery';
 import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 import { matchesQuery } from '@/src/utils/text';
@@ -29,7 +30,7 @@ export function ProjectsScreen() {
   const showAppMenu = useAppMenu(actions.openDemo);
   const columnCount = useIsTwoPane() ? 2 : 1;
   /** Null while the search field is hidden. */
-  const [query, setQuery] = useState<string | null>(null);
+  const [query, setQuery] = useSearchQuery(items.size, null);
   const hasProjects = items.size + readFailures.size > 0;
 
   const entries = useMemo(() => {

@@ -10,7 +10,6 @@ import { showToast } from '@/src/components/Toast';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
 import type { Pack } from '@/src/store/api/contract';
-import { findInstallation } from '@/src/store/downloads/download';
 import { getOwnership } from '@/src/store/ownership';
 import { layout } from '@/src/theme/layout';
 import { formatByteCount } from '@/src/utils/text';
@@ -19,12 +18,10 @@ import { usePackStatus } from './usePackStatus';
 
 /** The next step for a pack: buy, wait, download, update or play. */
 export function PackAction({ pack }: { pack: Pack }) {
-  const { library, storefront } = useApplication();
+  const { storefront } = useApplication();
   const { buyPack, playPack } = usePackActions();
-  const { ownership, price } = usePackStatus(pack);
+  const { ownership, price, isLoading, download, installation, hasUpdate } = usePackStatus(pack);
   const isBuying = useStore(storefront.purchases, (state) => state.buyingPackId === pack.id);
-  const download = useStore(storefront.downloads, (downloads) => downloads.get(pack.id));
-  const installation = useStore(library.kits, ({ items }) => findInstallation(download, items));
   const [isChecking, setIsChecking] = useState(false);
   const startDownload = () => storefront.downloads.startDownload(pack);
 
@@ -35,13 +32,13 @@ export function PackAction({ pack }: { pack: Pack }) {
     if (getOwnership(storefront.purchases.getState(), pack) === 'processing') showToast('Still processing');
   }
 
-  if (ownership === 'processing' && !isBuying)
+  if ((ownership === 'processing' || ownership === 'unknown') && !isBuying)
     return (
       <Button
-        label="Check payment"
+        label={ownership === 'processing' ? 'Check payment' : 'Check my purchases'}
         icon="retry"
         variant="secondary"
-        isBusy={isChecking}
+        isBusy={isChecking || isLoading}
         onPress={checkPayment}
         style={layout.fill}
       />
@@ -71,10 +68,11 @@ export function PackAction({ pack }: { pack: Pack }) {
       />
     );
   }
+  const hasDeletedKits = installation.kitIds.length !== download?.installation?.kitIds.length;
   return (
     <>
-      {installation.pack.version < pack.version && (
-        <Button label="Update" variant="secondary" onPress={startDownload} />
+      {(hasUpdate || hasDeletedKits) && (
+        <Button label={hasUpdate ? 'Update' : 'Get all kits'} variant="secondary" onPress={startDownload} />
       )}
       <Button label="Play in a new project" icon="pads" onPress={() => playPack(installation)} style={layout.fill} />
     </>

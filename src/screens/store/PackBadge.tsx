@@ -7,18 +7,26 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import { usePackStatus } from './usePackStatus';
 
-/** The price, or "Owned" or "Processing" in its place. */
+const STATUSES = {
+  update: { icon: 'download', label: 'Update' },
+  owned: { icon: 'check', label: 'Owned' },
+  processing: { icon: 'clock', label: 'Processing' },
+  loading: { icon: 'clock', label: 'Checking…' },
+} as const;
+
+/** The price, or the pack's status in its place. */
 export function PackBadge({ pack }: { pack: Pack }) {
   const styles = useStyles();
-  const { ownership, price } = usePackStatus(pack);
+  const { ownership, price, isLoading, hasUpdate } = usePackStatus(pack);
   const isOwned = ownership === 'owned';
-  const isProcessing = ownership === 'processing';
+  const status =
+    isOwned || ownership === 'processing' ? STATUSES[hasUpdate ? 'update' : ownership] : isLoading && STATUSES.loading;
   const color = isOwned ? 'accent' : 'text';
   return (
     <View style={[styles.badge, isOwned && styles.owned]}>
-      {(isOwned || isProcessing) && <Icon name={isOwned ? 'check' : 'clock'} size={14} color={color} />}
+      {status && <Icon name={status.icon} size={14} color={color} />}
       <AppText variant="pill" color={color}>
-        {isOwned ? 'Owned' : isProcessing ? 'Processing' : price}
+        {status ? status.label : price}
       </AppText>
     </View>
   );

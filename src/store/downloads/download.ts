@@ -34,10 +34,11 @@ export function createFinishedDownload(installation: Installation): Download {
   return { pack: installation.pack, state: 'done', bytesDone: installation.pack.sizeBytes, installation };
 }
 
-/** Returns null if no download has finished, or if the user has deleted one of the pack's kits. */
+/** Returns the installation with the kits that are still in `kits`, or null if there is none. */
 export function findInstallation(
   download: Download | undefined,
   kits: ReadonlyMap<string, unknown>,
 ): Installation | null {
-  return download?.installation?.kitIds.every((kitId) => kits.has(kitId)) ? download.installation : null;
+  const kitIds = download?.installation?.kitIds.filter((kitId) => kits.has(kitId)) ?? [];
+  return download?.installation && kitIds.length > 0 ? { pack: download.installation.pack, kitIds } : null;
 }

@@ -44,7 +44,7 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
   const store = createStore(records.getState().items);
   const activeTasks = new Map<string, { abortController: AbortController; completion: Promise<void> }>();
   const enqueueTask = createSerialQueue();
-  let activePlayback: { packId: string; completion: Promise<void> } | undefined;
+  let runningTask: { packId: string; completion: Promise<void> } | undefined;
 
   const deleteSegments = (packId: string) =>
     fileSystem.deletePath(getSegmentsDirectory(packId)).catch(reportUnexpectedError);
@@ -90,12 +90,12 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
     }
   }
 
-  function scheduleRun(pack: PackSummary): Promise<void> {
+  function scheduleDownload(pack: PackSummary): Promise<void> {
     const abortController = new AbortController();
     const saving = saveDownload(pack.id, { state: 'queued' });
     const completion = enqueueTask(() => {
-      activePlayback = { packId: pack.id, completion: saving.then(() => runDownload(pack, abortController.signal)) };
-      return activePlayback.completion;
+      runningTask = { packId: pack.id, completion: saving.then(() => runDownload(pack, abortController.signal)) };
+      return runningTask.completion;
     });
     activeTasks.set(pack.id, { abortController, completion });
     return completion;
@@ -113,7 +113,7 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
       const bytesDone = previous?.pack.version === pack.version && previous.state !== 'done' ? previous.bytesDone : 0;
       const download: Download = { pack, state: 'queued', bytesDone, installation: previous?.installation };
       store.setState(new Map(store.getState()).set(pack.id, download));
-      return scheduleRun(pack);
+      return scheduleDownload(pack);
     },
 
     async pauseDownload(packId) {
@@ -128,7 +128,7 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
       const installation = store.getState().get(packId)?.installation;
       if (installation) await saveDownload(packId, createFinishedDownload(installation));
       else store.setState(new Map([...store.getState()].filter(([id]) => id !== packId)));
-      if (activePlayback?.packId === packId) await activePlayback.completion;
+      if (runningTask?.packId === packId) await runningTask.completion;
       // The download may have been started again in the meantime.
       const download = store.getState().get(packId);
       if (!download) await records.deleteItem(packId).catch(reportUnexpectedError);
@@ -142,7 +142,7 @@ export async function openDownloadQueue(dependencies: QueueDependencies): Promis
       const downloads = [...store.getState().values()].filter(
         (download) => isDownloadActive(download) && !activeTasks.has(download.pack.id),
       );
-      await Promise.all(downloads.map(({ pack }) => scheduleRun(pack)));
+      await Promise.all(downloads.map(({ pack }) => scheduleDownload(pack)));
     },
   };
 }
