@@ -1,91 +1,63 @@
-import {
-  getMaxFrameCount,
-  getNominalFrameCount,
-  getPlaybackRate,
-  getSoundKey,
-  resolveLayerSounds,
-  type LayerSound,
-} from '@/src/audio/layerSound';
-import type { ExportOptions } from '@/src/model/exportJob';
+import { getPlaybackRate, resolveLayerSounds } from '@/src/audio/layerSound';
+import { EFFECT_NAMES, getStaticVolume, type EffectName } from '@/src/audio/mixer/trackStages';
 import { createKit } from '@/src/model/kit';
+import { MAX_VELOCITY } from '@/src/model/limits';
 import { getMatchingLayers, getPadLabel, type Pad } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
 import { createSong, createTrack, type Song } from '@/src/model/song';
 import { createChokeResolver } from '@/src/sequencing/chokes';
 import { getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
-import { getTickRange } from '@/src/sequencing/ticks';
-import { createTimeline } from '@/src/sequencing/timeline';
-import { createVoice, getVoiceGain, scheduleVoices, type Voice } from '@/src/sequencing/voices';
+import { createVoice, scheduleVoices, type Voice } from '@/src/sequencing/voices';
 import { createMissingSampleError } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-const MAX_NOTE_MINUTES = 15;
+import { estimateMixerFrames } from './rendering/chunkGrid';
+import { createExportRange, getOutputFrameCount, type ExportRange, type RangeOptions } from './rendering/exportRange';
+import { createSoundRegistry, type ExportSound, type RenderRequest } from './rendering/soundPieces';
+import { createVoiceRouter, type VoiceRoute } from './rendering/voiceRoutes';
 
-/** A distinct layer sound of a job. It is rendered once, for the length of its longest voice. */
-export interface RenderRequest {
-  key: string;
-  sound: LayerSound;
-  frameCount: number;
-  padIndex: number;
-}
+const MAX_NOTE_MINUTES = 15;
 
 /** One layer of one note. */
 export interface LayerVoice {
   /** Its `startFrame` counts from the start of the range and is negative for an earlier note. */
   voice: Voice;
-  request: RenderRequest;
-  /** Length under the envelope, ignoring a pitch LFO. */
-  nominalFrameCount: number;
+  sound: ExportSound;
+  /** The pieces of `sound` that reach the file. */
+  pieces: RenderRequest[];
+  /** Without the volume of the track. */
+  gain: number;
+  route: VoiceRoute;
+  /** Length under the envelope. With a pitch LFO it is an upper bound. */
+  frameCount: number;
 }
-
-export interface RangeOptions extends Pick<
-  ExportOptions,
-  'fromBar' | 'toBar' | 'tailMode' | 'tailSeconds' | 'stemGrouping'
-> {
-  sampleRate: number;
-}
-
-/** The stem keys of the effect returns. */
-export type ReturnKey = 'reverb' | 'delay';
 
 /** Everything that sounds in one range of a song. */
 export interface RangeSchedule {
   song: Song;
   options: RangeOptions;
+  range: ExportRange;
   /** Ordered by `startFrame`. */
   voices: LayerVoice[];
   requests: RenderRequest[];
-  /** The effects that a sounding track sends to. */
-  returnKeys: ReturnKey[];
-  rangeFrameCount: number;
+  /** The effects that a voice reaches. Each is the stem key of its return. */
+  returnKeys: EffectName[];
   /** The length of every file. It is exact, unless a sound with a pitch LFO ends an `auto` tail. */
   estimatedFrameCount: number;
-}
-
-/** Returns the length of every file of a range whose last voice ends at `lastEndFrame`. */
-export function getOutputFrameCount(options: RangeOptions, rangeFrameCount: number, lastEndFrame: number): number {
-  if (options.tailMode === 'auto') return Math.max(rangeFrameCount, lastEndFrame);
-  return rangeFrameCount + (options.tailMode === 'fixed' ? Math.round(options.tailSeconds * options.sampleRate) : 0);
+  /** An upper bound of the frames that the mixer graph renders for all files; 0 if the range does not need it. */
+  mixerFrameCount: number;
 }
 
 /** Returns the notes that can affect the range, with chokes resolved across all audible tracks. */
-async function scheduleNotes(song: Song, options: RangeOptions, signal: AbortSignal | undefined) {
-  const timeline = createTimeline(song.project, options.sampleRate);
-  const { startTick, endTick } = getTickRange(options, song.project.timeSignature);
-  const rangeStartFrame = timeline.getFrame(startTick);
-  const rangeFrameCount = timeline.getFrame(endTick) - rangeStartFrame;
-  const isLoop = options.tailMode === 'wrap';
+async function scheduleNotes(song: Song, range: ExportRange, signal: AbortSignal | undefined): Promise<Voice[]> {
+  const { timeline, ticks, isLoop } = range;
   const chokes = createChokeResolver();
   const voices: Voice[] = [];
-  for (let tick = isLoop ? startTick : 0; tick < endTick; tick += timeline.barTicks) {
-    for (const voice of scheduleVoices(
-      song,
-      timeline,
-      { startTick: tick, endTick: tick + timeline.barTicks },
-      endTick,
-    )) {
-      voice.startFrame -= rangeStartFrame;
+  for (let startTick = isLoop ? ticks.startTick : 0; startTick < ticks.endTick; startTick += timeline.barTicks) {
+    const bar = { startTick, endTick: startTick + timeline.barTicks };
+    for (const voice of scheduleVoices(song, timeline, bar, ticks.endTick)) {
+      voice.startFrame -= range.originFrame;
       chokes.addVoice(voice);
       voices.push(voice);
     }
@@ -93,73 +65,76 @@ async function scheduleNotes(song: Song, options: RangeOptions, signal: AbortSig
   }
   // The next pass of a loop chokes what still sounds across the seam.
   for (const voice of isLoop ? voices : []) {
-    chokes.addVoice({ ...voice, startFrame: voice.startFrame + rangeFrameCount });
+    chokes.addVoice({ ...voice, startFrame: voice.startFrame + range.frameCount });
     if (isYieldDue()) await yieldIfDue(signal);
   }
-  return { voices, rangeFrameCount };
+  return voices;
 }
 
 async function scheduleLayers(
-  song: Song,
+  { song, options, range }: Pick<RangeSchedule, 'song' | 'options' | 'range'>,
   samples: SampleMap,
-  options: RangeOptions,
-  { voices: noteVoices, rangeFrameCount }: { voices: Voice[]; rangeFrameCount: number },
+  noteVoices: readonly Voice[],
   signal?: AbortSignal,
 ): Promise<RangeSchedule> {
   const { sampleRate } = options;
-  const requestsByKey = new Map<string, RenderRequest>();
-  const requestsByPad = new Map<Pad, Map<number, (RenderRequest | null)[]>>();
+  const { requests, getSound } = createSoundRegistry();
+  const routeVoice = createVoiceRouter(range);
+  const soundsByPad = new Map<Pad, Map<string, (ExportSound | null)[]>>();
+  const usedEffectNames = new Set<EffectName>();
   const voices: LayerVoice[] = [];
   let lastEndFrame = 0;
 
-  function getPadRequests({ pad, pitch }: Voice): (RenderRequest | null)[] {
-    const requestsByPitch = requestsByPad.get(pad) ?? new Map<number, (RenderRequest | null)[]>();
-    const requests =
-      requestsByPitch.get(pitch) ??
-      resolveLayerSounds(pad, { samples, sampleRate, bpm: song.project.bpm }, pitch).map((sound) => {
-        if (!sound) return null;
-        const key = getSoundKey(sound);
-        const request = requestsByKey.get(key) ?? { key, sound, frameCount: 0, padIndex: pad.index };
-        requestsByKey.set(key, request);
-        return request;
-      });
-    requestsByPad.set(pad, requestsByPitch.set(pitch, requests));
-    return requests;
+  function getLayerSounds({ track, pad, pitch }: Voice): (ExportSound | null)[] {
+    const variants = soundsByPad.get(pad) ?? new Map<string, (ExportSound | null)[]>();
+    const variantKey = `${pitch}:${track.pan}`;
+    const sounds =
+      variants.get(variantKey) ??
+      resolveLayerSounds(pad, { samples, sampleRate, bpm: song.project.bpm }, pitch).map(
+        (sound) => sound && getSound(sound, track.pan, pad.index),
+      );
+    soundsByPad.set(pad, variants.set(variantKey, sounds));
+    return sounds;
   }
 
-  function addLayerVoices(voice: Voice): void {
+  function addLayerVoice(voice: Voice, gain: number, sound: ExportSound): void {
     const { track, pad, startFrame } = voice;
-    const envelopeFrameCount = getEndOffset(getBreakpoints(voice));
-    for (const layer of getMatchingLayers(pad, voice.velocity)) {
-      const request = getPadRequests(voice)[pad.layers.indexOf(layer)];
-      if (!request && startFrame >= 0) throw createMissingSampleError(`pad ${getPadLabel(pad.index)}`);
-      const maxFrameCount = request ? Math.min(envelopeFrameCount, getMaxFrameCount(request.sound)) : 0;
-      if (!request || maxFrameCount === 0 || startFrame + maxFrameCount <= 0) continue;
-      const nominalFrameCount = Math.min(envelopeFrameCount, getNominalFrameCount(request.sound));
-      if (nominalFrameCount > MAX_NOTE_MINUTES * 60 * sampleRate) {
-        throw new UserError(
-          'note-too-long',
-          `A note on “${track.name}” (pad ${getPadLabel(pad.index)}) sounds for more than ${MAX_NOTE_MINUTES} minutes. Shorten it to export.`,
-        );
-      }
-      request.frameCount = Math.max(request.frameCount, maxFrameCount);
-      voices.push({ voice, request, nominalFrameCount });
-      lastEndFrame = Math.max(lastEndFrame, startFrame + nominalFrameCount);
+    const frameCount = Math.min(getEndOffset(getBreakpoints(voice)), sound.maxFrameCount);
+    const route = routeVoice(track, startFrame, startFrame + frameCount);
+    const firstOffset = Math.max(0, -startFrame - route.preRollFrames);
+    const endOffset = Math.min(frameCount, range.cutFrame - startFrame);
+    if (endOffset <= firstOffset || (route.directVolume ?? route.inputVolume) === 0) return;
+    const nominalFrameCount = Math.min(frameCount, sound.nominalFrameCount);
+    if (nominalFrameCount > MAX_NOTE_MINUTES * 60 * sampleRate) {
+      throw new UserError(
+        'note-too-long',
+        `A note on “${track.name}” (pad ${getPadLabel(pad.index)}) sounds for more than ${MAX_NOTE_MINUTES} minutes. Shorten it to export.`,
+      );
     }
+    voices.push({ voice, sound, pieces: sound.requestFrames(firstOffset, endOffset), gain, route, frameCount });
+    for (const effectName of route.effectNames) usedEffectNames.add(effectName);
+    lastEndFrame = Math.max(lastEndFrame, startFrame + nominalFrameCount + route.tailFrames);
   }
 
   for (const voice of noteVoices) {
-    if (getVoiceGain(voice) > 0) addLayerVoices(voice);
+    const { pad, velocity } = voice;
+    const gain = (velocity / MAX_VELOCITY) * pad.level;
+    for (const layer of gain * getStaticVolume(voice.track) > 0 ? getMatchingLayers(pad, velocity) : []) {
+      const sound = getLayerSounds(voice)[pad.layers.indexOf(layer)];
+      if (sound) addLayerVoice(voice, gain, sound);
+      else if (voice.startFrame >= 0) throw createMissingSampleError(`pad ${getPadLabel(pad.index)}`);
+    }
     if (isYieldDue()) await yieldIfDue(signal);
   }
   return {
     song,
     options,
+    range,
     voices,
-    requests: [...requestsByKey.values()].filter((request) => request.frameCount > 0),
-    returnKeys: [],
-    rangeFrameCount,
-    estimatedFrameCount: getOutputFrameCount(options, rangeFrameCount, lastEndFrame),
+    requests,
+    returnKeys: EFFECT_NAMES.filter((effectName) => usedEffectNames.has(effectName)),
+    estimatedFrameCount: getOutputFrameCount(range, lastEndFrame),
+    mixerFrameCount: await estimateMixerFrames(range, options, voices, signal),
   };
 }
 
@@ -170,7 +145,8 @@ export async function scheduleRange(
   options: RangeOptions,
   signal?: AbortSignal,
 ): Promise<RangeSchedule> {
-  return scheduleLayers(song, samples, options, await scheduleNotes(song, options, signal), signal);
+  const range = createExportRange(song.project, options);
+  return scheduleLayers({ song, options, range }, samples, await scheduleNotes(song, range, signal), signal);
 }
 
 /**
@@ -186,10 +162,15 @@ export function schedulePadHit(pad: Pad, samples: SampleMap, sampleRate: number,
     sound?.buffer.loopRegion ? Math.ceil((sound.buffer.frameCount - sound.offsetFrame) / getPlaybackRate(sound)) : [],
   );
   if (passFrameCounts.length > 0) voice.releaseOffset = Math.max(...passFrameCounts);
-  return scheduleLayers(
-    { ...song, project },
-    samples,
-    { sampleRate, fromBar: 1, toBar: 1, tailMode: 'auto', tailSeconds: 0, stemGrouping: 'track' },
-    { voices: [voice], rangeFrameCount: 1 },
-  );
+  const options: RangeOptions = {
+    sampleRate,
+    fromBar: 1,
+    toBar: 1,
+    tailMode: 'auto',
+    tailSeconds: 0,
+    mode: 'mix',
+    stemGrouping: 'track',
+  };
+  const range = { ...createExportRange(project, options), frameCount: 1 };
+  return scheduleLayers({ song: { ...song, project }, options, range }, samples, [voice]);
 }

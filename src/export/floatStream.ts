@@ -1,5 +1,3 @@
-import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
-
 export const MAX_BLOCK_FRAMES = 65536;
 /** Small enough to stay in the CPU cache and to skip the silence between hits. */
 export const WINDOW_FRAMES = 2048;
@@ -31,22 +29,4 @@ export interface FloatStream {
 
 export function createWindowBuffers(): Float32Array[] {
   return [new Float32Array(WINDOW_FRAMES), new Float32Array(WINDOW_FRAMES)];
-}
-
-/** Runs an analysis pass over `stream`, which keeps the audio for the next pass as far as its memory budget allows. */
-export async function forEachWindow(
-  stream: FloatStream,
-  { signal, onProgress }: TaskOptions,
-  handleWindow: (window: FloatWindow, startFrame: number, frameCount: number) => void,
-): Promise<void> {
-  for (const block of stream.blocks) {
-    await yieldIfDue(signal);
-    let frame = block.startFrame;
-    for (const window of await block.readWindows(true)) {
-      handleWindow(window, frame, Math.min(WINDOW_FRAMES, block.endFrame - frame));
-      frame += WINDOW_FRAMES;
-      if (isYieldDue()) await yieldIfDue(signal);
-    }
-    onProgress?.(block.endFrame / stream.frameCount);
-  }
 }

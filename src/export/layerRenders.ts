@@ -1,42 +1,28 @@
 import type { LayerBufferCache } from '@/src/audio/layerBuffers';
-import { createMemorySource, forEachChunk } from '@/src/dsp/pcm';
-import { measureBucketPeaks } from '@/src/dsp/peaks';
 import { getBufferChannels } from '@/src/platform/audioBackend';
-import type { FileSystem } from '@/src/platform/fileSystem';
 import type { Library } from '@/src/storage/library';
-import { sumBy } from '@/src/utils/math';
-import { raceWithAbort, withResource, type TaskOptions } from '@/src/utils/tasks';
-import { createUuid } from '@/src/utils/uuid';
+import { raceWithAbort, type TaskOptions } from '@/src/utils/tasks';
 
-import type { RenderRequest } from './exportVoices';
-import { createBatches, isUnprocessed, RENDER_GAIN, renderBatch } from './rendering/renderSounds';
-
-export const RENDER_PEAK_BUCKET_FRAMES = 512;
-const DEFAULT_MEMORY_LIMIT_BYTES = 96e6;
-const BYTES_PER_VALUE = Float32Array.BYTES_PER_ELEMENT;
-/** Offline contexts render on their own threads. */
-const CONCURRENT_BATCH_COUNT = 2;
-
-/** The stereo output of a layer's graph, before gain and envelope. */
-export interface LayerRender {
-  frameCount: number;
-  /** Multiplies the values and `peaks` to unity gain. */
-  scale: number;
-  /** Peak magnitude of every `RENDER_PEAK_BUCKET_FRAMES` frames. */
-  peaks: Float32Array;
-  /** The left and right channel, or a function that reads a range of them from a temporary file. */
-  channels: Float32Array[] | ((startFrame: number, frameCount: number) => Promise<Float32Array[]>);
-}
+import { createContextQueue } from './rendering/contextQueue';
+import { copyPlayback, createPieceLoader } from './rendering/pieceInputs';
+import { createBatches, renderBatch } from './rendering/renderSounds';
+import {
+  measureRenderPeaks,
+  RENDER_GAIN,
+  RENDER_MEMORY_LIMIT_BYTES,
+  RENDER_PEAK_BUCKET_FRAMES,
+  type Render,
+  type RenderStore,
+} from './rendering/renderStore';
+import { isUnprocessed, type RenderRequest } from './rendering/soundPieces';
 
 type RenderServices = Pick<Library, 'audioBackend' | 'fileSystem'>;
 
 export interface LayerRenderer extends RenderServices {
-  /** Returns the render of each request by its key. Those over the memory limit are valid while `spillDirectory` exists. */
-  renderLayers(
-    requests: readonly RenderRequest[],
-    spillDirectory: string,
-    task: TaskOptions,
-  ): Promise<Map<string, LayerRender>>;
+  /** The limit of each job's `RenderStore`. */
+  memoryLimitBytes: number;
+  /** Returns, by its key, the output of each request's graph before gain and envelope. */
+  renderLayers(requests: readonly RenderRequest[], store: RenderStore, task: TaskOptions): Promise<Map<string, Render>>;
 }
 
 /** A pitch LFO changes a sound's length by an amount that depends on the engine, so the length is measured. */
@@ -48,130 +34,94 @@ function findEndFrame([left, right]: Float32Array[], peaks: Float32Array): numbe
   return endFrame;
 }
 
-async function createRender(
-  { sound }: RenderRequest,
-  channels: Float32Array[],
-  scale: number,
+/** Both sides of a mono sample have the same waveform, so the louder side has the peaks. */
+function selectLouderChannels({ sound, trackPan }: RenderRequest, channels: Float32Array[]): Float32Array[] {
+  return sound.buffer.sample.channels === 1 && trackPan === 0 ? [channels[sound.pan > 0 ? 1 : 0]] : channels;
+}
+
+async function readUnprocessed(
+  buffers: LayerBufferCache,
+  { sound, startFrame }: RenderRequest,
   signal: AbortSignal | undefined,
-) {
-  const peaks = new Float32Array(Math.ceil(channels[0].length / RENDER_PEAK_BUCKET_FRAMES));
-  // Both sides of a mono sample have the same waveform, so the louder side decides.
-  const louderChannels = sound.buffer.sample.channels === 1 ? [channels[sound.pan > 0 ? 1 : 0]] : channels;
-  await forEachChunk(createMemorySource(louderChannels, sound.buffer.sampleRate), { signal }, (chunk, startFrame) => {
-    peaks.set(measureBucketPeaks(chunk, RENDER_PEAK_BUCKET_FRAMES), startFrame / RENDER_PEAK_BUCKET_FRAMES);
-  });
-  const frameCount = sound.lfo?.target === 'pitch' ? findEndFrame(channels, peaks) : channels[0].length;
-  return { frameCount, scale, peaks, channels: channels.map((channel) => channel.subarray(0, frameCount)) };
+  offset: number,
+  frameCount: number,
+): Promise<Float32Array[]> {
+  const channels = Array.from({ length: sound.buffer.sample.channels }, () => new Float32Array(frameCount));
+  await copyPlayback(buffers, sound.buffer, sound.offsetFrame + startFrame + offset, channels, signal);
+  const [left, right = left] = channels;
+  return [left, right];
 }
 
-/** Writes planar `channels` to `path` and returns the function that reads a range of them. */
-async function spillChannels(
-  fileSystem: FileSystem,
-  path: string,
-  channels: Float32Array[],
+/** An unprocessed piece is a view of the loaded buffer, a copy, or read from its sample when needed; it never spills. */
+async function createUnprocessedRender(
+  buffers: LayerBufferCache,
+  request: RenderRequest,
+  store: RenderStore,
   signal: AbortSignal | undefined,
-) {
-  const totalFrameCount = channels[0].length;
-  await withResource(fileSystem.openWriter(path), (writer) =>
-    forEachChunk(createMemorySource(channels, 0), { signal }, async (chunk, startFrame) => {
-      for (const [index, { buffer, byteOffset, byteLength }] of chunk.entries()) {
-        await writer.writeBytes(
-          new Uint8Array(buffer, byteOffset, byteLength),
-          (index * totalFrameCount + startFrame) * BYTES_PER_VALUE,
-        );
-      }
-    }),
-  );
-  return createSpillReader(fileSystem, path, totalFrameCount);
-}
-
-/** Separate from `spillChannels`, so that the closure does not retain the channels. */
-function createSpillReader(fileSystem: FileSystem, path: string, totalFrameCount: number): LayerRender['channels'] {
-  return (startFrame, frameCount) =>
-    withResource(fileSystem.openReader(path), (reader) =>
-      Promise.all(
-        [0, totalFrameCount].map(async (channelStart) => {
-          const bytes = await reader.readBytes(
-            (channelStart + startFrame) * BYTES_PER_VALUE,
-            frameCount * BYTES_PER_VALUE,
-          );
-          return new Float32Array(new Uint8Array(bytes).buffer);
-        }),
-      ),
-    );
-}
-
-/** Returns an upper bound of the size of the temporary files that rendering `requests` writes. */
-export function estimateSpilledBytes(requests: readonly RenderRequest[]): number {
-  const byteCount = sumBy(requests, ({ sound, frameCount }) =>
-    isUnprocessed(sound) ? 0 : 2 * frameCount * BYTES_PER_VALUE,
-  );
-  return byteCount > DEFAULT_MEMORY_LIMIT_BYTES ? byteCount : 0;
+): Promise<Render> {
+  const { sound, frameCount } = request;
+  const startFrame = sound.offsetFrame + request.startFrame;
+  const loaded = buffers.getPlayableBuffer(sound.buffer);
+  const readChannels = readUnprocessed.bind(null, buffers, request, signal);
+  let views: Float32Array[] | undefined;
+  if (loaded?.spec.key === sound.buffer.key && startFrame + frameCount <= loaded.buffer.length) {
+    const [left, right = left] = getBufferChannels(loaded.buffer);
+    views = [left, right].map((channel) => channel.subarray(startFrame, startFrame + frameCount));
+  }
+  const channels = views ?? (await readChannels(0, frameCount));
+  const peaks = await measureRenderPeaks(selectLouderChannels(request, channels), signal);
+  return { frameCount, scale: 1, peaks, channels: views || store.reserveMemory(frameCount) ? channels : readChannels };
 }
 
 /** Creates a renderer that keeps the in-memory renders of its last job for the next one. */
 export function createLayerRenderer(
   { audioBackend, fileSystem }: RenderServices,
   buffers: LayerBufferCache,
-  memoryLimitBytes = DEFAULT_MEMORY_LIMIT_BYTES,
+  memoryLimitBytes = RENDER_MEMORY_LIMIT_BYTES,
 ): LayerRenderer {
-  let cache = new Map<string, { requestedFrameCount: number; render: LayerRender }>();
-  const getByteCount = (render: LayerRender) => 2 * render.frameCount * BYTES_PER_VALUE;
+  let cache = new Map<string, { requestedFrameCount: number; render: Render }>();
 
   return {
     audioBackend,
     fileSystem,
-    async renderLayers(requests, spillDirectory, { signal, onProgress }) {
-      const renders = new Map<string, LayerRender>();
+    memoryLimitBytes,
+    async renderLayers(requests, store, { signal, onProgress }) {
       cache = new Map(
-        requests.flatMap((request) => {
-          const entry = cache.get(request.key);
-          if (!entry || entry.requestedFrameCount < request.frameCount) return [];
-          renders.set(request.key, entry.render);
-          return [[request.key, entry]];
+        requests.flatMap(({ key, frameCount }) => {
+          const entry = cache.get(key);
+          const isUsable = entry && entry.requestedFrameCount >= frameCount;
+          return isUsable && store.reserveMemory(entry.render.frameCount) ? [[key, entry]] : [];
         }),
       );
-      let cachedByteCount = sumBy([...renders.values()], getByteCount);
+      const renders = new Map([...cache].map(([key, { render }]) => [key, render]));
 
-      async function storeRender(request: RenderRequest, channels: Float32Array[]): Promise<void> {
-        const render = await createRender(request, channels, 1 / RENDER_GAIN, signal);
-        if (cachedByteCount + getByteCount(render) > memoryLimitBytes) {
-          const readChannels = await spillChannels(
-            fileSystem,
-            `${spillDirectory}/${createUuid()}`,
-            render.channels,
-            signal,
-          );
-          renders.set(request.key, { ...render, channels: readChannels });
-        } else {
-          // The copy lets the batch's output buffer be collected.
-          render.channels = render.channels.map((channel) => channel.slice());
-          cachedByteCount += getByteCount(render);
-          cache.set(request.key, { requestedFrameCount: request.frameCount, render });
-          renders.set(request.key, render);
-        }
+      function addRender({ key }: RenderRequest, render: Render): void {
+        renders.set(key, render);
         onProgress?.(renders.size / requests.length);
       }
 
-      const batches = createBatches(
-        requests.filter((request) => !renders.has(request.key) && !isUnprocessed(request.sound)),
-      );
-      for (let index = 0; index < batches.length; index += CONCURRENT_BATCH_COUNT) {
-        const group = batches.slice(index, index + CONCURRENT_BATCH_COUNT);
-        const outputs = (
-          await raceWithAbort(Promise.all(group.map((batch) => renderBatch(audioBackend, buffers, batch))), signal)
-        ).flat();
-        for (const [requestIndex, request] of group.flat().entries()) await storeRender(request, outputs[requestIndex]);
+      async function storeOutput(request: RenderRequest, output: Float32Array[]): Promise<void> {
+        const peaks = await measureRenderPeaks(selectLouderChannels(request, output), signal);
+        const frameCount = request.sound.lfo?.target === 'pitch' ? findEndFrame(output, peaks) : request.frameCount;
+        const channels = await store.storeChannels(output.map((channel) => channel.subarray(0, frameCount)));
+        const render = { frameCount, scale: 1 / RENDER_GAIN, peaks, channels };
+        if (Array.isArray(channels)) cache.set(request.key, { requestedFrameCount: request.frameCount, render });
+        addRender(request, render);
       }
 
-      for (const request of requests.filter(({ sound }) => isUnprocessed(sound))) {
-        const { offsetFrame, buffer } = request.sound;
-        const [left, right = left] = getBufferChannels(await raceWithAbort(buffers.loadBuffer(buffer), signal));
-        const channels = [left, right].map((channel) =>
-          channel.subarray(offsetFrame, offsetFrame + request.frameCount),
-        );
-        renders.set(request.key, await createRender(request, channels, 1, signal));
-        onProgress?.(renders.size / requests.length);
+      const loadPiece = createPieceLoader(audioBackend, buffers, signal);
+      const contexts = createContextQueue(signal);
+      const missingRequests = requests.filter((request) => !renders.has(request.key) && !isUnprocessed(request));
+      for (const batch of createBatches(missingRequests)) {
+        const inputs = [];
+        for (const request of batch) inputs.push(await raceWithAbort(loadPiece(request), signal));
+        await contexts.addRendering(renderBatch(audioBackend, batch, inputs), async (outputs) => {
+          for (const [index, request] of batch.entries()) await storeOutput(request, outputs[index]);
+        });
+      }
+      await contexts.finishAll();
+      for (const request of requests.filter(isUnprocessed)) {
+        addRender(request, await raceWithAbort(createUnprocessedRender(buffers, request, store, signal), signal));
       }
       return renders;
     },

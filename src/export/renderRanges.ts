@@ -1,27 +1,35 @@
-import type { Voice } from '@/src/sequencing/voices';
 import { withTemporaryPath } from '@/src/storage/files';
-import type { TaskOptions } from '@/src/utils/tasks';
+import { sumBy } from '@/src/utils/math';
+import { createSubtask, isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { getStemKey } from './exportOutputs';
-import type { RangeSchedule, RenderRequest } from './exportVoices';
-import { estimateSpilledBytes, type LayerRender, type LayerRenderer } from './layerRenders';
+import type { LayerVoice, RangeSchedule } from './exportVoices';
+import type { LayerRenderer } from './layerRenders';
 import { createBlocks, listBlockBoundaries } from './rendering/blocks';
+import { getMixerOutputs } from './rendering/chunkGrid';
 import { createClipMix, type OutputAudio, type RetentionBudget } from './rendering/clipMix';
-import { createClips } from './rendering/clips';
+import { mergeClips, type Clip } from './rendering/clips';
+import { getOutputFrameCount } from './rendering/exportRange';
 import { computeFingerprint } from './rendering/fingerprint';
+import { createOutputClips, type RenderResources } from './rendering/outputClips';
+import { createRenderStore, getRenderByteCount, RENDER_MEMORY_LIMIT_BYTES } from './rendering/renderStore';
+import { isUnprocessed, type RenderRequest } from './rendering/soundPieces';
 
 export type { OutputAudio };
 
 /** 64 MB, or three minutes of distinct audio. */
 const MAX_RETAINED_WINDOW_COUNT = 3900;
 
-/** The outputs of one range. A `stemKey` is a `getStemKey`, a `ReturnKey`, or null for the mix. */
+/** The outputs of one range. A `stemKey` is a `getStemKey`, one of `returnKeys`, or null for the mix. */
 export interface RenderedRange {
   /** The length of every output. */
   frameCount: number;
-  /** Mixes nothing until the result is read. Only the mix keeps audio between passes. */
-  openOutput(stemKey: string | null): Promise<OutputAudio>;
-  /** Returns a string that is equal, across jobs and launches, only for outputs with equal samples and blocks. */
+  /**
+   * The first call for an output renders what it needs of the mixer graph, which `onProgress` reports. The rest is mixed
+   * when the result is read. Only the mix keeps audio between passes.
+   */
+  openOutput(stemKey: string | null, onProgress?: TaskOptions['onProgress']): Promise<OutputAudio>;
+  /** Returns a string that is equal, across jobs and launches, only for outputs that differ at most in `frameCount`. */
   computeFingerprint(stemKey: string | null): Promise<string>;
 }
 
@@ -32,30 +40,83 @@ function mergeRequests(schedules: readonly RangeSchedule[]): RenderRequest[] {
   return [...new Map(requests.map((request) => [request.key, request])).values()];
 }
 
-/** Returns an upper bound of the size of the temporary files of `withRenderedRanges`. */
+/** Returns an upper bound of what `withRenderedRanges` writes: spilled renders, and samples converted to its rate. */
 export function estimateTemporaryBytes(schedules: readonly RangeSchedule[]): number {
-  return estimateSpilledBytes(mergeRequests(schedules));
+  const requests = mergeRequests(schedules);
+  const countBytes = (items: readonly RenderRequest[]) =>
+    getRenderByteCount(
+      sumBy(items, (request) => request.frameCount) + sumBy(schedules, (schedule) => schedule.mixerFrameCount),
+    );
+  const spilledByteCount =
+    countBytes(requests) > RENDER_MEMORY_LIMIT_BYTES
+      ? countBytes(requests.filter((request) => !isUnprocessed(request)))
+      : 0;
+  const buffersBySampleId = new Map(requests.map(({ sound: { buffer } }) => [buffer.sample.id, buffer]));
+  const convertedValueCount = sumBy([...buffersBySampleId.values()], ({ sample, sampleRate }) =>
+    sampleRate === sample.sampleRate
+      ? 0
+      : Math.ceil((sample.channels * sample.frames * sampleRate) / sample.sampleRate),
+  );
+  return spilledByteCount + convertedValueCount * Float32Array.BYTES_PER_ELEMENT;
 }
 
 async function openRange(
-  schedule: RangeSchedule,
-  renders: ReadonlyMap<string, LayerRender>,
+  { range, options, voices, returnKeys }: RangeSchedule,
+  resources: RenderResources,
   budget: RetentionBudget,
   signal: AbortSignal | undefined,
 ): Promise<RenderedRange> {
-  const { clips, frameCount } = await createClips(schedule, renders, signal);
-  const boundaries = listBlockBoundaries(schedule, frameCount);
-  const selectStem = <Item extends { voice: Voice }>(items: readonly Item[], stemKey: string | null) =>
-    items.filter(({ voice }) => stemKey === null || getStemKey(voice, schedule.options.stemGrouping) === stemKey);
-  const createOutput = async (stemKey: string | null, outputBudget: RetentionBudget) =>
-    createClipMix(await createBlocks(selectStem(clips, stemKey), boundaries, signal), outputBudget, signal);
-  let mix: Promise<OutputAudio> | undefined;
+  const voicesByStemKey = new Map<string, LayerVoice[]>();
+  let lastEndFrame = 0;
+
+  function addVoice(layerVoice: LayerVoice): void {
+    const { voice, pieces, route } = layerVoice;
+    for (const stemKey of [getStemKey(voice, options.stemGrouping), ...route.effectNames]) {
+      const stemVoices = voicesByStemKey.get(stemKey) ?? [];
+      voicesByStemKey.set(stemKey, stemVoices);
+      stemVoices.push(layerVoice);
+    }
+    for (const piece of pieces) {
+      const { frameCount } = resources.getRender(piece);
+      const endOffset = frameCount > 0 ? Math.min(piece.startFrame + frameCount, layerVoice.frameCount) : 0;
+      lastEndFrame = Math.max(lastEndFrame, voice.startFrame + endOffset + route.tailFrames);
+    }
+  }
+
+  for (const layerVoice of voices) {
+    addVoice(layerVoice);
+    if (isYieldDue()) await yieldIfDue(signal);
+  }
+  const frameCount = getOutputFrameCount(range, lastEndFrame);
+  const boundaries = listBlockBoundaries(range, frameCount);
+  const getVoices = (stemKey: string | null) => (stemKey === null ? voices : (voicesByStemKey.get(stemKey) ?? []));
+  const clipsByStemKey = new Map<string | null, Clip[]>();
+  let mix: OutputAudio | undefined;
+
+  async function getClips(stemKey: string | null, task: TaskOptions): Promise<Clip[]> {
+    let clips = clipsByStemKey.get(stemKey);
+    if (clips) return clips;
+    const outputs = getMixerOutputs(stemKey, options.mode);
+    const addedKeys = stemKey === null ? returnKeys.filter((returnKey) => !outputs.includes(returnKey)) : [];
+    const getSubtask = (index: number) => createSubtask(task, index, addedKeys.length + 1);
+    clips = await createOutputClips(resources, range, getVoices(stemKey), outputs, getSubtask(0));
+    for (const [index, returnKey] of addedKeys.entries())
+      clips = mergeClips(await getClips(returnKey, getSubtask(index + 1)), clips);
+    clipsByStemKey.set(stemKey, clips);
+    return clips;
+  }
+
   return {
     frameCount,
-    openOutput: (stemKey) =>
-      stemKey === null ? (mix ??= createOutput(null, budget)) : createOutput(stemKey, { windowCount: 0 }),
+    async openOutput(stemKey, onProgress) {
+      if (stemKey === null && mix) return mix;
+      const blocks = await createBlocks(await getClips(stemKey, { signal, onProgress }), boundaries, signal);
+      return stemKey === null
+        ? (mix = createClipMix(blocks, budget, signal))
+        : createClipMix(blocks, { windowCount: 0 }, signal);
+    },
     computeFingerprint: (stemKey) =>
-      computeFingerprint(schedule, selectStem(schedule.voices, stemKey), frameCount, signal),
+      computeFingerprint(range, getVoices(stemKey), getMixerOutputs(stemKey, 'mix'), signal),
   };
 }
 
@@ -69,11 +130,23 @@ export function withRenderedRanges<Result>(
   task: TaskOptions,
   operation: (ranges: RenderedRange[]) => Promise<Result>,
 ): Promise<Result> {
-  return withTemporaryPath(renderer.fileSystem, async (spillDirectory) => {
-    const renders = await renderer.renderLayers(mergeRequests(schedules), spillDirectory, task);
+  const { audioBackend, fileSystem, memoryLimitBytes } = renderer;
+  return withTemporaryPath(fileSystem, async (spillDirectory) => {
+    const store = createRenderStore(fileSystem, spillDirectory, memoryLimitBytes, task.signal);
+    const renders = await renderer.renderLayers(mergeRequests(schedules), store, task);
+    const resources: RenderResources = {
+      audioBackend,
+      store,
+      freeBuffers: [],
+      getRender({ key }) {
+        const render = renders.get(key);
+        if (!render) throw new Error(`renders has no entry for the request ${key}`);
+        return render;
+      },
+    };
     const budget = { windowCount: MAX_RETAINED_WINDOW_COUNT };
     const ranges: RenderedRange[] = [];
-    for (const schedule of schedules) ranges.push(await openRange(schedule, renders, budget, task.signal));
+    for (const schedule of schedules) ranges.push(await openRange(schedule, resources, budget, task.signal));
     return operation(ranges);
   });
 }

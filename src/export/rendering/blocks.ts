@@ -1,9 +1,8 @@
-import { createTimeline } from '@/src/sequencing/timeline';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import type { RangeSchedule } from '../exportVoices';
 import { MAX_BLOCK_FRAMES } from '../floatStream';
 import { hasEqualContent, type Clip } from './clips';
+import type { ExportRange } from './exportRange';
 
 /** A range of an output with the clips that overlap it. */
 export interface Block {
@@ -19,12 +18,10 @@ export interface Block {
 }
 
 /** Returns the start frame of each block, followed by `frameCount`. Blocks start on bar lines, so equal bars give equal blocks. */
-export function listBlockBoundaries({ song, options }: RangeSchedule, frameCount: number): number[] {
-  const timeline = createTimeline(song.project, options.sampleRate);
-  const getBarFrame = (barIndex: number) => timeline.getFrame((options.fromBar - 1 + barIndex) * timeline.barTicks);
+export function listBlockBoundaries({ timeline, ticks, originFrame }: ExportRange, frameCount: number): number[] {
   const boundaries: number[] = [];
-  for (let barIndex = 0, frame = 0; frame < frameCount; barIndex++) {
-    const barEndFrame = Math.min(frameCount, getBarFrame(barIndex + 1) - getBarFrame(0));
+  for (let tick = ticks.startTick, frame = 0; frame < frameCount; tick += timeline.barTicks) {
+    const barEndFrame = Math.min(frameCount, timeline.getFrame(tick + timeline.barTicks) - originFrame);
     for (; frame < barEndFrame; frame = Math.min(barEndFrame, frame + MAX_BLOCK_FRAMES)) boundaries.push(frame);
   }
   return [...boundaries, frameCount];

@@ -1,29 +1,40 @@
 import type { MixSegment } from '@/src/dsp/mixSegments';
-import { addFadeOut, getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
-import { convertMsToFrames, getVoiceGain, type Voice } from '@/src/sequencing/voices';
-import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
+import { addFadeOut, getBreakpoints, type Envelope } from '@/src/sequencing/envelope';
 
-import { getOutputFrameCount, type RangeSchedule } from '../exportVoices';
-import type { LayerRender } from '../layerRenders';
+import type { ExportRange } from './exportRange';
+import type { Render } from './renderStore';
+import type { Strip, VoiceRoute } from './voiceRoutes';
 
-const END_FADE_MS = 5;
-export const ENVELOPE_FIELDS = [
-  'attackFrames',
-  'releaseOffset',
-  'releaseFrames',
-  'chokeOffset',
-  'chokeFrames',
-] as const;
+export const NO_ENVELOPE: Envelope = {
+  attackFrames: 0,
+  releaseOffset: Infinity,
+  releaseFrames: 0,
+  chokeOffset: Infinity,
+  chokeFrames: 0,
+};
+export const ENVELOPE_FIELDS = Object.keys(NO_ENVELOPE) as (keyof Envelope)[];
+
+/** A sound of `frameCount` frames whose audio is in one or more renders. */
+interface ClipSource {
+  voice: Envelope & { startFrame: number };
+  frameCount: number;
+}
 
 /** A render positioned in the output, with its gain and envelope. It may start before frame 0. */
 export interface Clip {
-  voice: Voice;
-  render: LayerRender;
+  render: Render;
   startFrame: number;
   endFrame: number;
   gain: number;
-  /** The length of the fade before `endFrame` if the end of the file cuts the clip, otherwise 0. */
+  envelope: Envelope;
+  /** The offset of `envelope` at `startFrame`. */
+  envelopeOffset: number;
+  /** The offset of `envelope` at which the end of the file cuts the sound, or `Infinity`. */
+  cutOffset: number;
+  /** The length of the fade before `cutOffset`. */
   fadeFrames: number;
+  /** The strip that the clip feeds; null if it goes to the output. */
+  strip: Strip | null;
 }
 
 /** Tests whether two clips produce the same audio, apart from their position. */
@@ -31,48 +42,63 @@ export function hasEqualContent(first: Clip, second: Clip): boolean {
   return (
     first.render === second.render &&
     first.gain === second.gain &&
-    first.fadeFrames === second.fadeFrames &&
+    first.strip === second.strip &&
+    first.cutOffset - first.envelopeOffset === second.cutOffset - second.envelopeOffset &&
     first.endFrame - first.startFrame === second.endFrame - second.startFrame &&
-    ENVELOPE_FIELDS.every((field) => first.voice[field] === second.voice[field])
+    ENVELOPE_FIELDS.every((field) => first.envelope[field] === second.envelope[field])
   );
 }
 
-/** Positions the renders of `schedule` and applies its tail mode. Returns the clips, by start frame, and the file length. */
-export async function createClips(
-  schedule: RangeSchedule,
-  renders: ReadonlyMap<string, LayerRender>,
-  signal: AbortSignal | undefined,
-) {
-  const { options, rangeFrameCount } = schedule;
-  const endFadeFrames = convertMsToFrames(END_FADE_MS, options.sampleRate);
-  const cutFrame = options.tailMode === 'fixed' ? getOutputFrameCount(options, rangeFrameCount, 0) : Infinity;
-  const clips: Clip[] = [];
-  const wrappedClips: Clip[] = [];
-  let lastEndFrame = 0;
+/** Merges two lists that are ordered by start frame. On one frame, the clips of `first` come first. */
+export function mergeClips(first: Clip[], second: Clip[]): Clip[] {
+  if (first.length === 0) return second;
+  const merged: Clip[] = [];
+  let index = 0;
+  for (const clip of first) {
+    while (index < second.length && second[index].startFrame < clip.startFrame) merged.push(second[index++]);
+    merged.push(clip);
+  }
+  return merged.concat(second.slice(index));
+}
 
-  function addClip(voice: Voice, render: LayerRender): void {
-    const { startFrame } = voice;
-    const uncutEndFrame = startFrame + Math.min(render.frameCount, getEndOffset(getBreakpoints(voice)));
-    const endFrame = Math.min(uncutEndFrame, cutFrame);
-    if (endFrame <= Math.max(0, startFrame)) return;
-    const fadeFrames = uncutEndFrame > cutFrame ? Math.min(endFadeFrames, endFrame - startFrame) : 0;
-    const clip = { voice, render, startFrame, endFrame, gain: getVoiceGain(voice) * render.scale, fadeFrames };
-    clips.push(clip);
-    lastEndFrame = Math.max(lastEndFrame, endFrame);
+/** Collects clips under the tail mode of a range. Sources must be added in the order of their start frames. */
+export function createClipList({ frameCount: loopFrames, isLoop, cutFrame, endFadeFrames }: ExportRange) {
+  const orderedClips: Clip[] = [];
+  const unorderedClips: Clip[] = [];
+
+  /** Adds the `render` that starts `envelopeOffset` frames into `source`. With a `route`, it feeds the mixer. */
+  function addClip(source: ClipSource, render: Render, envelopeOffset: number, gain: number, route?: VoiceRoute): void {
+    const { voice, frameCount } = source;
+    const startFrame = voice.startFrame + envelopeOffset;
+    const endFrame = Math.min(startFrame + render.frameCount, voice.startFrame + frameCount, cutFrame);
+    if (endFrame <= Math.max(startFrame, route ? -route.preRollFrames : 0)) return;
+    const isFaded = !route && voice.startFrame + frameCount > cutFrame && endFrame > cutFrame - endFadeFrames;
+    const cutOffset = isFaded ? cutFrame - voice.startFrame : Infinity;
+    const clip: Clip = {
+      render,
+      startFrame,
+      endFrame,
+      gain: gain * render.scale,
+      envelope: voice,
+      envelopeOffset,
+      cutOffset,
+      fadeFrames: Math.min(endFadeFrames, cutOffset),
+      strip: route ? route.strip : null,
+    };
+    (envelopeOffset === 0 ? orderedClips : unorderedClips).push(clip);
     // In the steady state of a loop, every earlier pass contributes the part that outlasts it.
-    for (let shift = rangeFrameCount; options.tailMode === 'wrap' && shift < endFrame; shift += rangeFrameCount) {
-      wrappedClips.push({ ...clip, startFrame: startFrame - shift, endFrame: endFrame - shift });
+    const firstShift = Math.max(1, Math.floor(startFrame / loopFrames)) * loopFrames;
+    for (let shift = firstShift; isLoop && shift < endFrame; shift += loopFrames) {
+      unorderedClips.push({ ...clip, startFrame: startFrame - shift, endFrame: endFrame - shift });
     }
   }
 
-  for (const { voice, request } of schedule.voices) {
-    const render = renders.get(request.key);
-    if (!render) throw new Error(`renders has no entry for request ${request.key}`);
-    addClip(voice, render);
-    if (isYieldDue()) await yieldIfDue(signal);
+  function listClips(): Clip[] {
+    unorderedClips.sort((first, second) => first.startFrame - second.startFrame);
+    return mergeClips(unorderedClips, orderedClips);
   }
-  wrappedClips.sort((first, second) => first.startFrame - second.startFrame);
-  return { clips: wrappedClips.concat(clips), frameCount: getOutputFrameCount(options, rangeFrameCount, lastEndFrame) };
+
+  return { addClip, listClips };
 }
 
 /** Appends one segment for each linear piece of the clip's envelope that overlaps the given range. */
@@ -84,19 +110,19 @@ function appendSegments(
   rangeStart: number,
   rangeEnd: number,
 ): void {
-  const fadeOffset = clip.fadeFrames > 0 ? clip.endFrame - clip.startFrame - clip.fadeFrames : Infinity;
-  const breakpoints = addFadeOut(getBreakpoints(clip.voice), fadeOffset, clip.fadeFrames);
+  const onsetFrame = clip.startFrame - clip.envelopeOffset;
+  const breakpoints = addFadeOut(getBreakpoints(clip.envelope), clip.cutOffset - clip.fadeFrames, clip.fadeFrames);
   for (let index = 0; index < breakpoints.length; index++) {
     const { offset, level } = breakpoints[index];
     const next = breakpoints.at(index + 1);
-    const startFrame = clip.startFrame + offset;
-    const endFrame = next ? Math.min(clip.endFrame, clip.startFrame + next.offset) : clip.endFrame;
+    const startFrame = Math.max(clip.startFrame, onsetFrame + offset);
+    const endFrame = next ? Math.min(clip.endFrame, onsetFrame + next.offset) : clip.endFrame;
     if (startFrame >= Math.min(endFrame, rangeEnd) || endFrame <= rangeStart) continue;
     const gainSlope = next ? (clip.gain * (next.level - level)) / (next.offset - offset) : 0;
     segments.push({
       startFrame,
       endFrame,
-      gain: clip.gain * level,
+      gain: clip.gain * level + gainSlope * (startFrame - onsetFrame - offset),
       gainSlope,
       left: channels[0],
       right: channels[1],

@@ -2,8 +2,8 @@ import { measurePeak } from '@/src/dsp/peaks';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import { WINDOW_FRAMES, type FloatWindow } from '../floatStream';
-import { RENDER_PEAK_BUCKET_FRAMES as BUCKET_FRAMES } from '../layerRenders';
 import type { Block } from './blocks';
+import { RENDER_PEAK_BUCKET_FRAMES as BUCKET_FRAMES } from './renderStore';
 
 const BUCKETS_PER_WINDOW = WINDOW_FRAMES / BUCKET_FRAMES;
 

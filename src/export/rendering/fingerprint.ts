@@ -1,8 +1,13 @@
-import { getVoiceGain } from '@/src/sequencing/voices';
+import { EFFECTS } from '@/src/audio/mixer/effects';
+import type { MixerOutput } from '@/src/audio/mixer/offlineMixer';
+import { EFFECT_NAMES, type EffectName } from '@/src/audio/mixer/trackStages';
+import { LANE_NAMES, type LaneName } from '@/src/model/mixer';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import type { LayerVoice, RangeSchedule } from '../exportVoices';
+import type { LayerVoice } from '../exportVoices';
 import { ENVELOPE_FIELDS } from './clips';
+import type { ExportRange } from './exportRange';
+import { needsMixer, type Strip } from './voiceRoutes';
 
 /** Raise this with every change, also of the audio library, that makes an unchanged song render other samples. */
 const RENDER_VERSION = 1;
@@ -34,34 +39,43 @@ function createHash() {
   };
 }
 
-/** Returns a hash of everything that the audio of `voices` depends on, in a file of `frameCount` frames. */
+/** Returns a hash of everything that `outputs` of the mixer depend on for `voices`, apart from the length of the file. */
 export async function computeFingerprint(
-  { song, options, rangeFrameCount }: RangeSchedule,
+  range: ExportRange,
   voices: readonly LayerVoice[],
-  frameCount: number,
+  outputs: readonly MixerOutput[],
   signal: AbortSignal | undefined,
 ): Promise<string> {
   const { addNumber, addText, getDigest } = createHash();
-  const { bpm, timeSignature } = song.project;
-  const { sampleRate, fromBar, tailMode } = options;
+  const { project, timeline, ...position } = range;
   // The bar lines decide the blocks, and with them the dither.
-  addText(
-    JSON.stringify([RENDER_VERSION, bpm, timeSignature, sampleRate, fromBar, tailMode, rangeFrameCount, frameCount]),
-  );
-  const indexesByKey = new Map<string, number>();
+  addText(JSON.stringify([RENDER_VERSION, project.bpm, timeline.barTicks, timeline.sampleRate, position]));
+  const indexesByPart = new Map<unknown, number>();
+  const effectNames = EFFECT_NAMES.filter((effectName) => outputs.includes(effectName));
+  const laneNames: LaneName[] = ['volume', 'filter', ...effectNames.map((effectName) => `${effectName}Send` as const)];
+  const describeStrip = ({ controlKeys }: Strip) =>
+    laneNames.map((name) => controlKeys[LANE_NAMES.indexOf(name)]).join();
+  const describeEffect = (effectName: EffectName) => EFFECTS[effectName].getKey(project);
 
-  function addKey(key: string): void {
-    const index = indexesByKey.get(key);
+  /** Adds the description of a part that voices share once, and after that only its index. */
+  function addSharedPart<Part>(part: Part, describePart: (part: Part) => string): void {
+    const index = indexesByPart.get(part);
     addNumber(index ?? -1);
     if (index !== undefined) return;
-    addText(key);
-    indexesByKey.set(key, indexesByKey.size);
+    addText(describePart(part));
+    indexesByPart.set(part, indexesByPart.size);
   }
 
-  for (const { voice, request } of voices) {
-    addKey(request.key);
+  for (const { voice, sound, gain, route } of voices) {
+    addSharedPart(sound.key, String);
     addNumber(voice.startFrame);
-    addNumber(getVoiceGain(voice));
+    addNumber(gain);
+    if (route.directVolume === null || needsMixer(route, outputs)) {
+      addSharedPart(route.strip, describeStrip);
+      addNumber(route.inputVolume);
+      addNumber(route.preRollFrames);
+      for (const name of route.effectNames) if (effectNames.includes(name)) addSharedPart(name, describeEffect);
+    } else addNumber(route.directVolume);
     for (const field of ENVELOPE_FIELDS) addNumber(voice[field]);
     if (isYieldDue()) await yieldIfDue(signal);
   }
