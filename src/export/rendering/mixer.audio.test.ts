@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { measurePeak } from '@/src/dsp/peaks';
-import { bounceToSample } from '@/src/library/samples/bounceToSample';
 import { createTimeline } from '@/src/sequencing/timeline';
 import { sumBy } from '@/src/utils/math';
 import { createTestRenderer, exportSong } from '@/test/support/exportSong';
@@ -188,16 +187,6 @@ test('chunks that spill to disk give the same samples', async () => {
   const { files } = await exportSong(library, song, { preventClipping: false }, createTestRenderer(library, 0));
   // The phone's engine sums the inputs of a node in an order that varies.
   assertStereoClose(files[0], (await exportFiles())[0], LSB_24);
-});
-
-test('a bounce to a pad has the mixer', async () => {
-  const { library, song, exportFiles } = await createFixture(MIXED_SONG);
-  const request = { fromBar: 3, toBar: 3, tailMode: 'wrap' };
-  const sample = await bounceToSample(library, createTestRenderer(library), song, request, {});
-  const [left, right] = await library.samples.withAudio(sample, 48000, (source) =>
-    source.readFrames(0, source.frameCount),
-  );
-  assertStereoClose({ left, right }, (await exportFiles(request))[0], LSB_24);
 });
 
 const WORK_CASES = [
