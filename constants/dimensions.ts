@@ -8,6 +8,8 @@ export const TOOL_STRIP_HEIGHT = 56;
 export const TRIM_HANDLE_WIDTH = 16;
 export const WAVEFORM_STROKE_WIDTH = 2;
 export const WAVEFORM_BAR_PITCH = 3;
+/** Below this width, a row of seven controls does not fit between the screen insets. */
+export const NARROW_WIDTH = 356;
 /** From this window width, screens use two panes. */
 export const TWO_PANE_WIDTH = 768;
 /** Maximum width of a single column of content. */

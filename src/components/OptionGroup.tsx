@@ -7,6 +7,8 @@ import { Pill } from './Pill';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shows a dot after the label, which a screen reader announces as this text. */
+  dotDescription?: string;
 }
 
 export interface OptionGroupProps<Value> {
@@ -16,6 +18,8 @@ export interface OptionGroupProps<Value> {
   onChange(value: Value): void;
   /** Stretches the options over the full width. */
   isStretched?: boolean;
+  /** For a `DensePillRow`. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,16 +30,20 @@ export function OptionGroup<const Value>({
   value,
   onChange,
   isStretched,
+  isDense,
   style,
 }: OptionGroupProps<Value>) {
   const { playHaptic } = useApplication();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isDense && styles.wrapping, style]}>
       {options.map((option) => (
         <Pill
           key={option.label}
           role="radio"
           label={option.label}
+          isDense={isDense}
+          hasDot={option.dotDescription !== undefined}
+          accessibilityHint={option.dotDescription}
           isSelected={option.value === value}
           style={isStretched && styles.stretched}
           onPress={() => {
@@ -49,6 +57,7 @@ export function OptionGroup<const Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  group: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap', columnGap: 5 },
   stretched: { flexGrow: 1 },
 });

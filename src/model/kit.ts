@@ -4,7 +4,7 @@ import { createUuid } from '@/src/utils/uuid';
 
 import { PAD_COUNT } from './limits';
 import { nameSchema } from './names';
-import { createEmptyPad, padSchema, type Pad } from './pad';
+import { createEmptyPad, getBankIndex, padSchema, type Pad } from './pad';
 
 export const kitSchema = z.object({
   id: z.guid(),
@@ -24,6 +24,16 @@ export function createKit(name: string, source: Kit['source'] = 'user', pads: re
   const allPads = Array.from({ length: PAD_COUNT }, (_, index) => createEmptyPad(index));
   for (const pad of pads) allPads[pad.index] = pad;
   return { id: createUuid(), name, source, pads: allPads };
+}
+
+export function listUsedBanks(kit: Kit): number[] {
+  return [...new Set(kit.pads.filter((pad) => pad.layers.length > 0).map((pad) => getBankIndex(pad.index)))];
+}
+
+/** Returns `padIndex` if its bank holds a sound or no bank does, and otherwise the first pad with a sound. */
+export function findPadInUsedBank(kit: Kit, padIndex: number): number {
+  if (listUsedBanks(kit).includes(getBankIndex(padIndex))) return padIndex;
+  return kit.pads.find((pad) => pad.layers.length > 0)?.index ?? padIndex;
 }
 
 export function getSampleIds(kits: readonly Kit[]): string[] {

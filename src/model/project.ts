@@ -16,7 +16,7 @@ import { automationSchema, bipolarSchema, delaySchema, reverbSchema, unipolarSch
 import { nameSchema } from './names';
 import { padIndexSchema } from './pad';
 
-const STRAIGHT_GRIDS = ['1/4', '1/8', '1/16', '1/32'] as const;
+export const STRAIGHT_GRIDS = ['1/4', '1/8', '1/16', '1/32'] as const;
 export const QUANTIZE_GRIDS = ['1/4', '1/4T', '1/8', '1/8T', '1/16', '1/16T', '1/32', '1/32T', 'off'] as const;
 
 export type StraightGrid = (typeof STRAIGHT_GRIDS)[number];

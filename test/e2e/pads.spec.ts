@@ -39,7 +39,7 @@ async function createProjectWithSounds(page, files) {
 
 const capturePeak = async (page, operation) => measurePeak((await captureOutput(page, 0.7, operation)).values);
 
-test('check 2: four taps 500 ms apart set 120.0 BPM', { tag: '@acceptance' }, async ({ page }) => {
+test('four taps 500 ms apart set 120.0 BPM', { tag: '@acceptance' }, async ({ page }) => {
   await createProject(page);
   await enterNumber(page, 'BPM', 90);
   const { x, y } = await getButton(page, 'Tap tempo').boundingBox();

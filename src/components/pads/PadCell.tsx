@@ -27,9 +27,9 @@ interface PadCellProps {
   isSelected: boolean;
   /** Shows a plus sign on an empty pad. */
   isAssignable: boolean;
+  /** Leaves out the waveform. */
+  isShort: boolean;
   lights: Emitter<PadLightEvent>;
-  /** Runs for a screen reader's activation; touches are handled by the grid. */
-  onActivate(padIndex: number): void;
 }
 
 export const PadCell = memo(function PadCell({
@@ -40,8 +40,8 @@ export const PadCell = memo(function PadCell({
   isMuted,
   isSelected,
   isAssignable,
+  isShort,
   lights,
-  onActivate,
 }: PadCellProps) {
   const colors = useColors();
   const peaks = useSampleOverview(sample);
@@ -69,21 +69,14 @@ export const PadCell = memo(function PadCell({
           </AppText>
           {isMuted && <Icon name="mute" size={13} color={textColor} />}
         </View>
-        <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />
+        {!isShort && <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />}
         <NameText name={name ?? ''} variant="tool" color={textColor} textStyle={styles.name} />
       </>
     );
   }
 
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={`Pad ${label}, ${name ?? 'empty'}${isMuted ? ', muted' : ''}`}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => onActivate(padIndex)}
-      style={layout.fill}
-    >
+    <>
       <View style={[layout.overlay, styles.frame, frameStyle, isSelected && styles.selectedFrame]} />
       <View style={[layout.overlay, styles.face]}>
         {name !== null ? (
@@ -94,7 +87,7 @@ export const PadCell = memo(function PadCell({
           </AppText>
         )}
         {name === null && isAssignable && (
-          <View style={[layout.overlay, layout.center]}>
+          <View style={[layout.overlay, layout.center, isShort && styles.belowLabel]}>
             <Icon name="add" color="secondaryText" />
           </View>
         )}
@@ -110,7 +103,7 @@ export const PadCell = memo(function PadCell({
       >
         {name !== null && renderFace(true)}
       </Animated.View>
-    </View>
+    </>
   );
 });
 
@@ -119,6 +112,7 @@ const styles = StyleSheet.create({
   selectedFrame: { borderWidth: 2 },
   face: { borderRadius: CARD_RADIUS, paddingHorizontal: 7, paddingVertical: 6, justifyContent: 'space-between' },
   topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  belowLabel: { paddingTop: 14 },
   label: { opacity: 0.75 },
   waveform: { flex: 1, maxHeight: '42%', marginVertical: 2 },
   name: { fontWeight: '600' },

@@ -47,7 +47,7 @@ function PadPickerDialog({
       ]}
     >
       <View style={layout.inset}>
-        <BankSelector value={bankIndex} onChange={setBankIndex} />
+        <BankSelector kit={kit} value={bankIndex} onChange={setBankIndex} />
         <PadGrid
           pads={kit.pads}
           bankIndex={bankIndex}

@@ -11,13 +11,13 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { usePadColors } from '@/src/hooks/usePadColors';
-import type { Kit } from '@/src/model/kit';
+import { listUsedBanks, type Kit } from '@/src/model/kit';
 import { getBankIndex } from '@/src/model/pad';
 import { readImportReport } from '@/src/storage/importReports';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 
-import { describeKit, listUsedBanks, summarizeImportReport } from './kitText';
+import { describeKit, summarizeImportReport } from './kitText';
 import { LoadKitFooter } from './LoadKitFooter';
 import { PlayedPadCard } from './PlayedPadCard';
 import { showImportReport } from './showImportReport';
@@ -73,7 +73,7 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
           )
         )}
         <PlayedPadCard pad={cardPad} color={padColors[cardPad.index]} status={isLoading ? 'Loading sounds…' : hint} />
-        <BankSelector style={styles.banks} value={bankIndex} onChange={setBankIndex} />
+        <BankSelector kit={kit} style={styles.banks} value={bankIndex} onChange={setBankIndex} />
         <PadGrid
           pads={kit.pads}
           bankIndex={bankIndex}

@@ -6,11 +6,9 @@ import type { AudioHue } from '@/constants/colors';
 import { getPadRows, GRID_SIZE } from '@/src/components/pads/padLayout';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useStore } from '@/src/hooks/useStore';
-import type { Kit } from '@/src/model/kit';
+import { listUsedBanks, type Kit } from '@/src/model/kit';
 import { getPadHues } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
-
-import { listUsedBanks } from './kitText';
 
 const CELL_PITCH = 11;
 /** A cell is a small square whose stroke rounds its corners. */

@@ -1,8 +1,7 @@
 import type { KitExportFormat } from '@/src/formats/program/planKitExport';
-import { getSampleIds, type Kit } from '@/src/model/kit';
+import { getSampleIds, listUsedBanks, type Kit } from '@/src/model/kit';
 import type { ImportReport } from '@/src/model/kitReport';
 import { BANK_LABELS } from '@/src/model/limits';
-import { getBankIndex } from '@/src/model/pad';
 import { formatCount } from '@/src/utils/text';
 
 export type KitCategory = 'own' | 'imported' | 'purchased';
@@ -30,10 +29,6 @@ export const FORMAT_LABELS: Record<KitExportFormat, string> = {
 };
 
 const SOURCE_LABELS: Partial<Record<Kit['source'], string>> = { factory: 'Built in', legacy: 'MPC' };
-
-export function listUsedBanks(kit: Kit): number[] {
-  return [...new Set(kit.pads.filter((pad) => pad.layers.length > 0).map((pad) => getBankIndex(pad.index)))];
-}
 
 export function describeKit(kit: Kit): string {
   const bankLabels = listUsedBanks(kit).map((index) => BANK_LABELS[index]);

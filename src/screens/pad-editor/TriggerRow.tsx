@@ -28,7 +28,11 @@ export function TriggerRow({ pad, color, height }: Pick<PadEditing, 'pad' | 'col
   const padIndex = pad.index;
   const lights = usePadLights(useSelectedKit().id);
   const litStyle = usePadLight(lights, padIndex);
-  usePadKeyboard(getBankIndex(padIndex), lights);
+  usePadKeyboard(getBankIndex(padIndex), lights, (index, velocity) => {
+    const release = triggerPad(index, velocity);
+    patchState(selection, { padIndex: index });
+    return { release };
+  });
 
   function pressPad(y: number) {
     const releasePad = triggerPad(

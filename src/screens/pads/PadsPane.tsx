@@ -1,70 +1,62 @@
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_INSET } from '@/constants/dimensions';
-import { BankSelector } from '@/src/components/pads/BankSelector';
+import { NARROW_WIDTH, SCREEN_INSET } from '@/constants/dimensions';
 import { PadGrid } from '@/src/components/pads/PadGrid';
-import { Pill } from '@/src/components/Pill';
-import { useSetting } from '@/src/components/useSetting';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
-import { PADS_PER_BANK } from '@/src/model/limits';
+import { usePadColors } from '@/src/hooks/usePadColors';
+import { useStore } from '@/src/hooks/useStore';
 import { getBankIndex } from '@/src/model/pad';
+import { listKeyPitches } from '@/src/sequencing/keyLayout';
 import { layout } from '@/src/theme/layout';
-import { patchState } from '@/src/utils/store';
 
+import { KeyGrid } from './KeyGrid';
+import { PlayControls } from './PlayControls';
 import { SelectedPadCard } from './SelectedPadCard';
 import { usePadKeyboard } from './usePadKeyboard';
 import { usePadLights } from './usePadLights';
 import { usePadTouch } from './usePadTouch';
 
-/** The selected pad, the bank controls and the pad grid. It fills its parent. */
+/** The selected pad, the play controls and the pads or keys. It fills its parent. */
 export function PadsPane() {
-  const { selection } = useEditor();
+  const { isKeys, keyLayout, padAction } = useStore(useEditor().padPlayer.modes);
   const kit = useSelectedKit();
   const selectedIndex = useSelectedPadIndex();
   const bankIndex = getBankIndex(selectedIndex);
-  const [isFullLevel, setIsFullLevel] = useSetting('isFullLevel');
-  const [isMuteMode, setIsMuteMode] = useState(false);
-  const lights = usePadLights(kit.id);
+  const color = usePadColors(kit.pads)[selectedIndex];
+  const keyPitches = useMemo(() => (isKeys ? listKeyPitches(keyLayout) : null), [isKeys, keyLayout]);
+  const lights = usePadLights(kit.id, keyPitches);
   const { width, onLayout } = useLayoutSize();
-  const handlePadDown = usePadTouch(isMuteMode);
-  usePadKeyboard(bankIndex, lights);
+  const isNarrow = width > 0 && width < NARROW_WIDTH;
+  const isFocused = useIsFocused();
+  const { playPad, ...touchHandlers } = usePadTouch(keyPitches);
+  usePadKeyboard(isKeys ? 0 : bankIndex, lights, playPad);
 
+  const gridProps = {
+    ...touchHandlers,
+    lights,
+    isLatching: isFocused && (padAction === 'repeat' || padAction === 'erase'),
+    style: [styles.grid, { flexBasis: Math.max(0, width - 2 * SCREEN_INSET) }],
+  };
   return (
     <View onLayout={onLayout} style={[layout.fill, layout.inset]}>
-      <SelectedPadCard kit={kit} padIndex={selectedIndex} isMuteMode={isMuteMode} />
-      <View style={[layout.row, styles.controls]}>
-        <BankSelector
-          value={bankIndex}
-          onChange={(index) =>
-            patchState(selection, { padIndex: index * PADS_PER_BANK + (selectedIndex % PADS_PER_BANK) })
-          }
-          style={styles.banks}
+      <SelectedPadCard pad={kit.pads[selectedIndex]} color={color} hasFullLevel={isNarrow} />
+      <PlayControls kit={kit} bankIndex={bankIndex} hasFullLevel={!isNarrow} />
+      {keyPitches ? (
+        <KeyGrid {...gridProps} pitches={keyPitches} color={color} />
+      ) : (
+        <PadGrid
+          {...gridProps}
+          isAssignable
+          pads={kit.pads}
+          bankIndex={bankIndex}
+          isPadSelected={(index) => index === selectedIndex}
         />
-        <Pill label="Mute" aria-label="Mute pads" isSelected={isMuteMode} onPress={() => setIsMuteMode(!isMuteMode)} />
-        <Pill
-          label="Full level"
-          isSelected={isFullLevel}
-          onPress={() => setIsFullLevel(!isFullLevel)}
-          style={layout.shrink}
-        />
-      </View>
-      <PadGrid
-        isAssignable
-        pads={kit.pads}
-        bankIndex={bankIndex}
-        lights={lights}
-        isPadSelected={(index) => index === selectedIndex}
-        onPadDown={handlePadDown}
-        style={[styles.grid, { flexBasis: Math.max(0, width - 2 * SCREEN_INSET) }]}
-      />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { gap: 5, marginVertical: 2 },
-  banks: { flexGrow: 1, flexWrap: 'nowrap' },
-  grid: { flexGrow: 1, flexShrink: 1, minHeight: 0 },
-});
+const styles = StyleSheet.create({ grid: { flexGrow: 1, flexShrink: 1, minHeight: 0 } });

@@ -1,77 +1,121 @@
 import { router } from 'expo-router';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
-import { Pill } from '@/src/components/Pill';
+import { NameText } from '@/src/components/NameText';
+import { DensePillRow, Pill } from '@/src/components/Pill';
 import { Surface } from '@/src/components/Surface';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
 import { Waveform } from '@/src/components/Waveform';
 import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useSampleOverview } from '@/src/hooks/useSampleOverview';
 import { useStore } from '@/src/hooks/useStore';
-import type { Kit } from '@/src/model/kit';
-import { getFirstSample, getPadLabel, getPadName } from '@/src/model/pad';
+import { getFirstSample, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
 import { getSampleSeconds } from '@/src/model/sample';
-import { getPadColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
-import { useColors } from '@/src/theme/useColors';
-import { getUserMessage } from '@/src/utils/errors';
 import { formatSeconds } from '@/src/utils/text';
 
-import { usePadSources } from './usePadSources';
+import { FullLevelPill, PadActionPill, usePadModes } from './modePills';
+import { useCardPanel } from './useCardPanel';
 
-export function SelectedPadCard({ kit, padIndex, isMuteMode }: { kit: Kit; padIndex: number; isMuteMode: boolean }) {
-  const colors = useColors();
+const VERTICAL_PADDING = 4;
+/** The title row and one row of controls. */
+const MIN_CARD_HEIGHT = 2 * (TOUCH_TARGET + VERTICAL_PADDING);
+const MIN_WAVEFORM_HEIGHT = 16;
+
+interface SelectedPadCardProps {
+  pad: Pad;
+  color: string;
+  hasFullLevel: boolean;
+}
+
+/**
+ * The card never takes height from the pads. On a short screen it drops the waveform, and a panel takes the place of
+ * the actions other than Edit and the switches that end a mode.
+ */
+export function SelectedPadCard({ pad, color, hasFullLevel }: SelectedPadCardProps) {
   const { history, engine } = useEditor();
   const samples = useSamples();
-  const { isLoading, error } = useStore(engine.loading);
-  const { isKitEmpty, isLoadingStarterKit, importSounds, loadStarterKit } = usePadSources();
+  const isLoading = useStore(engine.loading, (state) => state.isLoading);
+  const [{ isKeys, padAction }, changeModes] = usePadModes();
   const getProjectPath = useProjectPath();
-  const pad = kit.pads[padIndex];
+  const { height, onLayout } = useLayoutSize();
   const sample = getFirstSample(pad, samples);
-  const name = getPadName(pad, samples);
   const peaks = useSampleOverview(sample);
-  const status =
-    isLoading && sample ? 'Loading sounds…' : sample ? `${name} · ${formatSeconds(getSampleSeconds(sample))}` : name;
+  const panel = useCardPanel(pad);
+  const hasPanelRow = panel !== null && height - MIN_CARD_HEIGHT >= TOUCH_TARGET;
+  const isPanelInline = panel !== null && !hasPanelRow;
+  const waveformHeight = height - MIN_CARD_HEIGHT - (hasPanelRow ? TOUCH_TARGET : 0);
 
-  function renderBody() {
-    const hint = isMuteMode ? 'Tap a pad to mute or unmute it.' : error === null ? null : getUserMessage(error);
-    if (hint !== null)
-      return (
-        <AppText variant="footnote" color={isMuteMode ? 'secondaryText' : 'warning'} isCentered>
-          {hint}
-        </AppText>
-      );
-    if (isLoadingStarterKit)
-      return <ActivityIndicator aria-label="Loading the starter kit" color={colors.secondaryText} />;
-    if (sample) return <Waveform peaks={peaks} color={getPadColor(colors, name, padIndex)} style={styles.waveform} />;
-    return (
-      <View style={layout.row}>
-        {isKitEmpty && <Pill icon="kits" label="Load starter kit" onPress={loadStarterKit} />}
-        <Pill icon="import" label="Import sounds" onPress={() => importSounds(padIndex)} />
-      </View>
-    );
-  }
+  const openEditor = () => router.navigate(getProjectPath('pad'));
+  const openSlicer = () => router.navigate(getProjectPath(`samples/${sample?.id}/slice?pad=${pad.index}`));
+  const toggleKeys = () => changeModes({ isKeys: !isKeys, padAction: padAction === 'mute' ? 'play' : padAction });
+  const actionStyle = isPanelInline ? styles.inlineAction : layout.fill;
+  const keysPill = (
+    <Pill
+      isDense
+      label="Keys"
+      isSelected={isKeys}
+      disabled={pad.layers.length === 0}
+      onPress={toggleKeys}
+      style={actionStyle}
+    />
+  );
+  const mutePill = <PadActionPill action="mute" label="Mute" aria-label="Mute pads" style={actionStyle} />;
 
   return (
-    <Surface style={styles.card}>
+    <Surface onLayout={onLayout} style={styles.card}>
       <View style={[layout.row, styles.header]}>
-        <AppText variant="captionStrong">{getPadLabel(padIndex)}</AppText>
-        <AppText variant="footnote" color="secondaryText" numberOfLines={1} style={layout.fill}>
-          {status}
-        </AppText>
+        <AppText variant="captionStrong">{getPadLabel(pad.index)}</AppText>
+        <View style={styles.status}>
+          {!(isLoading && sample) && (
+            <NameText name={getPadName(pad, samples)} variant="footnote" color="secondaryText" />
+          )}
+          {sample && (isLoading || !isPanelInline) && (
+            <AppText variant="footnote" color="secondaryText" style={styles.duration}>
+              {isLoading ? 'Loading sounds…' : `\u00a0· ${formatSeconds(getSampleSeconds(sample))}`}
+            </AppText>
+          )}
+        </View>
+        {isPanelInline && <Pill icon="sliders" aria-label="Edit" onPress={openEditor} />}
         <UndoRedoButtons history={history} />
-        <Pill icon="sliders" label="Edit" onPress={() => router.navigate(getProjectPath('pad'))} />
       </View>
-      <View style={[layout.fill, layout.center]}>{renderBody()}</View>
+      <View style={styles.body}>
+        {sample && waveformHeight >= MIN_WAVEFORM_HEIGHT && (
+          <Waveform peaks={peaks} color={color} style={layout.fill} />
+        )}
+        {hasPanelRow && <DensePillRow>{panel}</DensePillRow>}
+      </View>
+      <DensePillRow>
+        {(!isPanelInline || (sample && padAction !== 'mute')) && keysPill}
+        {isPanelInline ? (
+          panel
+        ) : (
+          <Pill isDense label="Slice" disabled={!sample} onPress={openSlicer} style={actionStyle} />
+        )}
+        {(isPanelInline ? padAction === 'mute' : !isKeys) && mutePill}
+        {!isPanelInline && hasFullLevel && <FullLevelPill style={actionStyle} />}
+        {!isPanelInline && <Pill isDense label="Edit" onPress={openEditor} style={actionStyle} />}
+      </DensePillRow>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 96, maxHeight: 220, paddingLeft: 12, paddingRight: 8, paddingBottom: 8 },
-  header: { gap: 5, marginTop: 2 },
-  waveform: { flex: 1, alignSelf: 'stretch', marginRight: 4 },
+  card: {
+    flexGrow: 1,
+    flexBasis: MIN_CARD_HEIGHT,
+    maxHeight: 220,
+    paddingHorizontal: 12,
+    paddingVertical: VERTICAL_PADDING,
+  },
+  header: { gap: 5 },
+  status: { flex: 1, minWidth: 0, flexDirection: 'row', overflow: 'hidden' },
+  duration: { flexShrink: 0 },
+  body: { flex: 1, justifyContent: 'center' },
+  inlineAction: { flexGrow: 0, flexBasis: 60 },
 });

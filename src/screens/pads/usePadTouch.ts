@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
+import type { HeldPad } from '@/src/editor/padPlayer';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
@@ -12,46 +13,68 @@ import { usePadSources } from './usePadSources';
 
 const LONG_PRESS_DELAY_MS = 600;
 
-/** Returns the touch-down handler of the pad grid. */
-export function usePadTouch(isMuteMode: boolean) {
+/** Returns the touch handlers of the pad grid, and `playPad` for the keyboard. With `keyPitches`, they take key indexes. */
+export function usePadTouch(keyPitches: readonly (number | null)[] | null) {
   const { settings, playHaptic } = useApplication();
-  const { commands, selection, transport, triggerPad } = useEditor();
+  const { commands, selection, transport, padPlayer } = useEditor();
   const kit = useSelectedKit();
   const getProjectPath = useProjectPath();
   const { showSourceMenu } = usePadSources();
-  const touches = useRef<{ heldCount: number; longPressTimer?: ReturnType<typeof setTimeout> }>({ heldCount: 0 });
-  const cancelLongPress = useCallback(() => clearTimeout(touches.current.longPressTimer), []);
+  const touches = useRef(new Set<{ index: number; heldPad: HeldPad | null }>());
+  const longPressTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const cancelLongPress = useCallback(() => clearTimeout(longPressTimer.current), []);
   useFocusEffect(useCallback(() => cancelLongPress, [cancelLongPress]));
+  const applyFullLevel = (velocity: number) => (settings.getState().isFullLevel ? MAX_VELOCITY : velocity);
 
-  return (padIndex: number, velocity: number) => {
-    const pad = kit.pads[padIndex];
-    const isEmpty = pad.layers.length === 0;
-    const releasePad = isMuteMode
-      ? null
-      : triggerPad(padIndex, settings.getState().isFullLevel ? MAX_VELOCITY : velocity);
+  function playPad(index: number, velocity: number): HeldPad | null {
+    const padIndex = keyPitches ? selection.getState().padIndex : index;
+    const pitch = keyPitches ? keyPitches[index] : 0;
+    const heldPad = pitch === null ? null : padPlayer.pressPad({ padIndex, pitch, velocity });
+    patchState(selection, { padIndex });
+    return heldPad;
+  }
+
+  function togglePadMute(padIndex: number): void {
+    const { layers, muted } = kit.pads[padIndex];
     playHaptic('light');
     patchState(selection, { padIndex });
-    if (isMuteMode && !isEmpty) commands.setPadMuted(kit.id, padIndex, !pad.muted);
+    if (layers.length > 0) commands.setPadMuted(kit.id, padIndex, !muted);
+  }
+
+  function onPadDown(index: number, velocity: number) {
+    if (padPlayer.modes.getState().padAction === 'mute') return togglePadMute(index);
+    const touch = { index, heldPad: playPad(index, applyFullLevel(velocity)) };
+    playHaptic('light');
+    touches.current.add(touch);
+    const pad = keyPitches ? null : kit.pads[index];
+    const isEmpty = pad?.layers.length === 0;
 
     let hasOpenedEditor = false;
     function handleLongPress() {
-      if (transport.getState().recordMode !== 'off') return;
+      if (transport.getState().recordMode !== 'off' || padPlayer.modes.getState().padAction !== 'play') return;
       hasOpenedEditor = true;
       playHaptic('medium');
       router.navigate(getProjectPath('pad'));
     }
     cancelLongPress();
-    touches.current.heldCount++;
-    // Holding a gated pad, or several pads, is playing.
-    if (touches.current.heldCount === 1 && !isMuteMode && (isEmpty || !isGated(pad)))
-      touches.current.longPressTimer = setTimeout(handleLongPress, LONG_PRESS_DELAY_MS);
+    // Holding a key, a gated pad, or several pads, is playing.
+    if (touches.current.size === 1 && pad && (isEmpty || !isGated(pad)))
+      longPressTimer.current = setTimeout(handleLongPress, LONG_PRESS_DELAY_MS);
 
     return () => {
-      touches.current.heldCount--;
+      touches.current.delete(touch);
       cancelLongPress();
-      releasePad?.();
+      touch.heldPad?.release();
       // A stray hit on an empty pad must not interrupt a performance.
-      if (isEmpty && !isMuteMode && !hasOpenedEditor && !transport.getState().isPlaying) void showSourceMenu(padIndex);
+      if (isEmpty && !hasOpenedEditor && !transport.getState().isPlaying) void showSourceMenu(index);
     };
-  };
+  }
+
+  function onPadMove(index: number, velocity: number): void {
+    for (const touch of touches.current) {
+      if (touch.index === index) touch.heldPad?.setVelocity?.(applyFullLevel(velocity));
+    }
+  }
+
+  return { playPad, onPadDown, onPadMove };
 }

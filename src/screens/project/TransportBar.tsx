@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { COLUMN_WIDTH, PILL_RADIUS, SCREEN_INSET, TOUCH_TARGET } from '@/constants/dimensions';
+import { COLUMN_WIDTH, NARROW_WIDTH, PILL_RADIUS, SCREEN_INSET, TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
-import { guardLastPress } from '@/src/components/DoubleTapGuard';
 import { Icon } from '@/src/components/Icon';
 import { NumberField } from '@/src/components/NumberField';
 import { Touchable } from '@/src/components/Touchable';
@@ -26,17 +25,17 @@ export function TransportBar() {
   const { song, commands, transport, startPlayback, setParameter, endGesture } = useEditor();
   const bpm = useStore(song, (state) => state.project.bpm);
   const { isPlaying, recordMode } = useStore(transport);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   useTransportKey();
 
   function toggleRecording(mode: 'replace' | 'overdub') {
-    guardLastPress();
     playHaptic('medium');
     if (mode === recordMode) transport.stopRecording();
     else startPlayback(mode);
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       <NumberField
         label="BPM"
         value={bpm}
@@ -47,7 +46,7 @@ export function TransportBar() {
         onChange={(value) => setParameter({ scope: 'project', name: 'bpm' }, value)}
         onChangeEnd={endGesture}
       >
-        <View style={[styles.button, styles.filled, styles.bpm]}>
+        <View style={[styles.button, styles.filled, styles.bpm, isNarrow && styles.narrowBpm]}>
           <AppText variant="captionStrong" maxFontSizeMultiplier={1}>
             {bpm.toFixed(1)}
           </AppText>
@@ -79,6 +78,7 @@ export function TransportBar() {
       {RECORD_BUTTONS.map(({ mode, label, caption, icon }) => (
         <Touchable
           key={mode}
+          isDebounced
           role="switch"
           aria-label={label}
           aria-checked={mode === recordMode}
@@ -105,6 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SCREEN_INSET,
     paddingVertical: 8,
   },
+  narrowBar: { paddingHorizontal: 4, paddingVertical: 6 },
   button: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
@@ -114,5 +115,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   filled: { backgroundColor: colors.controlFill },
   bpm: { width: 54, marginRight: 5 },
+  narrowBpm: { width: 46, marginRight: 2 },
   recording: { backgroundColor: colors.recordFill },
 }));
