@@ -13,3 +13,8 @@ export function convertFrameToTime(frame: number, sampleRate: number): number {
 export function getCurrentFrame(context: EngineContext): number {
   return Math.round(context.currentTime * context.sampleRate);
 }
+
+/** Returns the first frame that a command sent now is sure to reach. */
+export function getCommandFrame(context: EngineContext): number {
+  return getCurrentFrame(context) + COMMAND_LEAD_FRAMES;
+}

@@ -9,6 +9,7 @@ import { createLayerBufferCache, type LayerBufferCache } from './layerBuffers';
 import { createLoadedSounds, type LoadedSounds, type SoundLoadingState } from './loadedSounds';
 import { listSongPads } from './memoryBudget';
 import { createMetronome, type Metronome } from './metronome';
+import { createLiveMixer, type LiveMixer } from './mixer/liveMixer';
 import { createOutputSession, type OutputSession } from './outputSession';
 import { createVoicePool, type VoicePool } from './voicePool';
 
@@ -21,6 +22,7 @@ export interface LiveOutput {
   context: LiveContext;
   /** The input of the master gain. */
   destination: EngineNode;
+  mixer: LiveMixer;
   /** The voices of the song's tracks. */
   voicePool: VoicePool;
   /** The voices of pads that are not part of the song. */
@@ -34,6 +36,8 @@ export interface LiveEngine
   buffers: LayerBufferCache;
   /** The state of the song's pads. */
   loading: ReadableStore<SoundLoadingState>;
+  /** Returns the mixer of the current context, which may not be running. */
+  getMixer(): LiveMixer;
   /** Stops all voices and makes the next `resumeOutput` reactivate the session. Call it when the session is lost. */
   interruptOutput(): void;
   /** `listener` runs on every `processOutput`. While there is one, the context is not replaced for another sample rate. */
@@ -78,10 +82,12 @@ export function createLiveEngine(
     destination.gain.value = LIVE_MASTER_GAIN;
     destination.connect(context.destination);
     const { getLayerSounds } = sounds;
+    const mixer = createLiveMixer(audioBackend, context, destination, songStore.getState);
     return {
       context,
       destination,
-      voicePool: createVoicePool(context, { getLayerSounds, getTrackInput: () => destination }),
+      mixer,
+      voicePool: createVoicePool(context, { getLayerSounds, getTrackInput: mixer.getTrackInput }),
       auditionPool: createVoicePool(context, { getLayerSounds, getTrackInput: () => destination }),
       metronome: createMetronome(context, destination),
     };
@@ -107,6 +113,7 @@ export function createLiveEngine(
   function processOutput(): void {
     for (const listener of processListeners) listener();
     if (session.getOutput().context.state === 'running') listPools().forEach((pool) => pool.processVoices());
+    session.getRunningOutput()?.mixer.processMixer();
     if (isSampleRateChangeDue()) sounds.updateSounds();
   }
 
@@ -126,6 +133,7 @@ export function createLiveEngine(
     addSoundSet: sounds.addSoundSet,
     getRunningOutput: session.getRunningOutput,
     resumeOutput: session.resumeOutput,
+    getMixer: () => session.getOutput().mixer,
     processOutput,
     interruptOutput() {
       listPools().forEach((pool) => pool.stopVoices());

@@ -87,7 +87,11 @@ export function createLiveVoice(context: EngineContext, voice: Voice, options: L
     estimateEnergy(frame) {
       const level = getLevelAtOffset(getBreakpoints({ ...voice, attackFrames: 0 }), frame - startFrame);
       const frameCount = Math.min(getEndFrame() - frame, MAX_ENERGY_SECONDS * context.sampleRate);
-      return (level * getVoiceGain(voice)) ** 2 * sumBy(layers, (layer) => layer.estimatePower(frame)) * frameCount;
+      return (
+        (level * getVoiceGain(voice) * voice.track.volume) ** 2 *
+        sumBy(layers, (layer) => layer.estimatePower(frame)) *
+        frameCount
+      );
     },
 
     fadeOut(stage, frame) {

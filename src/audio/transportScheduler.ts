@@ -56,7 +56,7 @@ export function getFrameFromNow({ context }: LiveOutput, offsetMs: number): numb
 
 export function createScheduler(options: SchedulerOptions): Scheduler {
   const { output, cursor, songStore, getLoopRange, listVoices } = options;
-  const { context, voicePool } = output;
+  const { context, voicePool, mixer } = output;
   /** The voices that have not sounded yet, ordered by `compareVoices`. */
   let queue: ScheduledVoice[] = [];
   let loopRange = getLoopRange();
@@ -85,7 +85,9 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
       if (entry.isStarted) continue;
       entry.isStarted = true;
       entry.voice.startFrame = Math.max(entry.voice.startFrame, currentFrame);
-      batch.eventCount += voicePool.startVoice(entry.voice);
+      // The first voice of a track also builds its strip.
+      const operationCount = mixer.getOperationCount();
+      batch.eventCount += voicePool.startVoice(entry.voice) + mixer.getOperationCount() - operationCount;
     }
   }
 

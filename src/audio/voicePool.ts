@@ -1,10 +1,11 @@
 import { isGated } from '@/src/model/pad';
+import type { Track } from '@/src/model/project';
 import { getAudibleTracks, getKit, type Song } from '@/src/model/song';
 import type { EngineContext, EngineNode } from '@/src/platform/audioBackend';
 import { createChokeResolver } from '@/src/sequencing/chokes';
 import { convertMsToFrames, getReleaseFrames, type Voice } from '@/src/sequencing/voices';
 
-import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
+import { COMMAND_LEAD_FRAMES, getCommandFrame, getCurrentFrame } from './contextTime';
 import { createLiveVoice, type LiveVoice } from './liveVoice';
 import type { LoadedSounds } from './loadedSounds';
 
@@ -35,7 +36,7 @@ export interface VoicePool {
 
 interface VoicePoolOptions extends Pick<LoadedSounds, 'getLayerSounds'> {
   /** Returns the node to which a new voice of the track connects. */
-  getTrackInput(trackId: string): EngineNode;
+  getTrackInput(track: Track): EngineNode;
 }
 
 interface PoolEntry extends LiveVoice {
@@ -55,7 +56,6 @@ export function createVoicePool(
   let disposals: { frame: number; disconnectNodes(): void }[] = [];
   let queuedSong: Song | null = null;
   let rampEndFrame = 0;
-  const getCommandFrame = () => getCurrentFrame(context) + COMMAND_LEAD_FRAMES;
   const scheduleDisposal = (frame: number, disconnectNodes: () => void) => disposals.push({ frame, disconnectNodes });
 
   function chokeVoice(voice: Voice, chokingVoice: Voice): void {
@@ -126,7 +126,7 @@ export function createVoicePool(
 
   /** Waits for the previous ramp to end, which also keeps each param under the phone's limit of 64 queued events. */
   function updateEntries(): void {
-    const startFrame = getCommandFrame();
+    const startFrame = getCommandFrame(context);
     if (startFrame < rampEndFrame) return;
     if (queuedSong) assignPads(queuedSong, startFrame);
     for (const entry of entries.values()) {
@@ -141,7 +141,7 @@ export function createVoicePool(
     getVoiceCount: () => entries.size,
 
     startVoice(voice) {
-      const destination = getTrackInput(voice.track.id);
+      const destination = getTrackInput(voice.track);
       const liveVoice = createLiveVoice(context, voice, { destination, getLayerSounds, scheduleDisposal });
       // Only a voice that starts at once has a finger to release it.
       const isHeld = voice.noteId === null && voice.startFrame <= getCurrentFrame(context);
@@ -155,17 +155,17 @@ export function createVoicePool(
       const entry = entries.get(voice);
       if (!entry) return;
       entry.isHeld = false;
-      if (isGated(voice.pad)) entry.fadeOut('releaseOffset', getCommandFrame());
+      if (isGated(voice.pad)) entry.fadeOut('releaseOffset', getCommandFrame(context));
     },
 
     cancelVoice(voice) {
       const entry = entries.get(voice);
-      const frame = getCommandFrame();
+      const frame = getCommandFrame(context);
       if (entry && voice.startFrame >= frame) cancelEntry(entry, frame);
     },
 
     stopVoices() {
-      const frame = getCommandFrame();
+      const frame = getCommandFrame(context);
       for (const entry of entries.values()) silenceEntry(entry, frame);
     },
 

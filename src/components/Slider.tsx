@@ -29,6 +29,8 @@ export interface SliderProps extends SliderTrackProps {
   hasStepButtons?: boolean;
   /** Narrows the label and value columns, for a row that holds other controls too. */
   isCompact?: boolean;
+  /** Replaces the minimum width of the value's column. */
+  valueWidth?: number;
   /** A small control that shares the label's column. */
   labelAccessory?: ReactNode;
   /** Replaces the label's column. */
@@ -86,7 +88,11 @@ export function Slider(props: SliderProps) {
   const valueColumn = (
     <ValueColumn
       {...(unit && { 'aria-label': `${label}: ${valueText}`, onPress: () => handleValueTap(0) })}
-      style={[styles.column, hasStepButtons ? styles.label : isCompact ? styles.compactValue : styles.value]}
+      style={[
+        styles.column,
+        hasStepButtons ? styles.label : isCompact ? styles.compactValue : styles.value,
+        props.valueWidth !== undefined && { minWidth: props.valueWidth },
+      ]}
     >
       {hasStepButtons && <ColumnText>{label}</ColumnText>}
       <ColumnText>{valueText}</ColumnText>

@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** Tools have equal widths, except that a narrow strip leaves each label this much per letter. */
+const LETTER_WIDTH = 7.5;
+
 export interface Tool<Id> {
   id: Id;
   label: string;
@@ -35,7 +38,7 @@ export function ToolStrip<Id extends string>({ tools, selectedId, onSelect }: To
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            style={[styles.tool, isSelected && styles.selectedTool]}
+            style={[styles.tool, { minWidth: label.length * LETTER_WIDTH }, isSelected && styles.selectedTool]}
             onPress={() => {
               playHaptic('selection');
               onSelect(id);

@@ -43,6 +43,7 @@ export const ICON_SYMBOLS = {
   microphone: ['mic', 'mic'],
   microphoneOff: ['mic.slash', 'mic_off'],
   midi: ['pianokeys', 'piano'],
+  mixer: ['slider.vertical.3', 'instant_mix'],
   more: ['ellipsis', 'more_horiz'],
   mute: ['speaker.slash', 'volume_off'],
   normalize: ['arrow.up.and.down', 'height'],

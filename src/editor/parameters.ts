@@ -5,16 +5,17 @@ import {
   type LayerParameterName,
   type PadParameterName,
 } from '@/src/edits/padParameters';
-import { updateProject, updateTrack } from '@/src/edits/songEdits';
+import { updateProject } from '@/src/edits/songEdits';
 import type { Song } from '@/src/model/song';
 
-/** The value that a continuous control changes. */
+/** The value that a continuous control changes. The controls of a track are `ControlTarget`s. */
 export type ParameterTarget =
   | { scope: 'project'; name: 'bpm' | 'swing' | 'lengthBars' }
   | { scope: 'timeSignature'; name: 'num' }
   | (PadScope & { scope: 'pad'; name: PadParameterName })
   | (PadScope & { scope: 'layer'; layerIndex: number; name: LayerParameterName })
-  | { scope: 'track'; trackId: string; name: 'volume' };
+  | { scope: 'reverb'; name: 'decaySeconds' }
+  | { scope: 'delay'; name: 'feedback' };
 
 export function applyParameter(song: Song, target: ParameterTarget, value: number): Song {
   const changes = { [target.name]: value };
@@ -22,12 +23,12 @@ export function applyParameter(song: Song, target: ParameterTarget, value: numbe
     case 'project':
       return updateProject(song, changes);
     case 'timeSignature':
-      return updateProject(song, { timeSignature: { ...song.project.timeSignature, ...changes } });
+    case 'reverb':
+    case 'delay':
+      return updateProject(song, { [target.scope]: { ...song.project[target.scope], ...changes } });
     case 'pad':
       return editPads(song, target, (pad) => setPadParameter(pad, target.name, value));
     case 'layer':
       return editPads(song, target, (pad) => setLayerParameter(pad, target.layerIndex, target.name, value));
-    case 'track':
-      return updateTrack(song, target.trackId, changes);
   }
 }

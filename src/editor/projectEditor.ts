@@ -10,11 +10,10 @@ import type { Settings } from '@/src/settings/settingsStore';
 import type { Library } from '@/src/storage/library';
 import { createStore, type ReadableStore, type Store } from '@/src/utils/store';
 
+import { createAutomationControls, type AutomationControls, type ControlTarget } from './automationControls';
 import { startAutosave, type Autosave } from './autosave';
-import { bindEdit } from './commands/commandContext';
 import { createCommands, type EditorCommands } from './commands/createCommands';
 import type { UndoControls } from './editHistory';
-import { createPadEditSession, type PadEditSession } from './padEditSession';
 import { createPadPlayer, type PadPlayer } from './padPlayer';
 import { applyParameter, type ParameterTarget } from './parameters';
 import { createInitialSelection, getSelectedTrack, type Selection } from './selection';
@@ -26,9 +25,10 @@ export interface ProjectEditor {
   song: ReadableStore<Song>;
   commands: EditorCommands;
   /** Applies one update of a continuous control. The updates up to `endGesture` are one undo step. */
-  setParameter(target: ParameterTarget, value: number): void;
+  setParameter(target: ParameterTarget | ControlTarget, value: number): void;
+  /** Also releases every control of a track; `controls.releaseControl` releases one. */
   endGesture(): void;
-  createPadEditSession(kitId: string, padIndex: number): PadEditSession;
+  controls: Omit<AutomationControls, 'moveControl'>;
   history: UndoControls<Song>;
   selection: Store<Selection>;
   autosave: Autosave;
@@ -67,6 +67,7 @@ export async function openProjectEditor(
   const autosave = startAutosave(history, library.projects);
   const engine = createLiveEngine(library, services.audioSession, history, audioBudgetBytes);
   const transport = createTransport(engine, history, settings);
+  const controls = createAutomationControls(history, engine, transport);
   const outputError = createStore<unknown>(null);
   const padPlayer = createPadPlayer({ history, selection, engine, transport, settings, onError: outputError.setState });
   const startPlayback = (recordMode?: RecordMode) =>
@@ -94,9 +95,12 @@ export async function openProjectEditor(
   return {
     song: history,
     commands: createCommands({ history, selection, library }),
-    setParameter: bindEdit(history.applyGestureEdit, applyParameter),
-    endGesture: history.endGesture,
-    createPadEditSession: (kitId, padIndex) => createPadEditSession(history, engine, kitId, padIndex),
+    setParameter(target, value) {
+      if (target.scope === 'track') controls.moveControl(target, value);
+      else history.applyGestureEdit((song) => applyParameter(song, target, value));
+    },
+    endGesture: () => controls.releaseControl(),
+    controls,
     history,
     selection,
     autosave,

@@ -12,7 +12,7 @@ import { createTestSong } from '@/test/support/songs';
 
 import {
   addLanePoint,
-  clearLaneBars,
+  clearLanes,
   deleteLanePoint,
   joinAutomation,
   moveLanePoint,
@@ -132,7 +132,7 @@ test('clearing the only bars with a move removes the lane', () => {
   const song = createTestSong();
   const bars = { fromBar: 2, toBar: 3 };
   const sweptSong = writeLaneShape(song, getTrackIds(song), 'sweepOut', bars);
-  assert.deepEqual(clearLaneBars(sweptSong, getFilterTarget(song), bars), song);
+  assert.deepEqual(clearLanes(sweptSong, getTrackIds(song), 'filter', bars), song);
 });
 
 test('scaling a volume lane keeps its shape at both ends of the fader', () => {

@@ -10,7 +10,7 @@ import {
 import type { BarRange, Track } from '@/src/model/project';
 import { getTrack, type Song } from '@/src/model/song';
 import { getControlValue, getLane, getPeakValue, getRestingValue } from '@/src/sequencing/automation';
-import { getSongTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
+import { countBars, getSongTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
 import { clamp } from '@/src/utils/math';
 
 import { assertLaneSize, joinLaneRanges, overwriteLane } from './automationLanes';
@@ -92,19 +92,19 @@ export function deleteLanePoint(song: Song, target: LaneTarget, pointIndex: numb
   });
 }
 
-export function clearLane(song: Song, target: LaneTarget): Song {
-  return editLane(song, target, () => []);
-}
-
-/** Returns `bars` of a lane to the control's resting value, and removes a lane that then equals the static value. */
-export function clearLaneBars(song: Song, target: LaneTarget, bars: BarRange): Song {
+/** Returns `bars` of each lane to the control's resting value, and removes a lane of which nothing is left. */
+export function clearLanes(song: Song, trackIds: readonly string[], name: LaneName, bars: BarRange): Song {
   const { startTick, endTick } = getTickRange(bars, song.project.timeSignature);
-  return editLane(song, target, (_, track) => {
-    const value = getRestingValue(track, target.name);
+  const isWholeSong = countBars(bars) >= song.project.lengthBars;
+  return trackIds.reduce((editedSong, trackId) => {
+    const track = getTrack(song, trackId);
+    if (!getLane(track, name)) return editedSong;
+    const value = getRestingValue(track, name);
     const points = [startTick, endTick].map((tick) => ({ tick, value }));
-    const lane = overwriteLane(getLane(track, target.name), value, points);
-    return lane.every((point) => point.value === track[target.name]) ? [] : lane;
-  });
+    const lane = overwriteLane(getLane(track, name), value, points);
+    const isEmpty = isWholeSong || lane.every((point) => point.value === track[name]);
+    return editLane(editedSong, { trackId, name }, () => (isEmpty ? [] : lane));
+  }, song);
 }
 
 export function writeLaneShape(song: Song, trackIds: readonly string[], shape: LaneShape, bars: BarRange): Song {

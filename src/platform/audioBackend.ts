@@ -46,6 +46,12 @@ export interface EngineFilter extends EngineNode {
   readonly Q: EngineParam;
 }
 
+export interface EngineAnalyser extends EngineNode {
+  fftSize: number;
+  /** Copies the mono sum of the last `fftSize` frames. */
+  getFloatTimeDomainData(samples: Float32Array): void;
+}
+
 export interface EngineContext {
   readonly sampleRate: number;
   readonly currentTime: number;
@@ -53,6 +59,7 @@ export interface EngineContext {
   createBuffer(channelCount: number, frameCount: number, sampleRate: number): EngineBuffer;
   createBufferSource(): EngineSource;
   createGain(): EngineGain;
+  createAnalyser(): EngineAnalyser;
   createConvolver(): EngineNode & { buffer: EngineBuffer | null; normalize: boolean };
   createStereoPanner(): EngineNode & { readonly pan: EngineParam };
   createBiquadFilter(): EngineFilter;

@@ -31,8 +31,9 @@ export function getReleaseFrames(pad: Pad, sampleRate: number): number {
   return convertMsToFrames(Math.max(pad.releaseMs, MIN_FADE_MS), sampleRate);
 }
 
-export function getVoiceGain({ velocity, pad, track }: Voice): number {
-  return (velocity / MAX_VELOCITY) * pad.level * track.volume;
+/** Returns the gain of a voice before its track's fader. */
+export function getVoiceGain({ velocity, pad }: Voice): number {
+  return (velocity / MAX_VELOCITY) * pad.level;
 }
 
 /** Creates a voice that is neither released nor choked. */

@@ -39,6 +39,15 @@ export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }
 
+/** Formats a position from −1 (left) to 1. */
+export function formatPan(pan: number): string {
+  return pan === 0 ? 'Center' : `${pan < 0 ? 'L' : 'R'} ${Math.round(Math.abs(pan) * 100)}`;
+}
+
+export function formatHertz(frequencyHz: number): string {
+  return frequencyHz < 1000 ? `${Math.round(frequencyHz)} Hz` : `${(frequencyHz / 1000).toFixed(1)} kHz`;
+}
+
 export function formatSampleRate(sampleRate: number): string {
   return `${Number((sampleRate / 1000).toFixed(2))} kHz`;
 }

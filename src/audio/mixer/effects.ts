@@ -15,7 +15,7 @@ interface EffectDefinition {
   connectEffect(group: NodeGroup, project: Project, input: EngineNode, output: EngineNode): void;
 }
 
-const DELAY_TAP_COUNT = 8;
+export const DELAY_TAP_COUNT = 8;
 
 let cachedResponse: { decaySeconds: number; buffer: EngineBuffer } | null = null;
 

@@ -7,7 +7,7 @@ import { createNodeFactory, type NodeFactory } from './nodeGroup';
 import type { StripParameter } from './stripParameters';
 import type { EffectName } from './trackStages';
 
-/** An effect with fixed settings, between its send bus and the output. Its two gains are at unity. */
+/** An effect with fixed settings, between its send bus and the output. */
 export interface EffectUnit {
   input: EngineGain;
   output: EngineGain;
@@ -19,7 +19,7 @@ export interface MixerGraph extends NodeFactory {
   output: EngineNode;
   /** Creates a strip without stages. `source` must have no other output. */
   createStrip(source: EngineNode, initializeParameter: (parameter: StripParameter) => void): ChannelStrip;
-  createEffect(effectName: EffectName, project: Project): EffectUnit;
+  createEffect(effectName: EffectName, project: Project, inputGain?: number): EffectUnit;
 }
 
 /**
@@ -42,9 +42,10 @@ export function createMixerGraph(backend: AudioBackend, context: EngineContext, 
       if (isDryAudible) group.connectNodes(strip.output, output);
       return strip;
     },
-    createEffect(effectName, project) {
+    createEffect(effectName, project, inputGain = 1) {
       const group = factory.createGroup();
       const unit = { input: group.createGain(), output: group.createGain(), disconnectNodes: group.disconnectAll };
+      unit.input.gain.value = inputGain;
       EFFECTS[effectName].connectEffect(group, project, unit.input, unit.output);
       group.connectNodes(getSendBus(effectName), unit.input);
       group.connectNodes(unit.output, output);

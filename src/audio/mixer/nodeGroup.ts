@@ -26,6 +26,7 @@ export interface NodeGroup {
 }
 
 export interface NodeFactory {
+  context: EngineContext;
   createGroup(): NodeGroup;
   /** Returns the number of nodes created, connected and disconnected so far. */
   getOperationCount(): number;
@@ -82,5 +83,5 @@ export function createNodeFactory(backend: AudioBackend, context: EngineContext)
     return group;
   }
 
-  return { createGroup, getOperationCount: () => operationCount };
+  return { context, createGroup, getOperationCount: () => operationCount };
 }

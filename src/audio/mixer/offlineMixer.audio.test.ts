@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { measurePeak } from '@/src/dsp/peaks';
 import { createSong } from '@/src/model/song';
 import { getBufferChannels } from '@/src/platform/audioBackend';
 import { convertGainToDecibels } from '@/src/utils/math';
 import { testAudioBackend } from '@/test/support/audioEngines';
 import { createLane } from '@/test/support/lanes';
-import {
-  assertClose,
-  createConstant,
-  createSine,
-  findPeakIndex,
-  measureMaxStep,
-  measureRms,
-} from '@/test/support/signals';
+import { assertClose, createConstant, createSine, measureMaxStep, measureRms } from '@/test/support/signals';
 
 import { createOfflineMixer, getMixerTailFrames, MAX_TRACK_OPERATION_COUNT } from './offlineMixer';
 
@@ -21,7 +15,6 @@ const RATE = 48000;
 const ALL_OUTPUTS = ['dry', 'reverb', 'delay'];
 const song = createSong('Mixer');
 const createTone = (hertz, frameCount, sampleRate = RATE) => createSine(hertz, frameCount, sampleRate, 0.1);
-const getPeak = (values) => Math.abs(values[findPeakIndex(values)]);
 
 async function renderTrack(settings, signal, { sampleRate = RATE, ...options } = {}) {
   const { project, outputs } = { project: song.project, outputs: ALL_OUTPUTS, ...options };
@@ -75,9 +68,9 @@ test('a filter lane at 0 changes no sample, and its steps make no click', async 
   );
   const [left] = await renderTrack({ automation: { filter } }, signal);
   assert.deepEqual(left.subarray(0, 10000), signal.subarray(0, 10000));
-  assertClose(getPeak(left.subarray(0, 40000)), 0.1, 0.02);
+  assertClose(measurePeak(left.subarray(0, 40000)), 0.1, 0.02);
   // A high-pass that jumps to just above 0 lets this bass swell for one cycle.
-  assertClose(getPeak(left), 0.1, 0.07);
+  assertClose(measurePeak(left), 0.1, 0.07);
   assertClose(measureMaxStep(left.subarray(0, signal.length)), 0, 0.002);
 });
 
@@ -90,7 +83,7 @@ test('the delay has eight taps that keep the pan', async () => {
       assertClose(channels[channelIndex][77 + tap * 18000] / 0.35 ** (tap - 1), 0.4 * panGain, 1e-3);
       channels[channelIndex][77 + tap * 18000] = 0;
     }
-    assert.ok(getPeak(channels[channelIndex]) < 1e-6);
+    assert.ok(measurePeak(channels[channelIndex]) < 1e-6);
   });
 });
 
@@ -157,6 +150,6 @@ test('overlapping chunks add up to one uninterrupted render', async () => {
     const error = channel.map(
       (value, frame) => value - (first[index][frame] ?? 0) - (second[index][frame - 25600] ?? 0),
     );
-    assertClose(getPeak(error), 0, 1e-4);
+    assertClose(measurePeak(error), 0, 1e-4);
   });
 });

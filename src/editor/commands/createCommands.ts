@@ -1,6 +1,7 @@
 import type { CommandContext } from './commandContext';
 import { createKitCommands } from './kitCommands';
 import { createMidiCommands } from './midiCommands';
+import { createMixerCommands } from './mixerCommands';
 import { createNoteCommands } from './noteCommands';
 import { createPadCommands } from './padCommands';
 import { createProjectCommands } from './projectCommands';
@@ -13,6 +14,7 @@ export function createCommands(context: CommandContext) {
     ...createProjectCommands(context),
     ...createSectionCommands(context),
     ...createTrackCommands(context),
+    ...createMixerCommands(context),
     ...createNoteCommands(context),
     ...createMidiCommands(context),
     ...createKitCommands(context),

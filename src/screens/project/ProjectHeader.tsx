@@ -14,8 +14,15 @@ import { showRecordingOptions } from './RecordingOptionsDialog';
 import { showSongSettings } from './SongSettingsDialog';
 import { useCloseProject } from './useCloseProject';
 
-/** The header of Pads and Sequencer, with the project menu. */
-export function ProjectHeader({ subtitle, onTitlePress }: { subtitle: string; onTitlePress(): void }) {
+/** The project's name takes the place of the omitted `title` or `subtitle`. */
+interface ProjectHeaderProps {
+  title?: string;
+  subtitle?: string;
+  onTitlePress?(): void;
+}
+
+/** The header of Pads, Sequencer and Mixer, with the project menu. */
+export function ProjectHeader({ title, subtitle, onTitlePress }: ProjectHeaderProps) {
   const application = useApplication();
   const editor = useEditor();
   const project = useProject();
@@ -40,8 +47,8 @@ export function ProjectHeader({ subtitle, onTitlePress }: { subtitle: string; on
 
   return (
     <ScreenHeader
-      title={project.name}
-      subtitle={subtitle}
+      title={title ?? project.name}
+      subtitle={subtitle ?? project.name}
       onTitlePress={onTitlePress}
       onBack={closeProject}
       right={<IconButton icon="more" label="Project menu" onPress={showProjectMenu} />}

@@ -14,6 +14,7 @@ import { ProjectAlerts } from './ProjectAlerts';
 const TABS: (Tool<string> & { hasTransport?: boolean })[] = [
   { id: 'pads', label: 'Pads', icon: 'pads', hasTransport: true },
   { id: 'sequencer', label: 'Sequencer', icon: 'sequencer', hasTransport: true },
+  { id: 'mixer', label: 'Mixer', icon: 'mixer', hasTransport: true },
   { id: 'sampler', label: 'Sampler', icon: 'microphone' },
   { id: 'kits', label: 'Kits', icon: 'kits' },
   { id: 'export', label: 'Export', icon: 'share' },

@@ -6,6 +6,7 @@ import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import { layout } from '@/src/theme/layout';
 
+import { SongView } from '../song-view/SongView';
 import { getGridStore, updateGrid } from './gridState';
 import { NotesView } from './NotesView';
 
@@ -31,7 +32,7 @@ export function SequencerPane() {
         />
         <UndoRedoButtons history={editor.history} />
       </View>
-      {pane === 'notes' && <NotesView />}
+      {pane === 'notes' ? <NotesView /> : <SongView />}
     </View>
   );
 }

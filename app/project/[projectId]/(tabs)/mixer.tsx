@@ -1,0 +1,1 @@
+export { MixerScreen as default } from '@/src/screens/mixer/MixerScreen';

@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+
+import type { SliderProps } from '@/src/components/Slider';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { getSelectedTrack } from '@/src/editor/selection';
+import { useEditor } from '@/src/hooks/useEditor';
+import { useStore } from '@/src/hooks/useStore';
+import type { MixerControl } from '@/src/model/mixer';
+import type { ReadableStore } from '@/src/utils/store';
+
+import { CONTROL_SLIDERS } from './controlSliders';
+
+const FOLLOW_INTERVAL_MS = 80;
+
+function createValueStore(editor: ProjectEditor, trackId: string, name: MixerControl): ReadableStore<number> {
+  const { song, controls } = editor;
+  const readValue = () => controls.getCurrentValue(getSelectedTrack(song.getState(), trackId), name);
+  // A value that follows its lane differs on every read, so it is sampled.
+  let value = readValue();
+  return {
+    getState: () => value,
+    subscribe(listener) {
+      function sampleValue() {
+        value = readValue();
+        listener();
+      }
+      const subscriptions = [song.subscribe(sampleValue), controls.holdChanges.addListener(sampleValue)];
+      const timer = setInterval(sampleValue, FOLLOW_INTERVAL_MS);
+      return () => {
+        for (const unsubscribe of subscriptions) unsubscribe();
+        clearInterval(timer);
+      };
+    },
+  };
+}
+
+/** Returns the props of the slider for a control of a track. The slider follows the control's lane in playback. */
+export function useTrackControl(trackId: string, name: MixerControl): SliderProps {
+  const editor = useEditor();
+  const value = useStore(useMemo(() => createValueStore(editor, trackId, name), [editor, trackId, name]));
+  const target = { scope: 'track', trackId, name } as const;
+  return {
+    ...CONTROL_SLIDERS[name],
+    value,
+    onChangeStart: () => editor.controls.holdControl(target),
+    onChange: (nextValue) => editor.setParameter(target, nextValue),
+    onChangeEnd: () => editor.controls.releaseControl(target),
+  };
+}
