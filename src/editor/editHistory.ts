@@ -3,7 +3,7 @@ import { createStore, type ReadableStore } from '@/src/utils/store';
 
 const MAX_UNDO_COUNT = 100;
 /** The oldest steps are dropped past this size, but never the last step. */
-export const MAX_UNDO_BYTES = 128e6;
+export const MAX_UNDO_BYTES = 64e6;
 
 export interface HistoryState {
   canUndo: boolean;

@@ -46,7 +46,7 @@ test('in a large song, edits of every note shorten the undo history and edits of
       trackId,
       getTrackNotes(value, trackId).map((note) => shiftNote(note, 1)),
     );
-  assert.deepEqual([shiftAll, addNote(0, 1, 10_000)].map(countUndoSteps), [53, 60]);
+  assert.deepEqual([shiftAll, addNote(0, 1, 10_000)].map(countUndoSteps), [26, 60]);
 });
 
 test('a project that is renamed to the name of another gets a number, from the list and from the editor', async () => {
