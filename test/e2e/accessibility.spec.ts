@@ -63,13 +63,17 @@ for (const colorScheme of ['light', 'dark']) {
       const selectedTrack = /^Track \d+: .*selected/;
       for (const name of [/^Position/, /^Swing/, 'Quantize', 'View options', 'Edit sections', selectedTrack])
         await scanDialog(page, name);
-      await scanDialog(page, selectedTrack, 'Volume and kit');
+      await scanDialog(page, selectedTrack, 'Kit');
+      await scanDialog(page, selectedTrack, 'Copy to other bars');
       await scanDialog(page, 'Project menu', 'Length and time signature');
       await scanDialog(page, 'Project menu', 'Export MIDI');
       await page.setViewportSize({ width: 1024, height: 768 });
       await clickSwitch(page, 'Mute Kick');
       await selectOption(page, 'Select');
       await expectAccessible(page);
+      await clickSwitch(page, 'Piano roll');
+      await expectAccessible(page);
+      await scanDialog(page, /^Selection/, 'Transpose, move, resize');
     });
 
     test('export setup, cancellation, result and history', async ({ page }) => {

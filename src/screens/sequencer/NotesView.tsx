@@ -16,8 +16,8 @@ import { clamp } from '@/src/utils/math';
 
 import { usePadSources } from '../pads/usePadSources';
 import { describeNotesPastEnd } from '../project/SongSettingsDialog';
-import { LANE_HEIGHT } from '../tracks/TrackLane';
 import { TrackList } from '../tracks/TrackList';
+import { TRACK_ROW_HEIGHT } from '../tracks/TrackScroller';
 import { getGridStore, updateGrid } from './gridState';
 import { GridTools } from './GridTools';
 import { NoteGrid } from './NoteGrid';
@@ -62,7 +62,7 @@ export function NotesView() {
           <PadRow editor={editor} title={track.name} />
         </Surface>
       ) : (
-        <TrackList maxLaneCount={clamp(Math.floor((height - EDITOR_HEIGHT) / LANE_HEIGHT), 1, 6)} />
+        <TrackList maxLaneCount={clamp(Math.floor((height - EDITOR_HEIGHT) / TRACK_ROW_HEIGHT), 1, 6)} />
       )}
       <View style={styles.toolbar}>
         <View style={[layout.fill, styles.toolbar]}>

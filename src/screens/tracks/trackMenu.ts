@@ -6,7 +6,7 @@ import { getTrackNotes } from '@/src/model/song';
 import { formatCount } from '@/src/utils/text';
 
 import { showCopyBarsDialog } from '../sequencer/CopyBarsDialog';
-import { showTrackSound } from './TrackSoundDialog';
+import { showTrackKit } from './TrackKitDialog';
 
 /** Shows the menu of the selected track. */
 export function showTrackMenu(editor: ProjectEditor): Promise<void> {
@@ -31,7 +31,7 @@ export function showTrackMenu(editor: ProjectEditor): Promise<void> {
         if (name !== null) commands.renameTrack(id, name);
       },
     },
-    { label: 'Volume and kit', icon: 'volume', onSelect: () => showTrackSound(editor, track) },
+    { label: 'Kit', icon: 'kits', onSelect: () => showTrackKit(editor, track) },
     {
       label: 'Copy to other bars',
       icon: 'loop',
