@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 
-import { listDocuments, type DocumentEntry } from '@/modules/document-tree';
+import { getDocument, listDocuments, type DocumentEntry } from '@/modules/document-tree';
 
 /** Returns null if the user cancels, which expo-file-system reports as a rejection. */
 export async function pickDirectory(): Promise<Directory | null> {
@@ -13,8 +13,14 @@ export async function pickDirectory(): Promise<Directory | null> {
 }
 
 /** For Android's documents, expo-file-system has display names only in `info`, which walks the subtree synchronously. */
+const isDocumentUri = (uri: string) => uri.startsWith('content://');
+
+export async function readDirectoryName(directory: Directory): Promise<string> {
+  return (isDocumentUri(directory.uri) ? await getDocument(directory.uri) : directory).name;
+}
+
 export async function listExternalDirectory(uri: string): Promise<DocumentEntry[]> {
-  if (uri.startsWith('content://')) return listDocuments(uri);
+  if (isDocumentUri(uri)) return listDocuments(uri);
   return new Directory(uri).list().map((entry) => ({
     uri: entry.uri,
     name: entry.name,

@@ -2,11 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import { getPickedFilePath, type ExternalFile, type FilePicker, type PickedFile } from '../fileExchange';
-import { listExternalDirectory, pickDirectory } from './externalDirectories';
+import { listExternalDirectory, pickDirectory, readDirectoryName } from './externalDirectories';
 import { prepareFile } from './fileSystem';
-
-/** On Android, the name of a top-level directory starts with the id of its volume. */
-const VOLUME_PREFIX = /^(primary|[\dA-F]{4}-[\dA-F]{4}):/;
 
 /** `uri` may be the user's original, so it is never moved. */
 const copyExternalFile = (uri: string, targetPath: string) => new File(uri).copy(prepareFile(targetPath));
@@ -22,7 +19,7 @@ async function* listFiles(directoryUri: string, pathPrefix = ''): AsyncIterable<
 export const nativeFilePicker: FilePicker = {
   async pickDirectory() {
     const directory = await pickDirectory();
-    return directory && { name: directory.name.replace(VOLUME_PREFIX, ''), listFiles: () => listFiles(directory.uri) };
+    return directory && { name: await readDirectoryName(directory), listFiles: () => listFiles(directory.uri) };
   },
   async pickFiles({ targetDirectory, allowsMultiple }) {
     // The picker would copy on the main thread.
