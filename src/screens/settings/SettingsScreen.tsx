@@ -7,6 +7,7 @@ import { Screen, ScreenHeader } from '@/src/components/Screen';
 import { Slider } from '@/src/components/Slider';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { useSetting } from '@/src/components/useSetting';
+import { MILLISECONDS_UNIT } from '@/src/components/valueUnits';
 import { MAX_LATENCY_OFFSET_MS } from '@/src/settings/settingsStore';
 import { layout } from '@/src/theme/layout';
 
@@ -34,6 +35,9 @@ export function SettingsScreen() {
               min={0}
               max={MAX_LATENCY_OFFSET_MS}
               step={5}
+              unit={MILLISECONDS_UNIT}
+              defaultValue={0}
+              hasStepButtons
               formatValue={(value) => `${value} ms`}
               onChange={setLatencyOffsetMs}
             />
