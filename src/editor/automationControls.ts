@@ -1,7 +1,8 @@
 import type { LiveEngine } from '@/src/audio/liveEngine';
 import type { Transport } from '@/src/audio/transport';
-import { scaleVolumeLane, setTrackControl, writeLanePoints } from '@/src/edits/automationEdits';
+import { scaleVolumeLane, writeLanePoints } from '@/src/edits/automationEdits';
 import { thinLane } from '@/src/edits/automationLanes';
+import { updateTrack } from '@/src/edits/songEdits';
 import { TICKS_PER_QUARTER } from '@/src/model/limits';
 import { CONTROL_RANGES, type Lane, type MixerControl } from '@/src/model/mixer';
 import type { Track } from '@/src/model/project';
@@ -56,6 +57,7 @@ export function createAutomationControls(
   const holdChanges = createEmitter<void>();
   const recordingErrors = createEmitter<unknown>();
   let holds: Hold[] = [];
+  const getProject = () => history.getState().project;
   const findTrack = (trackId: string) => history.getState().tracks.find(({ id }) => id === trackId);
   const findHold = (trackId: string, name: MixerControl) =>
     holds.find((hold) => hold.trackId === trackId && hold.name === name);
@@ -65,7 +67,9 @@ export function createAutomationControls(
     const isFollowing = transport.getState().isPlaying && getLane(track, name);
     return (
       heldValue ??
-      (isFollowing ? getControlValue(track, name, transport.getDisplayedTick()) : getRestingValue(track, name))
+      (isFollowing
+        ? getControlValue(track, name, transport.getDisplayedTick())
+        : getRestingValue(getProject(), track, name))
     );
   }
 
@@ -88,7 +92,7 @@ export function createAutomationControls(
   function rampRecordedPoints({ points }: Hold, value: number): void {
     const lastPoint = points.pop();
     if (!lastPoint) return;
-    const rampTick = lastPoint.tick - (MAX_RAMP_SECONDS * history.getState().project.bpm * TICKS_PER_QUARTER) / 60;
+    const rampTick = lastPoint.tick - (MAX_RAMP_SECONDS * getProject().bpm * TICKS_PER_QUARTER) / 60;
     if (rampTick > (points.at(-1)?.tick ?? Infinity)) points.push({ tick: rampTick, value: lastPoint.value });
     points.push({ tick: lastPoint.tick, value });
   }
@@ -97,11 +101,11 @@ export function createAutomationControls(
     const { trackId, name, value, initialTrack, initialValue } = hold;
     const isRecorded = name !== 'pan' && (transport.getState().recordMode !== 'off' || hold.points.length > 0);
     if (!isRecorded && !getLane(track, name)) {
-      history.applyGestureEdit((song) => setTrackControl(song, trackId, name, value));
+      history.applyGestureEdit((song) => updateTrack(song, trackId, { [name]: value }));
     } else if (isRecorded || name !== 'volume') {
       engine.getMixer().overrideControl(trackId, name, value);
     } else {
-      const peak = getRestingValue(initialTrack, name);
+      const peak = getRestingValue(getProject(), initialTrack, name);
       const scaledPeak = initialValue > 0 ? (peak * value) / initialValue : Math.max(peak, value);
       history.applyGestureEdit((song) => scaleVolumeLane(song, initialTrack, scaledPeak));
     }

@@ -5,11 +5,13 @@ import fc from 'fast-check';
 
 import { MAX_LANE_POINT_COUNT } from '@/src/model/limits';
 import { automationSchema } from '@/src/model/mixer';
+import { getTrackNotes } from '@/src/model/song';
 import { getControlValue, getLaneValue } from '@/src/sequencing/automation';
 import { createLane, laneArbitrary } from '@/test/support/lanes';
 import { assertClose } from '@/test/support/signals';
 import { createTestSong } from '@/test/support/songs';
 
+import { arrangeLoop, planArrangement } from './arrangeLoop';
 import {
   addLanePoint,
   clearLanes,
@@ -21,6 +23,8 @@ import {
   writeLaneShape,
 } from './automationEdits';
 import { thinLane } from './automationLanes';
+import { appendSection, deleteRegion, doubleRegion, duplicateRegion, listRegions, moveRegion } from './sectionEdits';
+import { duplicateTrack, explodeTrack } from './trackEdits';
 
 const PROPERTY_OPTIONS = { seed: 13, numRuns: 200 };
 const SAMPLED_TICKS = Array.from({ length: 300 }, (_, index) => index * 240);
@@ -140,4 +144,60 @@ test('scaling a volume lane keeps its shape at both ends of the fader', () => {
   const silentSong = scaleVolumeLane(song, song.tracks[0], 0);
   const [track] = scaleVolumeLane(silentSong, silentSong.tracks[0], 1e6).tracks;
   assert.deepEqual(track.automation.volume, createLane([0, 0.5], [960, 1]));
+});
+
+test('points past the end of the song do not keep a volume lane from being raised', () => {
+  const song = createTestSong({ tracks: [{ automation: { volume: createLane([15360, 0.25], [15360, 1]) } }] });
+  assert.equal(getControlValue(scaleVolumeLane(song, song.tracks[0], 0.75).tracks[0], 'volume', 0), 0.75);
+});
+
+test('every note keeps its lane value through section edits and Arrange', async () => {
+  const edits = [
+    (song, region) => duplicateRegion(song, region),
+    (song, region) => doubleRegion(song, region),
+    (song, region, other) => (other === region ? song : deleteRegion(song, region)),
+    (song, region, other) => moveRegion(song, region, other.toBar),
+    (song) => appendSection(song),
+    (song) =>
+      song.project.lengthBars > 30 ? song : arrangeLoop(song, planArrangement(song.project, 1), getTrackIds(song)),
+  ];
+  const sections = [1, 3, 6].map((fromBar) => ({
+    id: `s${fromBar}`,
+    name: `S${fromBar}`,
+    fromBar,
+    toBar: fromBar + 1,
+  }));
+  // The velocity tells the tick at which a note began.
+  const notes = Array.from({ length: 32 }, (_, index) => ({ tick: index * 960, velocity: index + 1 }));
+  const steps = fc.array(fc.tuple(fc.constantFrom(...edits), fc.nat(), fc.nat()), { minLength: 1, maxLength: 3 });
+  await fc.assert(
+    fc.asyncProperty(laneArbitrary, steps, async (filter, editSteps) => {
+      let song = createTestSong({ project: { lengthBars: 8, sections }, tracks: [{ notes, automation: { filter } }] });
+      for (const [applyEdit, ...indexes] of editSteps) {
+        const regions = listRegions(song.project);
+        song = await applyEdit(song, ...indexes.map((index) => regions[index % regions.length]));
+      }
+      const [track] = song.tracks;
+      automationSchema.parse(track.automation);
+      for (const { tick, velocity } of getTrackNotes(song, track.id)) {
+        assertClose(getControlValue(track, 'filter', tick), getLaneValue(filter, (velocity - 1) * 960), 1e-7);
+      }
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 80 },
+  );
+});
+
+test('duplicate and explode give each new track the mixer settings and lanes', () => {
+  const settings = {
+    pan: 0.5,
+    filter: -0.2,
+    reverbSend: 0.3,
+    delaySend: 0.1,
+    automation: { volume: createLane([9, 0.5]) },
+  };
+  const song = createTestSong({ tracks: [{ ...settings, notes: [0, { tick: 0, padIndex: 1 }] }] });
+  const [trackId] = getTrackIds(song);
+  const tracks = [...duplicateTrack(song, trackId).tracks, ...explodeTrack(song, trackId, new Map()).tracks];
+  assert.equal(tracks.length, 5);
+  for (const track of tracks) assert.deepEqual(track, { ...track, ...settings });
 });

@@ -9,11 +9,12 @@ import {
 } from '@/src/model/mixer';
 import type { BarRange, Track } from '@/src/model/project';
 import { getTrack, type Song } from '@/src/model/song';
-import { getControlValue, getLane, getPeakValue, getRestingValue } from '@/src/sequencing/automation';
+import { getControlValue, getLane, getRestingValue } from '@/src/sequencing/automation';
 import { countBars, getSongTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
 import { clamp } from '@/src/utils/math';
 
 import { assertLaneSize, joinLaneRanges, overwriteLane } from './automationLanes';
+import { updateTrack } from './songEdits';
 
 export interface LaneTarget {
   trackId: string;
@@ -33,19 +34,8 @@ export type LaneShape = keyof typeof LANE_SHAPES;
 /** Scaling stops at −80 dB, so that a lane that was pulled all the way down keeps its shape. */
 const MIN_SCALED_PEAK = 1e-4;
 
-/** Unlike `updateTrack`, it does not copy every lane, which a drag could not afford. */
-function changeTrack(song: Song, trackId: string, changes: Partial<Track>): Song {
-  return { ...song, tracks: song.tracks.map((track) => (track.id === trackId ? { ...track, ...changes } : track)) };
-}
-
 function clampToControl(control: MixerControl, value: number): number {
   return clamp(value, CONTROL_RANGES[control].min, CONTROL_RANGES[control].max);
-}
-
-/** Sets the static value of a control. */
-export function setTrackControl(song: Song, trackId: string, control: MixerControl, value: number): Song {
-  if (getTrack(song, trackId)[control] === value) return song;
-  return changeTrack(song, trackId, { [control]: clampToControl(control, value) });
 }
 
 /** Replaces a lane with the result of `edit`. An empty result removes it. */
@@ -54,7 +44,8 @@ function editLane(song: Song, { trackId, name }: LaneTarget, edit: (lane: Lane, 
   const { [name]: oldLane = [], ...otherLanes } = track.automation;
   const lane = edit(oldLane, track);
   assertLaneSize(lane);
-  return changeTrack(song, trackId, { automation: lane.length > 0 ? { ...otherLanes, [name]: lane } : otherLanes });
+  const automation = lane.length > 0 ? { ...otherLanes, [name]: lane } : otherLanes;
+  return { ...song, tracks: song.tracks.map((other) => (other === track ? { ...track, automation } : other)) };
 }
 
 /** Replaces the ticks that `points` cover. The rest of the song keeps its values. */
@@ -83,12 +74,12 @@ export function moveLanePoint(song: Song, target: LaneTarget, pointIndex: number
   });
 }
 
-/** Deleting the last point that can be heard removes the lane. */
+/** Removes the lane if all that remains is the step that restores its value at the end of the song. */
 export function deleteLanePoint(song: Song, target: LaneTarget, pointIndex: number): Song {
   const songTicks = getSongTicks(song.project);
   return editLane(song, target, (lane) => {
     const points = lane.filter((_, index) => index !== pointIndex);
-    return points.some(({ tick }) => tick !== songTicks) || points.length > 1 ? points : [];
+    return points.length === 1 && points[0].tick === songTicks ? [] : points;
   });
 }
 
@@ -99,7 +90,7 @@ export function clearLanes(song: Song, trackIds: readonly string[], name: LaneNa
   return trackIds.reduce((editedSong, trackId) => {
     const track = getTrack(song, trackId);
     if (!getLane(track, name)) return editedSong;
-    const value = getRestingValue(track, name);
+    const value = getRestingValue(song.project, track, name);
     const points = [startTick, endTick].map((tick) => ({ tick, value }));
     const lane = overwriteLane(getLane(track, name), value, points);
     const isEmpty = isWholeSong || lane.every((point) => point.value === track[name]);
@@ -115,7 +106,7 @@ export function writeLaneShape(song: Song, trackIds: readonly string[], shape: L
     const adjacentValue = isOpening
       ? getControlValue(track, laneName, endTick)
       : getControlValue(track, laneName, startTick, 'before');
-    const openValue = adjacentValue === closedValue ? getRestingValue(track, laneName) : adjacentValue;
+    const openValue = adjacentValue === closedValue ? getRestingValue(song.project, track, laneName) : adjacentValue;
     return writeLanePoints(editedSong, { trackId, name: laneName }, [
       { tick: startTick, value: isOpening ? closedValue : openValue },
       { tick: endTick, value: isOpening ? openValue : closedValue },
@@ -126,11 +117,14 @@ export function writeLaneShape(song: Song, trackIds: readonly string[], shape: L
 /** Gives the track the volume lane of `original`, scaled so that its peak is as near to `peakValue` as its range allows. */
 export function scaleVolumeLane(song: Song, original: Track, peakValue: number): Song {
   const lane = original.automation.volume ?? [];
-  const peak = getPeakValue(lane);
+  const peak = getRestingValue(song.project, original, 'volume');
   const volume = clamp(peakValue, MIN_SCALED_PEAK, 1);
-  const scaledLane = lane.map(({ tick, value }) => ({ tick, value: peak > 0 ? (value / peak) * volume : volume }));
+  const scaledLane = lane.map(({ tick, value }) => ({
+    tick,
+    value: peak > 0 ? Math.min(1, (value / peak) * volume) : volume,
+  }));
   return editLane(
-    changeTrack(song, original.id, { volume }),
+    updateTrack(song, original.id, { volume }),
     { trackId: original.id, name: 'volume' },
     () => scaledLane,
   );

@@ -13,10 +13,13 @@ export function updateProject(song: Song, changes: Partial<Project>): Song {
   return { ...song, project };
 }
 
-export function updateTrack(song: Song, trackId: string, changes: Partial<Track>): Song {
-  const tracks = song.tracks.map((track) =>
-    track.id === trackId ? parseOrThrow(trackSchema, { ...track, ...changes }, 'invalid-track', '') : track,
-  );
+/** The lanes are neither validated nor copied, so that they stay shared with earlier undo steps. */
+export function updateTrack(song: Song, trackId: string, changes: Partial<Omit<Track, 'automation'>>): Song {
+  const tracks = song.tracks.map((track) => {
+    if (track.id !== trackId) return track;
+    const { automation, ...fields } = { ...track, ...changes };
+    return { ...parseOrThrow(trackSchema, fields, 'invalid-track', ''), automation };
+  });
   return { ...song, tracks };
 }
 

@@ -9,13 +9,18 @@ import {
   MIN_REVERB_SECONDS,
 } from './limits';
 
-export const unipolarSchema = z.number().min(0).max(1);
-export const bipolarSchema = z.number().min(-1).max(1);
+function createRangeSchema(min: number, max: number) {
+  const message = `The value must be a number from ${min} to ${max}.`;
+  return z.number(message).min(min, message).max(max, message);
+}
+
+export const unipolarSchema = createRangeSchema(0, 1);
+export const bipolarSchema = createRangeSchema(-1, 1);
 
 /** Two points on one tick make a step. */
 function createLaneSchema(valueSchema: z.ZodNumber) {
   return z
-    .array(z.object({ tick: z.number().min(0), value: valueSchema }))
+    .array(z.object({ tick: z.number().min(0, 'A point can’t lie before bar 1.'), value: valueSchema }))
     .max(MAX_LANE_POINT_COUNT, `A lane holds up to ${MAX_LANE_POINT_COUNT} points.`)
     .refine(
       (points) => points.every((point, index) => index === 0 || points[index - 1].tick <= point.tick),
@@ -32,12 +37,12 @@ export const automationSchema = z.object({
 });
 
 export const reverbSchema = z.object({
-  decaySeconds: z.number().min(MIN_REVERB_SECONDS).max(MAX_REVERB_SECONDS).default(1.8),
+  decaySeconds: createRangeSchema(MIN_REVERB_SECONDS, MAX_REVERB_SECONDS).default(1.8),
 });
 
 export const delaySchema = z.object({
-  timeTicks: z.number().min(MIN_DELAY_TICKS).max(MAX_DELAY_TICKS).default(720),
-  feedback: z.number().min(0).max(MAX_DELAY_FEEDBACK).default(0.35),
+  timeTicks: createRangeSchema(MIN_DELAY_TICKS, MAX_DELAY_TICKS).default(720),
+  feedback: createRangeSchema(0, MAX_DELAY_FEEDBACK).default(0.35),
 });
 
 export type Automation = z.infer<typeof automationSchema>;

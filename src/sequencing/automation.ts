@@ -1,7 +1,8 @@
 import type { Lane, MixerControl } from '@/src/model/mixer';
-import type { Track } from '@/src/model/project';
+import type { Project, Track } from '@/src/model/project';
 import { clamp } from '@/src/utils/math';
 
+import { getSongTicks } from './ticks';
 import type { Timeline } from './timeline';
 
 /** A value is linear between breakpoints and constant outside them. Two breakpoints on one frame make a step. */
@@ -71,6 +72,7 @@ function slicePoints<Point extends { value: number }, Result>(
   ];
 }
 
+const peaksByLane = new WeakMap<Lane, { songTicks: number; value: number }>();
 const getPointTick = ({ tick }: Lane[number]) => tick;
 const getPointFrame = ({ frame }: ValueBreakpoint) => frame;
 const createBreakpoint = (frame: number, value: number): ValueBreakpoint => ({ frame, value });
@@ -92,17 +94,23 @@ export function getControlValue(track: Track, control: MixerControl, tick: numbe
   return lane ? getLaneValue(lane, tick, side) : track[control];
 }
 
-export function getPeakValue(lane: Lane): number {
-  return lane.reduce((peak, { value }) => Math.max(peak, value), 0);
+/** Points past the end of the song do not count. */
+function getPeakValue(lane: Lane, songTicks: number): number {
+  let peak = peaksByLane.get(lane);
+  if (peak?.songTicks !== songTicks) {
+    peak = { songTicks, value: sliceLane(lane, 0, songTicks).reduce((max, { value }) => Math.max(max, value), 0) };
+    peaksByLane.set(lane, peak);
+  }
+  return peak.value;
 }
 
 /**
  * Returns the value of a control while the transport is stopped: the peak of a volume lane, or else the static value.
  * Pads then stay audible in a song that starts with a fade or a sweep.
  */
-export function getRestingValue(track: Track, control: MixerControl): number {
+export function getRestingValue(project: Project, track: Track, control: MixerControl): number {
   const lane = control === 'volume' ? getLane(track, control) : null;
-  return lane ? getPeakValue(lane) : track[control];
+  return lane ? getPeakValue(lane, getSongTicks(project)) : track[control];
 }
 
 /** Returns the part of `lane` from `startTick` to `endTick`, with a point at both. */

@@ -86,3 +86,20 @@ test('64 tracks with every stage and lane all sound from their first note', asyn
   ]);
   for (const time of [5, 960]) assertClose(left[getFrame(time)], 0.64 * Math.SQRT2 * (0.5 + time / 7680), 1e-3);
 });
+
+test('a sweep that is written on 64 sounding tracks reaches all of them', async () => {
+  const tracks = Array.from({ length: 64 }, () => ({ notes: [0], padIndex: 0 }));
+  const sweepAllTracks = ({ song, commands }) =>
+    commands.writeLaneShape(
+      song.getState().tracks.map(({ id }) => id),
+      'sweepIn',
+      { fromBar: 1, toBar: 8 },
+    );
+  const description = { project: { lengthBars: 8 }, pads: [{ audio: createSine(4000, 40000, 48000, 0.01) }], tracks };
+  const { left } = await performSong(description, 1600, [
+    [START, startPlayback()],
+    [320, sweepAllTracks],
+  ]);
+  assertClose(measurePeak(left, getFrame(0), getFrame(300)), 0.64, 1e-3);
+  assertClose(measurePeak(left, getFrame(1400)), 0, 0.002);
+});

@@ -66,7 +66,7 @@ export function createLiveMixer(
 
   function getSource(track: Track, control: MixerControl): ParameterSource {
     const lane = spans.length > 0 ? getLane(track, control) : null;
-    return overridesByTrackId.get(track.id)?.[control] ?? lane ?? getRestingValue(track, control);
+    return overridesByTrackId.get(track.id)?.[control] ?? lane ?? getRestingValue(getSong().project, track, control);
   }
 
   function listStages(track: Track): StripStage[] {

@@ -14,10 +14,10 @@ import { showRecordingOptions } from './RecordingOptionsDialog';
 import { showSongSettings } from './SongSettingsDialog';
 import { useCloseProject } from './useCloseProject';
 
-/** The project's name takes the place of the omitted `title` or `subtitle`. */
 interface ProjectHeaderProps {
+  /** The default is the project's name. */
   title?: string;
-  subtitle?: string;
+  subtitle: string;
   onTitlePress?(): void;
 }
 
@@ -48,7 +48,7 @@ export function ProjectHeader({ title, subtitle, onTitlePress }: ProjectHeaderPr
   return (
     <ScreenHeader
       title={title ?? project.name}
-      subtitle={subtitle ?? project.name}
+      subtitle={subtitle}
       onTitlePress={onTitlePress}
       onBack={closeProject}
       right={<IconButton icon="more" label="Project menu" onPress={showProjectMenu} />}

@@ -8,10 +8,12 @@ import { useStore } from '@/src/hooks/useStore';
 import type { LaneName } from '@/src/model/mixer';
 import type { BarRange } from '@/src/model/project';
 import { getLane } from '@/src/sequencing/automation';
+import { countBars } from '@/src/sequencing/ticks';
 
 import { CONTROL_SLIDERS } from '../mixer/controlSliders';
 import { showPointDialog } from './PointDialog';
 import { chooseScope } from './ScopeDialog';
+import { listParts } from './songAxis';
 import { useSongLayout } from './songViewState';
 
 const SHAPES: { shape: LaneShape; title: string; message: string }[] = [
@@ -25,7 +27,7 @@ interface ScopedEdit {
   title: string;
   message: string;
   confirmLabel: string;
-  /** Indexes the visible parts, followed by the whole song; negative counts from the end. */
+  /** Indexes the parts of the song, followed by the whole song; negative counts from the end. */
   initialPartIndex: number;
   applyEdit(trackIds: string[], bars: BarRange): void;
 }
@@ -40,12 +42,13 @@ export function LaneActions({ laneName }: { laneName: LaneName }) {
   async function runScopedEdit({ initialPartIndex, applyEdit, ...text }: ScopedEdit) {
     const { project, tracks } = editor.song.getState();
     const track = editor.getSelectedTrack();
-    const visibleParts = axis.columns.map(({ name, fromBar, toBar }) => {
-      const isAmbiguous = axis.columns.some((other) => other.name === name && other.fromBar !== fromBar);
-      return { fromBar, toBar, name: isAmbiguous ? `${name}, bar ${fromBar}` : name };
+    const visibleParts = listParts(project, axis.bars).map((part, _, allParts) => {
+      const isAmbiguous = allParts.some((other) => other !== part && other.name === part.name);
+      return isAmbiguous ? { ...part, name: `${part.name}, bar ${part.fromBar}` } : part;
     });
-    const parts = [...visibleParts, { fromBar: 1, toBar: project.lengthBars, name: 'Whole song' }];
-    const [initialPart] = parts.slice(initialPartIndex);
+    const isZoomed = countBars(axis.bars) < project.lengthBars;
+    const parts = [...visibleParts, { ...axis.bars, name: isZoomed ? 'All bars in view' : 'Whole song' }];
+    const [initialPart] = parts.slice(isZoomed ? -1 : initialPartIndex);
     const scope = await chooseScope({ ...text, trackName: track.name, parts, initialPart });
     if (!scope) return;
     const trackIds = (scope.isForAllTracks ? tracks : [track]).map(({ id }) => id);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { NameText } from '@/src/components/NameText';
@@ -8,7 +9,7 @@ import type { BarRange } from '@/src/model/project';
 
 import { useSongLayout } from './songViewState';
 
-export const HEADING_HEIGHT = 32;
+export const HEADING_HEIGHT = TOUCH_TARGET;
 
 interface PartHeadingsProps {
   zoomedRanges: readonly BarRange[];

@@ -37,10 +37,14 @@ function PointDialog({ editor, target, initialIndex, onClose }: PointDialogProps
   const { commands } = editor;
   const song = useStore(editor.song);
   const track = getTrack(song, target.trackId);
-  const lane = track.automation[target.name] ?? [];
+  const songTicks = getSongTicks(song.project);
+  // The first point at or past the end of the song is the last one that is heard.
+  const lane = (track.automation[target.name] ?? []).filter(
+    (_, index, points) => (points[index - 1]?.tick ?? 0) < songTicks,
+  );
   const [pointIndex, setPointIndex] = useState(initialIndex);
   const point = lane.at(pointIndex);
-  const maxTick = lane[pointIndex + 1]?.tick ?? Math.max(getSongTicks(song.project), point?.tick ?? 0);
+  const maxTick = lane[pointIndex + 1]?.tick ?? Math.max(songTicks, point?.tick ?? 0);
   const sliderProps = CONTROL_SLIDERS[target.name];
   const movePoint = (changes: Partial<LanePoint>) =>
     point && commands.moveLanePoint(target, pointIndex, { ...point, ...changes });

@@ -17,6 +17,7 @@ export interface SongColumn extends SongPart, TickRange {
 
 /** The horizontal axis that the cells and the lane share. It is linear within each column. */
 export interface SongAxis extends TickRange {
+  bars: BarRange;
   columns: SongColumn[];
   width: number;
   getX(tick: number): number;
@@ -24,6 +25,7 @@ export interface SongAxis extends TickRange {
   getSnappedTick(x: number): number;
 }
 
+const MAX_BLOCK_COUNT = 8;
 const MIN_COLUMN_WIDTH = 24;
 const PREFERRED_COLUMN_WIDTH = 44;
 const SNAP_DISTANCE = 6;
@@ -42,11 +44,8 @@ function splitBars({ fromBar, toBar }: BarRange, blockBars: number): SongPart[] 
   );
 }
 
-/**
- * Divides `bars` into parts that fit `width`: their sections, runs of sections if there are too many, or blocks of bars
- * where there is no section or only one.
- */
-function listParts(project: Project, bars: BarRange, width: number): SongPart[] {
+/** Divides `bars` into their sections, and into blocks of bars where there is no section or only one. */
+export function listParts(project: Project, bars: BarRange): SongPart[] {
   const regions = listRegions(project)
     .map((region) => ({
       ...region,
@@ -54,18 +53,26 @@ function listParts(project: Project, bars: BarRange, width: number): SongPart[] 
       toBar: Math.min(region.toBar, bars.toBar),
     }))
     .filter((region) => countBars(region) > 0);
-  const maxCount = Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
-  const blockBars = 2 ** Math.max(0, Math.ceil(Math.log2(countBars(bars) / Math.min(8, maxCount))));
-  const parts = regions.flatMap((region) =>
+  const blockBars = 2 ** Math.max(0, Math.ceil(Math.log2(countBars(bars) / MAX_BLOCK_COUNT)));
+  return regions.flatMap((region) =>
     region.sectionId === null || regions.length === 1
       ? splitBars(region, blockBars)
       : { ...region, heading: region.name },
   );
-  if (parts.length <= maxCount) return parts;
+}
+
+/** Joins runs of `parts` if `width` is too small for one column each. */
+function groupParts(parts: SongPart[], width: number): SongPart[] {
+  if (parts.length <= width / MIN_COLUMN_WIDTH) return parts;
   const runLength = Math.ceil(parts.length / Math.max(2, Math.floor(width / PREFERRED_COLUMN_WIDTH)));
   return Array.from({ length: Math.ceil(parts.length / runLength) }, (_, index) => {
-    const run = parts.slice(index * runLength, (index + 1) * runLength);
-    return createBarsPart({ fromBar: run[0].fromBar, toBar: run[run.length - 1].toBar });
+    const [first, ...others] = parts.slice(index * runLength, (index + 1) * runLength);
+    const last = others.at(-1);
+    if (!last) return first;
+    return {
+      ...createBarsPart({ fromBar: first.fromBar, toBar: last.toBar }),
+      heading: `${first.heading} +${others.length}`,
+    };
   });
 }
 
@@ -85,7 +92,7 @@ function getWidths(parts: readonly SongPart[], width: number): number[] {
 
 export function createSongAxis(project: Project, bars: BarRange, width: number): SongAxis {
   const { timeSignature } = project;
-  const parts = listParts(project, bars, width);
+  const parts = groupParts(listParts(project, bars), width);
   let nextX = 0;
   const columns = getWidths(parts, width).map((columnWidth, index) => {
     const column = { ...parts[index], ...getTickRange(parts[index], timeSignature), x: nextX, width: columnWidth };
@@ -96,6 +103,7 @@ export function createSongAxis(project: Project, bars: BarRange, width: number):
 
   return {
     ...getTickRange(bars, timeSignature),
+    bars,
     columns,
     width,
     getX(tick) {
