@@ -4,7 +4,7 @@ import { getProjectSampleRate, type Song } from '@/src/model/song';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
 
-import { listLivePlaybacks, type BufferSpec, type SoundContext } from './bufferSpec';
+import { getBufferBytes, listLivePlaybacks, type BufferSpec, type SoundContext } from './bufferSpec';
 
 /** The limit of all decoded audio that is loaded for playing. A phone ends an app at about 1,200 MB. */
 export const AUDIO_BUDGET_BYTES = 512e6;
@@ -17,9 +17,7 @@ export interface BufferAllocation {
 }
 
 /** The unstretched audio plays until a stretch is ready, so the longer of the two counts. */
-function getBufferBytes({ sample, frameCount, unstretched }: BufferSpec): number {
-  return Math.max(frameCount, unstretched?.frameCount ?? 0) * sample.channels * Float32Array.BYTES_PER_ELEMENT;
-}
+const getReservedBytes = (spec: BufferSpec) => Math.max(getBufferBytes(spec), getBufferBytes(spec.unstretched ?? spec));
 
 const removeDuplicates = (specs: BufferSpec[]) => [...new Map(specs.map((spec) => [spec.key, spec])).values()];
 
@@ -30,7 +28,7 @@ export function createBufferAllocation(context: SoundContext, budgetBytes: numbe
   function createRequest(pad: Pad) {
     const playbacks = pad.layers.flatMap((layer) => listLivePlaybacks(pad, layer, context));
     const specs = removeDuplicates(playbacks.map((playback) => playback.buffer));
-    return { pad, specs, padBytes: sumBy(specs, getBufferBytes) };
+    return { pad, specs, padBytes: sumBy(specs, getReservedBytes) };
   }
 
   return {
@@ -40,7 +38,7 @@ export function createBufferAllocation(context: SoundContext, budgetBytes: numbe
       const allocatedSpecs: BufferSpec[] = [];
       const unloadedPads: Pad[] = [];
       for (const { pad, specs } of requests.sort((first, second) => first.padBytes - second.padBytes)) {
-        const addedBytes = sumBy(specs, (spec) => (allocatedKeys.has(spec.key) ? 0 : getBufferBytes(spec)));
+        const addedBytes = sumBy(specs, (spec) => (allocatedKeys.has(spec.key) ? 0 : getReservedBytes(spec)));
         if (byteCount + addedBytes > budgetBytes) {
           unloadedPads.push(pad);
           continue;
