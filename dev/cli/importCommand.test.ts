@@ -17,3 +17,17 @@ test('a directory imports, exports as a program, and imports again with a report
   assert.deepEqual(readJson('project/report.json').missingSampleNames, ['KICK']);
   assert.equal(readJson('project/manifest.json').samples.length, 15);
 });
+
+test('a sound imports as equal slices from the first pad, and a bad count writes nothing', (context) => {
+  const directory = createTestDirectory(context);
+  const importSlices = (count) =>
+    runCli('import', 'assets/starter-kit/kick.wav', `${directory}/${count}`, `--slices=${count}`);
+  assert.match(importSlices(65).stderr, /a whole number from 2 to 64/);
+  assert.equal(existsSync(`${directory}/65`), false);
+  assert.equal(importSlices(3).status, 0);
+  const { kits, samples } = JSON.parse(readFileSync(`${directory}/3/manifest.json`, 'utf8'));
+  assert.deepEqual(
+    kits[0].pads.slice(0, 4).map(({ layers }) => samples.find(({ id }) => id === layers[0]?.sampleId)?.name),
+    ['kick chop 1', 'kick chop 2', 'kick chop 3', undefined],
+  );
+});

@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { basename, dirname, resolve } from 'node:path';
 
 import { restoreProjectBackup } from '@/src/library/backups/projectBackup';
@@ -6,6 +6,7 @@ import { findUnpackedArchive, readUnpackedArchive, writeUnpackedArchive } from '
 import { importKitSource } from '@/src/library/kits/importKits';
 import { detectFileKind, listImportSource, type ImportSource } from '@/src/library/kits/importSources';
 import { importMidiAsSong } from '@/src/library/projects/importMidi';
+import { importAsSlicedSong } from '@/src/library/samples/applySlices';
 import { createSong, type Song } from '@/src/model/song';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import { withExtractedArchive } from '@/src/storage/extractArchive';
@@ -16,6 +17,7 @@ import { getBaseName } from '@/src/utils/fileNames';
 import type { Command } from './command';
 
 const KEEP_POSITIONS_FLAG = '--keep-pad-positions';
+const SLICES_OPTION = '--slices=';
 
 /** Every field other than `song` goes into `report.json`. */
 type ImportResult = { song: Song } & Record<string, unknown>;
@@ -48,9 +50,7 @@ async function importPath(library: Library, path: string, keepsPadPositions: boo
     return importSource(library, await listImportSource(library.fileSystem, directory, name), keepsPadPositions);
   }
 
-  const stats = statSync(path, { throwIfNoEntry: false });
-  if (!stats) throw new UserError('missing-input', `${path} does not exist.`);
-  if (stats.isDirectory()) return importDirectory(path, basename(path));
+  if (statSync(path).isDirectory()) return importDirectory(path, basename(path));
   const file = { name: basename(path), path };
   const name = getBaseName(file.name);
   const kind = await detectFileKind(library.fileSystem, file);
@@ -62,13 +62,31 @@ async function importPath(library: Library, path: string, keepsPadPositions: boo
   return importSource(library, { name, files: [file], optionalFiles }, keepsPadPositions);
 }
 
+async function importSlices(library: Library, path: string, sliceCount: number): Promise<ImportResult> {
+  if (statSync(path).isDirectory())
+    throw new UserError('usage', `${SLICES_OPTION}<count> needs one audio file, but ${path} is a directory.`);
+  return {
+    song: await importAsSlicedSong(library, { name: basename(path), path }, sliceCount),
+    missingSampleNames: [],
+  };
+}
+
 export const importCommand: Command = {
-  parameters: ['<inputPath>', '<outputDirectory>', `[${KEEP_POSITIONS_FLAG}]`],
+  parameters: ['<inputPath>', '<outputDirectory>', `[${KEEP_POSITIONS_FLAG} | ${SLICES_OPTION}<count>]`],
   getOutputDirectory: ([, outputDirectory]) => outputDirectory,
-  async runCommand(library, stagingDirectory, [inputPath, , flag]) {
-    if (flag !== undefined && flag !== KEEP_POSITIONS_FLAG)
-      throw new UserError('usage', `Unknown option ${flag}; expected ${KEEP_POSITIONS_FLAG}.`);
-    const { song, ...report } = await importPath(library, resolve(inputPath), flag === KEEP_POSITIONS_FLAG);
+  async runCommand(library, stagingDirectory, [inputPath, , ...options]) {
+    const slicesOption = options.find((option) => option.startsWith(SLICES_OPTION));
+    const unknownOption = options.find((option) => option !== KEEP_POSITIONS_FLAG && option !== slicesOption);
+    if (unknownOption !== undefined)
+      throw new UserError(
+        'usage',
+        `Unknown option ${unknownOption}; expected ${KEEP_POSITIONS_FLAG} or ${SLICES_OPTION}<count>.`,
+      );
+    const path = resolve(inputPath);
+    if (!existsSync(path)) throw new UserError('missing-input', `${path} does not exist.`);
+    const { song, ...report } = slicesOption
+      ? await importSlices(library, path, Number(slicesOption.slice(SLICES_OPTION.length)))
+      : await importPath(library, path, options.includes(KEEP_POSITIONS_FLAG));
     await writeUnpackedArchive(library, song, stagingDirectory);
     await library.fileSystem.writeText(`${stagingDirectory}/report.json`, JSON.stringify(report, null, 2));
   },

@@ -2,6 +2,8 @@ import type { FrameRange } from './sampleEdit';
 
 /* A slicing is its cuts: strictly increasing frames between 0 and the frame count, both excluded. */
 
+export const MIN_EQUAL_SLICE_COUNT = 2;
+
 /** Slice lengths differ by at most one frame. Audio with fewer frames than `sliceCount` gets one slice per frame. */
 export function createEqualCuts(frameCount: number, sliceCount: number): number[] {
   const count = Math.min(sliceCount, frameCount);

@@ -16,6 +16,8 @@ export const BEAT_UNITS = [1, 2, 4, 8, 16, 32] as const;
 export const MAX_TUNE_SEMITONES = 24;
 export const MAX_PITCH_SEMITONES = 24;
 export const MAX_ENVELOPE_MS = 5000;
+/** Length of a choke and minimum length of a release. */
+export const MIN_FADE_MS = 3;
 export const MIN_CUTOFF_HZ = 20;
 export const MAX_CUTOFF_HZ = 20000;
 export const MIN_LFO_RATE_HZ = 0.05;

@@ -34,6 +34,7 @@ async function createFixture() {
     suspendPlayback: () => calls.push('suspendPlayback'),
     resumePlayback: async () => calls.push('resumePlayback'),
     onTakeEnd: (result) => results.push(result),
+    onDisarm: () => calls.push('onDisarm'),
   });
   const sendLevels = (...levels) =>
     audioInput.streamOptions.onBuffer({
@@ -68,6 +69,18 @@ for (const eventName of ['emitInterruption', 'emitBackground']) {
     assert.deepEqual([results[0].reason, results[0].sample.frames], ['interruption', 3 * 4800]);
   });
 }
+
+test('an interruption reports that it disarmed the recorder, and leaving the screen does not', async () => {
+  for (const isInterrupted of [true, false]) {
+    const { session, calls, emitBackground } = await createFixture();
+    await session.startSession();
+    session.recorder.armRecording();
+    if (isInterrupted) emitBackground();
+    await setImmediate();
+    await session.stopSession();
+    assert.equal(calls.includes('onDisarm'), isInterrupted);
+  }
+});
 
 test('stopping the session keeps the take and restores playback after the input is closed', async () => {
   const { session, calls, results, sendLevels, emitChange } = await createFixture();

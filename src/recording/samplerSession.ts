@@ -48,6 +48,8 @@ interface SamplerDependencies {
   suspendPlayback(): void;
   resumePlayback(): Promise<unknown>;
   onTakeEnd(result: TakeResult): void;
+  /** Runs when the input closes, without a request by the user, while the recorder waits for the threshold. */
+  onDisarm(): void;
 }
 
 /** Shared by all sessions, because a device has one audio session: a closing stream must not deactivate its successor. */
@@ -68,6 +70,7 @@ export function createSamplerSession(dependencies: SamplerDependencies): Sampler
   }
 
   async function closeStream(status: InputState['status']): Promise<void> {
+    if (recorder.getState().phase === 'armed') dependencies.onDisarm();
     void recorder.stopRecording('interruption');
     if (input.getState().status !== 'denied') patchState(input, { status });
     await stream?.close().catch(reportUnexpectedError);

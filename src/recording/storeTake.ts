@@ -4,6 +4,10 @@ import type { Library } from '@/src/storage/library';
 import { getTakePath, TAKES_DIRECTORY } from '@/src/storage/paths';
 import { UserError } from '@/src/utils/errors';
 import { splitExtension } from '@/src/utils/fileNames';
+import { createStore } from '@/src/utils/store';
+
+/** The samples that `recoverTakes` stored and that the user has not opened from the Sampler yet. */
+export const unopenedRecoveredIds = createStore<readonly string[]>([]);
 
 /** Turns the file of a take into the sample with the same id. Deletes it and returns null if it has no audio. */
 export async function storeTake(
@@ -33,4 +37,5 @@ export async function listUnfinishedTakeIds({ fileSystem }: Library): Promise<st
 
 export async function recoverTakes(library: Library, takeIds: readonly string[]): Promise<void> {
   for (const takeId of takeIds) await storeTake(library, takeId, 'Recovered recording');
+  unopenedRecoveredIds.setState(takeIds);
 }

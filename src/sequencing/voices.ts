@@ -1,4 +1,4 @@
-import { MAX_VELOCITY } from '@/src/model/limits';
+import { MAX_VELOCITY, MIN_FADE_MS } from '@/src/model/limits';
 import { isGated, type Pad } from '@/src/model/pad';
 import type { Track } from '@/src/model/project';
 import { getAudibleTracks, getKit, type Song } from '@/src/model/song';
@@ -19,9 +19,6 @@ export interface Voice extends Envelope {
   pitch: number;
   startFrame: number;
 }
-
-/** Length of a choke and minimum length of a release. */
-const MIN_FADE_MS = 3;
 
 export function convertMsToFrames(milliseconds: number, sampleRate: number): number {
   return Math.round((milliseconds * sampleRate) / 1000);

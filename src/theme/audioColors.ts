@@ -29,11 +29,6 @@ export function getTrackColor(colors: Colors, track: { name: string; number: num
   return getAudioColor(colors, track.name, track.number - 1);
 }
 
-/** Unrecognized pads share a color per two rows, so a run of slices reads as a group. */
-export function getPadColor(colors: Colors, padName: string, padIndex: number): string {
-  return getAudioColor(colors, padName, Math.floor(padIndex / 8));
-}
-
 /** A hue that all of more than one row of names share, as through a pack's prefix, distinguishes none of them. */
 function getInstrumentHues(names: readonly string[]): (AudioHue | undefined)[] {
   const hues = names.map(getInstrumentHue);

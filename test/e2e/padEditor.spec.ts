@@ -3,9 +3,12 @@ import { createConstant, createRamp, createSine, measureFrequency, measureMaxDif
 
 import { expectAccessible } from './support/accessibility';
 import {
+  chooseFiles,
   clickButton,
   clickMenuItem,
   clickSwitch,
+  createProject,
+  createWavFile,
   dragBy,
   enterNumber,
   getButton,
@@ -17,7 +20,7 @@ import {
 } from './support/app';
 import { captureHeldSound, captureSound, captureTrigger, getSlider, getSliderValue, openPads } from './support/editors';
 import { expect, test } from './support/fixtures';
-import { captureOutput } from './support/liveOutput';
+import { captureOutput, installOutputRecorder } from './support/liveOutput';
 
 const sine = createSine(480, 14_400, 48000, 0.25);
 const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -97,6 +100,22 @@ test('undo returns to the pad and the tool that it changes, and the loop length 
   await clickButton(page, 'Undo');
   await expect(page.getByRole('heading', { name: 'A01 · Sound 1' })).toBeVisible();
   expect(await getSliderValue(page, 'Tune')).toBe(11);
+});
+
+test('a loop whose name states its tempo is offered a fit to the project', async ({ page }) => {
+  await installOutputRecorder(page);
+  await createProject(page);
+  await chooseFiles(
+    page,
+    () => clickButton(page, 'Import sounds'),
+    createWavFile('Keys 96bpm.wav', [createSine(480, 120_000)], 48000),
+  );
+  await clickButton(page, 'Fit 120 BPM');
+  await clickMenuItem(page, 'Repitch');
+  await clickButton(page, 'Edit');
+  await expect(page.getByText('1 bar · 96 BPM')).toBeVisible();
+  await expect(getOption(page, 'Repitch')).toBeChecked();
+  expect(measureFrequency(await captureTrigger(page, 'A01', 0.3))).toBeCloseTo(600, 0);
 });
 
 test('a second finger changes the tune of a held pad', async ({ page }) => {

@@ -19,7 +19,7 @@ function createLoop() {
 const test = createMicrophoneTest([createLoop()]);
 
 test(
-  'check 4: a recorded 2-bar loop in 8 equal slices fills pads A01 to A08',
+  'a recorded 2-bar loop in 8 equal slices fills pads A01 to A08',
   { tag: '@acceptance' },
   async ({ page, context }) => {
     await context.grantPermissions(['microphone']);
@@ -45,11 +45,12 @@ test(
     await waitForSounds(page);
 
     const slices = (await readStoredSamples(page)).filter(({ source }) => source === 'sliced');
-    const joinedAudio = slices.flatMap((slice) => [...slice.audio[0]]);
-    expect(slices.map(({ frames }) => frames)).toEqual(Array(8).fill(sampleRate / 2));
-    expect(
-      measureMaxDifference(joinedAudio, audio[0].subarray(preRollFrames, preRollFrames + joinedAudio.length)),
-    ).toBeLessThan(1e-6);
+    const [sliceFrames, overlapFrames] = [sampleRate / 2, Math.round(sampleRate / 1000)];
+    expect(slices.map(({ frames }) => frames)).toEqual(Array(8).fill(sliceFrames + overlapFrames));
+    for (const [index, slice] of slices.entries()) {
+      const expected = audio[0].subarray(preRollFrames + index * sliceFrames).subarray(overlapFrames, sliceFrames);
+      expect(measureMaxDifference(slice.audio[0].subarray(overlapFrames, sliceFrames), expected)).toBeLessThan(1e-6);
+    }
     for (const [index, frequencyHz] of BEAT_FREQUENCIES.entries()) {
       const values = await captureSound(page, 0.6, () => getPad(page, `A0${index + 1}`).tap());
       expect(measureFrequency(values.subarray(2000, 12_000), sampleRate)).toBeCloseTo(frequencyHz, -1);

@@ -154,20 +154,23 @@ test('leaving the tab keeps the take', async ({ page }) => {
   await expectStoredTake(page, 'Recording');
 });
 
-test('an interruption keeps the take', async ({ page }) => {
+test('an interruption keeps the take and says so', async ({ page }) => {
   await startRecording(page);
   await page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
+  await clickButton(page.getByRole('dialog', { name: 'Recording interrupted' }), 'OK');
   await expect(page).toHaveURL(EDITOR_URL);
   await expectStoredTake(page, 'Recording');
 });
 
-test('the next launch recovers a take that was cut off', async ({ page }) => {
+test('the next launch recovers a take that was cut off, and shows it on a short screen', async ({ page }) => {
   await startRecording(page);
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.reload();
-  await page.getByRole('button', { name: /^Recovered recording/ }).click();
+  await expect(page.getByText('saved as “Recovered recording”')).toBeInViewport();
+  await clickButton(page, 'Open');
   await expect(page).toHaveURL(EDITOR_URL);
   await expectStoredTake(page, 'Recovered recording');
 });

@@ -1,10 +1,22 @@
 import { createDrumLoop } from '@/test/support/drumLoops';
-import { createConstant, createRamp, measureMaxDifference } from '@/test/support/signals';
+import { createConstant, createNoise, createRamp, measureMaxDifference, measureMaxStep } from '@/test/support/signals';
 
 import { expectAccessible } from './support/accessibility';
-import { clickButton, dragBy, getButton, getPad, selectOption } from './support/app';
+import {
+  chooseFiles,
+  clickButton,
+  createProject,
+  createWavFile,
+  dragBy,
+  getButton,
+  getPad,
+  selectOption,
+  selectTab,
+  waitForSounds,
+} from './support/app';
 import { captureSound, getSlider, getSliderValue, openLayerSample, openPads } from './support/editors';
 import { expect, test } from './support/fixtures';
+import { installOutputRecorder } from './support/liveOutput';
 
 const getTiles = (page) => page.getByRole('button', { name: /^Slice \d/ });
 
@@ -14,12 +26,106 @@ async function openSlicer(page, audio, sampleRate) {
   await openLayerSample(page, 'Slice sample');
 }
 
-async function chooseStartPad(page, label) {
+async function selectStartPad(page, label) {
   await page.getByRole('button', { name: 'Start pad: ' }).click();
   await selectOption(page, label[0]);
   await getPad(page.getByRole('dialog'), label).tap();
+}
+
+async function chooseStartPad(page, label) {
+  await selectStartPad(page, label);
   await clickButton(page, `Use ${label}`);
 }
+
+/** Two bars at 104.7 BPM, with a short hit on each beat and a quieter one between. */
+function createBreak() {
+  const eighthFrames = (30 * 48000) / 104.7;
+  const audio = new Float32Array(Math.round(16 * eighthFrames));
+  for (let index = 0; index < 16; index++) {
+    const hit = createNoise(3000, 1, index % 2 === 0 ? 0.8 : 0.15).map(
+      (value, frame) => value * Math.exp(-frame / 500),
+    );
+    audio.set(hit, Math.round(index * eighthFrames));
+  }
+  return audio;
+}
+
+test('four taps take an imported break to its chops playing in time with the project', async ({ page }) => {
+  await installOutputRecorder(page);
+  await createProject(page);
+  await chooseFiles(
+    page,
+    () => clickButton(page, 'Import sounds'),
+    createWavFile('Dusty break.wav', [createBreak()], 48000),
+  );
+  await waitForSounds(page);
+  const taps = await page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    addEventListener('pointerdown', () => counter.count++, true);
+    return counter;
+  });
+
+  await clickButton(page, 'Slice');
+  await expect(page.getByText('Slicer · 2 bars · 104.7 BPM')).toBeVisible();
+  await selectOption(page, 'Repitch');
+  await expectAccessible(page);
+  await clickButton(page, 'Apply to pads');
+  await expect(getPad(page, 'A09')).toHaveAccessibleName('Pad A09, Dusty break chop 8');
+  await waitForSounds(page);
+  const values = await captureSound(page, 2.2, () => clickButton(page, 'Play'));
+  expect((await taps.jsonValue()).count).toBe(4);
+  for (let eighth = 1; eighth <= 8; eighth++) {
+    const onsetOffset = values.subarray(12_000 * eighth - 4000).findIndex((value) => Math.abs(value) > 0.02);
+    expect(Math.abs(onsetOffset - 4000)).toBeLessThan(48);
+  }
+});
+
+test('a corrected tempo and the markers are kept, and chops are edited and replaced as a group', async ({ page }) => {
+  await openSlicer(page, createBreak());
+  await page.getByText('Slicer · 2 bars · 104.7 BPM').click();
+  await clickButton(page, 'Half');
+  await expect(page.getByRole('dialog')).toContainText('1 bar · 52.4 BPM');
+  await clickButton(page, 'Double');
+  await clickButton(page, 'More bars');
+  await clickButton(page, 'Use this tempo');
+  await expectAccessible(page);
+  await clickButton(page, 'Done');
+  await expect(page.getByRole('radiogroup', { name: 'Fit 157.1 BPM' })).toBeVisible();
+  await dragBy(page, getSlider(page, 'Marker 4'), 20);
+  const movedFrame = await getSliderValue(page, 'Marker 4');
+  await clickButton(page, 'Apply to pads');
+
+  await clickButton(page, 'Edit');
+  await expect(page.getByText('3 bars · 157.1 BPM')).toBeVisible();
+  await selectOption(page, 'All 8 chops');
+  await selectTab(page, 'Mix');
+  await clickButton(page, 'Decrease Tune');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Slice');
+  expect(await getSliderValue(page, 'Marker 4')).toBe(movedFrame);
+  await clickButton(page, 'Slice 8, A09');
+  await clickButton(page, 'Remove marker');
+  await clickButton(page, 'Apply to pads');
+  await expect(getPad(page, 'A09')).toHaveAccessibleName('Pad A09, empty');
+  await getPad(page, 'A08').tap();
+  await clickButton(page, 'Edit');
+  await selectTab(page, 'Mix');
+  await expect(page.getByRole('heading', { name: 'A08 · Sound 1 chop 7' })).toBeVisible();
+  expect(await getSliderValue(page, 'Tune')).toBe(-1);
+});
+
+test('the beat can be stopped from the Slicer and the Sample Editor', async ({ page }) => {
+  await openPads(page, { pads: [{ audio: createRamp(4800) }] });
+  await clickButton(page, 'Edit');
+  for (const menuItem of ['Slice sample', 'Edit sample']) {
+    await clickButton(page, 'Play beat');
+    await openLayerSample(page, menuItem);
+    await clickButton(page, 'Stop');
+    await clickButton(page, 'Back');
+    await expect(getButton(page, 'Play beat')).toBeVisible();
+  }
+});
 
 test('edited markers are auditioned and applied across banks', async ({ page }) => {
   const ramp = createRamp(32_000);
@@ -42,14 +148,12 @@ test('edited markers are auditioned and applied across banks', async ({ page }) 
   ).toBeLessThan(1e-4);
   await clickButton(page, 'Apply to pads');
   await selectOption(page, 'B');
-  await expect(getPad(page, 'B06')).toHaveAccessibleName('Pad B06, Chop 8');
+  await expect(getPad(page, 'B06')).toHaveAccessibleName('Pad B06, Sound 1 chop 8');
   await expect(getPad(page, 'B07')).toHaveAccessibleName('Pad B07, empty');
-  await selectOption(page, 'A');
-  await expect(page.getByText('Chop 1 · 0.17 s')).toBeVisible();
-  await selectOption(page, 'B');
-  expect(measureMaxDifference(await captureSound(page, 0.4, () => getPad(page, 'B01').tap()), expected)).toBeLessThan(
-    1e-4,
-  );
+  const chop = await captureSound(page, 0.4, () => getPad(page, 'B01').tap());
+  // The first frame of the fade-in is silent, so the capture starts one frame into the chop.
+  expect(measureMaxDifference(chop.subarray(47, expected.length - 1), expected.subarray(48))).toBeLessThan(1e-4);
+  expect(measureMaxStep(Float32Array.of(0, ...chop, 0))).toBeLessThan(0.01);
 });
 
 test('transients follow the sensitivity; too few pads and occupied pads are reported', async ({ page }) => {
@@ -61,14 +165,14 @@ test('transients follow the sensitivity; too few pads and occupied pads are repo
   await expect.poll(() => getTiles(page).count()).toBeLessThan(onsetFrames.length);
   await clickButton(page, 'Undo');
 
-  await chooseStartPad(page, 'D13');
-  await clickButton(page, 'Apply to pads');
+  await selectStartPad(page, 'D13');
+  await expect(getButton(page, 'Use D13')).toBeDisabled();
   await expect(page.getByRole('dialog')).toContainText('Only 4 slices fit from pad D13 on');
-  await clickButton(page, 'OK');
+  await clickButton(page, 'Cancel');
   await chooseStartPad(page, 'A01');
   await clickButton(page, 'Apply to pads');
   await clickButton(page.getByRole('dialog', { name: 'Replace 1 pad?' }), 'Replace');
-  await expect(getPad(page, 'A01')).toHaveAccessibleName('Pad A01, Chop 1');
+  await expect(getPad(page, 'A01')).toHaveAccessibleName('Pad A01, Sound 1 chop 1');
   await clickButton(page, 'Undo');
   await expect(getPad(page, 'A01')).toHaveAccessibleName('Pad A01, Sound 1');
   await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, empty');

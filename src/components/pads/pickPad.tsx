@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeMissingPads } from '@/src/edits/chopLayout';
 import { useSamples } from '@/src/hooks/useApplication';
 import type { Kit } from '@/src/model/kit';
 import { getBankIndex, getPadLabel, getPadName } from '@/src/model/pad';
@@ -17,14 +18,14 @@ interface PadPickerOptions {
   /** Defaults to the first empty pad. */
   initialPadIndex?: number;
   /** Picks the first of this many consecutive pads, and leaves any warning about overwriting to the caller. */
-  rangeLength?: number;
+  sliceCount?: number;
 }
 
 function PadPickerDialog({
   title,
   kit,
   initialPadIndex,
-  rangeLength,
+  sliceCount,
   close,
 }: PadPickerOptions & { close(padIndex: number | null): void }) {
   const samples = useSamples();
@@ -36,14 +37,22 @@ function PadPickerDialog({
   const label = getPadLabel(padIndex);
   const isOccupied = pad.layers.length > 0;
   const padStatus = isOccupied ? `${label} has “${getPadName(pad, samples)}” on it.` : `${label} is empty.`;
-  const lastIndex = Math.min(kit.pads.length, padIndex + (rangeLength ?? 1)) - 1;
+  const lastIndex = padIndex + (sliceCount ?? 1) - 1;
+  const fitsKit = lastIndex < kit.pads.length;
+  const rangeStatus = fitsKit
+    ? `Fills ${label} to ${getPadLabel(lastIndex)}.`
+    : describeMissingPads(padIndex, sliceCount ?? 1);
   return (
     <Dialog
       title={title}
-      message={lastIndex > padIndex ? `Fills ${label} to ${getPadLabel(lastIndex)}.` : padStatus}
+      message={lastIndex > padIndex ? rangeStatus : padStatus}
       buttons={[
         { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
-        { label: `${isOccupied && !rangeLength ? 'Replace' : 'Use'} ${label}`, onPress: () => close(padIndex) },
+        {
+          label: `${isOccupied && !sliceCount ? 'Replace' : 'Use'} ${label}`,
+          disabled: !fitsKit,
+          onPress: () => close(padIndex),
+        },
       ]}
     >
       <View style={layout.inset}>

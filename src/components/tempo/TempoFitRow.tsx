@@ -1,10 +1,16 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SCREEN_INSET } from '@/constants/dimensions';
 import { useProject } from '@/src/hooks/useEditor';
 import type { Pad } from '@/src/model/pad';
+import { layout } from '@/src/theme/layout';
 
-import { OptionRow } from '../ListRow';
-import type { OptionGroupProps } from '../OptionGroup';
+import { AppText } from '../AppText';
+import { OptionGroup, type OptionGroupProps } from '../OptionGroup';
 import { formatBpm } from './formatTempo';
 
+/** In a narrower window the tempo is set small, under the word "Fit", so that the options stay on the same row. */
+const WIDE_WINDOW_WIDTH = 390;
 const TEMPO_MODE_OPTIONS = [
   { value: 'off', label: 'Off' },
   { value: 'repitch', label: 'Repitch' },
@@ -12,5 +18,21 @@ const TEMPO_MODE_OPTIONS = [
 ] as const;
 
 export function TempoFitRow(props: Pick<OptionGroupProps<Pad['tempoMode']>, 'value' | 'onChange'>) {
-  return <OptionRow {...props} label={`Fit ${formatBpm(useProject().bpm)}`} options={TEMPO_MODE_OPTIONS} />;
+  const bpmText = formatBpm(useProject().bpm);
+  const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
+  return (
+    <View style={[layout.row, styles.row]}>
+      <View aria-hidden style={layout.fill}>
+        <AppText>{isWide ? `Fit ${bpmText}` : 'Fit'}</AppText>
+        {!isWide && (
+          <AppText variant="tool" color="secondaryText">
+            {bpmText}
+          </AppText>
+        )}
+      </View>
+      <OptionGroup {...props} label={`Fit ${bpmText}`} options={TEMPO_MODE_OPTIONS} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ row: { gap: 2, paddingLeft: SCREEN_INSET, paddingRight: 10, paddingVertical: 2 } });

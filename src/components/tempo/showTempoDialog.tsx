@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLoopBpm } from '@/src/dsp/tempo';
-import { useEditor, useProject } from '@/src/hooks/useEditor';
+import type { ProjectEditor } from '@/src/editor/projectEditor';
+import { useStore } from '@/src/hooks/useStore';
 import { MAX_BPM, MAX_SOURCE_BPM, MIN_BPM, MIN_SOURCE_BPM } from '@/src/model/limits';
 import { layout } from '@/src/theme/layout';
 import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import { AppText } from '../AppText';
 import { Dialog } from '../dialogs/Dialog';
+import { runAction } from '../dialogs/dialogs';
 import { presentDialog } from '../dialogs/dialogStack';
 import { promptNumber } from '../dialogs/prompts';
 import { ListRow } from '../ListRow';
@@ -20,6 +22,7 @@ const BPM_STEP = 0.1;
 const BAR_STEP = 0.01;
 
 interface TempoDialogOptions {
+  editor: ProjectEditor;
   /** The length of the audio whose bars are counted. */
   seconds: number;
   /** Undefined for audio without a tempo. */
@@ -29,9 +32,9 @@ interface TempoDialogOptions {
   onClear?(): void;
 }
 
-function ProjectTempoRow({ bpm }: { bpm: number }) {
-  const { setParameter, endGesture } = useEditor();
-  const projectBpm = useProject().bpm;
+function ProjectTempoRow({ editor, bpm }: { editor: ProjectEditor; bpm: number }) {
+  const { song, setParameter, endGesture } = editor;
+  const projectBpm = useStore(song, ({ project }) => project.bpm);
   const isInRange = bpm >= MIN_BPM && bpm <= MAX_BPM;
   return (
     <ListRow
@@ -43,15 +46,17 @@ function ProjectTempoRow({ bpm }: { bpm: number }) {
         isInRange ? `The project is at ${formatBpm(projectBpm)}` : `A project plays at ${MIN_BPM} to ${MAX_BPM} BPM`
       }
       disabled={!isInRange}
-      onPress={() => {
-        if (bpm !== projectBpm) setParameter({ scope: 'project', name: 'bpm' }, bpm);
-        endGesture();
-      }}
+      onPress={() =>
+        runAction('Can’t change the tempo', () => {
+          if (bpm !== projectBpm) setParameter({ scope: 'project', name: 'bpm' }, bpm);
+          endGesture();
+        })
+      }
     />
   );
 }
 
-function TempoControls({ seconds, initialBpm, onChange, onClear }: TempoDialogOptions) {
+function TempoControls({ editor, seconds, initialBpm, onChange, onClear }: TempoDialogOptions) {
   const [bpm, setBpm] = useState(initialBpm ?? 0);
   const oneBarBpm = getLoopBpm(1, seconds);
   const countBars = (value: number) => roundToMultiple(value / oneBarBpm, BAR_STEP);
@@ -118,7 +123,7 @@ function TempoControls({ seconds, initialBpm, onChange, onClear }: TempoDialogOp
       {bpm > 0 && (
         <>
           <Separator />
-          <ProjectTempoRow bpm={roundedBpm} />
+          <ProjectTempoRow editor={editor} bpm={roundedBpm} />
         </>
       )}
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
 import { useApplication } from '@/src/hooks/useApplication';
+import { useEditor } from '@/src/hooks/useEditor';
 import { useSampleTempo } from '@/src/hooks/useSampleTempo';
 import { useStore } from '@/src/hooks/useStore';
 import { updateSample } from '@/src/library/samples/updateSample';
@@ -16,6 +17,7 @@ import { showTempoDialog } from './showTempoDialog';
  */
 export function useTempoCorrection({ id, sampleRate }: Sample, range: FrameRange, padBpm?: number) {
   const { samples } = useApplication().library;
+  const editor = useEditor();
   const [bpm, setBpm] = useState(padBpm);
   const tempo = useSampleTempo(
     useStore(samples, ({ items }) => items.get(id)),
@@ -31,6 +33,7 @@ export function useTempoCorrection({ id, sampleRate }: Sample, range: FrameRange
 
   const correctTempo = () =>
     showTempoDialog({
+      editor,
       seconds: getRangeLength(range) / sampleRate,
       initialBpm: tempo?.bpm,
       onChange: saveTempo,

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
 
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useSampleAudio } from '@/src/hooks/useSampleAudio';
@@ -17,18 +17,18 @@ export interface SampleContentProps {
 interface SampleScreenProps {
   title: string;
   sampleId: string;
-  Content: ComponentType<SampleContentProps>;
+  children(props: SampleContentProps): ReactNode;
 }
 
 /** A screen that works on one sample, with its loading and error states. */
-export function SampleScreen({ title, sampleId, Content }: SampleScreenProps) {
+export function SampleScreen({ title, sampleId, children }: SampleScreenProps) {
   const getProjectPath = useProjectPath();
   const { audio, error } = useSampleAudio(sampleId);
   const handleBack = () => navigateBack(getProjectPath('pads'));
   return (
     <Screen>
       {audio ? (
-        <Content audio={audio} onBack={handleBack} />
+        children({ audio, onBack: handleBack })
       ) : (
         <>
           <ScreenHeader title={title} onBack={handleBack} />

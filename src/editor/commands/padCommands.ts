@@ -1,4 +1,6 @@
 import type { SampleEdit } from '@/src/dsp/sampleEdit';
+import { applyChops } from '@/src/edits/chopEdits';
+import type { ChopPlan } from '@/src/edits/chopLayout';
 import {
   addLayer,
   assignEditedSample,
@@ -10,9 +12,11 @@ import {
   type PadScope,
 } from '@/src/edits/padEdits';
 import { setPads } from '@/src/edits/songEdits';
+import { withStoredChops } from '@/src/library/samples/applySlices';
 import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
 import { patchState } from '@/src/utils/store';
+import type { TaskOptions } from '@/src/utils/tasks';
 
 import { bindEdit, type CommandContext } from './commandContext';
 
@@ -31,6 +35,12 @@ export function createPadCommands({ history, selection, library }: CommandContex
       replacePads(kitId, [createSamplePad(padIndex, sample)]);
       patchState(selection, { padIndex });
     },
+    /** Stores the slices of `plan`, puts them on their pads and selects the first. */
+    applySlices: (plan: ChopPlan, task: TaskOptions = {}) =>
+      withStoredChops(library, plan, task, (chops, samples) => {
+        history.applyEdit((song) => applyChops(song, plan, chops, samples));
+        patchState(selection, { padIndex: plan.startPadIndex });
+      }),
     renamePad: (kitId: string, padIndex: number, name: string) =>
       changePad(kitId, padIndex, (pad) => ({ ...pad, name })),
     pastePad: (kitId: string, padIndex: number, copiedPad: Pad) => changePad(kitId, padIndex, () => copiedPad),

@@ -1,79 +1,88 @@
-import { sliceSource } from '@/src/dsp/pcm';
-import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
-import type { Kit } from '@/src/model/kit';
-import { MAX_MUTE_GROUP, PAD_COUNT } from '@/src/model/limits';
-import { createName } from '@/src/model/names';
-import { createSamplePad, getPadLabel, type Pad } from '@/src/model/pad';
-import type { Sample } from '@/src/model/sample';
+import { getRangeLength } from '@/src/dsp/sampleEdit';
+import { createCrossfadedSlice } from '@/src/dsp/sliceCrossfade';
+import { createEqualCuts, getSliceRanges, MIN_EQUAL_SLICE_COUNT } from '@/src/dsp/slices';
+import { applyChops } from '@/src/edits/chopEdits';
+import type { ChopPlan } from '@/src/edits/chopLayout';
+import { createChopName } from '@/src/model/chops';
+import { createKit } from '@/src/model/kit';
+import { MIN_FADE_MS, PAD_COUNT } from '@/src/model/limits';
+import { getFirstSample } from '@/src/model/pad';
+import type { Sample, SampleMap } from '@/src/model/sample';
+import { createSong, type Song } from '@/src/model/song';
+import type { PickedFile } from '@/src/platform/fileExchange';
 import type { Library } from '@/src/storage/library';
+import type { SampleRepository } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
-import type { TaskOptions } from '@/src/utils/tasks';
-import { formatCount } from '@/src/utils/text';
+import { throwIfAborted, type TaskOptions } from '@/src/utils/tasks';
 
-import { withSampleRollback } from './importAudio';
+import { importAudioFile, withSampleRollback } from './importAudio';
+import { findSampleTempo } from './sampleTempo';
+import { updateSample } from './updateSample';
 
-/** Returns the start of the first run of `sliceCount` empty pads, or 0 if there is none. */
-export function findStartPadIndex(kit: Kit, sliceCount: number): number {
-  let rangeLength = 0;
-  for (const pad of kit.pads) {
-    rangeLength = pad.layers.length === 0 ? rangeLength + 1 : 0;
-    if (rangeLength === sliceCount) return pad.index - sliceCount + 1;
-  }
-  return 0;
+/** Returns the earlier chop `index`, edited or not, if it was made with the cuts of `plan`. */
+function findReusableChop({ earlierChops, cuts }: ChopPlan, index: number, samples: SampleMap): Sample | undefined {
+  return earlierChops?.pads
+    .map((pad) => getFirstSample(pad, samples))
+    .find((sample) => sample?.chop?.index === index && sample.chop.cutFrames.join() === cuts.join());
 }
 
-/** Returns the pads that the slices would replace. Throws if the kit ends before the last slice. */
-export function getTargetPads(kit: Kit, startPadIndex: number, sliceCount: number): Pad[] {
-  const availableCount = PAD_COUNT - startPadIndex;
-  if (sliceCount > availableCount) {
-    throw new UserError(
-      'too-few-pads',
-      `Only ${formatCount(availableCount, 'slice fits', 'slices fit')} from pad ${getPadLabel(startPadIndex)} on, and you have ${sliceCount}. Start from an earlier pad or use fewer slices.`,
-    );
-  }
-  return kit.pads.slice(startPadIndex, startPadIndex + sliceCount);
+function storeChops(samples: SampleRepository, plan: ChopPlan, task: TaskOptions): Promise<Sample[]> {
+  const { source } = plan;
+  const slices = getSliceRanges(plan.cuts, source.frames);
+  return samples.withAudio(source, source.sampleRate, async (audio) => {
+    const chops: Sample[] = [];
+    for (const [index, range] of slices.entries()) {
+      const onProgress = (fraction: number) =>
+        task.onProgress?.((range.start + fraction * getRangeLength(range)) / source.frames);
+      const chop = { sourceId: source.id, index, cutFrames: [...plan.cuts] };
+      chops.push(
+        findReusableChop(plan, index, samples.getState().items) ??
+          (await samples.createSample(
+            { name: createChopName(source.name, index), source: 'sliced', parentId: source.id, chop },
+            await createCrossfadedSlice(audio, slices, index, MIN_FADE_MS),
+            { signal: task.signal, onProgress },
+          )),
+      );
+    }
+    return chops;
+  });
 }
 
-/** Returns 0, which means no group, if `pads` use every group. */
-function findUnusedMuteGroup(pads: readonly Pad[]): number {
-  const groups = Array.from({ length: MAX_MUTE_GROUP }, (_, index) => index + 1);
-  return groups.find((group) => pads.every((pad) => pad.muteGroup !== group)) ?? 0;
-}
-
-interface SliceRequest {
-  sample: Sample;
-  slices: readonly FrameRange[];
-  kit: Kit;
-  startPadIndex: number;
-}
-
-/** Stores each slice as a sample and returns the pads that play them. A failure or cancellation stores none. */
-export async function createSlicePads(
+/**
+ * Stores each slice of `plan` as a sample and its cuts with the source, then passes the chops to `operation`. After a
+ * failure or cancellation, also of `operation`, no new chop remains.
+ */
+export function withStoredChops<Result>(
   library: Library,
-  { sample, slices, kit, startPadIndex }: SliceRequest,
-  task: TaskOptions = {},
-): Promise<Pad[]> {
-  const targetPads = getTargetPads(kit, startPadIndex, slices.length);
-  const muteGroup = findUnusedMuteGroup(kit.pads.filter((pad) => !targetPads.includes(pad)));
-  return withSampleRollback(library, ({ samples }) =>
-    samples.withAudio(sample, sample.sampleRate, async (source) => {
-      const pads: Pad[] = [];
-      for (const [index, range] of slices.entries()) {
-        const onProgress = (fraction: number) =>
-          task.onProgress?.((range.start + fraction * getRangeLength(range)) / sample.frames);
-        const slice = await samples.createSample(
-          { name: createName(sample.name, ` chop ${index + 1}`), source: 'sliced', parentId: sample.id },
-          sliceSource(source, range.start, range.end),
-          { signal: task.signal, onProgress },
-        );
-        pads.push({
-          ...createSamplePad(startPadIndex + index, slice),
-          name: `Chop ${index + 1}`,
-          voiceMode: 'mono',
-          muteGroup,
-        });
-      }
-      return pads;
-    }),
-  );
+  plan: ChopPlan,
+  task: TaskOptions,
+  operation: (chops: Sample[], samples: SampleMap) => Result,
+): Promise<Result> {
+  return withSampleRollback(library, async ({ samples }) => {
+    const chops = await storeChops(samples, plan, task);
+    throwIfAborted(task.signal);
+    await updateSample(samples, plan.source.id, { cutFrames: [...plan.cuts] });
+    return operation(chops, samples.getState().items);
+  });
+}
+
+/** Returns a new song, not yet stored, with `sliceCount` equal slices of `file` from the first pad on. */
+export async function importAsSlicedSong(library: Library, file: PickedFile, sliceCount: number): Promise<Song> {
+  if (!Number.isInteger(sliceCount) || sliceCount < MIN_EQUAL_SLICE_COUNT || sliceCount > PAD_COUNT)
+    throw new UserError(
+      'slice-count',
+      `The slice count must be a whole number from ${MIN_EQUAL_SLICE_COUNT} to ${PAD_COUNT}.`,
+    );
+  const source = await importAudioFile(library, file);
+  const song = createSong(source.name, createKit(source.name, 'imported'));
+  const plan: ChopPlan = {
+    kitId: song.project.kitId,
+    source,
+    cuts: createEqualCuts(source.frames, sliceCount),
+    startPadIndex: 0,
+    sourceBpm: (await findSampleTempo(library.samples, source))?.bpm,
+    tempoMode: 'off',
+    writesPattern: false,
+  };
+  return withStoredChops(library, plan, {}, (chops, samples) => applyChops(song, plan, chops, samples));
 }

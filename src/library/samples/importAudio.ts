@@ -21,12 +21,14 @@ export async function importAudioFile(
   file: PickedFile,
   task?: TaskOptions,
   fields?: Partial<SampleFields>,
+  id?: string,
 ): Promise<Sample> {
   const storeAudio = (source: PcmSource) =>
     library.samples.createSample(
       { name: splitExtension(file.name).baseName, source: 'imported', ...fields },
       source,
       task,
+      id,
     );
   try {
     return await withAudioFile(library.fileSystem, file, storeAudio);

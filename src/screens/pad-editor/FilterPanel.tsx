@@ -7,7 +7,7 @@ import { INITIAL_CUTOFF_HZ } from '@/src/edits/padEdits';
 import { MAX_CUTOFF_HZ, MIN_CUTOFF_HZ } from '@/src/model/limits';
 import type { Pad } from '@/src/model/pad';
 import { convertGainToDecibels, roundToMultiple } from '@/src/utils/math';
-import { formatPercent } from '@/src/utils/text';
+import { formatHertz, formatPercent } from '@/src/utils/text';
 
 import { CurveGraph, sampleCurve, type GraphPoint } from './CurveGraph';
 import type { PadEditing } from './usePadEditing';
@@ -29,9 +29,6 @@ const GRID_LINES = [100, 1000, 10000].map((frequencyHz) => ({
   x: getScalePosition(CUTOFF_SCALE, frequencyHz),
   label: frequencyHz < 1000 ? String(frequencyHz) : `${frequencyHz / 1000}k`,
 }));
-
-const formatHertz = (frequencyHz: number) =>
-  frequencyHz < 1000 ? `${Math.round(frequencyHz)} Hz` : `${(frequencyHz / 1000).toFixed(1)} kHz`;
 
 /** Returns the magnitude response of the two-pole analog prototype of the pad's biquad. */
 function getFilterGain({ type, cutoffHz, resonance }: Filter, frequencyHz: number): number {

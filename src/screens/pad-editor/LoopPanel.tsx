@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import { getPadSpeed } from '@/src/audio/layerSound';
 import { AppText } from '@/src/components/AppText';
-import { runAction } from '@/src/components/dialogs/dialogs';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { OptionGroup } from '@/src/components/OptionGroup';
 import { formatMilliseconds } from '@/src/components/samples/formatMilliseconds';
@@ -17,7 +16,7 @@ import { getFirstSample, getLoopPoints } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 
-import type { PadEditing } from './usePadEditing';
+import { runPadChange, type PadEditing } from './usePadEditing';
 
 const MODE_OPTIONS = [
   { value: 'off', label: 'Off' },
@@ -74,7 +73,7 @@ export function LoopPanel(editing: PadEditing) {
         label="Loop mode"
         options={MODE_OPTIONS}
         value={pad.loopMode}
-        onChange={(loopMode) => runAction('Can’t make this change', () => commands.setLoopMode(scope, loopMode))}
+        onChange={(loopMode) => runPadChange(() => commands.setLoopMode(scope, loopMode))}
         isStretched
       />
       {sample && (

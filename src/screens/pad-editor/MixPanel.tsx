@@ -6,7 +6,7 @@ import { splitTune } from '@/src/edits/padParameters';
 import { useSelectedKit } from '@/src/hooks/useEditor';
 import { MAX_MUTE_GROUP, MAX_TUNE_SEMITONES } from '@/src/model/limits';
 import { getPadLabel, type Pad } from '@/src/model/pad';
-import { formatGain } from '@/src/utils/text';
+import { formatGain, formatPan } from '@/src/utils/text';
 
 import { LabeledOptions } from './LabeledOptions';
 import type { PadEditing } from './usePadEditing';
@@ -18,7 +18,6 @@ const VOICE_MODE_OPTIONS = [
 
 const formatSigned = (value: number, unit: string) =>
   `${value < 0 ? '−' : value > 0 ? '+' : ''}${Math.abs(value)} ${unit}`;
-const formatPan = (pan: number) => (pan === 0 ? 'Center' : `${pan < 0 ? 'L' : 'R'} ${Math.round(Math.abs(pan) * 100)}`);
 
 function describeChokes(pad: Pad, pads: readonly Pad[]): string {
   const voiceText = pad.voiceMode === 'mono' ? 'Each hit cuts off the one before.' : 'Hits of this pad overlap.';

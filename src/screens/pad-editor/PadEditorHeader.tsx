@@ -7,6 +7,7 @@ import { navigateBack, ScreenHeader } from '@/src/components/Screen';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { useStore } from '@/src/hooks/useStore';
+import { getPadChop } from '@/src/model/chops';
 import { getPadLabel, getPadName } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
 
@@ -20,11 +21,12 @@ export function PadEditorHeader(editing: PadEditing) {
   const getProjectPath = useProjectPath();
   const isPlaying = useStore(transport, (state) => state.isPlaying);
   const { canUndo, canRedo } = useStore(history.availability);
+  const chop = getPadChop(pad, samples);
   return (
     <>
       <ScreenHeader
         title={`${getPadLabel(pad.index)} · ${getPadName(pad, samples)}`}
-        subtitle="Pad Editor"
+        subtitle={chop ? `Pad Editor · Chop ${chop.index + 1}` : 'Pad Editor'}
         left={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={history.undoEdit} />}
         right={
           <IconButton icon="check" label="Done" variant="accent" onPress={() => navigateBack(getProjectPath('pads'))} />

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
   },
-  flexibleWaveform: { flex: 1, minHeight: 96 },
+  flexibleWaveform: { flex: 1, minHeight: 140 },
   fittedPanel: { flexGrow: 0, minHeight: 142 },
   panel: { flexGrow: 1, gap: 0, paddingTop: 10, paddingBottom: 4 },
 });

@@ -3,20 +3,26 @@ import { ListSection } from '@/src/components/ListSection';
 import { formatTempo } from '@/src/components/tempo/formatTempo';
 import { showTempoDialog } from '@/src/components/tempo/showTempoDialog';
 import { TempoFitRow } from '@/src/components/tempo/TempoFitRow';
+import { useEditor } from '@/src/hooks/useEditor';
 import { useSampleTempo } from '@/src/hooks/useSampleTempo';
+import { useStore } from '@/src/hooks/useStore';
 import { getUncutSample } from '@/src/model/chops';
 import { getSampleSeconds } from '@/src/model/sample';
 
-import type { PadEditing } from './usePadEditing';
+import { runPadChange, type PadEditing } from './usePadEditing';
 
 /** The bars of a chop are counted over its whole source. */
-export function showPadTempoDialog({ pad, samples, scope, commands }: PadEditing, initialBpm = pad.sourceBpm): void {
+export function showPadTempoDialog(
+  { editor, pad, samples, scope, commands }: PadEditing,
+  initialBpm = pad.sourceBpm,
+): void {
   const sample = getUncutSample(pad.layers[0].sampleId, samples);
   if (!sample) return;
   showTempoDialog({
+    editor,
     seconds: getSampleSeconds(sample),
     initialBpm,
-    onChange: (sourceBpm) => commands.setTempoFit(scope, { sourceBpm }),
+    onChange: (sourceBpm) => runPadChange(() => commands.setTempoFit(scope, { sourceBpm })),
   });
 }
 
@@ -24,18 +30,19 @@ export function showPadTempoDialog({ pad, samples, scope, commands }: PadEditing
 export function PadTempoSection(editing: PadEditing) {
   const { pad, samples, scope, commands } = editing;
   const tempo = useSampleTempo(getUncutSample(pad.layers[0].sampleId, samples), { bpm: pad.sourceBpm });
+  const isStretching = useStore(useEditor().engine.loading, (state) => state.isStretching);
   if (!tempo) return null;
   return (
     <ListSection>
       <ListRow
-        title="Tempo"
+        title={isStretching && pad.tempoMode === 'stretch' ? 'Stretching…' : 'Tempo'}
         value={formatTempo(tempo)}
         hasChevron
         onPress={() => showPadTempoDialog(editing, tempo.bpm)}
       />
       <TempoFitRow
         value={pad.tempoMode}
-        onChange={(tempoMode) => commands.setTempoFit(scope, { sourceBpm: tempo.bpm, tempoMode })}
+        onChange={(tempoMode) => runPadChange(() => commands.setTempoFit(scope, { sourceBpm: tempo.bpm, tempoMode }))}
       />
     </ListSection>
   );

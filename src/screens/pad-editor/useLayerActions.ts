@@ -5,7 +5,7 @@ import { pickSample } from '@/src/components/samples/pickSample';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { getPadLabel } from '@/src/model/pad';
 
-import type { PadEditing } from './usePadEditing';
+import { runPadChange, type PadEditing } from './usePadEditing';
 
 export function useLayerActions({ kitId, pad, commands, changeView }: PadEditing) {
   const getProjectPath = useProjectPath();
@@ -13,7 +13,7 @@ export function useLayerActions({ kitId, pad, commands, changeView }: PadEditing
   async function addLayer() {
     const sample = await pickSample(`Add a sound to ${getPadLabel(pad.index)}`);
     if (!sample) return;
-    commands.addLayer(kitId, pad.index, sample);
+    runPadChange(() => commands.addLayer(kitId, pad.index, sample));
     changeView({ layerIndex: pad.layers.length });
   }
 

@@ -26,6 +26,7 @@ interface PadEditorView {
 
 /** The props of every panel. */
 export interface PadEditing extends PadEditorView, Pick<ProjectEditor, 'commands' | 'endGesture'> {
+  editor: ProjectEditor;
   kitId: string;
   pad: Pad;
   samples: SampleMap;
@@ -40,6 +41,11 @@ export interface PadEditing extends PadEditorView, Pick<ProjectEditor, 'commands
   setParameter(name: PadParameterName, value: number, padIndexes?: readonly number[]): void;
   /** Applies to the selected layer of this pad. */
   setLayerParameter(name: LayerParameterName, value: number): void;
+}
+
+/** Runs a change that the editor may reject, as for a loop that is too short or sounds that exceed the memory budget. */
+export function runPadChange(change: () => void): void {
+  void runAction('Can’t make this change', change);
 }
 
 /** Edits the selected pad. */
@@ -67,11 +73,11 @@ export function usePadEditing(): PadEditing {
   const chop = getPadChop(pad, samples);
   const chopPads = chop ? listChopPads(pads, chop.sourceId, samples) : [];
   const scope = { kitId, padIndexes: (chop && view.editsAllChops ? chopPads : [pad]).map(({ index }) => index) };
-  const applyValue = (target: ParameterTarget, value: number) =>
-    void runAction('Can’t make this change', () => editor.setParameter(target, value));
+  const applyValue = (target: ParameterTarget, value: number) => runPadChange(() => editor.setParameter(target, value));
   return {
     ...view,
     layerIndex,
+    editor,
     kitId,
     pad,
     samples,

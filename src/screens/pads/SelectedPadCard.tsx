@@ -6,6 +6,7 @@ import { AppText } from '@/src/components/AppText';
 import { NameText } from '@/src/components/NameText';
 import { DensePillRow, Pill } from '@/src/components/Pill';
 import { Surface } from '@/src/components/Surface';
+import { TempoFitOffer } from '@/src/components/tempo/TempoFitOffer';
 import { UndoRedoButtons } from '@/src/components/UndoRedoButtons';
 import { Waveform } from '@/src/components/Waveform';
 import { useSamples } from '@/src/hooks/useApplication';
@@ -88,6 +89,7 @@ export function SelectedPadCard({ pad, color, hasFullLevel }: SelectedPadCardPro
         {sample && waveformHeight >= MIN_WAVEFORM_HEIGHT && (
           <Waveform peaks={peaks} color={color} style={layout.fill} />
         )}
+        {waveformHeight >= TOUCH_TARGET && <TempoFitOffer pad={pad} style={styles.fitOffer} />}
         {hasPanelRow && <DensePillRow>{panel}</DensePillRow>}
       </View>
       <DensePillRow>
@@ -117,5 +119,6 @@ const styles = StyleSheet.create({
   status: { flex: 1, minWidth: 0, flexDirection: 'row', overflow: 'hidden' },
   duration: { flexShrink: 0 },
   body: { flex: 1, justifyContent: 'center' },
+  fitOffer: { position: 'absolute', top: 0, right: 0 },
   inlineAction: { flexGrow: 0, flexBasis: 60 },
 });

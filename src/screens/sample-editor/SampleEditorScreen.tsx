@@ -120,7 +120,11 @@ function SampleEditor({ audio, onBack }: SampleContentProps) {
 }
 
 export function SampleEditorScreen({ sampleId }: { sampleId: string }) {
-  return <SampleScreen title="Sample Editor" sampleId={sampleId} Content={SampleEditor} />;
+  return (
+    <SampleScreen title="Sample Editor" sampleId={sampleId}>
+      {(props) => <SampleEditor {...props} />}
+    </SampleScreen>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -13,6 +13,7 @@ import { InputCard } from './InputCard';
 import { InputProblem } from './InputProblem';
 import { InputSettings } from './InputSettings';
 import { RecentRecordings } from './RecentRecordings';
+import { RecoveredTakeNotice } from './RecoveredTakeNotice';
 import { SamplerControls } from './SamplerControls';
 import { useSamplerSession } from './useSamplerSession';
 
@@ -44,6 +45,7 @@ export function SamplerScreen() {
         subtitle={`${RECORDING_BIT_DEPTH}-bit WAV${sampleRate === null ? '' : ` · ${formatSampleRate(sampleRate)}`}`}
         onBack={closeProject}
       />
+      {!isBusy && <RecoveredTakeNotice />}
       <View style={layout.panes}>
         <View style={layout.fill}>
           {hasInput ? (

@@ -12,18 +12,31 @@ import { getProjectSampleRate } from '@/src/model/song';
 import type { TakeResult } from '@/src/recording/recorder';
 import { createSamplerSession, type SamplerSession } from '@/src/recording/samplerSession';
 import { getUserMessage, reportUnexpectedError } from '@/src/utils/errors';
+
 import { useSamplerOptions } from './useSamplerOptions';
 
+const INTERRUPTION_CAUSES = 'A call, a change of input or leaving Chopwax';
+
+/** A stop that the user did not request gets an alert, because a toast can expire before the user returns to the app. */
 function announceTake({ sample, reason, error }: TakeResult, isFocused: boolean): void {
+  const outcome = sample
+    ? `Everything up to that point is saved as “${sample.name}”.`
+    : 'Anything that was recorded will be in your library the next time you open Chopwax.';
   if (error !== null) {
     reportUnexpectedError(error);
-    const outcome = sample
-      ? `Everything up to that point is saved as “${sample.name}”.`
-      : 'Anything that was recorded will be in your library the next time you open Chopwax.';
     void showAlert('Recording stopped', `${getUserMessage(error)}\n\n${outcome}`);
-  } else if (reason === 'length-limit') showToast(`Recording stopped at the ${MAX_SAMPLE_SECONDS / 60}-minute limit`);
-  else if (reason === 'interruption') showToast('Recording interrupted. Your take is saved.');
-  else if (sample && !isFocused) showToast(`“${sample.name}” is saved in your library`);
+  } else if (reason === 'length-limit') {
+    void showAlert('Recording stopped', `A take can be up to ${MAX_SAMPLE_SECONDS / 60} minutes long. ${outcome}`);
+  } else if (reason === 'interruption') {
+    void showAlert('Recording interrupted', `${INTERRUPTION_CAUSES} stopped the take. ${outcome}`);
+  } else if (sample && !isFocused) showToast(`“${sample.name}” is saved in your library`);
+}
+
+function announceDisarm(): void {
+  void showAlert(
+    'Nothing was recorded',
+    `${INTERRUPTION_CAUSES} disarmed the Sampler before a sound reached the threshold. Arm it again to record.`,
+  );
 }
 
 /** Runs a sampler session while the screen is focused. A finished take opens in the Sample Editor. */
@@ -46,6 +59,7 @@ export function useSamplerSession(): SamplerSession {
         services,
         options,
         onTakeEnd,
+        onDisarm: announceDisarm,
         getSampleRate: () => getProjectSampleRate(editor.song.getState().kits, library.samples.getState().items),
         suspendPlayback() {
           if (editor.transport.getState().isPlaying) {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { PILL_RADIUS } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
-import { SectionLabel } from '@/src/components/ListSection';
 import { Touchable } from '@/src/components/Touchable';
 import { Waveform } from '@/src/components/Waveform';
 import { measureBars } from '@/src/components/waveform-editor/waveformData';
@@ -13,7 +12,6 @@ import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { PAD_COUNT } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
-import { formatCount } from '@/src/utils/text';
 
 const THUMBNAIL_BAR_COUNT = 32;
 
@@ -52,7 +50,12 @@ const SliceTile = memo(function SliceTile({
         onPress={() => onPlay(start)}
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
-        <AppText variant="tool" color={isSelected ? 'onAccent' : hasPad ? 'text' : 'warning'} numberOfLines={1}>
+        <AppText
+          variant="tool"
+          color={isSelected ? 'onAccent' : hasPad ? 'text' : 'warning'}
+          isCentered
+          numberOfLines={1}
+        >
           {index + 1} → {target}
         </AppText>
         <Waveform peaks={peaks} color={isSelected ? colors.onAccent : colors.audio.cyan} style={styles.waveform} />
@@ -71,28 +74,25 @@ export function SliceGrid({
   // Up to 64 thumbnails change at once, which must not delay a marker or a slider under the finger.
   const shownSlices = useDeferredValue(slices);
   return (
-    <View>
-      <SectionLabel>{`${formatCount(slices.length, 'slice')} · Tap one to hear it`}</SectionLabel>
-      <View style={styles.grid}>
-        {shownSlices.map((slice, index) => (
-          <SliceTile
-            key={index}
-            {...props}
-            {...slice}
-            index={index}
-            columnCount={columnCount}
-            isSelected={index === selectedIndex}
-          />
-        ))}
-      </View>
+    <View style={styles.grid}>
+      {shownSlices.map((slice, index) => (
+        <SliceTile
+          key={index}
+          {...props}
+          {...slice}
+          index={index}
+          columnCount={columnCount}
+          isSelected={index === selectedIndex}
+        />
+      ))}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4, marginTop: 2 },
-  cell: { width: '25%', padding: 4 },
+  cell: { padding: 4 },
   tile: { padding: 7, gap: 3, borderRadius: PILL_RADIUS, backgroundColor: colors.card },
   selectedTile: { backgroundColor: colors.accentFill },
-  waveform: { height: 28 },
+  waveform: { height: 22 },
 }));

@@ -1,28 +1,41 @@
-import { useMemo } from 'react';
-import { ScrollView } from 'react-native';
+import { useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { Button } from '@/src/components/Button';
 import { IconButton } from '@/src/components/IconButton';
 import { useAudition } from '@/src/components/samples/useAudition';
 import { ScreenFooter, ScreenHeader } from '@/src/components/Screen';
+import { formatTempo } from '@/src/components/tempo/formatTempo';
 import type { Marker } from '@/src/components/waveform-editor/MarkerView';
 import { SampleScreen, type SampleContentProps } from '@/src/components/waveform-editor/SampleScreen';
 import { createFullHeightEdit } from '@/src/components/waveform-editor/waveformData';
 import { WaveformEditor } from '@/src/components/waveform-editor/WaveformEditor';
 import type { FrameRange } from '@/src/dsp/sampleEdit';
-import { findSliceIndex } from '@/src/dsp/slices';
+import { findSliceIndex, normalizeCuts } from '@/src/dsp/slices';
+import { findAppliedChops } from '@/src/edits/chopLayout';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useEditor } from '@/src/hooks/useEditor';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
+import { useStore } from '@/src/hooks/useStore';
+import { getUncutSample } from '@/src/model/chops';
 import { getPadLabel } from '@/src/model/pad';
 import { getSampleSeconds } from '@/src/model/sample';
+import { getKit } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 import { formatSeconds } from '@/src/utils/text';
 
+import { PlaybackNotice } from '../project/PlaybackNotice';
+import { ChopOptions } from './ChopOptions';
 import { SliceControls } from './SliceControls';
 import { SliceGrid } from './SliceGrid';
 import { useApplySlices } from './useApplySlices';
+import { useChopPlan, type SlicerOrigin } from './useChopPlan';
 import { useSlicing } from './useSlicing';
+
+/** In a shorter window the options scroll with the controls, because pinning them would crowd out the waveform. */
+const TALL_WINDOW_HEIGHT = 740;
 
 /** Returns a marker at the start of each slice. The first is fixed, so that the slices cover every frame. */
 function createMarkers(slices: readonly FrameRange[]): Marker[] {
@@ -35,18 +48,17 @@ function createMarkers(slices: readonly FrameRange[]): Marker[] {
   }));
 }
 
-function Slicer({ audio, onBack }: SampleContentProps) {
+function Slicer({ audio, origin, onBack }: SampleContentProps & { origin: SlicerOrigin }) {
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const styles = useStyles();
   const colors = useColors();
   const { sample } = audio;
   const edit = useMemo(() => createFullHeightEdit(audio), [audio]);
-  const slicing = useSlicing(sample);
+  const slicing = useSlicing(sample, origin.earlierChops?.cuts ?? normalizeCuts(sample.cutFrames ?? [], sample.frames));
   const { slices, selectedIndex } = slicing;
-  const { startPadIndex, isApplying, chooseStartPad, applySlices } = useApplySlices(
-    sample,
-    slices,
-    slicing.hasManualEdits,
-  );
+  const planning = useChopPlan(origin, slicing.cuts);
+  const { startPadIndex } = planning.plan;
+  const { isApplying, applySlices } = useApplySlices(planning, slicing.hasManualEdits);
   const { isPlaying, playheadFrame, playRange, stopAudition } = useAudition(audio.source);
 
   const playSliceAt = useStableCallback((frame: number) => {
@@ -58,12 +70,13 @@ function Slicer({ audio, onBack }: SampleContentProps) {
     <>
       <ScreenHeader
         title={sample.name}
-        subtitle={`Slicer · ${formatSeconds(getSampleSeconds(sample))}`}
+        subtitle={`Slicer · ${planning.tempo ? formatTempo(planning.tempo) : formatSeconds(getSampleSeconds(sample))}`}
+        onTitlePress={planning.correctTempo}
         onBack={onBack}
         right={
           <IconButton
             icon={isPlaying ? 'stop' : 'play'}
-            label={isPlaying ? 'Stop' : 'Play sample'}
+            label={isPlaying ? 'Stop sample' : 'Play sample'}
             size={18}
             onPress={() => (isPlaying ? stopAudition() : playRange(edit.range))}
           />
@@ -84,6 +97,7 @@ function Slicer({ audio, onBack }: SampleContentProps) {
       />
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
         <SliceControls slicing={slicing} />
+        {!isTall && <ChopOptions {...planning} />}
         <SliceGrid
           audio={audio}
           edit={edit}
@@ -93,11 +107,17 @@ function Slicer({ audio, onBack }: SampleContentProps) {
           onPlay={playSliceAt}
         />
       </ScrollView>
+      <PlaybackNotice />
+      {isTall && (
+        <View style={[layout.column, styles.options]}>
+          <ChopOptions {...planning} />
+        </View>
+      )}
       <ScreenFooter>
         <Button
           label={`Start pad: ${getPadLabel(startPadIndex)}`}
           variant="secondary"
-          onPress={chooseStartPad}
+          onPress={planning.chooseStartPad}
           style={layout.fill}
         />
         <Button label="Apply to pads" disabled={isApplying} onPress={applySlices} style={layout.fill} />
@@ -106,14 +126,32 @@ function Slicer({ audio, onBack }: SampleContentProps) {
   );
 }
 
-export function SlicerScreen({ sampleId }: { sampleId: string }) {
-  return <SampleScreen title="Slicer" sampleId={sampleId} Content={Slicer} />;
+/** `padIndex` is the pad that the Slicer was opened from. If that pad plays the chop `sampleId`, its source opens. */
+export function SlicerScreen({ sampleId, padIndex }: { sampleId: string; padIndex?: number }) {
+  const { samples } = useApplication().library;
+  const editor = useEditor();
+  // A snapshot, so that applying the slices does not change the screen while it closes.
+  const [{ song, kitId }] = useState({ song: editor.song.getState(), kitId: editor.getSelectedTrack().kitId });
+  const kit = getKit(song, kitId);
+  const pad = kit.pads.find(({ index }) => index === padIndex);
+  const uncutSampleId = useStore(samples, ({ items }) => getUncutSample(sampleId, items)?.id ?? sampleId);
+  return (
+    <SampleScreen title="Slicer" sampleId={pad?.layers[0]?.sampleId === sampleId ? uncutSampleId : sampleId}>
+      {(props) => {
+        const source = props.audio.sample;
+        const earlierChops = findAppliedChops(kit, source, samples.getState().items, padIndex);
+        const sourcePad = earlierChops?.pads[0] ?? pad;
+        return <Slicer {...props} origin={{ song, kitId, source, sourcePad, earlierChops }} />;
+      }}
+    </SampleScreen>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({
   selectedSlice: { backgroundColor: colors.accentTint },
-  waveform: { flexGrow: 4, flexBasis: 200 },
+  waveform: { flexGrow: 10, flexBasis: 200 },
   /** The basis fits the controls and two rows of slices. */
-  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 296 },
+  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 256 },
+  options: { paddingBottom: 0 },
   panelContent: { paddingHorizontal: SCREEN_INSET, paddingVertical: 4, gap: 4 },
 }));

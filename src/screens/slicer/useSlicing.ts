@@ -12,10 +12,10 @@ import { PAD_COUNT } from '@/src/model/limits';
 import type { Sample } from '@/src/model/sample';
 import { yieldIfDue } from '@/src/utils/tasks';
 
-const DEFAULT_EQUAL_COUNT = 8;
+export const DEFAULT_EQUAL_COUNT = 8;
 
 interface SlicingState {
-  mode: 'equal' | 'transients';
+  mode: 'saved' | 'equal' | 'transients';
   equalCount: number;
   sensitivity: number;
   cuts: readonly number[];
@@ -27,15 +27,16 @@ interface SlicingState {
 
 export type Slicing = ReturnType<typeof useSlicing>;
 
-/** The cuts of `sample` with their undo history, and the selected slice. */
-export function useSlicing(sample: Sample) {
+/** The cuts of `sample` with their undo history, and the selected slice. It starts from `savedCuts` if there are any. */
+export function useSlicing(sample: Sample, savedCuts: readonly number[]) {
+  const hasSavedCuts = savedCuts.length > 0;
   const { samples } = useApplication().library;
   const [history] = useState(() =>
     createEditHistory<SlicingState>({
-      mode: 'equal',
+      mode: hasSavedCuts ? 'saved' : 'equal',
       equalCount: DEFAULT_EQUAL_COUNT,
       sensitivity: DEFAULT_SENSITIVITY,
-      cuts: createEqualCuts(sample.frames, DEFAULT_EQUAL_COUNT),
+      cuts: hasSavedCuts ? savedCuts : createEqualCuts(sample.frames, DEFAULT_EQUAL_COUNT),
       hasOmittedHits: false,
       hasManualEdits: false,
     }),
@@ -75,7 +76,9 @@ export function useSlicing(sample: Sample) {
     if (mode === state.mode || isDetecting.current) return;
     isDetecting.current = true;
     await runAction('Couldn’t find the hits', async () => {
-      if (mode === 'equal') {
+      if (mode === 'saved') {
+        changeState({ mode, cuts: savedCuts, hasOmittedHits: false, hasManualEdits: false });
+      } else if (mode === 'equal') {
         setEqualCount(state.equalCount);
       } else {
         transients.current ??= await runTask('Finding hits', async (task) => {
@@ -110,6 +113,7 @@ export function useSlicing(sample: Sample) {
   return {
     ...state,
     history,
+    hasSavedCuts,
     slices,
     selectedIndex,
     canAddCut: slices.length < PAD_COUNT && getRangeLength(selectedSlice) > 1,

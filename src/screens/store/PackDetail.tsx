@@ -15,7 +15,7 @@ import { useMediaPlayback } from '@/src/components/useMediaPlayback';
 import { Waveform } from '@/src/components/Waveform';
 import { useStorefront } from '@/src/hooks/useStorefront';
 import type { Pack, PackWaveform } from '@/src/store/api/contract';
-import { getPadColor } from '@/src/theme/audioColors';
+import { getAudioColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { formatByteCount, formatClockTime, formatCount, formatSeconds } from '@/src/utils/text';
@@ -53,7 +53,7 @@ function SoundRow({ sound, index }: { sound: Pack['sounds'][number]; index: numb
   const waveform = (
     <Waveform
       peaks={usePeaks(sound)}
-      color={getPadColor(useColors(), sound.name, index)}
+      color={getAudioColor(useColors(), sound.name, index)}
       style={styles.soundWaveform}
     />
   );

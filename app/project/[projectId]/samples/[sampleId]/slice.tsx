@@ -3,6 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { SlicerScreen } from '@/src/screens/slicer/SlicerScreen';
 
 export default function SlicerRoute() {
-  const { sampleId } = useLocalSearchParams<{ sampleId: string }>();
-  return <SlicerScreen sampleId={sampleId} />;
+  const { sampleId, pad } = useLocalSearchParams<{ sampleId: string; pad?: string }>();
+  return <SlicerScreen sampleId={sampleId} padIndex={pad ? Number(pad) : undefined} />;
 }

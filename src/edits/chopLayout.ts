@@ -1,0 +1,93 @@
+import { normalizeCuts } from '@/src/dsp/slices';
+import { getPadChop, listChopPads } from '@/src/model/chops';
+import type { Kit } from '@/src/model/kit';
+import { PAD_COUNT } from '@/src/model/limits';
+import { getBankIndex, getFirstSample, getPadLabel, type Pad } from '@/src/model/pad';
+import type { Sample, SampleMap } from '@/src/model/sample';
+import { UserError } from '@/src/utils/errors';
+import { formatCount } from '@/src/utils/text';
+
+/** The chops of one slicing that are still on the pads where the Slicer put them. */
+export interface AppliedChops {
+  /** Chop `index` is on pad `startPadIndex + index`. */
+  startPadIndex: number;
+  pads: Pad[];
+  /** Undefined for an incomplete set of chops from format version 1. */
+  cuts: readonly number[] | undefined;
+}
+
+/** Where and how the slices of `source` go on the pads. */
+export interface ChopPlan extends Pick<Pad, 'sourceBpm' | 'tempoMode'> {
+  kitId: string;
+  source: Sample;
+  cuts: readonly number[];
+  startPadIndex: number;
+  /** The pad whose settings the chops inherit. */
+  sourcePad?: Pad;
+  /** The chops to replace. Their settings and notes pass to the new ones. */
+  earlierChops?: AppliedChops;
+  writesPattern: boolean;
+}
+
+/** Chops of format version 1 have no overlap, so the lengths of a complete set give its cuts. */
+function getCutsFromLengths(pads: readonly Pad[], source: Sample, samples: SampleMap): number[] | undefined {
+  let endFrame = 0;
+  const endFrames = pads.map((pad) => (endFrame += getFirstSample(pad, samples)!.frames));
+  return endFrame === source.frames ? endFrames : undefined;
+}
+
+/** Returns the slicing of `source` that includes the pad `padIndex`, or else the largest. A single copied chop is none. */
+export function findAppliedChops(
+  kit: Kit,
+  source: Sample,
+  samples: SampleMap,
+  padIndex?: number,
+): AppliedChops | undefined {
+  const slicings = new Map<string, AppliedChops>();
+  for (const pad of listChopPads(kit.pads, source.id, samples)) {
+    const { index, cutFrames } = getPadChop(pad, samples)!;
+    const startPadIndex = pad.index - index;
+    const key = `${startPadIndex}:${cutFrames}`;
+    slicings.set(key, { startPadIndex, pads: [...(slicings.get(key)?.pads ?? []), pad], cuts: cutFrames });
+  }
+  const candidates = [...slicings.values()]
+    .filter(({ pads }) => pads.length > 1)
+    .sort((first, second) => second.pads.length - first.pads.length);
+  const chops = candidates.find(({ pads }) => pads.some(({ index }) => index === padIndex)) ?? candidates.at(0);
+  const cuts = chops && (chops.cuts ?? getCutsFromLengths(chops.pads, source, samples));
+  return chops && { ...chops, cuts: cuts && normalizeCuts(cuts, source.frames) };
+}
+
+export function describeMissingPads(startPadIndex: number, sliceCount: number): string {
+  return `Only ${formatCount(PAD_COUNT - startPadIndex, 'slice fits', 'slices fit')} from pad ${getPadLabel(startPadIndex)} on, and you have ${sliceCount}. Start from an earlier pad or use fewer slices.`;
+}
+
+/** Returns the used pads, other than `earlierChops`, that the slices would replace. Throws if the kit ends too soon. */
+export function listOverwrittenPads(
+  kit: Kit,
+  startPadIndex: number,
+  sliceCount: number,
+  earlierChops?: AppliedChops,
+): Pad[] {
+  if (startPadIndex + sliceCount > PAD_COUNT)
+    throw new UserError('too-few-pads', describeMissingPads(startPadIndex, sliceCount));
+  return kit.pads
+    .slice(startPadIndex, startPadIndex + sliceCount)
+    .filter((pad) => pad.layers.length > 0 && !earlierChops?.pads.includes(pad));
+}
+
+/**
+ * Returns the start that overwrites the fewest used pads. Among equals it prefers the start of `earlierChops`, then the
+ * fewest banks, then the first.
+ */
+export function findStartPadIndex(kit: Kit, sliceCount: number, earlierChops?: AppliedChops): number {
+  const candidates = Array.from({ length: PAD_COUNT - sliceCount + 1 }, (_, index) => ({
+    index,
+    overwrittenCount: listOverwrittenPads(kit, index, sliceCount, earlierChops).length,
+    bankCount:
+      index === earlierChops?.startPadIndex ? 0 : getBankIndex(index + sliceCount - 1) - getBankIndex(index) + 1,
+  }));
+  return candidates.reduce((best, candidate) =>
+    (candidate.overwrittenCount - best.overwrittenCount || candidate.bankCount - best.bankCount) < 0 ? candidate : best,
+  ).index;
+}

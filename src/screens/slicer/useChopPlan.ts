@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { pickPad } from '@/src/components/pads/pickPad';
+import { useTempoCorrection } from '@/src/components/tempo/useTempoCorrection';
+import { findStartPadIndex, type ChopPlan } from '@/src/edits/chopLayout';
+import { planChopPattern } from '@/src/edits/chopPattern';
+import { getKit, type Song } from '@/src/model/song';
+
+/** What the Slicer was opened on. */
+export interface SlicerOrigin extends Pick<ChopPlan, 'kitId' | 'source' | 'sourcePad' | 'earlierChops'> {
+  song: Song;
+}
+
+export type ChopPlanning = ReturnType<typeof useChopPlan>;
+
+/** The choices about the chops, each with a default that applies until the user makes it. */
+export function useChopPlan({ song, ...origin }: SlicerOrigin, cuts: readonly number[]) {
+  const { source, sourcePad, earlierChops } = origin;
+  const kit = getKit(song, origin.kitId);
+  const sliceCount = cuts.length + 1;
+  const { tempo, correctTempo } = useTempoCorrection(source, { start: 0, end: source.frames }, sourcePad?.sourceBpm);
+  const [chosenTempoMode, setTempoMode] = useState(sourcePad?.tempoMode ?? 'off');
+  const [chosenWritesPattern, setWritesPattern] = useState<boolean>();
+  const [chosenPadIndex, setChosenPadIndex] = useState<number>();
+  const startPadIndex = chosenPadIndex ?? findStartPadIndex(kit, sliceCount, earlierChops);
+  const tempoMode = tempo ? chosenTempoMode : 'off';
+  const draftPlan = { ...origin, cuts, startPadIndex, sourceBpm: tempo?.bpm, tempoMode, writesPattern: true };
+  const pattern = planChopPattern(song, draftPlan);
+  const writesPattern = chosenWritesPattern ?? (earlierChops ? pattern.track !== undefined : tempoMode !== 'off');
+
+  async function chooseStartPad() {
+    const padIndex = await pickPad({ title: 'Start pad', kit, initialPadIndex: startPadIndex, sliceCount });
+    if (padIndex !== null) setChosenPadIndex(padIndex);
+  }
+
+  const plan: ChopPlan = { ...draftPlan, writesPattern };
+  return { plan, pattern, tempo, correctTempo, setTempoMode, setWritesPattern, chooseStartPad };
+}
