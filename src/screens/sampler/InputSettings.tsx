@@ -55,15 +55,16 @@ export function InputSettings({ session }: { session: SamplerSession }) {
         <ListRow title="Channels" value={CHANNEL_OPTIONS[channelCount - 1].label} />
       )}
       <View style={layout.inset}>
-        {/* The value counts up from "Off", because a slider fills from zero. */}
         <Slider
           label="Threshold"
-          value={thresholdDecibels - MIN_INPUT_DECIBELS}
-          min={0}
-          max={MAX_THRESHOLD_DECIBELS - MIN_INPUT_DECIBELS}
+          value={thresholdDecibels}
+          min={MIN_INPUT_DECIBELS}
+          max={MAX_THRESHOLD_DECIBELS}
           step={1}
-          formatValue={(value) => (value > 0 ? `−${-MIN_INPUT_DECIBELS - value} dB` : 'Off')}
-          onChange={(value) => session.updateOptions({ thresholdDecibels: MIN_INPUT_DECIBELS + value })}
+          unit={{ symbol: 'dB' }}
+          defaultValue={MIN_INPUT_DECIBELS}
+          formatValue={(value) => (value > MIN_INPUT_DECIBELS ? `−${-value} dB` : 'Off')}
+          onChange={(value) => session.updateOptions({ thresholdDecibels: value })}
         />
       </View>
     </ListSection>
