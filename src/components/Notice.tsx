@@ -30,7 +30,7 @@ export function Notice({ tone, message, action }: NoticeProps) {
       <AppText variant="footnote" style={styles.message}>
         {message}
       </AppText>
-      {action && <Pill {...action} />}
+      {action && <Pill {...action} isDebounced />}
     </Surface>
   );
 }

@@ -1,4 +1,4 @@
-import type { BarRange, Track } from '@/src/model/project';
+import type { Track } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 
 /** What the screens of a project have in common. It is neither stored nor undoable. */
@@ -7,12 +7,10 @@ export interface Selection {
   trackId: string;
   /** Also determines the visible bank. */
   padIndex: number;
-  /** Null exports the whole song. */
-  exportRange: BarRange | null;
 }
 
 export function createInitialSelection(song: Song): Selection {
-  return { trackId: song.tracks[0].id, padIndex: 0, exportRange: null };
+  return { trackId: song.tracks[0].id, padIndex: 0 };
 }
 
 export function getSelectedTrack(song: Song, trackId: string): Track {

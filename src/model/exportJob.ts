@@ -30,16 +30,21 @@ export const exportPreferencesSchema = z.object({
 });
 
 /** With no field, it is the whole song at any length. */
-export const exportRangeSchema = z.object({
+const exportRangeSchema = z.object({
   fromBar: barNumberSchema.optional(),
   toBar: barNumberSchema.optional(),
   /** Selects the current bars of this section in place of `fromBar` and `toBar`. */
   sectionId: z.string().optional(),
-  splitBySection: z.boolean().default(false),
+  splitBySection: z.boolean().optional(),
 });
 
+export const projectExportRangeSchema = exportRangeSchema.extend({ projectId: z.guid() });
+
 /** Options as a caller gives them. */
-export const exportRequestSchema = exportPreferencesSchema.extend(exportRangeSchema.shape);
+export const exportRequestSchema = exportPreferencesSchema.extend({
+  ...exportRangeSchema.shape,
+  splitBySection: z.boolean().default(false),
+});
 
 const exportOptionsSchema = exportRequestSchema.required({ sampleRate: true, fromBar: true, toBar: true });
 
@@ -99,7 +104,8 @@ export const exportJobSchema = exportOptionsSchema.extend({
 });
 
 export type ExportPreferences = z.infer<typeof exportPreferencesSchema>;
-export type ExportRange = z.input<typeof exportRangeSchema>;
+export type ExportRange = z.infer<typeof exportRangeSchema>;
+export type ProjectExportRange = z.infer<typeof projectExportRangeSchema>;
 export type ExportRequest = z.input<typeof exportRequestSchema>;
 export type ExportOptions = z.infer<typeof exportOptionsSchema>;
 export type FileLevels = z.infer<typeof fileLevelsSchema>;
@@ -107,6 +113,20 @@ export type ExportedFile = z.infer<typeof exportedFileSchema>;
 export type ExportJob = z.infer<typeof exportJobSchema>;
 
 export const RETURN_STEM_LABEL = 'FX';
+
+export const EXPORT_PRESETS = {
+  song: { mode: 'mix', format: 'mp3', tailMode: 'auto', bitrate: 320, loudnessTarget: LOUDNESS_TARGETS.streaming },
+  stems: { mode: 'stems', format: 'wav', tailMode: 'auto', bitDepth: 24, loudnessTarget: null, includeMix: true },
+  loop: { mode: 'mix', format: 'wav', tailMode: 'wrap', bitDepth: 24, loudnessTarget: null },
+} satisfies Record<string, Partial<ExportPreferences>>;
+
+export type ExportPresetName = keyof typeof EXPORT_PRESETS;
+
+/** A preset stays selected when only its quality or level is changed. */
+export function matchesPreset(preferences: ExportPreferences, presetName: ExportPresetName): boolean {
+  const preset = EXPORT_PRESETS[presetName];
+  return (['mode', 'format', 'tailMode'] as const).every((field) => preferences[field] === preset[field]);
+}
 
 export function isZipped({ mode, splitBySection }: ExportOptions): boolean {
   return mode === 'stems' || splitBySection;

@@ -6,7 +6,6 @@ import { sumBy } from '@/src/utils/math';
 import { findFirstNoteIndex } from './notes';
 import { getTickRange, type TickRange } from './ticks';
 
-const MAX_LANE_COUNT = 5;
 const COLUMN_COUNT = 64;
 const EXCERPT_BAR_COUNT = 4;
 
@@ -15,8 +14,12 @@ export const patternOverviewSchema = z.array(z.object({ name: z.string(), number
 
 export type PatternOverview = z.infer<typeof patternOverviewSchema>;
 
-/** Summarizes the first five tracks that have notes in `range`. The cost is logarithmic in the note count. */
-export function createPatternOverview(song: Song, { startTick, endTick }: TickRange): PatternOverview {
+/** Summarizes the first `maxLaneCount` tracks that have notes in `range`. The cost is logarithmic in the note count. */
+export function createPatternOverview(
+  song: Song,
+  { startTick, endTick }: TickRange,
+  maxLaneCount = 5,
+): PatternOverview {
   const columnTicks = (endTick - startTick) / COLUMN_COUNT;
   const lanes: PatternOverview = [];
   for (const { id, name, number } of song.tracks) {
@@ -29,7 +32,7 @@ export function createPatternOverview(song: Song, { startTick, endTick }: TickRa
     );
     const maxCount = Math.max(...counts);
     const cells = counts.map((count) => Math.ceil((9 * count) / maxCount));
-    if (lanes.push({ name, number, cells: cells.join('') }) === MAX_LANE_COUNT) break;
+    if (lanes.push({ name, number, cells: cells.join('') }) === maxLaneCount) break;
   }
   return lanes;
 }

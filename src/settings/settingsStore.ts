@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { exportPreferencesSchema } from '@/src/model/exportJob';
+import {
+  EXPORT_PRESETS,
+  exportPreferencesSchema,
+  matchesPreset,
+  projectExportRangeSchema,
+} from '@/src/model/exportJob';
 import type { KeyValueStore } from '@/src/platform/device';
 import { createStore, patchState, type ReadableStore } from '@/src/utils/store';
 
@@ -14,6 +19,15 @@ const samplerOptionsSchema = z.object({
   thresholdDecibels: z.int().negative().nullable().catch(null),
 });
 
+/** Preferences that were stored without a loudness target take that of their preset. */
+const storedExportPreferencesSchema = exportPreferencesSchema
+  .extend({ loudnessTarget: exportPreferencesSchema.shape.loudnessTarget.unwrap().optional() })
+  .transform(({ loudnessTarget, ...fields }) => {
+    const preferences = { ...fields, loudnessTarget: loudnessTarget ?? null };
+    if (loudnessTarget !== undefined || !matchesPreset(preferences, 'song')) return preferences;
+    return { ...preferences, loudnessTarget: EXPORT_PRESETS.song.loudnessTarget };
+  });
+
 /** A missing or invalid value takes its default without affecting the others. */
 const settingsSchema = z.object({
   isMetronomeEnabled: z.boolean().catch(true),
@@ -22,7 +36,9 @@ const settingsSchema = z.object({
   isFullLevel: z.boolean().catch(false),
   latencyOffsetMs: z.number().min(0).max(MAX_LATENCY_OFFSET_MS).catch(0),
   samplerOptions: samplerOptionsSchema.catch(() => samplerOptionsSchema.parse({})),
-  exportPreferences: exportPreferencesSchema.catch(() => exportPreferencesSchema.parse({ format: 'mp3' })),
+  exportPreferences: storedExportPreferencesSchema.catch(() => exportPreferencesSchema.parse(EXPORT_PRESETS.song)),
+  /** The range last chosen, in any project. */
+  exportRange: projectExportRangeSchema.nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -2,8 +2,9 @@ import { getOverallFraction } from '@/src/export/exportRunner';
 import type { LayerRenderer } from '@/src/export/layerRenders';
 import { planExport } from '@/src/export/planExport';
 import { renderExport } from '@/src/export/renderExport';
-import type { ExportRequest } from '@/src/model/exportJob';
+import type { ExportJob, ExportRequest } from '@/src/model/exportJob';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
+import type { BarRange } from '@/src/model/project';
 import type { Sample } from '@/src/model/sample';
 import type { Song } from '@/src/model/song';
 import { withTemporaryPath } from '@/src/storage/files';
@@ -12,6 +13,22 @@ import { UserError } from '@/src/utils/errors';
 import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
 
 import { importAudioFile } from './importAudio';
+
+function checkPadLength(frameCount: number, sampleRate: number): void {
+  if (frameCount <= MAX_SAMPLE_SECONDS * sampleRate) return;
+  throw new UserError(
+    'audio-too-long',
+    `A pad holds up to ${MAX_SAMPLE_SECONDS / 60} minutes of sound. Choose fewer bars.`,
+  );
+}
+
+function getBounceName({ fromBar, toBar }: BarRange): string {
+  return fromBar === toBar ? `Bounce ${fromBar}` : `Bounce ${fromBar}–${toBar}`;
+}
+
+function importBounce(library: Library, path: string, name: string, task: TaskOptions): Promise<Sample> {
+  return importAudioFile(library, { name, path }, task, { name, source: 'bounced' });
+}
 
 /** Renders the mix of the range and tail in `request`, at the project's sample rate and level, as a new sample. */
 export async function bounceToSample(
@@ -35,13 +52,7 @@ export async function bounceToSample(
     },
     task.signal,
   );
-  const { fromBar, toBar, sampleRate } = plan.options;
-  if (plan.estimatedFrameCount > MAX_SAMPLE_SECONDS * sampleRate) {
-    throw new UserError(
-      'audio-too-long',
-      `A pad holds up to ${MAX_SAMPLE_SECONDS / 60} minutes of sound. Choose fewer bars.`,
-    );
-  }
+  checkPadLength(plan.estimatedFrameCount, plan.options.sampleRate);
   return withTemporaryPath(library.fileSystem, async (outputDirectory) => {
     const { files } = await renderExport(library, plan, {
       layerRenderer,
@@ -49,12 +60,25 @@ export async function bounceToSample(
       signal: task.signal,
       onProgress: (progress) => createSubtask(task, 0, 2).onProgress?.(getOverallFraction(progress, plan)),
     });
-    const name = fromBar === toBar ? `Bounce ${fromBar}` : `Bounce ${fromBar}–${toBar}`;
-    return importAudioFile(
-      library,
-      { name, path: `${outputDirectory}/${files[0].fileName}` },
-      createSubtask(task, 1, 2),
-      { name, source: 'bounced' },
-    );
+    const path = `${outputDirectory}/${files[0].fileName}`;
+    return importBounce(library, path, getBounceName(plan.options), createSubtask(task, 1, 2));
   });
+}
+
+/** Stores a file of the finished `job` as a new sample, as it was exported. */
+export async function bounceExportedFile(
+  library: Library,
+  job: ExportJob,
+  fileIndex: number,
+  task: TaskOptions,
+): Promise<Sample> {
+  const { frameCount, section, stemLabel, name } = job.files[fileIndex];
+  checkPadLength(frameCount, job.sampleRate);
+  const rangeName = section?.name ?? getBounceName(job);
+  return importBounce(
+    library,
+    job.outputPaths[fileIndex],
+    stemLabel === null ? rangeName : `${rangeName} ${name}`,
+    task,
+  );
 }

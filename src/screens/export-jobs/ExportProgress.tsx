@@ -4,6 +4,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { ListSection } from '@/src/components/ListSection';
+import { NameText } from '@/src/components/NameText';
 import { ProgressBar } from '@/src/components/ProgressBar';
 import { Waveform } from '@/src/components/Waveform';
 import type { ExportOutput } from '@/src/export/exportOutputs';
@@ -14,17 +15,20 @@ import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { formatCount, formatPercent } from '@/src/utils/text';
 
-import { getFileTitle } from './jobText';
+import { getQualifiedFileTitle } from './jobText';
 import { useFileWaveform } from './useFileWaveform';
 
 const NO_PEAKS: number[] = [];
 const ROW_HEIGHT = 56;
 /** The finished rows that stay in view above the one being written. */
 const VISIBLE_DONE_ROW_COUNT = 3;
+/** The stems of every section can be thousands of files, so they are listed a page at a time. */
+const PAGE_ROW_COUNT = 70;
 
 function describeProgress({ progress, outputs, remainingSeconds }: ActiveExport): string {
   if (progress.phase !== 'files') return progress.phase === 'sounds' ? 'Preparing sounds' : 'Checking levels';
-  const step = outputs.length === 1 ? 'Writing the file' : `File ${progress.outputIndex + 1} of ${outputs.length}`;
+  const file = outputs.length === 1 ? 'Writing the file' : `File ${progress.outputIndex + 1} of ${outputs.length}`;
+  const step = progress.passIndex > 0 ? 'Lowering the MP3’s peaks' : file;
   if (remainingSeconds === null) return step;
   const time =
     remainingSeconds < 90
@@ -44,9 +48,7 @@ const OutputRow = memo(function OutputRow({ output, waveform, status }: OutputRo
   const { peaks, color } = useFileWaveform({ ...output, waveform });
   return (
     <View accessible role="img" aria-label={`${output.name}, ${status}`} style={[layout.row, layout.inset, styles.row]}>
-      <AppText variant="caption" numberOfLines={1} style={styles.name}>
-        {getFileTitle(output)}
-      </AppText>
+      <NameText variant="caption" name={getQualifiedFileTitle(output)} style={styles.name} />
       <Waveform peaks={peaks} color={status === 'waiting' ? colors.separator : color} style={styles.waveform} />
       <View aria-hidden style={styles.status}>
         {status === 'rendering' ? (
@@ -65,10 +67,11 @@ const OutputRow = memo(function OutputRow({ output, waveform, status }: OutputRo
 export function ExportProgress() {
   const activeExport = useStore(useApplication().exportRunner);
   const currentIndex = (activeExport?.waveforms.length ?? 0) - 1;
+  const firstIndex = Math.max(0, currentIndex - (currentIndex % PAGE_ROW_COUNT));
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
-    scrollView.current?.scrollTo({ y: Math.max(0, currentIndex - VISIBLE_DONE_ROW_COUNT) * ROW_HEIGHT });
-  }, [currentIndex]);
+    scrollView.current?.scrollTo({ y: Math.max(0, currentIndex - firstIndex - VISIBLE_DONE_ROW_COUNT) * ROW_HEIGHT });
+  }, [currentIndex, firstIndex]);
 
   if (!activeExport) return null;
   const { outputs, waveforms, fraction } = activeExport;
@@ -86,7 +89,7 @@ export function ExportProgress() {
       </View>
       <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={layout.column}>
         <ListSection>
-          {outputs.map((output, index) => (
+          {[...outputs.entries()].slice(firstIndex, firstIndex + PAGE_ROW_COUNT).map(([index, output]) => (
             <OutputRow
               key={output.fileName}
               output={output}

@@ -1,60 +1,78 @@
-import { ScrollView, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { Notice, type NoticeProps } from '@/src/components/Notice';
+import { Notice } from '@/src/components/Notice';
+import { OptionGroup } from '@/src/components/OptionGroup';
 import { useMediaPlayback } from '@/src/components/useMediaPlayback';
+import { listChangedFiles } from '@/src/export/deliverExport';
+import { useApplication } from '@/src/hooks/useApplication';
+import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import type { ExportJob } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
-import { convertGainToDecibels } from '@/src/utils/math';
-import { formatByteCount, formatCount } from '@/src/utils/text';
+import { formatByteCount, formatCount, formatGain } from '@/src/utils/text';
 
 import { FilePlayerCard, StemRow, type FilePlayerProps } from './FilePlayers';
-import { getJobByteCount, getJobSeconds } from './jobText';
+import { describeJobRange, getJobByteCount } from './jobText';
+import { ResultActions } from './ResultActions';
+import { describeChanges, describeLevels } from './resultNotices';
+import { useJobActions } from './useJobActions';
 
-function describeLevels({ appliedGain, files }: ExportJob): NoticeProps {
-  const formatAmount = (gain: number) => `${Math.max(0.1, Math.abs(convertGainToDecibels(gain))).toFixed(1)} dB`;
-  const peak = Math.max(...files.map((file) => file.peak));
-  if (peak > 1)
-    return {
-      tone: 'warning',
-      message: `The loudest peaks clip by ${formatAmount(peak)}. Turn on “Prevent clipping” for a clean export.`,
-    };
-  if (appliedGain === 1) return { tone: 'success', message: 'Nothing clips, so your levels are unchanged.' };
-  const subject = files.length === 1 ? 'The file' : 'Every file';
-  return {
-    tone: 'success',
-    message: `${subject} was lowered by ${formatAmount(appliedGain)} so nothing clips. Your balance is unchanged.`,
-  };
+function ResultDetails({ job }: { job: ExportJob }) {
+  const { project, files, appliedGain, previous, splitBySection } = job;
+  const { bpm, timeSignature } = project;
+  const alignment = `${splitBySection ? 'The files of a section' : 'All files'} start together and have the same length.`;
+  const gainOrigin = previous?.appliedGain === appliedGain ? `, as in v${previous.version}` : '';
+  return (
+    <ListSection
+      title="Details"
+      footer={files.length === 1 ? files[0].fileName : job.mode === 'stems' ? alignment : undefined}
+    >
+      <ListRow title="Tempo" value={`${bpm} BPM · ${timeSignature.num}/${timeSignature.den}`} />
+      <ListRow title="Range" value={describeJobRange(job)} />
+      <ListRow title="Gain" value={formatGain(appliedGain) + gainOrigin} />
+      <ListRow title="Size" value={`${formatCount(files.length, 'file')} · ${formatByteCount(getJobByteCount(job))}`} />
+    </ListSection>
+  );
 }
 
-export function ExportResult({ job }: { job: ExportJob }) {
+/** The files of a finished job, one section at a time. */
+export function ExportResult({ job, onDelete }: { job: ExportJob; onDelete(): void }) {
+  const { history } = useApplication().exportRunner;
   const { transport } = useEditor();
+  const { shareChangedFiles } = useJobActions();
   const playback = useMediaPlayback();
   const isTwoPane = useIsTwoPane();
-  const isLooping = job.tailMode === 'wrap';
+  const [sectionName, setSectionName] = useState(job.files[0].section?.name);
+  const measurement = useAsyncValue(useCallback((signal) => history.measureMixes(job.id, signal), [history, job.id]));
 
-  const players = job.files.map((file, index): FilePlayerProps => {
-    const path = job.outputPaths[index];
-    return {
-      file,
-      durationSeconds: getJobSeconds(job),
-      positionSeconds: playback.activeLocation === path ? playback.positionSeconds : null,
-      onStop: playback.stopMedia,
-      onPlay(startSeconds) {
-        if (transport.getState().isPlaying) transport.stopPlayback();
-        playback.startMedia({ path }, { startSeconds, isLooping });
-      },
-    };
-  });
+  const players = job.files
+    .map((file, index): FilePlayerProps => {
+      const path = job.outputPaths[index];
+      return {
+        file,
+        durationSeconds: file.frameCount / job.sampleRate,
+        positionSeconds: playback.activeLocation === path ? playback.positionSeconds : null,
+        onStop: playback.stopMedia,
+        onPlay(startSeconds) {
+          if (transport.getState().isPlaying) transport.stopPlayback();
+          playback.startMedia({ path }, { startSeconds, isLooping: job.tailMode === 'wrap' });
+        },
+      };
+    })
+    .filter(({ file }) => file.section?.name === sectionName);
   const mixPlayer = players.find(({ file }) => file.stemLabel === null);
   const stemPlayers = players.filter((player) => player !== mixPlayer);
-  const { bpm, timeSignature } = job.project;
+  const sectionNames = [...new Set(job.files.flatMap((file) => file.section?.name ?? []))];
+  const [levels, changes] = [describeLevels(job), describeChanges(job)];
+  const changedCount = listChangedFiles(job).length;
+  const canShareChanges = changedCount > 0 && changedCount < job.files.length;
 
   const stemList = stemPlayers.length > 0 && (
-    <ListSection title={formatCount(stemPlayers.length, 'stem')}>
+    <ListSection>
       {stemPlayers.map((player) => (
         <StemRow key={player.file.fileName} {...player} />
       ))}
@@ -62,17 +80,33 @@ export function ExportResult({ job }: { job: ExportJob }) {
   );
   return (
     <View style={layout.panes}>
-      <ScrollView style={layout.fill} contentContainerStyle={layout.column}>
-        {mixPlayer && <FilePlayerCard {...mixPlayer} />}
-        <Notice {...describeLevels(job)} />
+      <ScrollView style={layout.fill} contentContainerStyle={[layout.column, styles.column]}>
+        {sectionNames.length > 0 && (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <OptionGroup
+              label="Section"
+              options={sectionNames.map((name) => ({ value: name, label: name }))}
+              value={sectionName}
+              onChange={(name) => {
+                playback.stopMedia();
+                setSectionName(name);
+              }}
+            />
+          </ScrollView>
+        )}
+        {mixPlayer && <FilePlayerCard {...mixPlayer} isMeasuring={measurement.isPending} />}
+        {changes && (
+          <Notice
+            {...changes}
+            action={canShareChanges ? { label: 'Share changed', onPress: () => shareChangedFiles(job) } : undefined}
+          />
+        )}
+        {levels && <Notice {...levels} />}
+        <ResultActions job={job} />
         {!isTwoPane && stemList}
-        <ListSection
-          title="Details"
-          footer={job.files.length === 1 ? job.files[0].fileName : 'All files start together and have the same length.'}
-        >
-          <ListRow title="Tempo" value={`${bpm} BPM · ${timeSignature.num}/${timeSignature.den}`} />
-          <ListRow title="Bars" value={`${job.fromBar}–${job.toBar}${isLooping ? ', looped' : ''}`} />
-          <ListRow title="Size" value={formatByteCount(getJobByteCount(job))} />
+        <ResultDetails job={job} />
+        <ListSection>
+          <ListRow icon="delete" title="Delete export" titleColor="destructive" onPress={onDelete} />
         </ListSection>
       </ScrollView>
       {isTwoPane && stemList && (
@@ -83,3 +117,5 @@ export function ExportResult({ job }: { job: ExportJob }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ column: { gap: 8 } });

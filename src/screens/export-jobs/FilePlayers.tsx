@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -7,15 +7,17 @@ import { getAdjustableProps } from '@/src/components/adjustableProps';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { IconButton } from '@/src/components/IconButton';
+import { NameText } from '@/src/components/NameText';
 import { PlaybackWaveform } from '@/src/components/PlaybackWaveform';
 import { Surface } from '@/src/components/Surface';
 import { Touchable } from '@/src/components/Touchable';
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
-import type { ExportedFile } from '@/src/model/exportJob';
+import type { ExportedFile, FileLevels } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
-import { clamp } from '@/src/utils/math';
+import { useColors } from '@/src/theme/useColors';
+import { clamp, convertDecibelsToGain } from '@/src/utils/math';
 import { formatClockTime, formatGain } from '@/src/utils/text';
 
 import { getFileTitle } from './jobText';
@@ -30,7 +32,30 @@ export interface FilePlayerProps {
   onStop(): void;
 }
 
-export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay, onStop }: FilePlayerProps) {
+function LevelReadouts({ levels: { loudness, truePeak } }: { levels: FileLevels }) {
+  const gains = { LUFS: convertDecibelsToGain(loudness ?? -Infinity), 'True peak': truePeak };
+  return Object.entries(gains).map(([label, gain]) => {
+    const value = formatGain(gain).replace(' dB', '');
+    return (
+      <View key={label} accessible role="img" aria-label={`${label}: ${value}`} style={styles.readout}>
+        <AppText variant="captionStrong">{value}</AppText>
+        <AppText variant="footnote" color="secondaryText">
+          {label}
+        </AppText>
+      </View>
+    );
+  });
+}
+
+export function FilePlayerCard({
+  file,
+  durationSeconds,
+  positionSeconds,
+  isMeasuring,
+  onPlay,
+  onStop,
+}: FilePlayerProps & { isMeasuring: boolean }) {
+  const colors = useColors();
   const waveformProps = useFileWaveform(file);
   const waveformHeight = useIsTwoPane() ? 180 : 72;
   const { width, onLayout } = useLayoutSize();
@@ -66,8 +91,13 @@ export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay,
           <AppText
             variant="footnote"
             color="secondaryText"
-          >{`${formatClockTime(elapsedSeconds)} / ${formatClockTime(durationSeconds)} · Peak ${formatGain(file.peak)}`}</AppText>
+          >{`${formatClockTime(elapsedSeconds)} / ${formatClockTime(durationSeconds)}`}</AppText>
         </View>
+        {file.levels ? (
+          <LevelReadouts levels={file.levels} />
+        ) : (
+          isMeasuring && <ActivityIndicator aria-label="Measuring loudness" color={colors.secondaryText} />
+        )}
       </View>
       <GestureDetector gesture={seekGesture} touchAction="pan-y">
         <View {...seekProps} onLayout={onLayout}>
@@ -86,20 +116,19 @@ export function FilePlayerCard({ file, durationSeconds, positionSeconds, onPlay,
 export function StemRow({ file, durationSeconds, positionSeconds, onPlay, onStop }: FilePlayerProps) {
   const waveformProps = useFileWaveform(file);
   const isPlaying = positionSeconds !== null;
-  const level = file.peak === 0 ? 'Silent' : formatGain(file.peak);
+  const isChanged = file.comparison === 'changed';
+  const status = isChanged ? 'Changed' : file.peak === 0 ? 'Silent' : formatGain(file.peak);
   return (
     <Touchable
-      aria-label={`${isPlaying ? 'Stop' : 'Play'} ${getFileTitle(file)}, ${level}`}
+      aria-label={`${isPlaying ? 'Stop' : 'Play'} ${getFileTitle(file)}, ${status}`}
       onPress={() => (isPlaying ? onStop() : onPlay(0))}
       style={[layout.row, styles.row]}
     >
       <Icon name={isPlaying ? 'stop' : 'play'} size={16} />
       <View style={styles.rowText}>
-        <AppText variant="caption" numberOfLines={1}>
-          {getFileTitle(file)}
-        </AppText>
-        <AppText variant="footnote" color={file.peak > 1 ? 'warning' : 'secondaryText'}>
-          {level}
+        <NameText variant="caption" name={getFileTitle(file)} />
+        <AppText variant="footnote" color={isChanged ? 'accent' : file.peak > 1 ? 'warning' : 'secondaryText'}>
+          {status}
         </AppText>
       </View>
       <PlaybackWaveform
@@ -114,8 +143,8 @@ export function StemRow({ file, durationSeconds, positionSeconds, onPlay, onStop
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: 12 },
-
-  row: { minHeight: 60, paddingHorizontal: 14 },
-  rowText: { width: '30%' },
+  readout: { alignItems: 'center', paddingLeft: 4 },
+  row: { minHeight: 56, paddingHorizontal: 14 },
+  rowText: { width: '32%' },
   rowWaveform: { flex: 1, height: 34 },
 });

@@ -1,13 +1,33 @@
-import type { ExportedFile, ExportJob } from '@/src/model/exportJob';
+import { findRangeSection, isWholeSong } from '@/src/export/delivery/exportRanges';
+import { formatResolution } from '@/src/export/stemNotes';
+import type { ExportedFile, ExportJob, ExportOptions } from '@/src/model/exportJob';
+import type { Project } from '@/src/model/project';
+import { formatBars } from '@/src/sequencing/ticks';
 import { sumBy } from '@/src/utils/math';
 import { formatSampleRate, formatSeconds } from '@/src/utils/text';
 
 export function getJobKind(job: ExportJob): string {
-  return job.mode === 'stems' ? 'Stems' : job.tailMode === 'wrap' ? 'Loop' : 'Mix';
+  if (job.mode === 'stems') return 'Stems';
+  if (job.splitBySection) return job.tailMode === 'wrap' ? 'Loops' : 'Sections';
+  return job.tailMode === 'wrap' ? 'Loop' : 'Mix';
 }
 
-export function getJobSeconds(job: ExportJob): number {
-  return job.frameCount / job.sampleRate;
+export function appendVersion(title: string, { version }: ExportJob): string {
+  return version > 1 ? `${title} · v${version}` : title;
+}
+
+/** Returns undefined for bars that are neither a section nor the whole song. */
+export function getRangeName(project: Project, options: ExportOptions): string | undefined {
+  if (options.splitBySection) return 'Every section';
+  return findRangeSection(project, options)?.name ?? (isWholeSong(project, options) ? 'Whole song' : undefined);
+}
+
+export function describeJobRange(job: ExportJob): string {
+  return `${getRangeName(job.project, job) ?? formatBars(job)}${job.tailMode === 'wrap' ? ', looped' : ''}`;
+}
+
+export function formatLoudness(lufs: number): string {
+  return `${String(Number(lufs.toFixed(1))).replace('-', '−')} LUFS`;
 }
 
 export function getJobByteCount(job: ExportJob): number {
@@ -15,15 +35,19 @@ export function getJobByteCount(job: ExportJob): number {
 }
 
 export function describeJobFormat(job: ExportJob): string {
-  const resolution = job.format === 'wav' ? `${job.bitDepth}-bit` : `${job.bitrate} kbps`;
   return [
     job.format.toUpperCase(),
-    resolution,
+    formatResolution(job),
     formatSampleRate(job.sampleRate),
-    formatSeconds(getJobSeconds(job)),
+    formatSeconds(job.frameCount / job.sampleRate),
   ].join(' · ');
 }
 
 export function getFileTitle({ stemLabel, name }: Pick<ExportedFile, 'stemLabel' | 'name'>): string {
   return stemLabel === null ? name : `${stemLabel} ${name}`;
+}
+
+export function getQualifiedFileTitle(file: Pick<ExportedFile, 'stemLabel' | 'name' | 'section'>): string {
+  if (!file.section) return getFileTitle(file);
+  return file.stemLabel === null ? file.section.name : `${file.section.name} · ${file.name}`;
 }

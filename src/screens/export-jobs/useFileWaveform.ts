@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { normalizePeaks } from '@/src/dsp/peaks';
-import type { ExportedFile } from '@/src/model/exportJob';
+import { RETURN_STEM_LABEL, type ExportedFile } from '@/src/model/exportJob';
 import { getAudioColor } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
 
@@ -11,5 +11,6 @@ type WaveformFields = Pick<ExportedFile, 'stemLabel' | 'name' | 'colorIndex'> & 
 export function useFileWaveform({ stemLabel, name, colorIndex, waveform }: WaveformFields) {
   const colors = useColors();
   const peaks = useMemo(() => normalizePeaks(waveform), [waveform]);
-  return { peaks, color: stemLabel === null ? colors.audio.blue : getAudioColor(colors, name, colorIndex) };
+  const isBus = stemLabel === null || stemLabel === RETURN_STEM_LABEL;
+  return { peaks, color: isBus ? colors.audio.blue : getAudioColor(colors, name, colorIndex) };
 }

@@ -1,7 +1,7 @@
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
-import { prepareSharedFile, saveExportFiles } from '@/src/export/deliverExport';
+import { prepareChangedFiles, prepareSharedFile, saveExportFiles } from '@/src/export/deliverExport';
 import { useApplication } from '@/src/hooks/useApplication';
 import type { ExportJob } from '@/src/model/exportJob';
 import { sumBy } from '@/src/utils/math';
@@ -10,18 +10,20 @@ import { formatByteCount, formatCount } from '@/src/utils/text';
 import { getJobByteCount } from './jobText';
 
 export function useJobActions() {
-  const { services, library } = useApplication();
+  const { services, exportRunner } = useApplication();
+  const shareFile = (prepareFile: typeof prepareSharedFile, job: ExportJob) =>
+    runAction('Couldn’t share', async () =>
+      services.fileSharing.shareFile(await runTask('Making the ZIP', (task) => prepareFile(services, job, task))),
+    );
+
   return {
-    shareJob: (job: ExportJob) =>
-      runAction('Couldn’t share', async () =>
-        services.fileSharing.shareFile(
-          await runTask('Making the ZIP', (task) => prepareSharedFile(services, job, task)),
-        ),
-      ),
+    shareJob: (job: ExportJob) => shareFile(prepareSharedFile, job),
+    shareChangedFiles: (job: ExportJob) => shareFile(prepareChangedFiles, job),
 
     saveJob: (job: ExportJob) =>
       runAction('Couldn’t save the files', async () => {
-        if (await saveExportFiles(services, job)) showToast(`Saved ${formatCount(job.files.length, 'file')}`);
+        const fileCount = await saveExportFiles(services, job);
+        if (fileCount > 0) showToast(`Saved ${formatCount(fileCount, 'file')}`);
       }),
 
     /** Resolves with whether the jobs were deleted. */
@@ -35,7 +37,7 @@ export function useJobActions() {
           isDestructive: true,
         };
         if (byteCount > 0 && !(await requestConfirmation(confirmation))) return false;
-        for (const job of jobs) await library.exportJobs.deleteItem(job.id);
+        for (const job of jobs) await exportRunner.history.deleteJob(job.id);
         return true;
       }),
   };

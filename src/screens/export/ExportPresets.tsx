@@ -4,50 +4,25 @@ import { CARD_RADIUS } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { Icon, type IconName } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
-import type { ExportPreferences } from '@/src/model/exportJob';
+import { EXPORT_PRESETS, matchesPreset, type ExportPresetName } from '@/src/model/exportJob';
 import { createStylesHook } from '@/src/theme/useColors';
 
 import type { ExportSetup } from './useExportSetup';
 
-interface Preset {
-  title: string;
-  description: string;
-  icon: IconName;
-  preferences: Pick<ExportPreferences, 'mode' | 'format' | 'tailMode'> & Partial<ExportPreferences>;
-  selectsWholeSong?: boolean;
-}
-
-const PRESETS: Preset[] = [
-  {
-    title: 'Song',
-    description: 'MP3 to share',
-    icon: 'note',
-    preferences: { mode: 'mix', format: 'mp3', bitrate: 320, tailMode: 'auto' },
-    selectsWholeSong: true,
-  },
-  {
-    title: 'Stems',
-    description: 'WAV for a DAW',
-    icon: 'layers',
-    preferences: { mode: 'stems', format: 'wav', bitDepth: 24, tailMode: 'auto', includeMix: true },
-  },
-  {
-    title: 'Loop',
-    description: 'Seamless WAV',
-    icon: 'loop',
-    preferences: { mode: 'mix', format: 'wav', bitDepth: 24, tailMode: 'wrap' },
-  },
+const PRESETS: { name: ExportPresetName; title: string; description: string; icon: IconName }[] = [
+  { name: 'song', title: 'Song', description: 'MP3 to share', icon: 'note' },
+  { name: 'stems', title: 'Stems', description: 'WAV for a DAW', icon: 'layers' },
+  { name: 'loop', title: 'Loop', description: 'Seamless WAV', icon: 'loop' },
 ];
 
-export function ExportPresets({ setup: { options, updatePreferences, setRange } }: { setup: ExportSetup }) {
+export function ExportPresets({ setup: { options, updatePreferences } }: { setup: ExportSetup }) {
   const styles = useStyles();
+  // Song and Stems cover the whole song; Loop keeps the chosen range.
+  const ranges = { song: {}, stems: { splitBySection: options.splitBySection }, loop: undefined };
   return (
     <View role="radiogroup" aria-label="Preset" style={styles.presets}>
-      {PRESETS.map(({ title, description, icon, preferences, selectsWholeSong }) => {
-        const isSelected =
-          options.mode === preferences.mode &&
-          options.format === preferences.format &&
-          options.tailMode === preferences.tailMode;
+      {PRESETS.map(({ name, title, description, icon }) => {
+        const isSelected = matchesPreset(options, name);
         return (
           <Touchable
             key={title}
@@ -55,10 +30,7 @@ export function ExportPresets({ setup: { options, updatePreferences, setRange } 
             aria-label={`${title}: ${description}`}
             aria-checked={isSelected}
             style={[styles.preset, isSelected && styles.selectedPreset]}
-            onPress={() => {
-              updatePreferences({ ...preferences, preventClipping: true });
-              if (selectsWholeSong) setRange(null);
-            }}
+            onPress={() => updatePreferences({ ...EXPORT_PRESETS[name], preventClipping: true }, ranges[name])}
           >
             <Icon name={icon} color="accent" />
             <AppText variant="captionStrong">{title}</AppText>

@@ -1,45 +1,65 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLoopBars } from '@/src/audio/transport';
 import { AppText } from '@/src/components/AppText';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { NumberField } from '@/src/components/NumberField';
 import { PatternOverview } from '@/src/components/PatternOverview';
 import { Pill } from '@/src/components/Pill';
 import { TrimFrame } from '@/src/components/TrimFrame';
+import { createTrackingRange, findRangeSection, isWholeSong, listSections } from '@/src/export/delivery/exportRanges';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
+import type { BarRange } from '@/src/model/project';
+import { getAudibleTracks, getKit, getTrackNotes, type Song } from '@/src/model/song';
 import { createPatternOverview } from '@/src/sequencing/patternOverview';
 import { getTickRange } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
 
+import { getRangeName } from '../export-jobs/jobText';
 import type { ExportSetup } from './useExportSetup';
+
+/** Returns a lane for every track that is exported, without the notes of muted pads. */
+function createAudibleOverview(song: Song) {
+  const { lengthBars, timeSignature } = song.project;
+  const tracks = getAudibleTracks(song.tracks);
+  const noteEntries = tracks.map(({ id, kitId }) => {
+    const { pads } = getKit(song, kitId);
+    return [id, getTrackNotes(song, id).filter((note) => !pads[note.padIndex].muted)] as const;
+  });
+  return createPatternOverview(
+    { ...song, tracks, notesByTrackId: Object.fromEntries(noteEntries) },
+    getTickRange({ fromBar: 1, toBar: lengthBars }, timeSignature),
+    tracks.length,
+  );
+}
 
 export function ExportRange({ setup: { song, options, setRange } }: { setup: ExportSetup }) {
   const { project } = song;
-  const { fromBar, toBar } = options;
-  const lanes = useMemo(
-    () => createPatternOverview(song, getTickRange(getLoopBars(song.project, null), song.project.timeSignature)),
-    [song],
-  );
+  const { fromBar, toBar, splitBySection } = options;
+  const lanes = useMemo(() => createAudibleOverview(song), [song]);
+  const sections = listSections(project);
+  const chosenSection = findRangeSection(project, options);
+  const rangeName = getRangeName(project, options) ?? 'Custom';
 
-  const namedRanges = [
-    { id: null, name: 'Whole song' },
-    ...project.sections.filter((section) => section.fromBar <= project.lengthBars),
-  ].map(({ id, name }) => ({
-    name,
-    range: getLoopBars(project, id),
-  }));
-  const currentRange = namedRanges.find(({ range }) => range.fromBar === fromBar && range.toBar === toBar);
+  const setBars = (bars: BarRange) => setRange({ ...createTrackingRange(project, bars), splitBySection });
   const showRangeMenu = () =>
-    showActionMenu(
-      'Export range',
-      namedRanges.map((entry) => ({
-        label: `${entry.name} (${entry.range.fromBar}–${entry.range.toBar})`,
-        isChecked: entry === currentRange,
-        onSelect: () => setRange(entry.range),
+    showActionMenu('Export range', [
+      {
+        label: `Whole song (1–${project.lengthBars})`,
+        isChecked: !splitBySection && !chosenSection && isWholeSong(project, options),
+        onSelect: () => setRange({}),
+      },
+      sections.length > 0 && {
+        label: 'Every section',
+        isChecked: splitBySection,
+        onSelect: () => setRange({ splitBySection: true }),
+      },
+      ...sections.map((section) => ({
+        label: `${section.name} (${section.fromBar}–${section.toBar})`,
+        isChecked: !splitBySection && section.id === chosenSection?.id,
+        onSelect: () => setRange({ sectionId: section.id }),
       })),
-    );
+    ]);
 
   const fieldProps = { min: 1, max: project.lengthBars, step: 1 };
   return (
@@ -49,7 +69,7 @@ export function ExportRange({ setup: { song, options, setRange } }: { setup: Exp
         range={{ start: fromBar - 1, end: toBar }}
         labels={{ start: 'Range start', end: 'Range end' }}
         formatValue={(position, edge) => `Bar ${edge === 'start' ? position + 1 : position}`}
-        onChange={({ start, end }) => setRange({ fromBar: start + 1, toBar: end })}
+        onChange={({ start, end }) => setBars({ fromBar: start + 1, toBar: end })}
         style={{ height: useIsTwoPane() ? 120 : 72 }}
       >
         <PatternOverview lanes={lanes} style={layout.fill} />
@@ -62,7 +82,7 @@ export function ExportRange({ setup: { song, options, setRange } }: { setup: Exp
           {...fieldProps}
           label="First bar"
           value={fromBar}
-          onChange={(value) => setRange({ fromBar: value, toBar: Math.max(value, toBar) })}
+          onChange={(value) => setBars({ fromBar: value, toBar: Math.max(value, toBar) })}
         />
         <AppText variant="caption" color="secondaryText">
           to
@@ -71,13 +91,13 @@ export function ExportRange({ setup: { song, options, setRange } }: { setup: Exp
           {...fieldProps}
           label="Last bar"
           value={toBar}
-          onChange={(value) => setRange({ fromBar: Math.min(value, fromBar), toBar: value })}
+          onChange={(value) => setBars({ fromBar: Math.min(value, fromBar), toBar: value })}
         />
         <View style={layout.fill} />
         <Pill
           icon="sections"
-          label={currentRange?.name ?? 'Custom'}
-          aria-label={`Range: ${currentRange?.name ?? 'Custom'}`}
+          label={rangeName}
+          aria-label={`Range: ${rangeName}`}
           onPress={showRangeMenu}
           style={layout.shrink}
         />

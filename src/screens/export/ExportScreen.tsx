@@ -12,20 +12,27 @@ import { layout } from '@/src/theme/layout';
 import { formatCount } from '@/src/utils/text';
 
 import { useCloseProject } from '../project/useCloseProject';
-import { BounceSection } from './BounceSection';
-import { ExportNotices } from './ExportNotices';
 import { ExportPresets } from './ExportPresets';
 import { ExportRange } from './ExportRange';
+import { ExportSummary } from './ExportSummary';
+import { FileNamesSection } from './FileNamesSection';
 import { FilesSection } from './FilesSection';
 import { FormatSection } from './FormatSection';
+import { LevelSection } from './LevelSection';
 import { useExportSetup, type ExportSetup } from './useExportSetup';
 import { useStartExport } from './useStartExport';
 
 function getActionLabel({ options, plan }: ExportSetup): string {
-  if (options.mode === 'mix')
-    return `Export ${options.tailMode === 'wrap' ? 'loop' : 'mix'} as ${options.format.toUpperCase()}`;
+  const { mode, tailMode, format, splitBySection, includeMix } = options;
+  const formatPlannedCount = (count: number | undefined, noun: string) =>
+    count === undefined ? `${noun}s` : formatCount(count, noun);
+  if (splitBySection) {
+    const sections = formatPlannedCount(plan?.ranges.length, tailMode === 'wrap' ? 'loop' : 'section');
+    return `Export ${sections} as ${mode === 'stems' ? 'stems' : format.toUpperCase()}`;
+  }
+  if (mode === 'mix') return `Export ${tailMode === 'wrap' ? 'loop' : 'mix'} as ${format.toUpperCase()}`;
   const stemCount = plan?.outputs.filter((output) => output.stemKey !== null).length;
-  return `Export ${stemCount === undefined ? 'stems' : formatCount(stemCount, 'stem')}${options.includeMix ? ' and mix' : ''}`;
+  return `Export ${formatPlannedCount(stemCount, 'stem')}${includeMix ? ' and mix' : ''}`;
 }
 
 export function ExportScreen() {
@@ -34,20 +41,9 @@ export function ExportScreen() {
   const activeJobId = useStore(useApplication().exportRunner, (state) => state?.jobId);
   const getProjectPath = useProjectPath();
   const closeProject = useCloseProject();
+  const isTwoPane = useIsTwoPane();
+  const paneStyle = [styles.stack, isTwoPane && layout.fill];
 
-  const audioSections = (
-    <>
-      <ExportPresets setup={setup} />
-      <ExportRange setup={setup} />
-      <FormatSection setup={setup} />
-    </>
-  );
-  const outputSections = (
-    <>
-      <FilesSection setup={setup} />
-      <BounceSection setup={setup} />
-    </>
-  );
   return (
     <>
       <ScreenHeader
@@ -58,22 +54,21 @@ export function ExportScreen() {
           <IconButton icon="history" label="Past exports" onPress={() => router.push(getProjectPath('exports'))} />
         }
       />
-      {useIsTwoPane() ? (
-        <View style={layout.panes}>
-          <ScrollView style={layout.fill} contentContainerStyle={layout.column}>
-            {audioSections}
-          </ScrollView>
-          <ScrollView style={layout.fill} contentContainerStyle={layout.column}>
-            {outputSections}
-          </ScrollView>
+      <ScrollView contentContainerStyle={[layout.column, styles.stack, isTwoPane && styles.wideColumn]}>
+        <ExportPresets setup={setup} />
+        <ExportRange setup={setup} />
+        <View style={[styles.stack, isTwoPane && styles.panes]}>
+          <View style={paneStyle}>
+            <LevelSection setup={setup} />
+            <FormatSection setup={setup} />
+          </View>
+          <View style={paneStyle}>
+            <FilesSection setup={setup} />
+            <FileNamesSection setup={setup} />
+          </View>
         </View>
-      ) : (
-        <ScrollView contentContainerStyle={[layout.column, styles.column]}>
-          {audioSections}
-          {outputSections}
-        </ScrollView>
-      )}
-      <ExportNotices setup={setup} />
+      </ScrollView>
+      <ExportSummary setup={setup} />
       <ScreenFooter>
         {activeJobId ? (
           <Button
@@ -95,4 +90,8 @@ export function ExportScreen() {
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: 12 } });
+const styles = StyleSheet.create({
+  stack: { gap: 12 },
+  wideColumn: { maxWidth: '100%' },
+  panes: { flexDirection: 'row', gap: 16 },
+});

@@ -19,7 +19,10 @@ const TAIL_OPTIONS = [
   { value: 'fixed', label: 'Fixed' },
   { value: 'wrap', label: 'Loop' },
 ] as const;
-const BIT_DEPTH_OPTIONS = EXPORT_BIT_DEPTHS.map((value) => ({ value, label: `${value}-bit` }));
+const BIT_DEPTH_OPTIONS = EXPORT_BIT_DEPTHS.map((value) => ({
+  value,
+  label: value === 32 ? '32 float' : `${value}-bit`,
+}));
 const BITRATE_OPTIONS = MP3_BITRATES.map((value) => ({ value, label: String(value) }));
 const SAMPLE_RATE_OPTIONS = EXPORT_SAMPLE_RATES.map((value) => ({ value, label: formatSampleRate(value) }));
 

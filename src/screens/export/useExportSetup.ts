@@ -1,47 +1,55 @@
 import { useCallback, useMemo } from 'react';
 
-import { getLoopBars } from '@/src/audio/transport';
-import { useSetting } from '@/src/components/useSetting';
+import { runAction } from '@/src/components/dialogs/dialogs';
+import { restoreSetup } from '@/src/export/delivery/exportSetup';
 import { planExport, resolveExportOptions } from '@/src/export/planExport';
 import { useApplication, useSamples } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
-import type { ExportPreferences } from '@/src/model/exportJob';
-import { MAX_BAR_COUNT } from '@/src/model/limits';
-import type { BarRange } from '@/src/model/project';
-import { patchState } from '@/src/utils/store';
+import type { ExportPreferences, ExportRange } from '@/src/model/exportJob';
 
 export type ExportSetup = ReturnType<typeof useExportSetup>;
 
-/** Combines the remembered preferences with the project's range, and plans the export that they describe. */
+/** Fits the remembered preferences and range to the open song, and plans the export that they describe. */
 export function useExportSetup() {
-  const { library } = useApplication();
+  const { library, settings } = useApplication();
   const editor = useEditor();
   const song = useStore(editor.song);
   const samples = useSamples();
-  const [preferences, setPreferences] = useSetting('exportPreferences');
-  const chosenRange = useStore(editor.selection, (state) => state.exportRange);
-  const loopSectionId = useStore(editor.transport, (state) => state.loopSectionId);
+  const storedPreferences = useStore(settings, (state) => state.exportPreferences);
+  const storedRange = useStore(settings, (state) => state.exportRange);
   // Deleting an export frees space, which can clear a planning error.
   const jobs = useStore(library.exportJobs, (state) => state.items);
 
-  const options = useMemo(() => {
-    const { project } = song;
-    const range = chosenRange ?? getLoopBars(project, preferences.tailMode === 'wrap' ? loopSectionId : null);
-    const toBar = Math.min(range.toBar, project.lengthBars);
-    return resolveExportOptions(song, samples, { ...preferences, fromBar: Math.min(range.fromBar, toBar), toBar });
-  }, [song, samples, preferences, chosenRange, loopSectionId]);
-
+  const { preferences, range } = useMemo(
+    () => restoreSetup(song.project, storedPreferences, storedRange),
+    [song.project, storedPreferences, storedRange],
+  );
+  const options = useMemo(
+    () => resolveExportOptions(song, samples, { ...preferences, ...range }),
+    [song, samples, preferences, range],
+  );
   const planInputs = useMemo(() => ({ song, options, jobs }), [song, options, jobs]);
   const planning = useAsyncValue(
     useCallback((signal) => planExport(library, planInputs.song, planInputs.options, signal), [library, planInputs]),
   );
 
-  /** A range over the whole song stays the whole song when that gets longer. */
-  function setRange(range: BarRange | null) {
-    const isWholeSong = range?.fromBar === 1 && range.toBar === song.project.lengthBars;
-    patchState(editor.selection, { exportRange: isWholeSong ? { fromBar: 1, toBar: MAX_BAR_COUNT } : range });
+  function saveSetup(changes: Partial<ExportPreferences>, newRange: ExportRange): void {
+    void runAction('Couldn’t save this setting', () =>
+      settings.updateSettings({
+        exportPreferences: { ...preferences, ...changes },
+        exportRange: { ...newRange, projectId: song.project.id },
+      }),
+    );
+  }
+
+  /** A loop with no range chosen takes the section that is looping. */
+  function updatePreferences(changes: Partial<ExportPreferences>, newRange = range): void {
+    const { loopSectionId } = editor.transport.getState();
+    const hasChosenRange = Object.values(newRange).some(Boolean);
+    const takesLoopingSection = changes.tailMode === 'wrap' && !hasChosenRange && loopSectionId !== null;
+    saveSetup(changes, takesLoopingSection ? { sectionId: loopSectionId } : newRange);
   }
 
   return {
@@ -49,7 +57,7 @@ export function useExportSetup() {
     options,
     plan: planning.value,
     planningError: planning.error,
-    updatePreferences: (changes: Partial<ExportPreferences>) => setPreferences({ ...preferences, ...changes }),
-    setRange,
+    updatePreferences,
+    setRange: (newRange: ExportRange) => saveSetup({}, newRange),
   };
 }

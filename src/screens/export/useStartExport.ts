@@ -1,37 +1,53 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { runAction } from '@/src/components/dialogs/dialogs';
 import { confirmLowStorage } from '@/src/components/dialogs/confirmLowStorage';
-import { planExport } from '@/src/export/planExport';
+import { runAction } from '@/src/components/dialogs/dialogs';
+import { planRepeat } from '@/src/export/delivery/repeatExport';
+import { planExport, type ExportPlan } from '@/src/export/planExport';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
-import type { ExportRequest } from '@/src/model/exportJob';
+import type { ExportJob, ExportRequest } from '@/src/model/exportJob';
+import { getSampleIds } from '@/src/model/kit';
+import type { Song } from '@/src/model/song';
 
-/** Returns the function that checks a request against the current song, starts its job and shows the job's screen. */
+/** Returns the functions that plan a job, start it and show its screen. */
 export function useStartExport(navigation: 'push' | 'replace') {
   const { library, exportRunner, services } = useApplication();
   const { song, layerRenderer } = useEditor();
   const getProjectPath = useProjectPath();
   const [isStarting, setIsStarting] = useState(false);
 
-  async function planAndRun(request: ExportRequest) {
-    const plan = await planExport(library, song.getState(), request);
-    if (plan.isStorageLow && !(await confirmLowStorage(plan.freeByteCount, 'Export anyway'))) return false;
-    const releaseWakeLock = services.device.acquireWakeLock();
-    void runAction('Couldn’t export', () => exportRunner.runJob(plan, layerRenderer)).finally(releaseWakeLock);
-    router[navigation](getProjectPath(`exports/${exportRunner.getState()?.jobId}`));
-    return true;
+  /** A job of another project can be on screen, because a running export is shown from every project. */
+  async function loadCurrentSong(projectId: string): Promise<Song> {
+    if (projectId === song.getState().project.id) return song.getState();
+    const storedSong = await library.projects.loadSong(projectId);
+    await library.samples.loadItems(getSampleIds(storedSong.kits));
+    return storedSong;
   }
 
-  /** Resolves with whether the job was started. */
-  async function startExport(request: ExportRequest): Promise<boolean> {
+  /** `replacedJobId` is deleted only once the new job is running. */
+  async function startJob(createPlan: () => Promise<ExportPlan>, replacedJobId?: string): Promise<void> {
     setIsStarting(true);
-    const hasStarted = await runAction('Couldn’t export', () => planAndRun(request));
+    await runAction('Couldn’t export', async () => {
+      const plan = await createPlan();
+      if (plan.isStorageLow && !(await confirmLowStorage(plan.freeByteCount, 'Export anyway'))) return;
+      void exportRunner.runJob(plan, layerRenderer).finally(services.device.acquireWakeLock());
+      router[navigation](getProjectPath(`exports/${exportRunner.getState()?.jobId}`));
+      if (replacedJobId) await exportRunner.history.deleteJob(replacedJobId);
+    });
     setIsStarting(false);
-    return hasStarted === true;
   }
 
-  return { isStarting, startExport };
+  return {
+    isStarting,
+    startExport: (request: ExportRequest) => startJob(() => planExport(library, song.getState(), request)),
+    /** Exports a finished job again, or retries any other in its place. */
+    repeatExport: (job: ExportJob) =>
+      startJob(
+        async () => planRepeat(library, await loadCurrentSong(job.projectId), job),
+        job.state === 'done' ? undefined : job.id,
+      ),
+  };
 }

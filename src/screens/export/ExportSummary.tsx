@@ -2,20 +2,34 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Notice } from '@/src/components/Notice';
+import { Pill } from '@/src/components/Pill';
+import type { ExportPlan } from '@/src/export/planExport';
+import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
+import { bounceToSample } from '@/src/library/samples/bounceToSample';
 import { getSoloedTracks } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
-import { formatByteCount } from '@/src/utils/text';
+import { formatByteCount, formatCount, formatSeconds } from '@/src/utils/text';
 
-import { describePlan } from './FilesSection';
+import { useBounceToPad } from './useBounceToPad';
 import type { ExportSetup } from './useExportSetup';
 
-/** What the Export button will produce, with any warning or error. It stays visible above the button. */
-export function ExportNotices({ setup: { song, plan, planningError } }: { setup: ExportSetup }) {
+function describePlan({ outputs, options, estimatedFrameCount, estimatedByteCount }: ExportPlan): string {
+  return [
+    formatCount(outputs.length, 'file'),
+    formatSeconds(estimatedFrameCount / options.sampleRate),
+    formatByteCount(estimatedByteCount),
+  ].join(' · ');
+}
+
+/** What the Export button will produce, any warning or error, and Bounce to pad. It stays visible above the button. */
+export function ExportSummary({ setup: { song, options, plan, planningError } }: { setup: ExportSetup }) {
   const styles = useStyles();
+  const { library } = useApplication();
   const editor = useEditor();
+  const bounceToPad = useBounceToPad();
   const soloedTracks = getSoloedTracks(song.tracks);
   const soloSubject = soloedTracks.length === 1 ? `“${soloedTracks[0].name}” is` : `${soloedTracks.length} tracks are`;
   return (
@@ -33,9 +47,16 @@ export function ExportNotices({ setup: { song, plan, planningError } }: { setup:
           <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
         )}
         {planningError === undefined && (
-          <AppText variant="footnote" color="secondaryText" isCentered>
-            {plan ? describePlan(plan) : 'Measuring…'}
-          </AppText>
+          <View style={[layout.row, styles.summary]}>
+            <AppText variant="footnote" color="secondaryText" style={layout.fill}>
+              {plan ? describePlan(plan) : 'Measuring…'}
+            </AppText>
+            <Pill
+              icon="pads"
+              label="Bounce to pad"
+              onPress={() => bounceToPad((task) => bounceToSample(library, editor.layerRenderer, song, options, task))}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -45,4 +66,5 @@ export function ExportNotices({ setup: { song, plan, planningError } }: { setup:
 const useStyles = createStylesHook((colors) => ({
   container: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
   notices: { gap: 6, paddingTop: 8, paddingBottom: 0 },
+  summary: { marginTop: -6, marginBottom: -8 },
 }));
