@@ -3,6 +3,7 @@ import { listFilesRecursively, withTemporaryPath } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
 import { getExportFilesDirectory } from '@/src/storage/paths';
 import { CancellationError, getUserMessage, reportUnexpectedError, UserError } from '@/src/utils/errors';
+import { sumBy } from '@/src/utils/math';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 import { throwIfAborted } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
@@ -40,9 +41,10 @@ export interface ExportRunner extends ReadableStore<ActiveExport | null> {
   recoverJobs(): Promise<void>;
 }
 
-/** Returns where each phase starts and ends on the progress bar. A loudness target moves the mixing into `levels`. */
-function getPhaseRanges({ options }: ExportPlan) {
-  const filesStart = options.loudnessTarget === null ? 0.15 : 0.5;
+/** Returns where each phase starts and ends on the progress bar. Effects and a loudness target lengthen `levels`. */
+function getPhaseRanges({ options, ranges, estimatedFrameCount }: ExportPlan) {
+  const mixerShare = Math.min(1, sumBy(ranges, (range) => range.mixerFrameCount) / estimatedFrameCount);
+  const filesStart = Math.max(options.loudnessTarget === null ? 0.15 : 0.5, 0.75 * mixerShare);
   return { sounds: [0, 0.1], levels: [0.1, filesStart], files: [filesStart, 1] };
 }
 

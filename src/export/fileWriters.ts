@@ -28,7 +28,7 @@ export async function writeStereoWav(
   writer: FileWriter,
   { sampleRate, bitDepth }: Pick<ExportOptions, 'sampleRate' | 'bitDepth'>,
   { frameCount, streamPcm }: Pick<AudioFileRequest, 'frameCount' | 'streamPcm'>,
-  trailer: Uint8Array,
+  trailer: Uint8Array = new Uint8Array(0),
 ): Promise<WrittenFile> {
   const format = { sampleRate, bitDepth, channelCount: 2 };
   const header = createWavHeader(format, frameCount, trailer.length);
@@ -37,7 +37,7 @@ export async function writeStereoWav(
   await writer.writeBytes(header, 0);
   // Silent blocks stay unwritten; writing the trailer after them fills the gaps with zeros.
   const levels = await streamPcm(bitDepth, async ({ startFrame, bytes, isSilent }) => {
-    if (!isSilent) await writer.writeBytes(bytes, getOffset(startFrame));
+    if (!isSilent || trailer.length === 0) await writer.writeBytes(bytes, getOffset(startFrame));
   });
   await writer.writeBytes(trailer, getOffset(frameCount));
   return { ...levels, byteCount: getOffset(frameCount) + trailer.length };

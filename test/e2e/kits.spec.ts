@@ -142,6 +142,8 @@ test('a kit exports as a program and as WAV files', async ({ page }) => {
   }
   const wavNames = Object.keys(unzipSync((await exportStarterKit('WAV files', 'Level and pan')).bytes));
   expect([wavNames.length, wavNames[0]]).toEqual([16, 'A01 Kick.wav']);
+  const oneShots = await exportStarterKit('WAV one-shots, as the pads sound', '16 WAV files');
+  expect(Object.keys(unzipSync(oneShots.bytes))).toContain('A01 Kick.wav');
 
   const { name, bytes } = await exportStarterKit('MPC2000XL', 'CLOSEDHA.WAV');
   expect(name).toBe('Starter kit_MPC2000XL.zip');

@@ -19,7 +19,7 @@ export const LIMITER_CEILING = convertDecibelsToGain(-1.05);
 const MAX_DECODED_PEAK = convertDecibelsToGain(-0.05);
 const MAX_DECODED_MASTER_PEAK = convertDecibelsToGain(-0.55);
 /** The peak that set an earlier gain must not seem to exceed the ceiling by a rounding error. */
-const ROUNDING_TOLERANCE = 1 + 1e-9;
+const ROUNDING_TOLERANCE = 1 + 1e-5;
 
 /** The audio of a job's files at their final level. */
 export interface LevelStage {
@@ -31,6 +31,10 @@ export interface LevelStage {
   openStream(output: ExportOutput): Promise<FloatStream>;
   /** Returns the stage whose peaks are `ratio` times those of this one. */
   lowerPeaks(ratio: number): Promise<LevelStage>;
+}
+
+export function getSampleCeiling(format: ExportJob['format']): number {
+  return convertDecibelsToGain(CEILING_DECIBELS[format]);
 }
 
 function createGainStage(ranges: readonly RenderedRange[], gain: number, maxDecodedPeak = Infinity): LevelStage {
@@ -47,27 +51,32 @@ export async function createClippingStage(
   { options, repeat }: ExportPlan,
   ranges: readonly RenderedRange[],
   outputs: readonly IdentifiedOutput[],
-  { onProgress }: TaskOptions,
+  task: TaskOptions,
 ): Promise<LevelStage> {
-  if (!options.preventClipping || isFloatFormat(options)) return createGainStage(ranges, 1);
+  const needsPeak = options.preventClipping && !isFloatFormat(options);
   const previousJob = isZipped(options) ? repeat?.previousJob : undefined;
   const preferredGain = previousJob?.appliedGain ?? 1;
-  const ceiling = convertDecibelsToGain(CEILING_DECIBELS[options.format]);
+  const ceiling = getSampleCeiling(options.format);
+  const newOutputs = outputs.filter((output) => !previousJob || findEquivalentFileIndex(previousJob, output) < 0);
   const hasMix = outputs.some((output) => output.stemKey === null);
-  // The mix counts even when it is not written, so that the stems can be summed without clipping.
+  // The mix counts even when it is not written, so that the stems can be summed without clipping. It goes first,
+  // because its peak spares most of the search in the stems.
   const measuredOutputs = [
-    ...ranges.map((_, rangeIndex) => ({ rangeIndex, stemKey: null })),
-    ...outputs.filter(
-      (output) => output.stemKey !== null && (!previousJob || findEquivalentFileIndex(previousJob, output) < 0),
-    ),
+    ...(hasMix || !needsPeak ? [] : ranges.map((_, rangeIndex) => ({ rangeIndex, stemKey: null }))),
+    ...newOutputs.filter((output) => output.stemKey === null),
+    ...newOutputs.filter((output) => output.stemKey !== null),
   ];
   const maxPeak = (ROUNDING_TOLERANCE * ceiling) / preferredGain;
   let peak = maxPeak;
   for (const [index, { rangeIndex, stemKey }] of measuredOutputs.entries()) {
-    onProgress?.(index / measuredOutputs.length);
-    peak = await (await ranges[rangeIndex].openOutput(stemKey)).findPeak(peak, stemKey !== null || hasMix);
+    const { onProgress } = createSubtask(task, index, measuredOutputs.length);
+    onProgress?.(0);
+    // Opening an output renders its effects, which the progress of this stage covers.
+    const audio = await ranges[rangeIndex].openOutput(stemKey, onProgress);
+    if (needsPeak) peak = await audio.findPeak(peak, stemKey !== null || hasMix);
   }
-  return createGainStage(ranges, peak > maxPeak ? ceiling / peak : preferredGain, MAX_DECODED_PEAK);
+  const gain = peak > maxPeak ? ceiling / peak : preferredGain;
+  return createGainStage(ranges, gain, needsPeak ? MAX_DECODED_PEAK : Infinity);
 }
 
 interface LoudnessStageOptions extends TaskOptions {
@@ -85,12 +94,12 @@ export async function createLoudnessStage(
 ): Promise<LevelStage> {
   const mixes: PcmSource[] = [];
   for (const [index, range] of ranges.entries()) {
-    const subtask = createSubtask(createSubtask(task, 0, 2), index, ranges.length);
-    const stream = await range.openOutput(null);
-    mixes.push(await spoolStream(fileSystem, `${spoolDirectory}/${index}`, stream, options.sampleRate, subtask));
+    const [effectsTask, spoolTask] = [0, 1].map((step) => createSubtask(task, 2 * index + step, 3 * ranges.length));
+    const stream = await range.openOutput(null, effectsTask.onProgress);
+    mixes.push(await spoolStream(fileSystem, `${spoolDirectory}/${index}`, stream, options.sampleRate, spoolTask));
   }
   const isLoop = options.tailMode === 'wrap';
-  const findMaster = await createMasterSearch(mixes, { loudnessTarget, isLoop }, createSubtask(task, 1, 2));
+  const findMaster = await createMasterSearch(mixes, { loudnessTarget, isLoop }, createSubtask(task, 2, 3));
   if (!findMaster) return createGainStage(ranges, 1);
 
   const createStage = async (ceiling: number): Promise<LevelStage> => {

@@ -21,7 +21,7 @@ export interface KitExport {
 }
 
 /** Throws for a kit that is empty or has a missing sample. */
-async function loadKitSamples({ samples, fileSystem }: Library, kit: Kit): Promise<Record<string, Sample>> {
+export async function loadKitSamples({ samples, fileSystem }: Library, kit: Kit): Promise<Record<string, Sample>> {
   const sampleIds = getSampleIds([kit]);
   if (sampleIds.length === 0) throw new UserError('empty-kit', `“${kit.name}” has no sounds to export.`);
   await samples.loadItems(sampleIds);

@@ -78,6 +78,14 @@ export function ExportResult({ job, onDelete }: { job: ExportJob; onDelete(): vo
       ))}
     </ListSection>
   );
+  const details = (
+    <>
+      <ResultDetails job={job} />
+      <ListSection>
+        <ListRow icon="delete" title="Delete export" titleColor="destructive" onPress={onDelete} />
+      </ListSection>
+    </>
+  );
   return (
     <View style={layout.panes}>
       <ScrollView style={layout.fill} contentContainerStyle={[layout.column, styles.column]}>
@@ -104,14 +112,11 @@ export function ExportResult({ job, onDelete }: { job: ExportJob; onDelete(): vo
         {levels && <Notice {...levels} />}
         <ResultActions job={job} />
         {!isTwoPane && stemList}
-        <ResultDetails job={job} />
-        <ListSection>
-          <ListRow icon="delete" title="Delete export" titleColor="destructive" onPress={onDelete} />
-        </ListSection>
+        {(!isTwoPane || stemList) && details}
       </ScrollView>
-      {isTwoPane && stemList && (
+      {isTwoPane && (
         <ScrollView style={layout.fill} contentContainerStyle={layout.column}>
-          {stemList}
+          {stemList || details}
         </ScrollView>
       )}
     </View>

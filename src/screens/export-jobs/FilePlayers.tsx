@@ -20,7 +20,7 @@ import { useColors } from '@/src/theme/useColors';
 import { clamp, convertDecibelsToGain } from '@/src/utils/math';
 import { formatClockTime, formatGain } from '@/src/utils/text';
 
-import { getFileTitle } from './jobText';
+import { getFileTitle, getQualifiedFileTitle } from './jobText';
 import { useFileWaveform } from './useFileWaveform';
 
 export interface FilePlayerProps {
@@ -87,7 +87,7 @@ export function FilePlayerCard({
           onPress={() => (isPlaying ? onStop() : onPlay(0))}
         />
         <View style={layout.fill}>
-          <AppText variant="captionStrong">{file.name}</AppText>
+          <NameText variant="captionStrong" name={getQualifiedFileTitle(file)} />
           <AppText
             variant="footnote"
             color="secondaryText"

@@ -94,16 +94,10 @@ export function ExportRange({ setup: { song, options, setRange } }: { setup: Exp
           onChange={(value) => setBars({ fromBar: Math.min(value, fromBar), toBar: value })}
         />
         <View style={layout.fill} />
-        <Pill
-          icon="sections"
-          label={rangeName}
-          aria-label={`Range: ${rangeName}`}
-          onPress={showRangeMenu}
-          style={layout.shrink}
-        />
+        <Pill label={rangeName} aria-label={`Range: ${rangeName}`} onPress={showRangeMenu} style={layout.shrink} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingLeft: 16, marginTop: 2, marginBottom: -6 } });
+const styles = StyleSheet.create({ controls: { paddingLeft: 16, gap: 5, marginTop: 2, marginBottom: -6 } });

@@ -60,10 +60,10 @@ export function ExportScreen() {
         <View style={[styles.stack, isTwoPane && styles.panes]}>
           <View style={paneStyle}>
             <LevelSection setup={setup} />
-            <FormatSection setup={setup} />
+            <FilesSection setup={setup} />
           </View>
           <View style={paneStyle}>
-            <FilesSection setup={setup} />
+            <FormatSection setup={setup} />
             <FileNamesSection setup={setup} />
           </View>
         </View>

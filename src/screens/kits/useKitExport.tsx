@@ -6,7 +6,9 @@ import { showToast } from '@/src/components/Toast';
 import { createSharedZip } from '@/src/export/deliverExport';
 import { HARDWARE_MODELS, type KitExportFormat } from '@/src/formats/program/planKitExport';
 import { useApplication } from '@/src/hooks/useApplication';
+import { useEditor } from '@/src/hooks/useEditor';
 import { exportKit } from '@/src/library/kits/exportKit';
+import { exportOneShots } from '@/src/library/kits/exportOneShots';
 import type { Kit } from '@/src/model/kit';
 import { withTemporaryPath } from '@/src/storage/files';
 import { sanitizeFileName } from '@/src/utils/fileNames';
@@ -15,21 +17,31 @@ import { formatCount } from '@/src/utils/text';
 import { FORMAT_LABELS } from './kitText';
 import { ParameterSections, ReportSection } from './ReportSection';
 
+type ExportChoice = KitExportFormat | 'one-shots';
+
+function describeExport(choice: ExportChoice, fileCount: number): [title: string, message: string] {
+  if (choice === 'one-shots')
+    return ['One-shots ready', `${formatCount(fileCount, 'WAV file')}, one per pad, as the pad sounds.`];
+  if (choice === 'wav')
+    return ['WAV files ready', `${formatCount(fileCount, 'file')} in original quality, named by pad.`];
+  return [
+    `${FORMAT_LABELS[choice]} program ready`,
+    `${formatCount(fileCount - 1, 'sample')}, 16-bit 44.1 kHz. Keep them in one folder with the program.`,
+  ];
+}
+
 /** Returns the function that asks for a format, exports a kit, shows the report and delivers the files. */
 export function useKitExport(): (kit: Kit) => Promise<void> {
   const { library, services } = useApplication();
+  const { song, layerRenderer } = useEditor();
 
-  async function exportAndDeliver(kit: Kit, format: KitExportFormat, directory: string) {
+  async function exportAndDeliver(kit: Kit, format: ExportChoice, directory: string) {
     const { paths, report } = await runTask('Exporting the kit', (task) =>
-      exportKit(library, kit, format, directory, task),
+      format === 'one-shots'
+        ? exportOneShots(library, kit, directory, { ...task, layerRenderer, bpm: song.getState().project.bpm })
+        : exportKit(library, kit, format, directory, task),
     );
-    const [title, message] =
-      format === 'wav'
-        ? ['WAV files ready', `${formatCount(paths.length, 'file')} in original quality, named by pad.`]
-        : [
-            `${FORMAT_LABELS[format]} program ready`,
-            `${formatCount(paths.length - 1, 'sample')}, 16-bit 44.1 kHz. Keep them in one folder with the program.`,
-          ];
+    const [title, message] = describeExport(format, paths.length);
     const delivery = await chooseDelivery(
       title,
       message,
@@ -55,9 +67,9 @@ export function useKitExport(): (kit: Kit) => Promise<void> {
   return (kit) =>
     showActionMenu(
       `Export “${kit.name}”`,
-      (['wav', ...HARDWARE_MODELS] as const).map((format) => ({
-        label: FORMAT_LABELS[format],
-        icon: format === 'wav' ? 'waveform' : 'pads',
+      (['one-shots', 'wav', ...HARDWARE_MODELS] as const).map((format) => ({
+        label: format === 'one-shots' ? 'WAV one-shots, as the pads sound' : FORMAT_LABELS[format],
+        icon: format === 'wav' || format === 'one-shots' ? 'waveform' : 'pads',
         onSelect: () =>
           runAction('Couldn’t export the kit', () =>
             withTemporaryPath(library.fileSystem, (directory) => exportAndDeliver(kit, format, directory)),
