@@ -7,6 +7,7 @@ export const EXPORT_SAMPLE_RATES = [44100, 48000] as const;
 /** 32 is floating point. */
 export const EXPORT_BIT_DEPTHS = [16, 24, 32] as const;
 export const MP3_BITRATES = [128, 160, 192, 256, 320] as const;
+export const DEFAULT_TAIL_SECONDS = 2;
 export const LOUDNESS_TARGETS = { streaming: -14, loud: -9 } as const;
 
 /** The options that carry over from one export to the next. */
@@ -19,7 +20,7 @@ export const exportPreferencesSchema = z.object({
   /** Defaults to the project's sample rate. */
   sampleRate: z.literal(EXPORT_SAMPLE_RATES).optional(),
   tailMode: z.enum(['auto', 'fixed', 'wrap']).default('auto'),
-  tailSeconds: z.number().min(0).max(MAX_TAIL_SECONDS).default(2),
+  tailSeconds: z.number().min(0).max(MAX_TAIL_SECONDS).default(DEFAULT_TAIL_SECONDS),
   stemGrouping: z.enum(['track', 'pad']).default('track'),
   includeMix: z.boolean().default(false),
   includeMidi: z.boolean().default(false),

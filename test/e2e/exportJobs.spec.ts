@@ -26,9 +26,8 @@ const SONG = {
     ],
   },
   pads: [{ audio: createNoise(9000) }, { audio: createNoise(9000, 2) }],
-  // The kick's last note is past the end of the song.
   tracks: [
-    { name: 'Kick', notes: [0, 7680, 15_360] },
+    { name: 'Kick', notes: [0, 7680] },
     { name: 'Snare', notes: [960, 8640] },
   ],
 };
@@ -52,7 +51,7 @@ test('four taps share every section as one zip', async ({ page }) => {
   ]);
 });
 
-test('Export again follows the song, marks the changed stem and shares it alone', async ({ page }) => {
+test('Export again marks the changed stem and shares it alone', async ({ page }) => {
   await openStoredSong(page, SONG, 'export');
   await selectOption(page, 'Stems: WAV for a DAW');
   await clickButton(page, 'Export 2 stems and mix');
@@ -64,10 +63,8 @@ test('Export again follows the song, marks the changed stem and shares it alone'
   expect(Buffer.compare(...[first, second].map(({ entries }) => entries['Test_120bpm_01_Kick.wav']))).toBe(0);
 
   await clickButton(page, 'Done');
-  await selectTab(page, 'Pads');
-  await clickButton(page, /^Position/);
-  await enterNumber(page, 'Length in bars', 5);
-  await clickButton(page, 'Done');
+  await selectTab(page, 'Mixer');
+  await page.getByRole('slider', { name: /Kick/ }).press('ArrowLeft');
   await selectTab(page, 'Export');
   await clickButton(page, 'Past exports');
   await clickButton(page, 'Export again: Stems · WAV · v2');

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { OptionRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Slider } from '@/src/components/Slider';
-import { EXPORT_BIT_DEPTHS, EXPORT_SAMPLE_RATES, MP3_BITRATES } from '@/src/model/exportJob';
+import { SECONDS_UNIT } from '@/src/components/valueUnits';
+import { DEFAULT_TAIL_SECONDS, EXPORT_BIT_DEPTHS, EXPORT_SAMPLE_RATES, MP3_BITRATES } from '@/src/model/exportJob';
 import { MAX_TAIL_SECONDS } from '@/src/model/limits';
 import { layout } from '@/src/theme/layout';
 import { formatSampleRate } from '@/src/utils/text';
@@ -76,6 +77,8 @@ export function FormatSection({ setup: { options, updatePreferences } }: { setup
             min={0}
             max={MAX_TAIL_SECONDS}
             step={0.5}
+            unit={SECONDS_UNIT}
+            defaultValue={DEFAULT_TAIL_SECONDS}
             formatValue={(seconds) => `${seconds.toFixed(1)} s`}
             onChange={(tailSeconds) => updatePreferences({ tailSeconds })}
           />
