@@ -8,7 +8,7 @@ import { layout } from '@/src/theme/layout';
 import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import { getAdjustableProps } from './adjustableProps';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 import { promptAmount } from './dialogs/prompts';
 import { Pill } from './Pill';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
@@ -37,11 +37,9 @@ export interface SliderProps extends SliderTrackProps {
   labelView?: ReactNode;
 }
 
-function ColumnText({ children }: { children: string }) {
+function ColumnText(props: AppTextProps) {
   return (
-    <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.text}>
-      {children}
-    </AppText>
+    <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.text} {...props} />
   );
 }
 
@@ -84,18 +82,21 @@ export function Slider(props: SliderProps) {
     if (typedValue !== null) commitValue(typedValue);
   }, resetValue);
 
+  const [labelStyle, valueStyle] = isCompact
+    ? [styles.compactLabel, styles.compactValue]
+    : [styles.label, styles.value];
   const ValueColumn = unit ? Touchable : View;
   const valueColumn = (
     <ValueColumn
       {...(unit && { 'aria-label': `${label}: ${valueText}`, onPress: () => handleValueTap(0) })}
       style={[
         styles.column,
-        hasStepButtons ? styles.label : isCompact ? styles.compactValue : styles.value,
+        hasStepButtons ? labelStyle : valueStyle,
         props.valueWidth !== undefined && { minWidth: props.valueWidth },
       ]}
     >
-      {hasStepButtons && <ColumnText>{label}</ColumnText>}
-      <ColumnText>{valueText}</ColumnText>
+      {hasStepButtons && <ColumnText variant="footnote">{label}</ColumnText>}
+      <ColumnText color={hasStepButtons ? 'text' : 'secondaryText'}>{valueText}</ColumnText>
     </ValueColumn>
   );
   const track = (

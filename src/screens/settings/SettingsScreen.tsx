@@ -38,6 +38,7 @@ export function SettingsScreen() {
               unit={MILLISECONDS_UNIT}
               defaultValue={0}
               hasStepButtons
+              isCompact
               formatValue={(value) => `${value} ms`}
               onChange={setLatencyOffsetMs}
             />
