@@ -97,6 +97,17 @@ test('an export that a call sends to the background writes the same audio', asyn
   expect(readOutput(job).equals(readOutput(await exportProject(application, editor, { format: 'mp3' })))).toBe(true);
 });
 
+test('a file plays from its start time, and pads sound after it has ended', async () => {
+  const onEnded = jest.fn();
+  const path = 'exports/Beat #1.wav';
+  const playback = await application.services.mediaPlayer.startPlayback({ path }, { startSeconds: 2, onEnded });
+  expect(audio.players).toMatchObject([{ path: join(APP_DIRECTORY, path), state: 'playing' }]);
+  expect(playback.getPositionSeconds()).toBe(2);
+  systemEvents.emit('playbackStatusUpdate', { didJustFinish: true });
+  expect([onEnded.mock.calls, audio.players[0].state]).toEqual([[[undefined]], 'released']);
+  await expectAudiblePads(0);
+});
+
 test('a denied microphone opens without another prompt once it is allowed in Settings', async () => {
   expect(audio.microphone.promptCount).toBe(0);
   audio.microphone.willGrant = false;

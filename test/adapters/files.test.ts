@@ -5,6 +5,7 @@ import { unzipSync, zipSync } from 'fflate';
 
 import { importKitDirectory, importKitFiles } from '@/src/library/kits/importKits';
 import { withPickedFiles } from '@/src/library/samples/importAudio';
+import { importAudioFiles } from '@/src/library/samples/importAudioFiles';
 import { CancellationError } from '@/src/utils/errors';
 import { createWavBytes } from '@/test/support/kitFiles';
 
@@ -22,10 +23,10 @@ beforeEach(async () => (application = await launchApplication()));
 const listPaths = (directory) => readdirSync(directory, { recursive: true }).sort();
 const listSampleNames = () => [...application.library.samples.getState().items.values()].map(({ name }) => name).sort();
 
-function pickAndImportFiles(bytesByName) {
+function pickAndImportFiles(bytesByName, importFiles = importKitFiles) {
   writeUserFiles(bytesByName);
   storage.pickedPaths = Object.keys(bytesByName);
-  return withPickedFiles(application.services, true, (files) => importKitFiles(application.library, files));
+  return withPickedFiles(application.services, true, (files) => importFiles(application.library, files, {}));
 }
 
 test('picked sounds are imported under their names, and the originals stay', async () => {
@@ -33,6 +34,14 @@ test('picked sounds are imported under their names, and the originals stay', asy
   expect(listSampleNames()).toEqual([NAME, 'Kick']);
   expect(listPaths(USER_DIRECTORY)).toEqual([`${NAME}.wav`, 'Kick.wav']);
   expect(listPaths(join(APP_DIRECTORY, 'temporary'))).toEqual([]);
+});
+
+test('a picked MP3 is decoded whatever its extension is', async () => {
+  const { outputPaths } = await exportProject(application, await openTestProject(application), { format: 'mp3' });
+  const files = { 'Beat.download': readFileSync(join(APP_DIRECTORY, outputPaths[0])) };
+  const { samples, failures } = await pickAndImportFiles(files, importAudioFiles);
+  expect(failures).toEqual([]);
+  expect(samples[0].frames / samples[0].sampleRate).toBeCloseTo(2, 1);
 });
 
 test('a cancelled picker is not an error', async () => {

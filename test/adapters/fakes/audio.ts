@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
 import * as webAudio from 'node-web-audio-api';
 
 import { nodeAudioBackend } from '@/dev/node/nodeAudioBackend';
@@ -16,7 +19,8 @@ export function resetAudio() {
     session: { category: 'soloAmbient', desiredCategory: 'playback', isActive: false, isMarkedActive: false },
     isObservingInterruptions: false,
     contexts: [],
-    /** The sources that were started while their context reached the speaker. */
+    players: [],
+    /** The sources with sound that were started while their context reached the speaker. */
     audibleSourceCount: 0,
     microphone: { isGranted: false, willGrant: true, promptCount: 0, streams: [] },
   });
@@ -45,7 +49,10 @@ function createLiveNode(context) {
     connect: ignoreCall,
     disconnect: ignoreCall,
     stop: ignoreCall,
-    start: () => void (audio.audibleSourceCount += Number(context.isAudible)),
+    getFloatTimeDomainData: ignoreCall,
+    start() {
+      if (context.isAudible && this.buffer?.getChannelData(0).some(Boolean)) audio.audibleSourceCount++;
+    },
   };
 }
 
@@ -59,7 +66,7 @@ class AudioContext {
   constructor({ sampleRate }) {
     this.sampleRate = sampleRate;
     this.destination = createLiveNode(this);
-    for (const kind of ['BufferSource', 'Gain', 'StereoPanner', 'BiquadFilter', 'Convolver'])
+    for (const kind of ['BufferSource', 'Gain', 'StereoPanner', 'BiquadFilter', 'Convolver', 'Analyser'])
       this[`create${kind}`] = () => createLiveNode(this);
     this.createBuffer = nodeAudioBackend.createBuffer;
     audio.contexts.push(this);
@@ -105,9 +112,18 @@ const createNodeClass = (name) =>
     return context instanceof AudioContext ? createLiveNode(context) : new webAudio[name](context, options);
   };
 
+/** The library selects its decoder by the file's extension. */
+async function decodeAudioData(uri) {
+  if (!/\.(mp3|flac|m4a|mp4)$/.test(uri)) throw new Error('Failed to decode audio data.');
+  const { buffer } = new Uint8Array(await readFile(fileURLToPath(uri)));
+  return new webAudio.OfflineAudioContext(2, 1, 48000).decodeAudioData(buffer);
+}
+
 /** react-native-audio-api. Offline contexts render on node-web-audio-api. */
 export const audioApi = {
   AudioContext,
+  decodeAudioData,
+  getAudioDuration: async (uri) => (await decodeAudioData(uri)).duration,
   AudioBuffer: function ({ numberOfChannels, length, sampleRate }) {
     return nodeAudioBackend.createBuffer(numberOfChannels, length, sampleRate);
   },
@@ -168,7 +184,24 @@ export function emitMicrophoneBuffer(values) {
   listener({ data: Float32Array.from(values).buffer, sampleRate, channels });
 }
 
+/** AudioModule.swift deactivates the session when a player pauses, unless `keepAudioSessionActive` is set. */
+function createAudioPlayer({ uri }, { keepAudioSessionActive }) {
+  const player = {
+    path: fileURLToPath(uri),
+    state: 'paused',
+    addListener: addSystemListener,
+    seekTo: async (seconds) => void (player.currentTime = seconds),
+    play: () => void (player.state = 'playing'),
+    pause: () => void (audio.session.isActive &&= keepAudioSessionActive === true),
+    remove() {},
+    release: () => void (player.state = 'released'),
+  };
+  audio.players.push(player);
+  return player;
+}
+
 export const expoAudio = {
+  createAudioPlayer,
   AudioModule: { AudioStream },
   setAudioModeAsync: async () => {},
   getRecordingPermissionsAsync: async () => ({ granted: audio.microphone.isGranted }),
