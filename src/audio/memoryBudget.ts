@@ -74,7 +74,7 @@ export function assertWithinBudget(editedSong: Song, song: Song, samples: Sample
   if (editedBytes <= currentBytes) return;
   throw new UserError(
     'audio-budget',
-    `This project’s sounds would need ${formatMegabytes(editedBytes)} of memory. They use ` +
+    `This project’s sounds would need ${formatMegabytes(editedBytes)} of memory. They need ` +
       `${formatMegabytes(currentBytes)} now, and the limit is ${formatMegabytes(budgetBytes)}. ` +
       'Trim long samples or clear some pads, then try again.',
   );

@@ -114,7 +114,7 @@ for (const isRunning of [true, false]) {
   });
 }
 
-test('a kit of another sample rate does not stop playback', async (context) => {
+test('a kit of another sample rate does not stop playback, and the context follows it at Stop', async (context) => {
   const { library, editor } = await createFixture(context);
   await editor.transport.startPlayback();
   loadKit(editor, (await buildSong(library, ONE_PAD)).kits[0]);
@@ -124,6 +124,14 @@ test('a kit of another sample rate does not stop playback', async (context) => {
     [editor.transport.getState().isPlaying, editor.engine.getRunningOutput().context.sampleRate],
     [true, 44100],
   );
+  editor.transport.stopPlayback();
+  editor.engine.processOutput();
+  await waitUntilLoaded(editor);
+  const output = editor.engine.getRunningOutput();
+  assert.equal(output.context.sampleRate, 48000);
+  editor.commands.setPadMuted(editor.song.getState().project.kitId, 0, true);
+  await waitUntilLoaded(editor);
+  assert.equal(editor.engine.getRunningOutput(), output);
 });
 
 test('a kit whose sample manifests have not been read yet loads its sounds', async (context) => {

@@ -9,11 +9,16 @@ export async function showAlert(title: string, message: string): Promise<void> {
   ));
 }
 
-/** Shows `error` under `title`. A cancellation is not shown. */
+const openErrorTitles = new Set<string>();
+
+/** Shows `error` under `title`, unless it is a cancellation or that title is open, as after each failed step of a drag. */
 export async function showError(title: string, error: unknown): Promise<void> {
   if (error instanceof CancellationError) return;
   reportUnexpectedError(error);
+  if (openErrorTitles.has(title)) return;
+  openErrorTitles.add(title);
   await showAlert(title, getUserMessage(error));
+  openErrorTitles.delete(title);
 }
 
 /** Runs a user action. If it fails, shows the error under `errorTitle` and resolves with undefined. */

@@ -24,6 +24,8 @@ interface PadCellProps {
   sample: Sample | undefined;
   color: string;
   isMuted: boolean;
+  /** Marks a pad whose audio is not loaded. */
+  isUnloaded: boolean;
   isSelected: boolean;
   /** Shows a plus sign on an empty pad. */
   isAssignable: boolean;
@@ -36,8 +38,9 @@ export const PadCell = memo(function PadCell({
   padIndex,
   name,
   sample,
-  color,
+  color: padColor,
   isMuted,
+  isUnloaded,
   isSelected,
   isAssignable,
   isShort,
@@ -48,6 +51,7 @@ export const PadCell = memo(function PadCell({
   const litStyle = usePadLight(lights, padIndex);
 
   const label = getPadLabel(padIndex);
+  const color = isUnloaded ? colors.inactiveWaveform : padColor;
   const frameStyle =
     name === null
       ? {
@@ -67,7 +71,11 @@ export const PadCell = memo(function PadCell({
           <AppText variant="tool" color={textColor} style={styles.label}>
             {label}
           </AppText>
-          {isMuted && <Icon name="mute" size={13} color={textColor} />}
+          {isUnloaded ? (
+            <Icon name="warning" size={13} color={isLit ? textColor : 'warning'} />
+          ) : (
+            isMuted && <Icon name="mute" size={13} color={textColor} />
+          )}
         </View>
         {!isShort && <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />}
         <NameText name={name ?? ''} variant="tool" color={textColor} textStyle={styles.name} />

@@ -18,24 +18,34 @@ interface PadGridProps extends PadTouchProps {
   isPadSelected?(padIndex: number): boolean;
   /** Shows a plus sign on empty pads. */
   isAssignable?: boolean;
+  /** Pads to mark as not loaded. */
+  unloadedPads?: ReadonlySet<Pad>;
   /** Lights pads that are played by something other than a touch. */
   lights?: Emitter<PadLightEvent>;
 }
 
 /** One bank of a kit as a multi-touch 4 × 4 grid. */
-export function PadGrid({ pads, isPadSelected, isAssignable = false, lights: externalLights, ...props }: PadGridProps) {
+export function PadGrid({
+  pads,
+  isPadSelected,
+  isAssignable = false,
+  unloadedPads,
+  lights: externalLights,
+  ...props
+}: PadGridProps) {
   const samples = useSamples();
   const padColors = usePadColors(pads);
   const [ownLights] = useState(createEmitter<PadLightEvent>);
   const lights = externalLights ?? ownLights;
   const getName = (padIndex: number) => (pads[padIndex].layers.length > 0 ? getPadName(pads[padIndex], samples) : null);
+  const isUnloaded = (padIndex: number) => unloadedPads?.has(pads[padIndex]) ?? false;
 
   return (
     <PadSurface
       {...props}
       lights={lights}
       getLabel={(padIndex) =>
-        `Pad ${getPadLabel(padIndex)}, ${getName(padIndex) ?? 'empty'}${pads[padIndex].muted ? ', muted' : ''}`
+        `Pad ${getPadLabel(padIndex)}, ${getName(padIndex) ?? 'empty'}${pads[padIndex].muted ? ', muted' : ''}${isUnloaded(padIndex) ? ', not loaded' : ''}`
       }
       renderPad={(padIndex, padHeight) => (
         <PadCell
@@ -44,6 +54,7 @@ export function PadGrid({ pads, isPadSelected, isAssignable = false, lights: ext
           sample={getFirstSample(pads[padIndex], samples)}
           color={padColors[padIndex]}
           isMuted={pads[padIndex].muted}
+          isUnloaded={isUnloaded(padIndex)}
           isSelected={isPadSelected?.(padIndex) ?? false}
           isAssignable={isAssignable}
           isShort={padHeight < MIN_WAVEFORM_PAD_HEIGHT}

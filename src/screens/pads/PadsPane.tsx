@@ -12,6 +12,7 @@ import { getBankIndex } from '@/src/model/pad';
 import { listKeyPitches } from '@/src/sequencing/keyLayout';
 import { layout } from '@/src/theme/layout';
 
+import { useUnloadedPads } from '../project/useUnloadedPads';
 import { KeyGrid } from './KeyGrid';
 import { PlayControls } from './PlayControls';
 import { SelectedPadCard } from './SelectedPadCard';
@@ -23,6 +24,7 @@ import { usePadTouch } from './usePadTouch';
 export function PadsPane() {
   const { isKeys, keyLayout, padAction } = useStore(useEditor().padPlayer.modes);
   const kit = useSelectedKit();
+  const { unloadedPads } = useUnloadedPads();
   const selectedIndex = useSelectedPadIndex();
   const bankIndex = getBankIndex(selectedIndex);
   const color = usePadColors(kit.pads)[selectedIndex];
@@ -51,6 +53,7 @@ export function PadsPane() {
           {...gridProps}
           isAssignable
           pads={kit.pads}
+          unloadedPads={unloadedPads}
           bankIndex={bankIndex}
           isPadSelected={(index) => index === selectedIndex}
         />

@@ -11,6 +11,7 @@ import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
 
+import { useUnloadedPads } from '../project/useUnloadedPads';
 import { RepeatRates } from './RepeatRates';
 import { usePadSources } from './usePadSources';
 
@@ -36,6 +37,7 @@ export function useCardPanel(pad: Pad): ReactNode {
   const padAction = useStore(padPlayer.modes, (modes) => modes.padAction);
   const isRecording = useStore(transport, (state) => state.recordMode !== 'off');
   const error = useStore(engine.loading, (state) => state.error);
+  const { unloadedPads, showExplanation } = useUnloadedPads();
   const { isKitEmpty, isLoadingStarterKit, importSounds, loadStarterKit } = usePadSources();
 
   if (padAction === 'mute') return <Hint text="Tap a pad to mute or unmute it." />;
@@ -50,6 +52,9 @@ export function useCardPanel(pad: Pad): ReactNode {
         }
       />
     );
+  }
+  if (unloadedPads.has(pad)) {
+    return <Pill isDense icon="warning" label="Not loaded. Why?" onPress={showExplanation} style={layout.fill} />;
   }
   if (error !== null) return <Hint text={getUserMessage(error)} color="warning" />;
   if (isLoadingStarterKit) {

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH, NARROW_WIDTH, PILL_RADIUS, SCREEN_INSET, TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
+import { runAction } from '@/src/components/dialogs/dialogs';
 import { Icon } from '@/src/components/Icon';
 import { NumberField } from '@/src/components/NumberField';
 import { Touchable } from '@/src/components/Touchable';
@@ -14,6 +15,8 @@ import { createStylesHook } from '@/src/theme/useColors';
 import { PositionReadout } from './PositionReadout';
 import { useTransportKey } from './useTransportKey';
 
+/** A slower tempo lengthens stretched pads, which can pass the memory budget. */
+const TEMPO_ERROR_TITLE = 'Can’t change the tempo';
 const RECORD_BUTTONS = [
   { mode: 'replace', label: 'Record', caption: 'Rec', icon: 'record' },
   { mode: 'overdub', label: 'Overdub', caption: 'Dub', icon: 'add' },
@@ -43,7 +46,7 @@ export function TransportBar() {
         max={MAX_BPM}
         step={0.1}
         formatValue={(value) => value.toFixed(1)}
-        onChange={(value) => setParameter({ scope: 'project', name: 'bpm' }, value)}
+        onChange={(value) => runAction(TEMPO_ERROR_TITLE, () => setParameter({ scope: 'project', name: 'bpm' }, value))}
         onChangeEnd={endGesture}
       >
         <View style={[styles.button, styles.filled, styles.bpm, isNarrow && styles.narrowBpm]}>
@@ -57,7 +60,7 @@ export function TransportBar() {
       </NumberField>
       <Touchable
         aria-label="Tap tempo"
-        onPressIn={({ timeStamp }) => commands.tapTempo(timeStamp)}
+        onPressIn={({ timeStamp }) => runAction(TEMPO_ERROR_TITLE, () => commands.tapTempo(timeStamp))}
         style={[styles.button, styles.filled]}
       >
         <AppText variant="pill">Tap</AppText>
