@@ -6,9 +6,9 @@ import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { createScreenHistory, type ScreenHistory } from '@/src/editor/screenHistory';
 import type { PadScope } from '@/src/edits/padEdits';
 import type { LayerParameterName, PadParameterName } from '@/src/edits/padParameters';
-import { useSamples } from '@/src/hooks/useApplication';
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { usePadColors } from '@/src/hooks/usePadColors';
+import { usePadSamples } from '@/src/hooks/usePadSamples';
 import { useStore } from '@/src/hooks/useStore';
 import { getPadChop, listChopPads } from '@/src/model/chops';
 import type { Pad } from '@/src/model/pad';
@@ -51,8 +51,8 @@ export function runPadChange(change: () => void): void {
 /** Edits the selected pad. */
 export function usePadEditing(): PadEditing {
   const editor = useEditor();
-  const samples = useSamples();
   const { id: kitId, pads } = useSelectedKit();
+  const samples = usePadSamples(pads);
   const pad = pads[useSelectedPadIndex()];
   const [viewStore] = useState(() =>
     createStore<PadEditorView>({ toolId: 'layers', layerIndex: 0, editsAllChops: false }),

@@ -21,6 +21,7 @@ import {
 } from '@/src/library/samples/sampleDraft';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
+import { waitForMs } from '@/src/utils/tasks';
 
 function requestNextStep(sample: Sample, assignLabel: string) {
   return presentDialog<'assign' | 'slice' | 'done'>((close) => (
@@ -66,6 +67,8 @@ export function useSaveSample(audio: SampleAudio, draft: SampleDraft, onDone: ()
       saveSampleEdit(samples, parent.id, await resolveDraft(audio, draft), task),
     );
     setSamplesByDraftKey({ ...samplesByDraftKey, [getDraftKey(draft)]: sample });
+    // The new sample renders every screen that lists samples, which must not share a JS task with the next dialog.
+    await waitForMs(0);
     return sample;
   }
 
