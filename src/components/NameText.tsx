@@ -17,7 +17,7 @@ interface NameTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'isCent
 export function NameText({ name, lineCount = 1, isCentered, style, textStyle, ...textProps }: NameTextProps) {
   const lines = lineCount === 2 ? splitNameLines(name) : [name];
   return (
-    <View accessible style={[styles.lines, isCentered && styles.centered, style]}>
+    <View style={[styles.lines, isCentered && styles.centered, style]}>
       {lines.map((line, index) => {
         const [beginning, ending] = index === lines.length - 1 ? splitNameEnding(line) : [line, ''];
         return (

@@ -3,12 +3,13 @@ import { test } from 'node:test';
 
 import { splitNameEnding, splitNameLines } from './splitName';
 
-test('the number of a name is its ending, and joined or combined characters are not split', () => {
+test('the number or short last word of a name is its ending, and joined or combined characters are not split', () => {
   const expected = [
     ['Dusty break slice', ' 12'],
     ['Snare', '_03b'],
     ['Take', ' (2)'],
-    ['Acoustic hat o', 'pen'],
+    ['Acoustic hat', ' open'],
+    ['Tambourine', ''],
     ['Kick', ''],
     ['808', ''],
     ['A01', ''],

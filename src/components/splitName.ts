@@ -1,14 +1,12 @@
 /** A number of up to four digits, with its separator and up to three further characters: ` 12`, `_03b`, ` (2)`. */
 const NUMBERED_ENDING = /[ _-]?\(?\d{1,4}[a-z)]{0,3}$/i;
-/** Other scripts are not split, because their letters join or combine. */
-const PLAIN_ENDING = /[ -~]{3}$/;
+/** A short last word. Other scripts are not split, because they may run from right to left. */
+const WORD_ENDING = /[ _-][a-z#]{1,4}$/i;
 const MIN_BEGINNING_LENGTH = 3;
-/** A shorter name without a number is easier to recognize by its beginning alone. */
-const MIN_PLAIN_SPLIT_LENGTH = 12;
 
 /** Splits `name` into a beginning that may be shortened and an ending, possibly empty, that stays visible. */
 export function splitNameEnding(name: string): [string, string] {
-  const match = NUMBERED_ENDING.exec(name) ?? (name.length < MIN_PLAIN_SPLIT_LENGTH ? null : PLAIN_ENDING.exec(name));
+  const match = NUMBERED_ENDING.exec(name) ?? WORD_ENDING.exec(name);
   return match && match.index >= MIN_BEGINNING_LENGTH ? [name.slice(0, match.index), match[0]] : [name, ''];
 }
 

@@ -1,11 +1,13 @@
 import type { BarRange, NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
-import { getNoteKey } from '@/src/sequencing/notes';
 import { countBars, getBarTicks } from '@/src/sequencing/ticks';
 
 import { getBarNotes } from './barNotes';
 import { removeNotes, upsertNotes } from './noteEdits';
 import { copyNote } from './notes';
+
+/** Absorbs the rounding of a fractional tick that is offset by whole bars. */
+const TICK_TOLERANCE = 1e-6;
 
 /** The notes of consecutive bars of one track: one list per bar, with ticks counted from that bar's line. */
 export type BarClip = readonly (readonly NoteEvent[])[];
@@ -29,30 +31,52 @@ export function copyTrackBars(song: Song, trackId: string, bars: BarRange): BarC
   });
 }
 
-/** Returns the notes of one bar of a clip that have no equally sounding note in `otherNotes`. */
-export function subtractNotes(notes: readonly NoteEvent[], otherNotes: readonly NoteEvent[]): NoteEvent[] {
-  const getSignature = (note: NoteEvent) =>
-    `${note.tick} ${getNoteKey(note)} ${note.velocity} ${note.durationTicks} ${note.bypassSwing}`;
-  const otherSignatures = new Set(otherNotes.map(getSignature));
-  return notes.filter((note) => !otherSignatures.has(getSignature(note)));
+const hasSameSound = (first: NoteEvent, second: NoteEvent) =>
+  first.padIndex === second.padIndex &&
+  first.pitch === second.pitch &&
+  first.velocity === second.velocity &&
+  first.durationTicks === second.durationTicks &&
+  first.bypassSwing === second.bypassSwing;
+
+/** Returns those of `notes` that have no equal note `deltaTicks` later in `otherNotes`. Both are ordered by tick. */
+export function subtractNotes(
+  notes: readonly NoteEvent[],
+  otherNotes: readonly NoteEvent[],
+  deltaTicks = 0,
+): NoteEvent[] {
+  let startIndex = 0;
+  return notes.filter((note) => {
+    const tick = note.tick + deltaTicks;
+    while (startIndex < otherNotes.length && otherNotes[startIndex].tick < tick - TICK_TOLERANCE) startIndex++;
+    for (
+      let index = startIndex;
+      index < otherNotes.length && otherNotes[index].tick <= tick + TICK_TOLERANCE;
+      index++
+    ) {
+      if (hasSameSound(note, otherNotes[index])) return false;
+    }
+    return true;
+  });
 }
 
 export function clearTrackBars(song: Song, trackId: string, bars: BarRange): Song {
   return removeNotes(song, trackId, getBarNotes(song.project, getTrackNotes(song, trackId), bars));
 }
 
-/** Returns, for each bar of `target`, the clip notes that pasting `clip` there adds and removes. */
+/** Returns, for each bar of `target`, the notes of `clip` that a paste adds and the notes of the track that it removes. */
 export function planBarPaste(song: Song, trackId: string, clip: BarClip, target: BarTarget) {
   const barTicks = getBarTicks(song.project.timeSignature);
   const { fromBar, anchorBar = fromBar } = target;
-  return copyTrackBars(song, trackId, target).map((currentNotes, index) => {
-    const clipIndex = (((fromBar + index - anchorBar) % clip.length) + clip.length) % clip.length;
-    // The clip may have been copied in a longer time signature.
-    const clipNotes = clip[clipIndex].filter(({ tick }) => tick < barTicks);
+  // The clip may have been copied in a longer time signature.
+  const clipBars = clip.map((notes) => notes.filter(({ tick }) => tick < barTicks));
+  return listBars(target).map((bar) => {
+    const lineTick = (bar - 1) * barTicks;
+    const clipNotes = clipBars.at((bar - anchorBar) % clip.length)!;
+    const trackNotes = getBarNotes(song.project, getTrackNotes(song, trackId), { fromBar: bar, toBar: bar });
     return {
-      lineTick: (fromBar + index - 1) * barTicks,
-      addedNotes: subtractNotes(clipNotes, currentNotes),
-      removedNotes: subtractNotes(currentNotes, clipNotes),
+      lineTick,
+      addedNotes: subtractNotes(clipNotes, trackNotes, lineTick),
+      removedNotes: subtractNotes(trackNotes, clipNotes, -lineTick),
     };
   });
 }

@@ -47,3 +47,7 @@ test('pasted bars replace the notes of their target and are cut to its length', 
   const pastedSong = pasteTrackBars(song, trackId, clip, { fromBar: 3, toBar: 3 });
   assert.deepEqual(listTicks(pastedSong), [7680, 8640, ...listTicks(song).slice(2)]);
 });
+
+test('a section in which nothing shows a repeat is suggested whole', () => {
+  assert.deepEqual(findPatternBars(song, trackId, 10), { fromBar: 9, toBar: 10 });
+});

@@ -1,5 +1,6 @@
 import type { BarRange, Project } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
+import { countBars } from '@/src/sequencing/ticks';
 import { sumBy } from '@/src/utils/math';
 
 import { copyTrackBars, planBarPaste, subtractNotes, type BarTarget } from './barClips';
@@ -7,6 +8,8 @@ import { getBarNotes } from './barNotes';
 import { listRegions, type Region } from './sectionEdits';
 
 const PATTERN_BAR_COUNTS = [1, 2, 3, 4, 6, 8];
+/** A pattern is searched this far on both sides of a bar. */
+const SEARCH_BAR_COUNT = 16;
 
 /** A region through which bars of a track can be repeated, and what that would change. */
 export interface RepeatTarget extends Region, BarTarget {
@@ -47,17 +50,27 @@ export function listRepeatTargets(song: Song, trackId: string, bars: BarRange): 
  */
 export function findPatternBars(song: Song, trackId: string, bar: number): BarRange {
   const region = findRegion(song.project, bar);
-  const clip = copyTrackBars(song, trackId, region);
-  const editedIndex = bar - region.fromBar;
-  const countDifferences = (barCount: number) =>
-    sumBy([...clip.keys()].slice(barCount), (index) => {
-      if (index === editedIndex || index - barCount === editedIndex) return 0;
+  const firstBar = Math.max(region.fromBar, bar - SEARCH_BAR_COUNT);
+  const clip = copyTrackBars(song, trackId, {
+    fromBar: firstBar,
+    toBar: Math.min(region.toBar, bar + SEARCH_BAR_COUNT),
+  });
+  const editedIndex = bar - firstBar;
+
+  function countDifferences(barCount: number): number {
+    const indexes = [...clip.keys()]
+      .slice(barCount)
+      .filter((index) => index !== editedIndex && index - barCount !== editedIndex);
+    if (indexes.length === 0 && barCount < countBars(region)) return Infinity;
+    return sumBy(indexes, (index) => {
       const [notes, earlierNotes] = [clip[index], clip[index - barCount]];
       return subtractNotes(notes, earlierNotes).length + subtractNotes(earlierNotes, notes).length;
     });
-  const barCounts = PATTERN_BAR_COUNTS.filter((barCount) => clip.length % barCount === 0);
+  }
+
+  const barCounts = PATTERN_BAR_COUNTS.filter((barCount) => countBars(region) % barCount === 0);
   const differenceCounts = barCounts.map(countDifferences);
   const barCount = barCounts[differenceCounts.indexOf(Math.min(...differenceCounts))];
-  const fromBar = bar - (editedIndex % barCount);
+  const fromBar = bar - ((bar - region.fromBar) % barCount);
   return { fromBar, toBar: fromBar + barCount - 1 };
 }

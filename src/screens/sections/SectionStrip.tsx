@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
 import { Pill } from '@/src/components/Pill';
+import { splitNameEnding } from '@/src/components/splitName';
 import { listRegions, type Region } from '@/src/edits/sectionEdits';
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
@@ -21,8 +22,9 @@ const MAX_CHIP_NAME_LENGTH = 16;
 
 /** A chip in a scrolling strip has no width limit at which its text would be cut. */
 function truncateName(name: string): string {
-  const characters = [...name];
-  return characters.length > MAX_CHIP_NAME_LENGTH ? `${characters.slice(0, MAX_CHIP_NAME_LENGTH - 1).join('')}…` : name;
+  if ([...name].length <= MAX_CHIP_NAME_LENGTH) return name;
+  const [beginning, ending] = splitNameEnding(name);
+  return `${[...beginning].slice(0, MAX_CHIP_NAME_LENGTH - 1 - ending.length).join('')}…${ending}`;
 }
 
 /** Returns the index of the region under the playhead. It renders only when that changes. */

@@ -49,9 +49,18 @@ export function SelectionControls() {
     updateGrid(editor, { pasteTick: null, requestedTick: stepTick });
   }
 
-  function getPasteTick() {
-    const { pasteTick, scrollTick } = gridStore.getState();
-    return pasteTick ?? getStep(song.getState().project, scrollTick).startTick;
+  /** The piano roll pastes the notes of one pad onto its own, and gives way to the step grid for several pads. */
+  function pasteClip(clip: NoteClip) {
+    if (
+      clip.notes.some((note) => note.padIndex !== clip.notes[0].padIndex) &&
+      gridStore.getState().viewMode === 'roll'
+    ) {
+      updateGrid(editor, { viewMode: 'steps' });
+    }
+    const { pasteTick, scrollTick, viewMode } = gridStore.getState();
+    const { padIndex } = editor.selection.getState();
+    const clipNotes = viewMode === 'roll' ? clip.notes.map((note) => ({ ...note, padIndex })) : clip.notes;
+    insertCopies({ ...clip, notes: clipNotes }, pasteTick ?? getStep(song.getState().project, scrollTick).startTick);
   }
 
   async function editVelocity() {
@@ -112,7 +121,7 @@ export function SelectionControls() {
         style={layout.shrink}
       />
       <Pill label="Copy" disabled={isEmpty} onPress={copySelection} />
-      <Pill label="Paste" disabled={!clipboard} onPress={() => clipboard && insertCopies(clipboard, getPasteTick())} />
+      <Pill label="Paste" disabled={!clipboard} onPress={() => clipboard && pasteClip(clipboard)} />
       <Pill icon="delete" aria-label="Delete notes" disabled={isEmpty} onPress={deleteSelection} />
     </>
   );

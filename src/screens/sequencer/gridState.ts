@@ -29,6 +29,8 @@ export interface GridState {
   scrollRow: number;
   /** A tick that the grid scrolls into view when it next renders. */
   requestedTick: number | null;
+  /** Set while no pad has been chosen since the track was. The grid then selects a pad that the track plays. */
+  needsPad: boolean;
   /** A touch on the grid during playback suspends following until playback stops. */
   follow: 'on' | 'suspended' | 'off';
   selectedIds: ReadonlySet<string>;
@@ -51,6 +53,7 @@ const INITIAL_STATE: GridState = {
   scrollTick: 0,
   scrollRow: 0,
   requestedTick: null,
+  needsPad: false,
   follow: 'on',
   selectedIds: new Set(),
   selectedBars: null,
@@ -65,9 +68,20 @@ const storesByEditor = new WeakMap<ProjectEditor, Store<GridState>>();
 
 /** Creates a store whose view returns to the start position when that moves, and when followed playback stops. */
 function createGridStore(editor: ProjectEditor): Store<GridState> {
-  const { transport } = editor;
+  const { transport, selection } = editor;
+  let previousSelection = selection.getState();
   let startTick = transport.getStartTick();
-  const store = createStore<GridState>({ ...INITIAL_STATE, requestedTick: startTick });
+  const store = createStore<GridState>({
+    ...INITIAL_STATE,
+    requestedTick: startTick,
+    needsPad: previousSelection.padIndex === 0,
+  });
+  selection.subscribe(() => {
+    const { trackId, padIndex } = selection.getState();
+    if (padIndex !== previousSelection.padIndex) updateGrid(editor, { needsPad: false });
+    else if (trackId !== previousSelection.trackId) updateGrid(editor, { needsPad: true });
+    previousSelection = selection.getState();
+  });
   transport.subscribe(() => {
     const { follow } = store.getState();
     const isStopped = !transport.getState().isPlaying;

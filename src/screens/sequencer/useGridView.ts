@@ -7,7 +7,8 @@ import { countVisibleRows, createGridGeometry, createGridScale } from './gridGeo
 import { getGridStore, updateGrid } from './gridState';
 import type { GridView } from './gridTouches';
 import { useGridNotes } from './useGridNotes';
-import { useGridRows, useSelectedRowInView } from './useGridRows';
+import { useGridRows } from './useGridRows';
+import { useSelectedRowInView } from './useSelectedRowInView';
 import { listVisibleNotes, summarizeNotes } from './visibleNotes';
 
 /** Returns the visible part of the selected track for cells of `width` × `height`. */

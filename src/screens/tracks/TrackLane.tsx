@@ -78,6 +78,14 @@ export function TrackLane({ track, isSelected, isAudible }: TrackRowProps) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: '42%', maxWidth: 150, paddingLeft: 14, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: {
+    width: '42%',
+    minWidth: 104,
+    maxWidth: 150,
+    paddingLeft: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
   marks: { flex: 1, height: TRACK_ROW_HEIGHT },
 });
