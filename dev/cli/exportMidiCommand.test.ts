@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { convertSongToManifest } from '@/src/model/archive';
 import { createTestDirectory, runCli } from '@/test/support/cli';
-import { NAMED_TRACKS } from '@/test/support/midiFiles';
+import { createMidiBytes, createNoteEvents, NAMED_TRACKS } from '@/test/support/midiFiles';
 import { createTestSong } from '@/test/support/songs';
 
 function describeTracks({ tracks, noteEvents }) {
@@ -29,4 +29,18 @@ test('64 named tracks survive export-midi and import, and a truncated file exits
   const failure = runCli('import', midiPath, `${directory}/rejected`);
   assert.deepEqual([failure.status, existsSync(`${directory}/rejected`)], [1, false]);
   assert.match(failure.stderr, /MIDI file is damaged/);
+});
+
+test('import --melody plays every note on the first pad', (context) => {
+  const directory = createTestDirectory(context);
+  writeFileSync(
+    `${directory}/bass.mid`,
+    createMidiBytes([[48, 63].map((noteNumber) => createNoteEvents({ noteNumber }))]),
+  );
+  assert.equal(runCli('import', `${directory}/bass.mid`, `${directory}/song`, '--melody').status, 0);
+  const { noteEvents } = JSON.parse(readFileSync(`${directory}/song/manifest.json`, 'utf8'));
+  assert.deepEqual(
+    noteEvents.flatMap((note) => [note.padIndex, note.pitch]),
+    [0, -12, 0, 3],
+  );
 });

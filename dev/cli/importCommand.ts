@@ -17,6 +17,8 @@ import { getBaseName } from '@/src/utils/fileNames';
 import type { Command } from './command';
 
 const KEEP_POSITIONS_FLAG = '--keep-pad-positions';
+const MELODY_FLAG = '--melody';
+const FLAGS = [KEEP_POSITIONS_FLAG, MELODY_FLAG];
 const SLICES_OPTION = '--slices=';
 
 /** Every field other than `song` goes into `report.json`. */
@@ -43,7 +45,8 @@ async function listSiblingFiles({ fileSystem }: Library, path: string): Promise<
   return files;
 }
 
-async function importPath(library: Library, path: string, keepsPadPositions: boolean): Promise<ImportResult> {
+async function importPath(library: Library, path: string, flags: string[]): Promise<ImportResult> {
+  const keepsPadPositions = flags.includes(KEEP_POSITIONS_FLAG);
   async function importDirectory(directory: string, name: string): Promise<ImportResult> {
     const archiveDirectory = await findUnpackedArchive(library, directory);
     if (archiveDirectory !== null) return readUnpackedArchive(library, archiveDirectory);
@@ -56,8 +59,10 @@ async function importPath(library: Library, path: string, keepsPadPositions: boo
   const kind = await detectFileKind(library.fileSystem, file);
   if (kind === 'backup') return restoreProjectBackup(library, file);
   if (kind === 'zip') return withExtractedArchive(library, file, {}, (directory) => importDirectory(directory, name));
-  if (kind === 'midi')
-    return importMidiAsSong(library, file).then(({ song, report }) => ({ song, missingSampleNames: [], ...report }));
+  if (kind === 'midi') {
+    const { song, report } = await importMidiAsSong(library, file, flags.includes(MELODY_FLAG));
+    return { song, missingSampleNames: [], ...report };
+  }
   const optionalFiles = kind === 'program' ? await listSiblingFiles(library, path) : [];
   return importSource(library, { name, files: [file], optionalFiles }, keepsPadPositions);
 }
@@ -72,21 +77,21 @@ async function importSlices(library: Library, path: string, sliceCount: number):
 }
 
 export const importCommand: Command = {
-  parameters: ['<inputPath>', '<outputDirectory>', `[${KEEP_POSITIONS_FLAG} | ${SLICES_OPTION}<count>]`],
+  parameters: ['<inputPath>', '<outputDirectory>', `[${FLAGS.join(' | ')} | ${SLICES_OPTION}<count>]`],
   getOutputDirectory: ([, outputDirectory]) => outputDirectory,
   async runCommand(library, stagingDirectory, [inputPath, , ...options]) {
     const slicesOption = options.find((option) => option.startsWith(SLICES_OPTION));
-    const unknownOption = options.find((option) => option !== KEEP_POSITIONS_FLAG && option !== slicesOption);
+    const unknownOption = options.find((option) => !FLAGS.includes(option) && option !== slicesOption);
     if (unknownOption !== undefined)
       throw new UserError(
         'usage',
-        `Unknown option ${unknownOption}; expected ${KEEP_POSITIONS_FLAG} or ${SLICES_OPTION}<count>.`,
+        `Unknown option ${unknownOption}; expected ${FLAGS.join(', ')} or ${SLICES_OPTION}<count>.`,
       );
     const path = resolve(inputPath);
     if (!existsSync(path)) throw new UserError('missing-input', `${path} does not exist.`);
     const { song, ...report } = slicesOption
       ? await importSlices(library, path, Number(slicesOption.slice(SLICES_OPTION.length)))
-      : await importPath(library, path, options.includes(KEEP_POSITIONS_FLAG));
+      : await importPath(library, path, options);
     await writeUnpackedArchive(library, song, stagingDirectory);
     await library.fileSystem.writeText(`${stagingDirectory}/report.json`, JSON.stringify(report, null, 2));
   },

@@ -24,11 +24,13 @@ export function readMidiFile({ fileSystem }: Library, file: PickedFile, task?: T
   });
 }
 
-/** Returns a new, unstored song with the tracks, tempo, time signature and sections of a MIDI file. */
+/** Returns a new, unstored song with the tracks, timing and sections of a MIDI file. A melody plays on pad A01. */
 export async function importMidiAsSong(
   library: Library,
   file: PickedFile,
+  isMelody: boolean,
 ): Promise<{ song: Song; report: MidiImportReport }> {
   const song = createSong(createName(splitExtension(file.name).baseName));
-  return addMidiTracks(song, await readMidiFile(library, file), { usesFileTiming: true });
+  const melodyPad = isMelody ? { kitId: song.project.kitId, padIndex: 0 } : undefined;
+  return addMidiTracks(song, await readMidiFile(library, file), { usesFileTiming: true, melodyPad });
 }
