@@ -20,3 +20,12 @@ test('undo is limited by count and by size, and always reaches the last step', (
   };
   assert.deepEqual([1, MAX_UNDO_BYTES / 5, MAX_UNDO_BYTES * 2].map(countUndoSteps), [100, 5, 1]);
 });
+
+test('a long gesture is measured at its first update and at its final size, not at each update', () => {
+  const measuredSteps = [];
+  const history = createEditHistory(0, { estimateStepBytes: (...step) => measuredSteps.push(step.join('-')) });
+  for (let count = 0; count < 50; count++) history.applyGestureEdit((value) => value + 1);
+  history.applyEdit(() => 99);
+  assert.deepEqual(measuredSteps, ['0-1', '0-50', '50-99']);
+  assert.deepEqual(history.listValues(), [0, 50, 99]);
+});

@@ -55,7 +55,7 @@ export function createEditHistory<Value>(
   const store = createStore(initialValue);
   const availability = createStore<HistoryState>({ canUndo: false, canRedo: false });
   let values = [initialValue];
-  /** The size of the step from each of `values` to the next. */
+  /** The size of the step from each of `values` to the next. A step that was extended is measured by the next one. */
   let stepByteCounts: number[] = [];
   let currentIndex = 0;
   /** Consecutive edits with the same token form one undo step. */
@@ -78,11 +78,18 @@ export function createEditHistory<Value>(
     if (editedValue === values[currentIndex]) return;
     const value = finalizeEdit(values[currentIndex], editedValue);
     const stepToken = transactionToken ?? editToken;
-    const keptCount = stepToken === lastStepToken ? currentIndex : currentIndex + 1;
-    const byteCounts = [...stepByteCounts.slice(0, keptCount - 1), estimateStepBytes(values[keptCount - 1], value)];
-    const stepCount = countRetainedSteps(byteCounts);
-    stepByteCounts = byteCounts.slice(-stepCount);
-    values = [...values.slice(keptCount - stepCount, keptCount), value];
+    if (stepToken === lastStepToken) {
+      values = [...values.slice(0, -1), value];
+      stepByteCounts.length = currentIndex - 1;
+    } else {
+      const keptValues = [...values.slice(0, currentIndex + 1), value];
+      const byteCounts = stepByteCounts.slice(0, currentIndex);
+      for (let index = byteCounts.length; index <= currentIndex; index++) {
+        byteCounts.push(estimateStepBytes(keptValues[index], keptValues[index + 1]));
+      }
+      stepByteCounts = byteCounts.slice(-countRetainedSteps(byteCounts));
+      values = keptValues.slice(-stepByteCounts.length - 1);
+    }
     moveToIndex(values.length - 1, stepToken);
   }
 
