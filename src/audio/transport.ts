@@ -59,6 +59,8 @@ export interface Transport extends ReadableStore<TransportState> {
   stopRecording(): void;
   setLoopSection(sectionId: string | null): void;
   seekToTick(tick: number): void;
+  /** False while `startPlayback` still waits for the sounds or the output. */
+  isScheduling(): boolean;
   getLoopRange(): TickRange;
   /** Returns the playhead tick `delayMs` ago. During the count-in it is before the start position. */
   getPlayheadTick(delayMs?: number): number;
@@ -224,6 +226,7 @@ export function createTransport(
     listScheduledSpans: (fromFrame) => playback?.cursor.listSpans(fromFrame) ?? [],
     addVoiceTransform: (transform) => void voiceTransforms.push(transform),
     rescheduleVoices,
+    isScheduling: () => playback !== null,
     getLoopRange,
     getStartTick,
     getPlayheadTick,

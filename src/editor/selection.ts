@@ -1,5 +1,6 @@
+import { findPadInUsedBank } from '@/src/model/kit';
 import type { Track } from '@/src/model/project';
-import type { Song } from '@/src/model/song';
+import { getKit, type Song } from '@/src/model/song';
 
 /** What the screens of a project have in common. It is neither stored nor undoable. */
 export interface Selection {
@@ -10,7 +11,8 @@ export interface Selection {
 }
 
 export function createInitialSelection(song: Song): Selection {
-  return { trackId: song.tracks[0].id, padIndex: 0 };
+  const [{ id: trackId, kitId }] = song.tracks;
+  return { trackId, padIndex: findPadInUsedBank(getKit(song, kitId), 0) };
 }
 
 export function getSelectedTrack(song: Song, trackId: string): Track {

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import fc from 'fast-check';
+
 import { measurePeak } from '@/src/dsp/peaks';
-import { createNote, insertNote } from '@/src/edits/notes';
+import { createNote, insertNote, setTrackNotes, shiftNote } from '@/src/edits/notes';
+import { getTrackNotes } from '@/src/model/song';
 import { patchState } from '@/src/utils/store';
 import {
   createFinger,
@@ -16,6 +19,7 @@ import {
   stopPlayback,
   tapPad,
 } from '@/test/support/performance';
+import { assertValidSong } from '@/test/support/songArbitraries';
 
 const BEATS = [0, 960, 1920, 2880];
 const FOUR_BEATS = { tracks: [{ notes: BEATS }] };
@@ -130,6 +134,32 @@ test('Record keeps a note that is entered in the grid during the take', async ()
   assert.deepEqual(listTicks(), [0, 480, 1440, 2880]);
 });
 
+test('Record keeps a note that an edit moves out of its way during the take', async () => {
+  const delayNotes = ({ history, getSelectedTrack }) =>
+    history.applyEdit((song) => {
+      const { id } = getSelectedTrack();
+      return setTrackNotes(
+        song,
+        id,
+        getTrackNotes(song, id).map((note) => shiftNote(note, 3840)),
+      );
+    });
+  const { listTicks } = await performSong({ ...FOUR_BEATS, project: { lengthBars: 2 } }, 2200, [
+    [START, startPlayback('replace')],
+    [512, tapPad(), delayNotes],
+  ]);
+  assert.deepEqual(listTicks(), [3840, 4320, 4800, 5760, 6720]);
+});
+
+test('a hit before playback has begun is not the first hit of the take', async () => {
+  function hitWhileStarting(editor) {
+    const start = startPlayback('replace')(editor);
+    createFinger().press(editor);
+    return start;
+  }
+  assert.deepEqual((await performSong(FOUR_BEATS, 1200, [[START, hitWhileStarting]])).listTicks(), BEATS);
+});
+
 test('an auditioned pad and a hit during the count-in record nothing and erase nothing', async () => {
   const { editor, left } = await performSong({ ...FOUR_BEATS, settings: { countInBars: 1 } }, 3840 + 1200, [
     [START, startPlayback('replace')],
@@ -203,4 +233,33 @@ test('Erase removes nothing outside a take, also when the pad is still held afte
     [1792, ({ transport }) => transport.stopRecording()],
   ]);
   assert.deepEqual([listTicks(), onsetTimes], [BEATS, [0, 512, 960, 1920, 2880]]);
+});
+
+test('any take leaves other tracks and unplayed ticks unchanged, and one Undo restores the song', () => {
+  const fingers = [createFinger(), createFinger({ pitch: 7 })];
+  const actionArbitrary = fc.constantFrom(
+    ...fingers.flatMap(({ press, release }) => [press, [press, release]]),
+    ...['replace', 'overdub'].map(startPlayback),
+    ...['play', 'repeat', 'erase'].map((padAction) => setModes({ padAction })),
+    ...['1/8', '1/32T'].map((repeatRate) => setModes({ repeatRate })),
+    ...['1/8T', 'off'].map((grid) => (editor) => editor.commands.setQuantizeGrid(grid)),
+    undoEdit,
+  );
+  const notes = Array.from({ length: 32 }, (_, step) => step * 120);
+  const isUnplayed = (tick) => tick < 720 || tick > 2880;
+  return fc.assert(
+    fc.asyncProperty(fc.array(actionArbitrary, { minLength: 12, maxLength: 12 }), async (actions) => {
+      const description = { project: { swing: 66 }, tracks: [{ notes }, { notes, padIndex: 0 }] };
+      const { editor, listTicks } = await performSong(description, 3500, [
+        [START, startPlayback('replace')],
+        ...actions.map((action, index) => [1024 + 128 * index, action]),
+        [2624, stopPlayback],
+      ]);
+      assertValidSong(editor.song.getState());
+      assert.deepEqual([listTicks(0).filter(isUnplayed), listTicks(1)], [notes.filter(isUnplayed), notes]);
+      editor.history.undoEdit();
+      assert.deepEqual([listTicks(0), editor.history.availability.getState().canUndo], [notes, false]);
+    }),
+    { seed: 1, numRuns: 15 },
+  );
 });

@@ -104,7 +104,7 @@ export function createTakeRecorder({ history, selection, transport, settings }: 
 
   /** Adds the note of a hit that sounds now, and returns it with the playhead tick of the hit. */
   function addHitNote(output: LiveOutput, hit: PadHit, repeatRate?: RepeatRate) {
-    if (recordMode === 'off') return null;
+    if (recordMode === 'off' || !transport.isScheduling()) return null;
     transport.flushPassedTicks();
     const { project } = history.getState();
     const loopRange = transport.getLoopRange();

@@ -23,6 +23,12 @@ export interface EraseScope {
   erasedPads: Set<ErasedPad>;
 }
 
+/** A note that was added or moved into `range` during the pass is not replaced. */
+function listReplacedNotes(song: Song, { trackId, previousNotes }: ReplacePass, range: TickRange): NoteEvent[] {
+  const previousIds = new Set(getNotesInRange(previousNotes, range).map((note) => note.id));
+  return getNotesInRange(getTrackNotes(song, trackId), range).filter((note) => previousIds.has(note.id));
+}
+
 /** Returns the notes with a stored tick in `range` that are removed when the playhead passes them. */
 export function listErasableNotes(song: Song, { replacePass, erasedPads }: EraseScope, range: TickRange): NoteEvent[] {
   const padNotes = [...erasedPads].flatMap(({ trackId, padIndex, pitch }) =>
@@ -30,5 +36,5 @@ export function listErasableNotes(song: Song, { replacePass, erasedPads }: Erase
       (note) => note.padIndex === padIndex && (pitch === null || note.pitch === pitch),
     ),
   );
-  return [...getNotesInRange(replacePass?.previousNotes ?? [], range), ...padNotes];
+  return replacePass ? [...listReplacedNotes(song, replacePass, range), ...padNotes] : padNotes;
 }

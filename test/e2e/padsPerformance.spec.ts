@@ -119,15 +119,16 @@ test('a second finger changes the rate of a repeating pad, and sliding changes i
   expect(measurePeak(values.subarray(-0.3 * 48_000))).toBe(0);
 });
 
-test('an activation by keyboard or screen reader holds a pad in Erase until the next one', async ({ page }) => {
+test('Erase removes the notes of a pad while Enter holds it', async ({ page }) => {
   await openPads(page, LONG_SONG);
   await clickSwitch(page, 'Erase');
   await expect(page.getByText(/^Start Dub, then hold a pad/)).toBeVisible();
   await startTake(page, 'Overdub');
   await expectAccessible(page);
-  await getPad(page, 'A01').press('Enter');
+  await getPad(page, 'A01').focus();
+  await page.keyboard.down('Enter');
   await waitForBeats(page, 3);
-  await getPad(page, 'A01').press('Enter');
+  await page.keyboard.up('Enter');
   await waitForBeats(page, 1);
   const [bar, beat] = (await getPosition(page).innerText()).split('.').map(Number);
   await waitForBeats(page, 2);

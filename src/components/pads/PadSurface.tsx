@@ -91,18 +91,6 @@ export function PadSurface({
     activationReleases.set(padIndex, endActivation);
   }
 
-  const getAccessibilityProps = (padIndex: number) => ({
-    accessible: true,
-    role: 'button' as const,
-    'aria-label': getLabel(padIndex),
-    accessibilityHint: isLatching ? 'Holds the pad until you activate it again' : undefined,
-    accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: () => activatePad(padIndex),
-    onAccessibilityTap: () => activatePad(padIndex),
-    // In a browser, a click with a count of 0 comes from a keyboard or a screen reader.
-    onClick: ({ detail }: { detail?: number }) => detail === 0 && activatePad(padIndex),
-  });
-
   return (
     <TouchSurface
       onFingerDown={handleTouchDown}
@@ -113,7 +101,17 @@ export function PadSurface({
       {rows.map((padIndexes, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {padIndexes.map((padIndex, column) => (
-            <View key={column} {...getAccessibilityProps(padIndex)} style={layout.fill}>
+            <View
+              key={column}
+              accessible
+              role="button"
+              aria-label={getLabel(padIndex)}
+              accessibilityHint={isLatching ? 'Holds the pad until you activate it again' : undefined}
+              accessibilityActions={[{ name: 'activate' }]}
+              onAccessibilityAction={() => activatePad(padIndex)}
+              onAccessibilityTap={() => activatePad(padIndex)}
+              style={layout.fill}
+            >
               {renderPad(padIndex, rowPitch - PAD_GAP)}
             </View>
           ))}

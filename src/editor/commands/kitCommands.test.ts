@@ -44,5 +44,5 @@ test('a project and a loaded kit open on a bank that holds sounds', async () => 
     await commands.loadKit(song.project.kitId, kit);
     padIndexes.push(selection.getState().padIndex);
   }
-  assert.deepEqual(padIndexes, [0, 0, 35, 35]);
+  assert.deepEqual(padIndexes, [18, 18, 35, 35]);
 });
