@@ -1,7 +1,6 @@
 import type { NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
 import { findFirstNoteIndex, getNoteKey } from '@/src/sequencing/notes';
-import type { TickRange } from '@/src/sequencing/ticks';
 import { createUuid } from '@/src/utils/uuid';
 
 type NoteFields = Pick<NoteEvent, 'trackId' | 'tick' | 'padIndex' | 'velocity' | 'durationTicks'> & Partial<NoteEvent>;
@@ -44,13 +43,4 @@ export function insertNote(song: Song, note: NoteEvent): Song {
   }
   notes.splice(index, 0, note);
   return setTrackNotes(song, note.trackId, notes);
-}
-
-/** Removes the notes of a track that start in `range`. */
-export function removeNotesInRange(song: Song, trackId: string, range: TickRange): Song {
-  const notes = getTrackNotes(song, trackId);
-  const startIndex = findFirstNoteIndex(notes, range.startTick);
-  const endIndex = findFirstNoteIndex(notes, range.endTick);
-  if (startIndex >= endIndex) return song;
-  return setTrackNotes(song, trackId, notes.slice(0, startIndex).concat(notes.slice(endIndex)));
 }

@@ -77,7 +77,7 @@ export function copyKitToTrack(song: Song, trackId: string, libraryKit: Kit): So
 }
 
 /** Returns the name of a pad's sound, or for an empty pad its label. */
-export function getPadTitle(pad: Pad, samples: SampleMap): string {
+function getPadTitle(pad: Pad, samples: SampleMap): string {
   return pad.layers.length > 0 ? getPadName(pad, samples) : getPadLabel(pad.index);
 }
 

@@ -48,7 +48,7 @@ export const projectSchema = z
     timeSignature: timeSignatureSchema,
     swing: z.number().min(MIN_SWING).max(MAX_SWING),
     quantize: z.enum(QUANTIZE_GRIDS),
-    /** The last straight `quantize` value; swing applies to pairs of these steps. */
+    /** Swing applies to pairs of these steps. */
     swingGrid: z.enum(STRAIGHT_GRIDS).optional(),
     lengthBars: barNumberSchema,
     sections: z.array(sectionSchema).default([]),
@@ -90,7 +90,7 @@ export const noteEventSchema = z.object({
   velocity: z.int().min(1).max(MAX_VELOCITY),
   durationTicks: z.int().min(0),
   origTick: z.number().min(0),
-  /** Set for notes entered on a triplet grid. */
+  /** Set for notes whose tick is where they sound, such as triplets and rolls. */
   bypassSwing: z.boolean().default(false),
   /** Semitones, added to the tune of the pad. */
   pitch: z.int().min(-MAX_PITCH_SEMITONES).max(MAX_PITCH_SEMITONES).default(0),

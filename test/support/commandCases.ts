@@ -1,11 +1,13 @@
 import { applyParameter } from '@/src/editor/parameters';
 import { planArrangement } from '@/src/edits/arrangeLoop';
-import { LANE_SHAPES, setTrackControl } from '@/src/edits/automationEdits';
+import { LANE_SHAPES } from '@/src/edits/automationEdits';
 import { copyTrackBars } from '@/src/edits/barClips';
+import { findAppliedChops } from '@/src/edits/chopLayout';
 import { createNoteClip } from '@/src/edits/noteClips';
 import { getMoveDelta, moveNote } from '@/src/edits/noteEdits';
 import { createStepNote } from '@/src/edits/noteSteps';
 import { listRegions } from '@/src/edits/sectionEdits';
+import { updateTrack } from '@/src/edits/songEdits';
 import { QUANTIZE_GRIDS } from '@/src/model/project';
 import { getKit, getTrackNotes } from '@/src/model/song';
 import { getStep, listSteps } from '@/src/sequencing/gridSteps';
@@ -18,7 +20,7 @@ const EARLY_LIMIT_TICKS = 120;
  * the song that may change, the existing notes that may (`hasNote`), the track that may gain notes (`addsTo`, or true
  * for any), and whether the command `movesBars`. `applyEdit` stands for a continuous control.
  */
-export function listCommandCases(song, { sample, kit, midiSequence }, getRandom) {
+export function listCommandCases(song, { sample, samples, kit, midiSequence }, getRandom) {
   const pickItem = (items) => items[Math.floor(getRandom() * items.length)];
   const pickInteger = (min, max) => min + Math.floor(getRandom() * (max - min + 1));
   const { project } = song;
@@ -48,6 +50,21 @@ export function listCommandCases(song, { sample, kit, midiSequence }, getRandom)
   }
   const setParameter = (target, value) => ['applyEdit', [(current) => applyParameter(current, target, value)]];
   const withScope = (scope, ...cases) => cases.filter(Boolean).map((commandCase) => [...commandCase, scope]);
+  function createSlicingCase(cuts) {
+    const earlierChops = findAppliedChops(getKit(song, kitId), sample, samples);
+    const plan = {
+      kitId,
+      source: sample,
+      cuts,
+      startPadIndex: padIndex,
+      sourceBpm: 96,
+      tempoMode: 'repitch',
+      earlierChops,
+      writesPattern: isOn,
+    };
+    const hasNote = (note) => earlierChops && note.padIndex - earlierChops.startPadIndex in [0, ...earlierChops.cuts];
+    return ['applySlices', [plan], { parts: isOn ? ['project', 'tracks', 'kits'] : ['kits'], hasNote, addsTo: isOn }];
+  }
   const hasNotes = notes.length > 0;
   const hasLayer = getKit(song, kitId).pads[padIndex].layers.length > 0;
   const hasLane = lane.name in track.automation;
@@ -106,7 +123,7 @@ export function listCommandCases(song, { sample, kit, midiSequence }, getRandom)
       ['renameTrack', [trackId, name]],
       ['setTrackMuted', [trackId, isOn]],
       ['setTrackSolo', [trackId, isOn]],
-      ['applyEdit', [(current) => setTrackControl(current, trackId, isOn ? 'pan' : lane.name, amount)]],
+      ['applyEdit', [(current) => updateTrack(current, trackId, { [isOn ? 'pan' : lane.name]: amount })]],
       ['writeLaneShape', [[trackId], pickItem(Object.keys(LANE_SHAPES)), region]],
       ['addLanePoint', [lane, { tick, value: amount }]],
       hasLane && ['moveLanePoint', [lane, 0, { tick, value: amount }]],
@@ -161,6 +178,7 @@ export function listCommandCases(song, { sample, kit, midiSequence }, getRandom)
       ['loadKitForTrack', [trackId, kit]],
       ['setTrackKit', [trackId, project.kitId]],
     ),
+    ...[[2000], [900, 2500], [1000, 2000, 3000]].map(createSlicingCase),
     ...withScope(
       { parts: ['kits'] },
       ['loadKit', [kitId, kit]],

@@ -59,7 +59,11 @@ test('any sequence of commands keeps the song valid, stays in its scope, can be 
   async function runCommand({ commands, history }, seed) {
     const song = history.getState();
     const getRandom = createRandomGenerator(seed);
-    const cases = listCommandCases(song, { sample, kit, midiSequence }, getRandom);
+    const cases = listCommandCases(
+      song,
+      { sample, samples: library.samples.getState().items, kit, midiSequence },
+      getRandom,
+    );
     const [name, commandArguments, scope] = cases[Math.floor(getRandom() * cases.length)];
     try {
       await (commands[name] ?? history[name])(...commandArguments);
