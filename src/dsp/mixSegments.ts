@@ -24,11 +24,19 @@ function addOneSegment(
   baseFrame: number,
   startIndex: number,
   endIndex: number,
+  isOutputSilent: boolean,
 ): void {
   const { left, right, gainSlope } = segment;
   let gain = getGainAt(segment, baseFrame + startIndex);
   let sourceIndex = (baseFrame + startIndex - segment.originFrame) | 0;
-  for (let index = startIndex; index < endIndex; index++, sourceIndex++) {
+  let index = startIndex;
+  // Most of a stem is one voice, which need not read the output.
+  for (const silenceEnd = isOutputSilent ? endIndex : startIndex; index < silenceEnd; index++, sourceIndex++) {
+    outputLeft[index] = left[sourceIndex] * gain;
+    outputRight[index] = right[sourceIndex] * gain;
+    gain += gainSlope;
+  }
+  for (; index < endIndex; index++, sourceIndex++) {
     outputLeft[index] += left[sourceIndex] * gain;
     outputRight[index] += right[sourceIndex] * gain;
     gain += gainSlope;
@@ -105,7 +113,8 @@ export function mixSegments(
     let index = 0;
     for (; index + 4 <= active.length; index += 4)
       addFourSegments(active, index, left, right, startFrame, startIndex, endIndex);
-    for (; index < active.length; index++) addOneSegment(active[index], left, right, startFrame, startIndex, endIndex);
+    for (; index < active.length; index++)
+      addOneSegment(active[index], left, right, startFrame, startIndex, endIndex, index === 0);
     spanStart = spanEnd;
   }
   return true;

@@ -57,7 +57,7 @@ export async function encodeBlocks(
   async function encodeBlock(block: FloatBlock, words: Int32Array): Promise<EncodedBlock> {
     const windowWordCount = (WINDOW_FRAMES * bytesPerFrame) / 4;
     const windowPeaks: number[] = [];
-    for (const window of await block.readWindows(false)) {
+    for (const window of await block.readWindows()) {
       const index = windowPeaks.length;
       const windowWords = words.subarray(index * windowWordCount, (index + 1) * windowWordCount);
       if (window) {

@@ -1,13 +1,12 @@
 import { getPlaybackRate, resolveLayerSounds } from '@/src/audio/layerSound';
 import { EFFECT_NAMES, getStaticVolume, type EffectName } from '@/src/audio/mixer/trackStages';
 import { createKit } from '@/src/model/kit';
-import { MAX_VELOCITY } from '@/src/model/limits';
 import { getMatchingLayers, getPadLabel, type Pad } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
 import { createSong, createTrack, type Song } from '@/src/model/song';
 import { createChokeResolver } from '@/src/sequencing/chokes';
 import { getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
-import { createVoice, scheduleVoices, type Voice } from '@/src/sequencing/voices';
+import { createVoice, getVoiceGain, scheduleVoices, type Voice } from '@/src/sequencing/voices';
 import { createMissingSampleError } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
@@ -118,7 +117,7 @@ async function scheduleLayers(
 
   for (const voice of noteVoices) {
     const { pad, velocity } = voice;
-    const gain = (velocity / MAX_VELOCITY) * pad.level;
+    const gain = getVoiceGain(voice);
     for (const layer of gain * getStaticVolume(voice.track) > 0 ? getMatchingLayers(pad, velocity) : []) {
       const sound = getLayerSounds(voice)[pad.layers.indexOf(layer)];
       if (sound) addLayerVoice(voice, gain, sound);

@@ -13,11 +13,8 @@ export interface FloatBlock {
   contentId: number;
   /** The number of later blocks with the same `contentId`. */
   remainingRepeatCount: number;
-  /**
-   * Returns one window per `WINDOW_FRAMES` frames. They are read-only and valid until the next block is read.
-   * `isReadAgain` asks the stream to keep them for a later pass.
-   */
-  readWindows(isReadAgain: boolean): Promise<FloatWindow[]>;
+  /** Returns one window per `WINDOW_FRAMES` frames. They are read-only and valid until the next block is read. */
+  readWindows(): Promise<FloatWindow[]>;
 }
 
 /** The stereo audio that export stages pass to each other. Every pass gives the same samples; run one at a time. */

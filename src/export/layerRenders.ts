@@ -14,6 +14,7 @@ import {
   type Render,
   type RenderStore,
 } from './rendering/renderStore';
+import { convertExcerptsOnly } from './rendering/sampleConversion';
 import { isUnprocessed, type RenderRequest } from './rendering/soundPieces';
 
 type RenderServices = Pick<Library, 'audioBackend' | 'fileSystem'>;
@@ -75,10 +76,11 @@ async function createUnprocessedRender(
 
 /** Creates a renderer that keeps the in-memory renders of its last job for the next one. */
 export function createLayerRenderer(
-  { audioBackend, fileSystem }: RenderServices,
-  buffers: LayerBufferCache,
+  services: RenderServices & Pick<Library, 'samples'>,
+  projectBuffers: LayerBufferCache,
   memoryLimitBytes = RENDER_MEMORY_LIMIT_BYTES,
 ): LayerRenderer {
+  const { audioBackend, fileSystem } = services;
   let cache = new Map<string, { requestedFrameCount: number; render: Render }>();
 
   return {
@@ -109,6 +111,7 @@ export function createLayerRenderer(
         addRender(request, render);
       }
 
+      const buffers = convertExcerptsOnly(services, projectBuffers, requests);
       const loadPiece = createPieceLoader(audioBackend, buffers, signal);
       const contexts = createContextQueue(signal);
       const missingRequests = requests.filter((request) => !renders.has(request.key) && !isUnprocessed(request));

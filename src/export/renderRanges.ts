@@ -13,12 +13,14 @@ import { getOutputFrameCount } from './rendering/exportRange';
 import { computeFingerprint } from './rendering/fingerprint';
 import { createOutputClips, type RenderResources } from './rendering/outputClips';
 import { createRenderStore, getRenderByteCount, RENDER_MEMORY_LIMIT_BYTES } from './rendering/renderStore';
+import { estimateConversionBytes } from './rendering/sampleConversion';
 import { isUnprocessed, type RenderRequest } from './rendering/soundPieces';
 
 export type { OutputAudio };
 
 /** 64 MB, or three minutes of distinct audio. */
 const MAX_RETAINED_WINDOW_COUNT = 3900;
+const MAX_RETAINED_STEM_WINDOW_COUNT = 1000;
 
 /** The outputs of one range. A `stemKey` is a `getStemKey`, one of `returnKeys`, or null for the mix. */
 export interface RenderedRange {
@@ -40,7 +42,7 @@ function mergeRequests(schedules: readonly RangeSchedule[]): RenderRequest[] {
   return [...new Map(requests.map((request) => [request.key, request])).values()];
 }
 
-/** Returns an upper bound of what `withRenderedRanges` writes: spilled renders, and samples converted to its rate. */
+/** Returns an upper bound of what `withRenderedRanges` writes: spilled renders, and converted or stretched samples. */
 export function estimateTemporaryBytes(schedules: readonly RangeSchedule[]): number {
   const requests = mergeRequests(schedules);
   const countBytes = (items: readonly RenderRequest[]) =>
@@ -51,13 +53,7 @@ export function estimateTemporaryBytes(schedules: readonly RangeSchedule[]): num
     countBytes(requests) > RENDER_MEMORY_LIMIT_BYTES
       ? countBytes(requests.filter((request) => !isUnprocessed(request)))
       : 0;
-  const buffersBySampleId = new Map(requests.map(({ sound: { buffer } }) => [buffer.sample.id, buffer]));
-  const convertedValueCount = sumBy([...buffersBySampleId.values()], ({ sample, sampleRate }) =>
-    sampleRate === sample.sampleRate
-      ? 0
-      : Math.ceil((sample.channels * sample.frames * sampleRate) / sample.sampleRate),
-  );
-  return spilledByteCount + convertedValueCount * Float32Array.BYTES_PER_ELEMENT;
+  return spilledByteCount + estimateConversionBytes(requests);
 }
 
 async function openRange(
@@ -111,9 +107,8 @@ async function openRange(
     async openOutput(stemKey, onProgress) {
       if (stemKey === null && mix) return mix;
       const blocks = await createBlocks(await getClips(stemKey, { signal, onProgress }), boundaries, signal);
-      return stemKey === null
-        ? (mix = createClipMix(blocks, budget, signal))
-        : createClipMix(blocks, { windowCount: 0 }, signal);
+      if (stemKey !== null) return createClipMix(blocks, { windowCount: MAX_RETAINED_STEM_WINDOW_COUNT }, signal);
+      return (mix = await createClipMix(blocks, budget, signal));
     },
     computeFingerprint: (stemKey) =>
       computeFingerprint(range, getVoices(stemKey), getMixerOutputs(stemKey, 'mix'), signal),

@@ -24,7 +24,7 @@ export async function spoolStream(
     withResource(fileSystem.openWriter(paths[1]), async (rightWriter) => {
       for (const { startFrame, endFrame, readWindows } of stream.blocks) {
         await yieldIfDue(signal);
-        const windows = await readWindows(false);
+        const windows = await readWindows();
         for (const [channel, writer] of [leftWriter, rightWriter].entries()) {
           values.fill(0);
           windows.forEach((window, index) => window && values.set(window[channel], index * WINDOW_FRAMES));

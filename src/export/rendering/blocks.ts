@@ -4,6 +4,12 @@ import { MAX_BLOCK_FRAMES } from '../floatStream';
 import { hasEqualContent, type Clip } from './clips';
 import type { ExportRange } from './exportRange';
 
+/**
+ * Half a block of a stream. If a bar is not a whole number of frames, equal bars differ where the previous bar still
+ * sounds and in their last frame; shorter blocks share what lies between.
+ */
+const MIX_BLOCK_FRAMES = MAX_BLOCK_FRAMES / 2;
+
 /** A range of an output with the clips that overlap it. */
 export interface Block {
   startFrame: number;
@@ -11,10 +17,8 @@ export interface Block {
   clips: Clip[];
   /** The first block of the output with the same audio; null for that block itself. */
   original: Block | null;
-  /** The number of earlier blocks with the same audio. */
-  repeatIndex: number;
-  /** The number of later blocks whose `original` is this one. */
-  duplicateCount: number;
+  /** Whether this block is the `original` of a later one. */
+  isRepeated: boolean;
 }
 
 /** Returns the start frame of each block, followed by `frameCount`. Blocks start on bar lines, so equal bars give equal blocks. */
@@ -22,9 +26,19 @@ export function listBlockBoundaries({ timeline, ticks, originFrame }: ExportRang
   const boundaries: number[] = [];
   for (let tick = ticks.startTick, frame = 0; frame < frameCount; tick += timeline.barTicks) {
     const barEndFrame = Math.min(frameCount, timeline.getFrame(tick + timeline.barTicks) - originFrame);
-    for (; frame < barEndFrame; frame = Math.min(barEndFrame, frame + MAX_BLOCK_FRAMES)) boundaries.push(frame);
+    for (; frame < barEndFrame; frame = Math.min(barEndFrame, frame + MIX_BLOCK_FRAMES)) boundaries.push(frame);
   }
   return [...boundaries, frameCount];
+}
+
+/** Joins the blocks of each bar into groups of at most `MAX_BLOCK_FRAMES`. */
+export function groupBlocks(blocks: readonly Block[]): Block[][] {
+  const groups: Block[][] = [];
+  for (let index = 0; index < blocks.length; index += groups[groups.length - 1].length) {
+    const { startFrame, endFrame } = blocks[index];
+    groups.push(blocks.slice(index, index + (endFrame - startFrame === MIX_BLOCK_FRAMES ? 2 : 1)));
+  }
+  return groups;
 }
 
 function computeHash({ startFrame, endFrame, clips }: Block): number {
@@ -66,11 +80,11 @@ export async function createBlocks(
     while (nextClipIndex < clips.length && clips[nextClipIndex].startFrame <= endFrame)
       activeClips.push(clips[nextClipIndex++]);
     const blockClips = activeClips.filter((clip) => clip.startFrame < endFrame);
-    const block: Block = { startFrame, endFrame, clips: blockClips, original: null, repeatIndex: 0, duplicateCount: 0 };
+    const block: Block = { startFrame, endFrame, clips: blockClips, original: null, isRepeated: false };
     const hash = computeHash(block);
     const candidates = originalsByHash.get(hash) ?? [];
     block.original = candidates.find((candidate) => hasEqualAudio(candidate, block)) ?? null;
-    if (block.original) block.repeatIndex = ++block.original.duplicateCount;
+    if (block.original) block.original.isRepeated = true;
     else originalsByHash.set(hash, [...candidates, block]);
     return block;
   }

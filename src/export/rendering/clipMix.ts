@@ -1,8 +1,14 @@
 import { mixSegments } from '@/src/dsp/mixSegments';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import { createWindowBuffers, WINDOW_FRAMES, type FloatStream, type FloatWindow } from '../floatStream';
-import type { Block } from './blocks';
+import {
+  createWindowBuffers,
+  WINDOW_FRAMES,
+  type FloatBlock,
+  type FloatStream,
+  type FloatWindow,
+} from '../floatStream';
+import { groupBlocks, type Block } from './blocks';
 import { loadSegments } from './clips';
 import { findPeak } from './findPeak';
 
@@ -12,57 +18,74 @@ export interface OutputAudio extends FloatStream {
   findPeak(knownPeak: number, isReadAgain: boolean): Promise<number>;
 }
 
-/** The number of windows that the mixes of a job may still keep between passes. */
+/** The number of windows that the mixes of a job may still keep for a later pass or a repeated block. */
 export interface RetentionBudget {
   windowCount: number;
 }
 
 /** Returns the stream that sums the clips of `blocks`. */
-export function createClipMix(
+export async function createClipMix(
   blocks: readonly Block[],
   budget: RetentionBudget,
   signal: AbortSignal | undefined,
-): OutputAudio {
+): Promise<OutputAudio> {
   const retainedWindows = new Map<number, FloatWindow>();
   const scratchWindows: (Float32Array[] | undefined)[] = [];
 
   async function openBlock(block: Block, isReadAgain: boolean) {
-    const segments = await loadSegments(block.clips, block.startFrame, block.endFrame);
-    return (index: number): FloatWindow => {
-      const key = (block.original ?? block).startFrame + index * WINDOW_FRAMES;
-      const retainedWindow = retainedWindows.get(key);
+    const { clips, startFrame, endFrame, isRepeated } = block.original ?? block;
+    const segments = await loadSegments(clips, startFrame, endFrame);
+    return (index: number, scratchIndex = 0): FloatWindow => {
+      const frame = startFrame + index * WINDOW_FRAMES;
+      const retainedWindow = retainedWindows.get(frame);
       if (retainedWindow) return retainedWindow;
-      const startFrame = block.startFrame + index * WINDOW_FRAMES;
-      const window = (scratchWindows[index] ??= createWindowBuffers());
-      if (!mixSegments(segments, startFrame, Math.min(block.endFrame, startFrame + WINDOW_FRAMES), window)) return null;
-      if (isReadAgain && budget.windowCount > 0) {
+      const window = (scratchWindows[scratchIndex] ??= createWindowBuffers());
+      if (!mixSegments(segments, frame, Math.min(endFrame, frame + WINDOW_FRAMES), window)) return null;
+      if ((isReadAgain || isRepeated) && budget.windowCount > 0) {
         budget.windowCount--;
-        retainedWindows.set(key, window);
-        scratchWindows[index] = undefined;
+        retainedWindows.set(frame, window);
+        scratchWindows[scratchIndex] = undefined;
       }
       return window;
     };
   }
 
-  async function readWindows(block: Block, isReadAgain: boolean): Promise<FloatWindow[]> {
-    const mixWindow = await openBlock(block, isReadAgain);
+  async function readWindows(group: readonly Block[]): Promise<FloatWindow[]> {
     const windows: FloatWindow[] = [];
-    for (let frame = block.startFrame; frame < block.endFrame; frame += WINDOW_FRAMES) {
-      windows.push(mixWindow(windows.length));
-      if (isYieldDue()) await yieldIfDue(signal);
+    for (const block of group) {
+      const mixWindow = await openBlock(block, false);
+      for (let index = 0; index * WINDOW_FRAMES < block.endFrame - block.startFrame; index++) {
+        windows.push(mixWindow(index, windows.length));
+        if (isYieldDue()) await yieldIfDue(signal);
+      }
     }
     return windows;
   }
 
+  const streamBlocks: FloatBlock[] = [];
+  const nextBlocksByKey = new Map<string, FloatBlock>();
+
+  function addStreamBlock(group: readonly Block[]): void {
+    const key = group.map((block) => (block.original ?? block).startFrame).join();
+    const nextBlock = nextBlocksByKey.get(key);
+    const streamBlock = {
+      startFrame: group[0].startFrame,
+      endFrame: group[group.length - 1].endFrame,
+      contentId: nextBlock ? nextBlock.contentId : streamBlocks.length,
+      remainingRepeatCount: nextBlock ? nextBlock.remainingRepeatCount + 1 : 0,
+      readWindows: () => readWindows(group),
+    };
+    nextBlocksByKey.set(key, streamBlock);
+    streamBlocks.push(streamBlock);
+  }
+
+  for (const group of groupBlocks(blocks).reverse()) {
+    addStreamBlock(group);
+    if (isYieldDue()) await yieldIfDue(signal);
+  }
   return {
     frameCount: blocks[blocks.length - 1].endFrame,
-    blocks: blocks.map((block) => ({
-      startFrame: block.startFrame,
-      endFrame: block.endFrame,
-      contentId: (block.original ?? block).startFrame,
-      remainingRepeatCount: (block.original ?? block).duplicateCount - block.repeatIndex,
-      readWindows: (isReadAgain) => readWindows(block, isReadAgain),
-    })),
+    blocks: streamBlocks.reverse(),
     findPeak: (knownPeak, isReadAgain) => findPeak(blocks, knownPeak, (block) => openBlock(block, isReadAgain), signal),
   };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { getConvertedAudioPath } from '@/src/storage/paths';
 import { sumBy } from '@/src/utils/math';
 import { createTestRenderer, exportSong } from '@/test/support/exportSong';
 import { createTestLibrary } from '@/test/support/library';
@@ -44,6 +45,12 @@ const PADS = {
     loopStart: 500_000,
     tune: 3,
     lfo: { target: 'level', rateHz: 2, depth: 1 },
+  },
+  'a stretched and tuned record': {
+    audio: createSine(200, 450_000, 48000, 0.3),
+    tempoMode: 'stretch',
+    sourceBpm: 150,
+    tune: 1,
   },
   'a short loop after a long start': { audio: longTone, loopMode: 'forward', loopStart: 699_520, tune: 1 },
 };
@@ -95,21 +102,22 @@ test('a loop wraps every piece of a sound that outlasts it', async () => {
   left.forEach((value, frame) => assertClose(value / Math.SQRT2, frame < BAR_FRAMES / 2 ? 0.8 : 0.7, 1e-6));
 });
 
-test('offsets into one sample at another rate read it in place, whatever the memory limit', async () => {
+test('short notes at offsets into a long sample at another rate neither load nor convert all of it', async () => {
   const library = await createTestLibrary();
   const song = await buildSong(library, {
     project: { lengthBars: 1 },
     sampleRate: 44100,
-    pads: [{ audio: createNoise(60_000) }],
+    pads: [{ audio: createNoise(600_000), playMode: 'gate' }],
     tracks: [{ notes: [0, 1, 2, 3].map((padIndex) => ({ tick: 0, padIndex })) }],
   });
   const { pads } = song.kits[0];
   for (const index of [1, 2, 3])
-    pads[index] = { ...pads[0], index, layers: [{ ...pads[0].layers[0], offsetSamples: index * 999 }] };
+    pads[index] = { ...pads[0], index, layers: [{ ...pads[0].layers[0], offsetSamples: index * 99_999 }] };
   const { bufferLengths } = recordAllocations(library);
   const [expected] = (await exportSong(library, song)).files;
   assertStereoClose((await exportSong(library, song, {}, createTestRenderer(library, 0))).files[0], expected, 0);
   assert.deepEqual(bufferLengths, []);
+  assert.equal(await library.fileSystem.hasFile(getConvertedAudioPath(pads[0].layers[0].sampleId, 48000)), false);
   assertStereoClose(expected, await renderReference(library, song), 2 * LSB_24);
 });
 
