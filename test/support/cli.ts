@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 export function runCli(...cliArguments) {
-  return spawnSync(process.execPath, ['--import', 'tsx', 'dev/cli/main.ts', ...cliArguments], { encoding: 'utf8' });
+  return spawnSync(process.execPath, ['dev/cli/start.cjs', ...cliArguments], { encoding: 'utf8' });
 }
 
 /** Returns a directory that is deleted when the test of `context` ends. */
