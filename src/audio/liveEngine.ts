@@ -1,4 +1,4 @@
-import { getProjectSampleRate, type Song } from '@/src/model/song';
+import { areTracksEqualExceptMix, getProjectSampleRate, type Song } from '@/src/model/song';
 import type { EngineNode, LiveContext } from '@/src/platform/audioBackend';
 import type { AudioSession } from '@/src/platform/device';
 import type { Library } from '@/src/storage/library';
@@ -123,7 +123,7 @@ export function createLiveEngine(
     song = songStore.getState();
     const haveSoundsChanged = song.kits !== previousSong.kits || song.project.bpm !== previousSong.project.bpm;
     if (haveSoundsChanged) sounds.updateSounds();
-    if (haveSoundsChanged || song.tracks !== previousSong.tracks) applySong();
+    if (haveSoundsChanged || !areTracksEqualExceptMix(song.tracks, previousSong.tracks)) applySong();
   });
   const timer = setInterval(processOutput, PROCESS_INTERVAL_MS);
 

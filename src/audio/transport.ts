@@ -1,5 +1,5 @@
 import type { BarRange, Project } from '@/src/model/project';
-import type { Song } from '@/src/model/song';
+import { areTracksEqualExceptMix, type Song } from '@/src/model/song';
 import { createPlayCursor, listBeats, type PlayCursor, type PlaySpan } from '@/src/sequencing/playCursor';
 import { getTickRange, type TickRange } from '@/src/sequencing/ticks';
 import { scheduleVoices, type Voice } from '@/src/sequencing/voices';
@@ -83,6 +83,13 @@ interface Playback {
 
 function findPlayableSection({ sections, lengthBars }: Project, sectionId: string | null) {
   return sections.find(({ id, fromBar }) => id === sectionId && fromBar <= lengthBars);
+}
+
+function haveSameVoices(first: Song, second: Song): boolean {
+  const sharedParts = ['project', 'kits', 'notesByTrackId'] as const;
+  return (
+    sharedParts.every((part) => first[part] === second[part]) && areTracksEqualExceptMix(first.tracks, second.tracks)
+  );
 }
 
 export function getLoopBars(project: Project, loopSectionId: string | null): BarRange {
@@ -206,7 +213,11 @@ export function createTransport(
     return playback?.cursor.isBeforeStart(getFrameFromNow(playback.output, -delayMs)) ?? false;
   }
 
+  let scheduledSong = songStore.getState();
   songStore.subscribe(() => {
+    const previousSong = scheduledSong;
+    scheduledSong = songStore.getState();
+    if (haveSameVoices(previousSong, scheduledSong)) return;
     const { loopSectionId } = store.getState();
     if (loopSectionId !== null && !findPlayableSection(songStore.getState().project, loopSectionId)) {
       patchState(store, { loopSectionId: null });

@@ -1,7 +1,7 @@
 import { createUuid } from '@/src/utils/uuid';
 
 import { createKit, getSampleIds, type Kit } from './kit';
-import { delaySchema, reverbSchema } from './mixer';
+import { CONTROL_RANGES, delaySchema, reverbSchema } from './mixer';
 import type { NoteEvent, Project, Track } from './project';
 import { getSampleSeconds, type SampleMap } from './sample';
 
@@ -88,6 +88,15 @@ export function getSoloedTracks(tracks: readonly Track[]): Track[] {
 export function getAudibleTracks(tracks: readonly Track[]): Track[] {
   const soloedTracks = getSoloedTracks(tracks);
   return soloedTracks.length > 0 ? soloedTracks : tracks.filter((track) => !track.muted);
+}
+
+/** Tests whether two track lists differ in nothing but continuous controls and lanes, which only the mixer applies. */
+export function areTracksEqualExceptMix(first: readonly Track[], second: readonly Track[]): boolean {
+  const isMixField = (field: string) => field === 'automation' || field in CONTROL_RANGES;
+  const areEqual = (track: Track, other: Track) =>
+    track === other ||
+    (Object.keys(track) as (keyof Track)[]).every((field) => isMixField(field) || track[field] === other[field]);
+  return first.length === second.length && first.every((track, index) => areEqual(track, second[index]));
 }
 
 export function hasValidKitReferences({ project, kits, tracks }: Omit<Song, 'notesByTrackId'>): boolean {

@@ -6,45 +6,52 @@ import { Slider } from '@/src/components/Slider';
 import { Surface } from '@/src/components/Surface';
 import { useSelectedTrack } from '@/src/hooks/useEditor';
 import type { MixerControl } from '@/src/model/mixer';
-import { getLane } from '@/src/sequencing/automation';
 
 import { AutomationDot } from './AutomationDot';
+import { CONTROL_SLIDERS } from './controlSliders';
 import { useTrackControl } from './useTrackControl';
 
 const CONTROL_NAMES = ['pan', 'filter', 'reverbSend', 'delaySend'] as const;
 /** Fits `LP 19.0 kHz`, so that the track keeps its length during a drag. */
 const VALUE_WIDTH = 90;
 
-interface ChannelSliderProps {
+interface ControlProps {
   trackId: string;
   name: MixerControl;
-  isAutomated: boolean;
 }
 
-const ChannelSlider = memo(function ChannelSlider({ trackId, name, isAutomated }: ChannelSliderProps) {
-  const sliderProps = useTrackControl(trackId, name);
-  const labelView = (
+const ControlLabel = memo(function ControlLabel(props: ControlProps) {
+  const { label } = CONTROL_SLIDERS[props.name];
+  return (
     <View style={styles.label}>
       <AppText aria-hidden variant="caption" color="secondaryText">
-        {sliderProps.label}
+        {label}
       </AppText>
-      {isAutomated && <AutomationDot label={sliderProps.label} />}
+      <AutomationDot {...props} label={label} />
     </View>
   );
-  return <Slider {...sliderProps} labelView={labelView} valueWidth={VALUE_WIDTH} />;
+});
+
+function ChannelSlider(props: ControlProps) {
+  const sliderProps = useTrackControl(props.trackId, props.name);
+  return <Slider {...sliderProps} labelView={<ControlLabel {...props} />} valueWidth={VALUE_WIDTH} />;
+}
+
+const Channel = memo(function Channel({ trackId, trackName }: { trackId: string; trackName: string }) {
+  return (
+    <Surface role="group" aria-label={`${trackName} channel`} style={styles.card}>
+      {CONTROL_NAMES.map((name) => (
+        <ChannelSlider key={name} trackId={trackId} name={name} />
+      ))}
+    </Surface>
+  );
 });
 
 /** Pan, filter and sends of the selected track. */
 export function ChannelCard() {
-  const track = useSelectedTrack();
-  return (
-    // The key ends a drag when another track is selected.
-    <Surface key={track.id} role="group" aria-label={`${track.name} channel`} style={styles.card}>
-      {CONTROL_NAMES.map((name) => (
-        <ChannelSlider key={name} trackId={track.id} name={name} isAutomated={getLane(track, name) !== null} />
-      ))}
-    </Surface>
-  );
+  const { id, name } = useSelectedTrack();
+  // The key ends a drag when another track is selected.
+  return <Channel key={id} trackId={id} trackName={name} />;
 }
 
 const styles = StyleSheet.create({

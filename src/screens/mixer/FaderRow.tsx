@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { NameText } from '@/src/components/NameText';
 import { Slider } from '@/src/components/Slider';
-import { getLane } from '@/src/sequencing/automation';
 import { getTrackColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
@@ -32,7 +31,7 @@ const TrackName = memo(function TrackName({ track, isSelected, isAudible }: Trac
   return (
     <TrackButton track={track} isSelected={isSelected} style={styles.name}>
       <NameText name={track.name} variant="caption" color={isAudible ? 'text' : 'secondaryText'} lineCount={2} />
-      {getLane(track, 'volume') && <AutomationDot label={`${track.name} volume`} />}
+      <AutomationDot trackId={track.id} name="volume" label={`${track.name} volume`} />
     </TrackButton>
   );
 });

@@ -3,10 +3,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
 import { Surface } from '@/src/components/Surface';
-import { useEditor, useSelectedTrack } from '@/src/hooks/useEditor';
+import { getSelectedTrack } from '@/src/editor/selection';
+import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import type { Track } from '@/src/model/project';
-import { getAudibleTracks } from '@/src/model/song';
+import { areTracksEqualExceptMix, getAudibleTracks, type Song } from '@/src/model/song';
 import { clamp } from '@/src/utils/math';
 import { createStore, type ReadableStore } from '@/src/utils/store';
 
@@ -15,7 +16,8 @@ import { ScrollIndicator } from '../sequencer/ScrollIndicator';
 export const TRACK_ROW_HEIGHT = TOUCH_TARGET;
 
 export interface TrackRowProps {
-  track: Track;
+  /** It leaves out the mixer settings, so that dragging one renders neither the list nor its rows. */
+  track: Pick<Track, 'id' | 'number' | 'name' | 'muted' | 'solo'>;
   isSelected: boolean;
   isAudible: boolean;
 }
@@ -35,6 +37,12 @@ const getItemLayout = (_: unknown, index: number) => ({
   length: TRACK_ROW_HEIGHT,
   offset: index * TRACK_ROW_HEIGHT,
 });
+
+/** Returns a selector of the tracks whose result does not change with their mixer settings. */
+function createTracksSelector(): (song: Song) => Song['tracks'] {
+  let tracks: Song['tracks'] = [];
+  return (song) => (areTracksEqualExceptMix(tracks, song.tracks) ? tracks : (tracks = song.tracks));
+}
 
 const DeferredRow = memo(function DeferredRow({ Row, ...props }: TrackRowProps & Pick<TrackScrollerProps, 'Row'>) {
   // The list mounts rows inside a scroll event. Their content follows in a render that yields to the scheduler.
@@ -59,8 +67,11 @@ function RowScrollIndicator({
 
 /** A card with one scrolling row per track, which keeps the selected track in view. */
 export function TrackScroller({ height, Row, header, footer }: TrackScrollerProps) {
-  const tracks = useStore(useEditor().song, (state) => state.tracks);
-  const selectedIndex = tracks.indexOf(useSelectedTrack());
+  const { song, selection } = useEditor();
+  const [selectTracks] = useState(createTracksSelector);
+  const tracks = useStore(song, selectTracks);
+  const selectedId = useStore(selection, (state) => state.trackId);
+  const selectedIndex = useStore(song, (state) => state.tracks.indexOf(getSelectedTrack(state, selectedId)));
   const audibleTracks = getAudibleTracks(tracks);
   const contentHeight = (tracks.length + (footer ? 1 : 0)) * TRACK_ROW_HEIGHT;
   const list = useRef<FlatList<Track>>(null);
