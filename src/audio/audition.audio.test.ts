@@ -3,6 +3,7 @@ import { mock, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
 import { createMemorySource } from '@/src/dsp/pcm';
+import { yieldIfDue } from '@/src/utils/tasks';
 import { createTestLibrary } from '@/test/support/library';
 import { recordLiveOutput, STEP_FRAMES } from '@/test/support/livePlayback';
 import {
@@ -48,7 +49,10 @@ test('an audition plays every frame once, across its chunks', async () => {
   assert.deepEqual([audition.getProgress(), endings], [1, [undefined]]);
 });
 
-test('an audition at another sample rate keeps its pitch', async () => {
+test('an audition at another sample rate keeps its pitch', async (context) => {
+  // With the time standing still, the resampler never waits for a timer, which the audio clock would outrun.
+  context.mock.method(Date, 'now', () => 0);
+  await yieldIfDue();
   const { left } = await recordAudition(createMemorySource([createSine(440, 30_000)], 48000));
   const played = left.subarray(findOnsets(left)[0]).subarray(100, 27_000);
   assertClose(measureFrequency(played, 44100), 440, 0.05);

@@ -84,7 +84,7 @@ export function startAudition(
     const queuedFrames = originFrame + scheduledCount - currentFrame;
     const isComplete = scheduledCount === audio.frameCount;
     if (engine.getRunningOutput() !== output || (isComplete && queuedFrames <= 0)) finish();
-    if (isStopped && chunks.length === 0) {
+    if (isStopped && (chunks.length === 0 || context.state === 'closed')) {
       level.disconnect(destination);
       removeListener();
     }

@@ -153,10 +153,6 @@ export function listLivePlaybacks(pad: Pad, layer: Layer, context: SoundContext)
   ];
 }
 
-export function getBufferBytes({ sample, frameCount }: BufferSpec): number {
-  return frameCount * sample.channels * Float32Array.BYTES_PER_ELEMENT;
-}
-
 export function getStretchRatio({ frameCount, unstretched }: BufferSpec): number {
   return unstretched ? frameCount / unstretched.frameCount : 1;
 }

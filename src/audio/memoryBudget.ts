@@ -4,7 +4,7 @@ import { getProjectSampleRate, type Song } from '@/src/model/song';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
 
-import { getBufferBytes, listLivePlaybacks, type BufferSpec, type SoundContext } from './bufferSpec';
+import { listLivePlaybacks, type BufferSpec, type SoundContext } from './bufferSpec';
 
 /** The limit of all decoded audio that is loaded for playing. A phone ends an app at about 1,200 MB. */
 export const AUDIO_BUDGET_BYTES = 512e6;
@@ -17,7 +17,9 @@ export interface BufferAllocation {
 }
 
 /** The unstretched audio plays until a stretch is ready, so the longer of the two counts. */
-const getReservedBytes = (spec: BufferSpec) => Math.max(getBufferBytes(spec), getBufferBytes(spec.unstretched ?? spec));
+function getReservedBytes({ sample, frameCount, unstretched }: BufferSpec): number {
+  return Math.max(frameCount, unstretched?.frameCount ?? 0) * sample.channels * Float32Array.BYTES_PER_ELEMENT;
+}
 
 const removeDuplicates = (specs: BufferSpec[]) => [...new Map(specs.map((spec) => [spec.key, spec])).values()];
 

@@ -1,9 +1,17 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createSong } from '@/src/model/song';
 import { createTestLibrary } from '@/test/support/library';
 import { recordLiveOutput, STEP_FRAMES } from '@/test/support/livePlayback';
-import { assertClose, assertConstant, createSine, measureFrequency, measureRms } from '@/test/support/signals';
+import {
+  assertClose,
+  assertConstant,
+  createConstant,
+  createSine,
+  measureFrequency,
+  measureRms,
+} from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 
 import { createKitAudition } from './kitAudition';
@@ -28,4 +36,19 @@ test('an audition plays a pad with its tune, level, pan and gate, at the rate of
   assertClose(measureRms(held), 0.25, 0.005);
   assertConstant(right, 0);
   assertConstant(left.subarray(12 * STEP_FRAMES), 0);
+});
+
+test('an audition gets the memory that the project leaves, and says so if a pad does not fit', async () => {
+  const library = await createTestLibrary();
+  const song = await buildSong(library, { pads: [{ audio: createConstant(0.1, 2000) }] });
+  const pads = [createConstant(0.2, 500), createConstant(0.4, 1500)].map((audio) => ({ audio }));
+  const [kit] = (await buildSong(library, { pads })).kits;
+  async function playAllPads(editor) {
+    const audition = createKitAudition(editor, kit.pads);
+    await assert.rejects(audition.loadSounds(), { code: 'audio-budget' });
+    editor.triggerPad(0, 127);
+    for (const padIndex of [0, 1]) audition.triggerPad(padIndex, 127);
+  }
+  const options = { frameCount: STEP_FRAMES, audioBudgetBytes: 3000 * 4, actions: { 0: playAllPads } };
+  assertClose((await recordLiveOutput(library, song, options)).left[100], 0.3, 1e-6);
 });
