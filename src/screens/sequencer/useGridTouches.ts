@@ -52,6 +52,8 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
   const { playHaptic } = useApplication();
   const touch = useRef<ActiveTouch | null>(null);
   const [animation, setAnimation] = useState<Momentum | 'edge' | null>(null);
+  /** Where the swipe or its momentum last left the view. Any other change of the position ends the momentum. */
+  const swipedScroll = useRef<GridScroll>(geometry);
   const trackId = useSelectedTrack().id;
 
   // A second finger can select another track during a drag, whose notes must not be written to that track.
@@ -84,6 +86,7 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
     } else if (phase === 'release') {
       drag?.finishDrag?.();
       editor.endGesture();
+      swipedScroll.current = state;
       const target = getMomentumTarget(initialGeometry, state, event);
       setAnimation(drag?.scrolling === 'momentum' ? { origin: state, target, startMs: Date.now() } : null);
     } else if (phase === 'pinch') {
@@ -104,11 +107,15 @@ export function useGridTouches(view: GridView, touchEvents: Emitter<GridTouchEve
   }
 
   function advanceMomentum({ origin, target, startMs }: Momentum) {
+    const { scrollTick, scrollRow } = getGridStore(editor).getState();
+    if (scrollTick !== swipedScroll.current.scrollTick || scrollRow !== swipedScroll.current.scrollRow)
+      return setAnimation(null);
     const remainder = (1 - clamp((Date.now() - startMs) / MOMENTUM_DURATION_MS, 0, 1)) ** 3;
-    updateGrid(editor, {
+    swipedScroll.current = {
       scrollTick: target.scrollTick + (origin.scrollTick - target.scrollTick) * remainder,
       scrollRow: target.scrollRow + (origin.scrollRow - target.scrollRow) * remainder,
-    });
+    };
+    updateGrid(editor, swipedScroll.current);
     if (remainder === 0) setAnimation(null);
   }
 
