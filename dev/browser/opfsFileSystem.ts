@@ -88,6 +88,8 @@ export function createOpfsFileSystem(worker: Worker): FileSystem {
       );
     },
 
+    cloneFile: (sourcePath, path) => sendCommand({ type: 'copy', path, sourcePath }),
+
     deletePath(path) {
       const { directory, name } = splitPath(path);
       return catchNotFound(

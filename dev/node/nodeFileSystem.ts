@@ -1,5 +1,5 @@
-import { statSync } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
+import { constants, statSync } from 'node:fs';
+import { copyFile, mkdir, open, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 
 import type { FileSystem } from '@/src/platform/fileSystem';
@@ -54,6 +54,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
 
     hasFile: async (path) => getStats(path)?.isFile() ?? false,
     moveFile: async (sourcePath, targetPath) => rename(resolvePath(sourcePath), await preparePath(targetPath)),
+    cloneFile: async (sourcePath, targetPath) =>
+      copyFile(resolvePath(sourcePath), await preparePath(targetPath), constants.COPYFILE_FICLONE),
     deletePath: (path) => rm(resolvePath(path), { recursive: true, force: true }),
 
     async getFreeByteCount() {

@@ -3,7 +3,7 @@ import { withTemporaryPath } from '@/src/storage/files';
 import { convertDecibelsToGain, sumBy } from '@/src/utils/math';
 
 import { listRemovedNames, type IdentifiedOutput } from './delivery/previousFiles';
-import { writeOutput, type WritingServices } from './delivery/writeOutput';
+import { writeOutputs, type WritingServices } from './delivery/writeOutputs';
 import type { LayerRenderer } from './layerRenders';
 import { createClippingStage, createLoudnessStage, type LevelStage } from './mastering/levelStage';
 import { createNothingAudibleError, type ExportPlan } from './planExport';
@@ -42,14 +42,13 @@ export function renderExport(
   /** Writes all files, and again with lower peaks for as long as a decoded MP3 is too loud. */
   async function writeFiles(outputs: readonly IdentifiedOutput[], initialStage: LevelStage) {
     for (let stage = initialStage, passIndex = 0; ; passIndex++) {
-      const files: ExportedFile[] = [];
-      for (const [outputIndex, output] of outputs.entries()) {
-        const reportProgress = (fraction: number, waveform: readonly number[]) =>
-          onProgress?.({ phase: 'files', fraction, passIndex, outputIndex, waveform });
-        files.push(
-          await writeOutput(services, plan, output, { stage, outputDirectory, signal, onProgress: reportProgress }),
-        );
-      }
+      const files = await writeOutputs(services, plan, outputs, {
+        stage,
+        outputDirectory,
+        signal,
+        onProgress: (output, fraction, waveform) =>
+          onProgress?.({ phase: 'files', fraction, passIndex, outputIndex: outputs.indexOf(output), waveform }),
+      });
       const decodedPeak = files.reduce((peak, file) => Math.max(peak, file.levels?.truePeak ?? 0), 0);
       if (plan.options.format === 'wav' || decodedPeak <= stage.maxDecodedPeak) return { files, stage };
       const margin = convertDecibelsToGain(-PASS_MARGIN_DECIBELS * (passIndex + 1));

@@ -27,6 +27,8 @@ export interface FileSystem {
   hasFile(path: string): Promise<boolean>;
   /** An atomic rename. `targetPath` must not exist. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Copies off the JS thread, sharing storage where the volume can. `targetPath` must not exist. It is not atomic. */
+  cloneFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing `path` is not an error. */
   deletePath(path: string): Promise<void>;
   getFreeByteCount(): Promise<number>;

@@ -31,6 +31,7 @@ export function createFaultyFileSystem(fileSystem) {
         () => fileSystem.writeText(path, text.slice(0, text.length / 2)),
       ),
     moveFile: (sourcePath, targetPath) => runStep(false, () => fileSystem.moveFile(sourcePath, targetPath)),
+    cloneFile: (sourcePath, targetPath) => runStep(true, () => fileSystem.cloneFile(sourcePath, targetPath)),
     deletePath: (path) => runStep(false, () => fileSystem.deletePath(path)),
     async openWriter(path) {
       const writer = await runStep(true, () => fileSystem.openWriter(path));

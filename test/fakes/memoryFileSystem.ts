@@ -61,6 +61,8 @@ export function createMemoryFileSystem(files = new Map()) {
       files.delete(sourcePath);
     },
 
+    cloneFile: async (sourcePath, targetPath) => void files.set(targetPath, getFile(sourcePath).slice()),
+
     async deletePath(path) {
       for (const filePath of files.keys()) {
         if (filePath === path || filePath.startsWith(`${path}/`)) files.delete(filePath);

@@ -27,8 +27,10 @@ async function hasCompleteFile(fileSystem: FileSystem, path: string, byteCount: 
   return withResource(fileSystem.openReader(path), async (reader) => reader.byteCount === byteCount);
 }
 
-type Comparison =
-  { comparison: 'identical'; file: ExportedFile; path: string } | { comparison?: 'equivalent' | 'changed' };
+interface Comparison extends Pick<ExportedFile, 'comparison'> {
+  /** The identical file. */
+  original?: { file: ExportedFile; path: string };
+}
 
 /** Compares `output` at `gain` with the job that `plan` repeats. An identical file has the bytes of a new render. */
 export async function compareWithPreviousJob(
@@ -50,7 +52,7 @@ export async function compareWithPreviousJob(
     job.project.name === plan.song.project.name &&
     file.frameCount === output.frameCount &&
     (await hasCompleteFile(fileSystem, path, file.byteCount));
-  return isIdentical ? { comparison: 'identical', file, path } : { comparison: 'equivalent' };
+  return isIdentical ? { comparison: 'identical', original: { file, path } } : { comparison: 'equivalent' };
 }
 
 /** Returns the names of the sections and stems that `previousJob` has and `files` lack. */

@@ -7,7 +7,7 @@ import { unzipSync } from 'fflate';
 import { readFileBytes } from '@/src/storage/files';
 import { getExportFilesDirectory } from '@/src/storage/paths';
 import { exportSong, repeatExport } from '@/test/support/exportSong';
-import { createTestLibrary, relaunchLibrary } from '@/test/support/library';
+import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createConstant, createNoise } from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 
@@ -71,6 +71,29 @@ test('an earlier gain that would clip is lowered, and every file is then changed
   const { second } = await exportTwice(STEMS, changePad(1, { level: 1 }));
   assertClose(second.job.appliedGain, 10 ** (-0.1 / 20) / 1.6, 1e-6);
   assert.deepEqual(listComparisons(second), ['changed', 'changed', 'changed', 'changed']);
+});
+
+test('the earlier gain is kept for a mix that passes the ceiling but does not clip', async () => {
+  const { first, second } = await exportTwice(STEMS, changePad(1, { level: 0.51 }));
+  assert.equal(second.job.appliedGain, first.job.appliedGain);
+  assertClose(second.files[3].peak, 0.995, 0.001);
+});
+
+test('a kill or a full disk while repeating leaves the earlier job whole', async () => {
+  const initialLibrary = await createTestLibrary();
+  const song = await buildSong(initialLibrary, { ...SONG, tracks: SONG.tracks.slice(0, 2) });
+  const { job, files } = await exportSong(initialLibrary, song, { mode: 'stems', toBar: 1 });
+  await forEachWriteFault(
+    initialLibrary.fileSystem,
+    (library) => repeatExport(library, changePad(0, { level: 0.2 })(song), job),
+    async ({ fileSystem, exportJobs }) => {
+      for (const { id, state, outputPaths } of exportJobs.getState().items.values()) {
+        if (state === 'done') assert.deepEqual(await readFileBytes(fileSystem, outputPaths[1]), files[1].bytes);
+        else
+          assert.deepEqual([id === job.id, await fileSystem.listDirectory(getExportFilesDirectory(id))], [false, []]);
+      }
+    },
+  );
 });
 
 test('a single mix gets the gain of a new export', async () => {

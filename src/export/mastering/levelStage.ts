@@ -18,8 +18,6 @@ const CEILING_DECIBELS = { wav: -0.1, mp3: -1 };
 export const LIMITER_CEILING = convertDecibelsToGain(-1.05);
 const MAX_DECODED_PEAK = convertDecibelsToGain(-0.05);
 const MAX_DECODED_MASTER_PEAK = convertDecibelsToGain(-0.55);
-/** The peak that set an earlier gain must not seem to exceed the ceiling by a rounding error. */
-const ROUNDING_TOLERANCE = 1 + 1e-5;
 
 /** The audio of a job's files at their final level. */
 export interface LevelStage {
@@ -46,7 +44,7 @@ function createGainStage(ranges: readonly RenderedRange[], gain: number, maxDeco
   };
 }
 
-/** Returns the one gain that keeps `outputs` under the ceiling. A repeated set of files starts from its earlier gain. */
+/** Returns the one gain that keeps `outputs` under the ceiling. A repeated set keeps its gain up to full scale. */
 export async function createClippingStage(
   { options, repeat }: ExportPlan,
   ranges: readonly RenderedRange[],
@@ -66,7 +64,7 @@ export async function createClippingStage(
     ...newOutputs.filter((output) => output.stemKey === null),
     ...newOutputs.filter((output) => output.stemKey !== null),
   ];
-  const maxPeak = (ROUNDING_TOLERANCE * ceiling) / preferredGain;
+  const maxPeak = previousJob ? 1 / preferredGain : ceiling;
   let peak = maxPeak;
   for (const [index, { rangeIndex, stemKey }] of measuredOutputs.entries()) {
     const { onProgress } = createSubtask(task, index, measuredOutputs.length);

@@ -78,6 +78,8 @@ export const nativeFileSystem: FileSystem = {
     applyBackupExclusion(targetPath);
   },
 
+  cloneFile: async (sourcePath, targetPath) => resolveFile(sourcePath).copy(prepareFile(targetPath)),
+
   async deletePath(path) {
     const { exists, isDirectory } = Paths.info(resolveUri(path));
     if (exists) (isDirectory ? resolveDirectory(path) : resolveFile(path)).delete();

@@ -1,8 +1,7 @@
 import { getRelativePath, type ExportedFile } from '@/src/model/exportJob';
 import type { CoreServices } from '@/src/platform/services';
-import { copyFile } from '@/src/storage/files';
 import { convertDecibelsToGain } from '@/src/utils/math';
-import { withResource } from '@/src/utils/tasks';
+import { mapInBatches, withResource } from '@/src/utils/tasks';
 
 import { encodeBlocks } from '../encodeBlocks';
 import { writeMp3Export, writeWavExport, type AudioFileRequest } from '../fileWriters';
@@ -20,14 +19,11 @@ interface WriteOptions {
   stage: LevelStage;
   outputDirectory: string;
   signal?: AbortSignal;
-  onProgress(fraction: number, waveform: readonly number[]): void;
+  onProgress(output: IdentifiedOutput, fraction: number, waveform: readonly number[]): void;
 }
 
-/**
- * Writes the file of `output`, as a copy if the job that `plan` repeats has an identical one. An MP3 that could decode
- * above `stage.maxDecodedPeak` gets its `levels`.
- */
-export async function writeOutput(
+/** Writes the file of `output`. An MP3 that could decode above `stage.maxDecodedPeak` gets its `levels`. */
+async function encodeOutput(
   services: WritingServices,
   plan: ExportPlan,
   output: IdentifiedOutput,
@@ -38,14 +34,6 @@ export async function writeOutput(
   const { project } = plan.song;
   const { rangeIndex: _, ...fields } = output;
   const path = `${outputDirectory}/${getRelativePath(output)}`;
-  const previous = await compareWithPreviousJob(fileSystem, plan, output, stage.gain);
-  const { comparison } = previous;
-  if (previous.comparison === 'identical') {
-    const reportProgress = (fraction: number) => onProgress(fraction, previous.file.waveform);
-    await copyFile(fileSystem, previous.path, path, { signal, onProgress: reportProgress });
-    return { ...previous.file, ...fields, comparison };
-  }
-
   const isMix = output.stemKey === null;
   const stream = await stage.openStream(output);
   const request: AudioFileRequest = {
@@ -59,7 +47,7 @@ export async function writeOutput(
         gain: stage.gain,
         ditherSeed: isMix ? 0 : output.colorIndex + 1,
         signal,
-        onProgress: (fraction, { waveform }) => onProgress(fraction, waveform),
+        onProgress: (fraction, { waveform }) => onProgress(output, fraction, waveform),
       }),
   };
   const file = await withResource(fileSystem.openWriter(path), (writer) =>
@@ -69,8 +57,43 @@ export async function writeOutput(
   return {
     ...fields,
     ...file,
-    comparison,
     waveform: file.waveform.map((value) => Number(value.toPrecision(3))),
     levels: canOvershoot ? await measureFileLevels(services, path, options, output.frameCount, signal) : undefined,
   };
+}
+
+/** Writes the files of `outputs`. Those that the repeated job already has are cloned while the others are encoded. */
+export async function writeOutputs(
+  services: WritingServices,
+  plan: ExportPlan,
+  outputs: readonly IdentifiedOutput[],
+  options: WriteOptions,
+): Promise<ExportedFile[]> {
+  const { fileSystem } = services;
+  const entries = await mapInBatches(outputs, async (output) => ({
+    output,
+    ...(await compareWithPreviousJob(fileSystem, plan, output, options.stage.gain)),
+  }));
+
+  async function cloneFiles(): Promise<void> {
+    for (const { output, original } of entries) {
+      if (original && !options.signal?.aborted)
+        await fileSystem.cloneFile(original.path, `${options.outputDirectory}/${getRelativePath(output)}`);
+    }
+  }
+
+  async function encodeFiles(): Promise<ExportedFile[]> {
+    const files: ExportedFile[] = [];
+    for (const { output, original, comparison } of entries) {
+      const file = original?.file ?? (await encodeOutput(services, plan, output, options));
+      options.onProgress(output, 1, file.waveform);
+      files.push({ ...file, section: output.section, comparison });
+    }
+    return files;
+  }
+
+  const operations = [encodeFiles(), cloneFiles()] as const;
+  // After one fails, the other must stop writing before the directory is deleted.
+  await Promise.allSettled(operations);
+  return (await Promise.all(operations))[0];
 }
