@@ -16,7 +16,7 @@ import { openDownloadQueue } from '@/src/store/downloads/downloadQueue';
 import { createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
 import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { decodeStereo } from '@/test/support/decodeAudio';
-import { exportSong } from '@/test/support/exportSong';
+import { exportSong, repeatExport } from '@/test/support/exportSong';
 import { addPickedFiles, getSampleNamesByPad } from '@/test/support/kitFiles';
 import { createTestLibrary, forEachWriteFault, readSampleChannels, relaunchLibrary } from '@/test/support/library';
 import { assertSignalsClose, createConstant, LSB_24 } from '@/test/support/signals';
@@ -168,6 +168,30 @@ test('a version 1 export job opens with its file', async () => {
   });
   const { left } = decodeStereo(await readFileBytes(library.fileSystem, job.outputPaths[0]));
   assertSignalsClose(left, createExpectedChannel(0).subarray(0, 2880), 2 ** -15);
+});
+
+test('a version 1 export job can be exported again or retried', async () => {
+  const library = await openFixtureLibrary();
+  const [storedJob] = listItems(library.exportJobs);
+  const song = await library.projects.loadSong(storedJob.projectId);
+  assert.equal(storedJob.files[0].frameCount, 2880);
+  for (const [state, version] of Object.entries({ done: 2, failed: 1 })) {
+    const { job, files } = await repeatExport(library, song, { ...storedJob, state });
+    assertFields(job, { version, bitDepth: 16, fromBar: 1, toBar: 1, loudnessTarget: null });
+    assertSignalsClose(files[0].left, createExpectedChannel(0).subarray(0, 2880), 2 ** -15);
+  }
+});
+
+test('the Song preset of version 1 settings gets its loudness target, unless that was turned off', async () => {
+  for (const [fields, expected] of [
+    [{}, -14],
+    [{ loudnessTarget: null }, null],
+    [{ format: 'wav' }, null],
+  ]) {
+    const text = JSON.stringify({ exportPreferences: { mode: 'mix', format: 'mp3', tailMode: 'auto', ...fields } });
+    const settings = await openSettingsStore(createMemoryKeyValueStore(new Map([['chopwax.settings', text]])));
+    assert.equal(settings.getState().exportPreferences.loudnessTarget, expected);
+  }
 });
 
 test('a version 1 take that ends inside a frame is recovered', async () => {

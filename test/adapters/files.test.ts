@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 
 import { unzipSync, zipSync } from 'fflate';
 
+import { planRepeat } from '@/src/export/delivery/repeatExport';
 import { importKitDirectory, importKitFiles } from '@/src/library/kits/importKits';
 import { withPickedFiles } from '@/src/library/samples/importAudio';
 import { importAudioFiles } from '@/src/library/samples/importAudioFiles';
@@ -86,6 +87,16 @@ test('exported stems are zipped and shared with the zip’s content type', async
   );
   expect(basename(storage.sharedFiles[0].path)).toBe(`${NAME}.zip`);
   expect(Object.keys(unzipSync(readFileSync(storage.sharedFiles[0].path)))).toContain(`${NAME}_120bpm_02_Snare.wav`);
+});
+
+test('a repeated export clones its unchanged files', async () => {
+  const { library, exportRunner } = application;
+  const editor = await openTestProject(application, NAME);
+  const firstJob = await exportProject(application, editor, { mode: 'stems' });
+  const plan = await planRepeat(library, editor.song.getState(), firstJob);
+  const secondJob = await exportRunner.runJob(plan, editor.layerRenderer);
+  const [first, second] = [firstJob, secondJob].map((job) => readFileSync(join(APP_DIRECTORY, job.outputPaths[1])));
+  expect([secondJob.files[1].comparison, second.equals(first)]).toEqual(['identical', true]);
 });
 
 test('saving an export twice makes two directories with the same files', async () => {
