@@ -132,6 +132,22 @@ test('slicing again replaces the chops, keeps their settings, and keeps notes on
   assert.equal(findAppliedChops(getKit(), source, items).cuts.length, 7);
 });
 
+test('slicing the source pad again passes on what was set there, and slicing a chop changes no other', async () => {
+  const { commands, kitId, getKit, applySlices } = await createFixture({ pads: [{}] });
+  await applySlices(2, { startPadIndex: 1 });
+  commands.pastePad(kitId, 0, { ...getKit().pads[0], tune: -3 });
+  commands.pastePad(kitId, 1, { ...getKit().pads[1], level: 0.5 });
+  for (const padIndex of [0, 1]) {
+    await applySlices(2, { startPadIndex: 1, sourcePad: getKit().pads[padIndex] });
+    assert.deepEqual(
+      getKit()
+        .pads.slice(1, 3)
+        .map(({ tune, level }) => `${tune} ${level}`),
+      ['-3 0.5', '-3 1'],
+    );
+  }
+});
+
 test('an edited pattern is not rewritten, and unchanged cuts store no new sample', async () => {
   const { library, history, applySlices } = await createFixture();
   await applySlices(4, FIT);

@@ -4,7 +4,7 @@ import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
 import type { Sample, SampleMap } from '@/src/model/sample';
 import { getKit, getTrackNotes, type Song } from '@/src/model/song';
 
-import type { AppliedChops, ChopPlan } from './chopLayout';
+import { getInheritedSettings, type AppliedChops, type ChopPlan } from './chopLayout';
 import { planChopPattern, writeChopPattern } from './chopPattern';
 import { setTrackNotes } from './notes';
 import { replaceLayerSample } from './padEdits';
@@ -23,11 +23,10 @@ function findNearestIndex(frames: readonly number[], targetFrame: number): numbe
 
 function addChops(song: Song, plan: ChopPlan, chops: readonly Sample[]): Song {
   const { kitId, startPadIndex, sourceBpm, tempoMode } = plan;
-  const { tune, level, pan, filter } = plan.sourcePad ?? createEmptyPad(0);
   const muteGroup = findUnusedMuteGroup(
     getKit(song, kitId).pads.filter(({ index }) => index < startPadIndex || index >= startPadIndex + chops.length),
   );
-  const settings = { tune, level, pan, filter, sourceBpm, tempoMode, muteGroup, voiceMode: 'mono' } as const;
+  const settings = { ...getInheritedSettings(plan), sourceBpm, tempoMode, muteGroup, voiceMode: 'mono' } as const;
   return setPads(
     song,
     kitId,
@@ -71,6 +70,7 @@ function replaceChops(
     const name = isSameChop ? earlierPad.name : undefined;
     return {
       ...replaceLayerSample(earlierPad, 0, chop.id, samples),
+      ...getInheritedSettings(plan),
       index: startPadIndex + index,
       name,
       sourceBpm,

@@ -2,7 +2,7 @@ import { normalizeCuts } from '@/src/dsp/slices';
 import { getPadChop, listChopPads } from '@/src/model/chops';
 import type { Kit } from '@/src/model/kit';
 import { PAD_COUNT } from '@/src/model/limits';
-import { getBankIndex, getFirstSample, getPadLabel, type Pad } from '@/src/model/pad';
+import { createEmptyPad, getBankIndex, getFirstSample, getPadLabel, type Pad } from '@/src/model/pad';
 import type { Sample, SampleMap } from '@/src/model/sample';
 import { UserError } from '@/src/utils/errors';
 import { formatCount } from '@/src/utils/text';
@@ -22,11 +22,26 @@ export interface ChopPlan extends Pick<Pad, 'sourceBpm' | 'tempoMode'> {
   source: Sample;
   cuts: readonly number[];
   startPadIndex: number;
-  /** The pad whose settings the chops inherit. */
+  /** The pad that was sliced. */
   sourcePad?: Pad;
   /** The chops to replace. Their settings and notes pass to the new ones. */
   earlierChops?: AppliedChops;
   writesPattern: boolean;
+}
+
+const INHERITED_FIELDS = ['tune', 'level', 'pan', 'filter'] as const;
+
+/**
+ * Returns the settings that every chop takes from the sliced pad. Default values, and the values of one earlier chop,
+ * are left out, so that they do not replace what was set on the other earlier chops.
+ */
+export function getInheritedSettings({ sourcePad, earlierChops }: ChopPlan): Partial<Pad> {
+  if (!sourcePad || earlierChops?.pads.includes(sourcePad)) return {};
+  const defaultPad = createEmptyPad(0);
+  const fields = INHERITED_FIELDS.filter(
+    (field) => JSON.stringify(sourcePad[field]) !== JSON.stringify(defaultPad[field]),
+  );
+  return Object.fromEntries(fields.map((field) => [field, sourcePad[field]]));
 }
 
 /** Chops of format version 1 have no overlap, so the lengths of a complete set give its cuts. */

@@ -176,6 +176,9 @@ test('transients follow the sensitivity; too few pads and occupied pads are repo
   await clickButton(page, 'Undo');
   await expect(getPad(page, 'A01')).toHaveAccessibleName('Pad A01, Sound 1');
   await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, empty');
+  await clickButton(page, 'Slice');
+  await expect(page.getByRole('radio', { name: 'Saved' })).toBeChecked();
+  await expect(getTiles(page)).toHaveCount(onsetFrames.length + 1);
 });
 
 test('edited markers survive a tap on the current mode, and leaving with them asks first', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useSamples } from '@/src/hooks/useApplication';
 import { usePadColors } from '@/src/hooks/usePadColors';
+import { usePadSamples } from '@/src/hooks/usePadSamples';
 import { getFirstSample, getPadLabel, getPadName, type Pad } from '@/src/model/pad';
 import { createEmitter, type Emitter } from '@/src/utils/store';
 
@@ -33,7 +33,7 @@ export function PadGrid({
   lights: externalLights,
   ...props
 }: PadGridProps) {
-  const samples = useSamples();
+  const samples = usePadSamples(pads);
   const padColors = usePadColors(pads);
   const [ownLights] = useState(createEmitter<PadLightEvent>);
   const lights = externalLights ?? ownLights;

@@ -9,11 +9,18 @@ import { showActionMenu } from '../dialogs/ActionMenu';
 import { Pill } from '../Pill';
 import { formatBpm } from './formatTempo';
 
+interface TempoFitOfferProps {
+  pad: Pad;
+  /** Leaves the tempo out of the label. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /**
  * Offers to fit a pad of the selected kit whose sample states another tempo than the project's, and otherwise renders
  * nothing. The Slicer has already made that offer for a chop.
  */
-export function TempoFitOffer({ pad, style }: { pad: Pad; style?: StyleProp<ViewStyle> }) {
+export function TempoFitOffer({ pad, isCompact, style }: TempoFitOfferProps) {
   const { commands, getSelectedTrack } = useEditor();
   const projectBpmText = formatBpm(useProject().bpm);
   const isChop = getPadChop(pad, useSamples()) !== undefined;
@@ -27,5 +34,6 @@ export function TempoFitOffer({ pad, style }: { pad: Pad; style?: StyleProp<View
       { label: 'Repitch', icon: 'note', onSelect: () => fitPad('repitch') },
       { label: 'Keep pitch', icon: 'reverse', onSelect: () => fitPad('stretch') },
     ]);
-  return <Pill icon="metronome" label={`Fit ${projectBpmText}`} onPress={showFitMenu} style={style} />;
+  const label = `Fit ${projectBpmText}`;
+  return <Pill label={isCompact ? 'Fit' : label} aria-label={label} onPress={showFitMenu} style={style} />;
 }

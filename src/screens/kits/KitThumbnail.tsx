@@ -2,10 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { AudioHue } from '@/constants/colors';
 import { getPadRows, GRID_SIZE } from '@/src/components/pads/padLayout';
-import { useApplication } from '@/src/hooks/useApplication';
-import { useStore } from '@/src/hooks/useStore';
+import { usePadSamples } from '@/src/hooks/usePadSamples';
 import { listUsedBanks, type Kit } from '@/src/model/kit';
 import { getPadHues } from '@/src/theme/audioColors';
 import { useColors } from '@/src/theme/useColors';
@@ -20,11 +18,11 @@ const SIZE = (GRID_SIZE - 1) * CELL_PITCH + SQUARE_SIZE + STROKE_WIDTH;
 export const KitThumbnail = memo(function KitThumbnail({ kit }: { kit: Kit }) {
   const colors = useColors();
   const padIndexes = getPadRows(listUsedBanks(kit)[0] ?? 0).flat();
-  // A string is a stable selection, so importing other samples does not render this again.
-  const hues = useStore(useApplication().library.samples, ({ items }) => getPadHues(kit.pads, items).join()).split(',');
+  const hues = getPadHues(kit.pads, usePadSamples(kit.pads));
   const pathsByColor: Record<string, string> = {};
   for (const [cellIndex, padIndex] of padIndexes.entries()) {
-    const color = hues[padIndex] ? colors.audio[hues[padIndex] as AudioHue] : colors.controlFill;
+    const hue = hues[padIndex];
+    const color = hue ? colors.audio[hue] : colors.controlFill;
     const [x, y] = [cellIndex % GRID_SIZE, Math.floor(cellIndex / GRID_SIZE)].map(
       (cell) => cell * CELL_PITCH + STROKE_WIDTH / 2,
     );

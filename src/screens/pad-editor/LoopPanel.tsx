@@ -83,7 +83,7 @@ export function LoopPanel(editing: PadEditing) {
             range={range}
             frameCount={sample.frames}
             sampleRate={sample.sampleRate}
-            bpm={pad.sourceBpm}
+            bpm={editing.tempo?.bpm}
             onChange={moveEdge}
             onChangeEnd={editing.endGesture}
           />

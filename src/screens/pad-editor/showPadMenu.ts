@@ -3,14 +3,12 @@ import { promptName } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
 import { getPadLabel, getPadName, type Pad } from '@/src/model/pad';
 
-import { showPadTempoDialog } from './PadTempoSection';
 import type { PadEditing } from './usePadEditing';
 
 /** Outlives the screen, so that a pad can be pasted into another kit or project. */
 let copiedPad: Pad | null = null;
 
-export function showPadMenu(editing: PadEditing): Promise<void> {
-  const { kitId, pad, samples, scope, commands } = editing;
+export function showPadMenu({ kitId, pad, samples, scope, commands, correctTempo }: PadEditing): Promise<void> {
   const label = getPadLabel(pad.index);
   const isEmpty = pad.layers.length === 0;
   const canPaste = copiedPad?.layers.every((layer) => samples.has(layer.sampleId));
@@ -27,7 +25,7 @@ export function showPadMenu(editing: PadEditing): Promise<void> {
 
   return showActionMenu(`Pad ${label}`, [
     { label: 'Rename pad', icon: 'edit', isDisabled: isEmpty, onSelect: renamePad },
-    { label: 'Set tempo', icon: 'metronome', isDisabled: isEmpty, onSelect: () => showPadTempoDialog(editing) },
+    { label: 'Set tempo', icon: 'metronome', isDisabled: isEmpty, onSelect: correctTempo },
     { label: 'Copy pad', icon: 'copy', isDisabled: isEmpty, onSelect: copyPad },
     {
       label: 'Paste pad',

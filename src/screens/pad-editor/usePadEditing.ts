@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { runAction } from '@/src/components/dialogs/dialogs';
+import { showTempoDialog } from '@/src/components/tempo/showTempoDialog';
+import type { LoopTempo } from '@/src/dsp/tempo';
 import type { ParameterTarget } from '@/src/editor/parameters';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { createScreenHistory, type ScreenHistory } from '@/src/editor/screenHistory';
@@ -9,10 +11,11 @@ import type { LayerParameterName, PadParameterName } from '@/src/edits/padParame
 import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
 import { usePadColors } from '@/src/hooks/usePadColors';
 import { usePadSamples } from '@/src/hooks/usePadSamples';
+import { useSampleTempo } from '@/src/hooks/useSampleTempo';
 import { useStore } from '@/src/hooks/useStore';
-import { getPadChop, listChopPads } from '@/src/model/chops';
+import { getPadChop, getUncutSample, listChopPads } from '@/src/model/chops';
 import type { Pad } from '@/src/model/pad';
-import type { SampleMap } from '@/src/model/sample';
+import { getSampleSeconds, type SampleMap } from '@/src/model/sample';
 import { createStore, patchState } from '@/src/utils/store';
 
 export type ToolId = 'layers' | 'mix' | 'envelope' | 'filter' | 'lfo' | 'loop';
@@ -26,7 +29,6 @@ interface PadEditorView {
 
 /** The props of every panel. */
 export interface PadEditing extends PadEditorView, Pick<ProjectEditor, 'commands' | 'endGesture'> {
-  editor: ProjectEditor;
   kitId: string;
   pad: Pad;
   samples: SampleMap;
@@ -36,6 +38,9 @@ export interface PadEditing extends PadEditorView, Pick<ProjectEditor, 'commands
   /** This pad, or all chops of its source. */
   scope: PadScope;
   history: ScreenHistory;
+  /** Null for a one-shot. The bars of a chop are counted over its whole source. */
+  tempo: LoopTempo | null;
+  correctTempo(): void;
   changeView(changes: Partial<PadEditorView>): void;
   /** Applies to `scope` unless `padIndexes` is given. An invalid value is shown to the user. */
   setParameter(name: PadParameterName, value: number, padIndexes?: readonly number[]): void;
@@ -74,10 +79,22 @@ export function usePadEditing(): PadEditing {
   const chopPads = chop ? listChopPads(pads, chop.sourceId, samples) : [];
   const scope = { kitId, padIndexes: (chop && view.editsAllChops ? chopPads : [pad]).map(({ index }) => index) };
   const applyValue = (target: ParameterTarget, value: number) => runPadChange(() => editor.setParameter(target, value));
+  const uncutSample = pad.layers.length > 0 ? getUncutSample(pad.layers[0].sampleId, samples) : undefined;
+  const tempo = useSampleTempo(uncutSample, { bpm: pad.sourceBpm });
+
+  function correctTempo() {
+    if (!uncutSample) return;
+    showTempoDialog({
+      editor,
+      seconds: getSampleSeconds(uncutSample),
+      initialBpm: tempo?.bpm,
+      onChange: (sourceBpm) => runPadChange(() => editor.commands.setTempoFit(scope, { sourceBpm })),
+    });
+  }
+
   return {
     ...view,
     layerIndex,
-    editor,
     kitId,
     pad,
     samples,
@@ -85,6 +102,8 @@ export function usePadEditing(): PadEditing {
     chopCount: chopPads.length,
     scope,
     history,
+    tempo,
+    correctTempo,
     commands: editor.commands,
     endGesture: editor.endGesture,
     changeView: (changes) => patchState(viewStore, changes),

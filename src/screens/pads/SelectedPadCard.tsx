@@ -83,6 +83,7 @@ export function SelectedPadCard({ pad, color, hasFullLevel }: SelectedPadCardPro
           )}
         </View>
         {isPanelInline && <Pill icon="sliders" aria-label="Edit" onPress={openEditor} />}
+        {waveformHeight < TOUCH_TARGET && !panel && <TempoFitOffer pad={pad} isCompact />}
         <UndoRedoButtons history={history} />
       </View>
       <View style={styles.body}>

@@ -7,7 +7,6 @@ import { Touchable } from '@/src/components/Touchable';
 import { Waveform } from '@/src/components/Waveform';
 import { measureBars } from '@/src/components/waveform-editor/waveformData';
 import type { FrameRange, SampleEdit } from '@/src/dsp/sampleEdit';
-import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { PAD_COUNT } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
@@ -31,9 +30,8 @@ const SliceTile = memo(function SliceTile({
   index,
   start,
   end,
-  columnCount,
   isSelected,
-}: SharedProps & FrameRange & { index: number; columnCount: number; isSelected: boolean }) {
+}: SharedProps & FrameRange & { index: number; isSelected: boolean }) {
   const styles = useStyles();
   const colors = useColors();
   const peaks = useMemo(() => {
@@ -44,7 +42,7 @@ const SliceTile = memo(function SliceTile({
   const hasPad = startPadIndex + index < PAD_COUNT;
   const target = hasPad ? getPadLabel(startPadIndex + index) : 'no pad';
   return (
-    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+    <View style={styles.cell}>
       <Touchable
         aria-label={`Slice ${index + 1}, ${target}`}
         onPress={() => onPlay(start)}
@@ -70,7 +68,6 @@ export function SliceGrid({
   ...props
 }: SharedProps & { slices: readonly FrameRange[]; selectedIndex: number }) {
   const styles = useStyles();
-  const columnCount = useIsTwoPane() ? 8 : 4;
   // Up to 64 thumbnails change at once, which must not delay a marker or a slider under the finger.
   const shownSlices = useDeferredValue(slices);
   return (
@@ -81,7 +78,7 @@ export function SliceGrid({
           {...props}
           {...slice}
           index={index}
-          columnCount={columnCount}
+
           isSelected={index === selectedIndex}
         />
       ))}
@@ -91,7 +88,7 @@ export function SliceGrid({
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4, marginTop: 2 },
-  cell: { padding: 4 },
+  cell: { width: '25%', padding: 4 },
   tile: { padding: 7, gap: 3, borderRadius: PILL_RADIUS, backgroundColor: colors.card },
   selectedTile: { backgroundColor: colors.accentFill },
   waveform: { height: 22 },

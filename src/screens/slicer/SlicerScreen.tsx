@@ -16,6 +16,7 @@ import { findSliceIndex, normalizeCuts } from '@/src/dsp/slices';
 import { findAppliedChops } from '@/src/edits/chopLayout';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
+import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { useStore } from '@/src/hooks/useStore';
 import { getUncutSample } from '@/src/model/chops';
@@ -31,7 +32,7 @@ import { ChopOptions } from './ChopOptions';
 import { SliceControls } from './SliceControls';
 import { SliceGrid } from './SliceGrid';
 import { useApplySlices } from './useApplySlices';
-import { useChopPlan, type SlicerOrigin } from './useChopPlan';
+import { useChopPlan, type ChopPlanning, type SlicerOrigin } from './useChopPlan';
 import { useSlicing } from './useSlicing';
 
 /** In a shorter window the options scroll with the controls, because pinning them would crowd out the waveform. */
@@ -48,8 +49,25 @@ function createMarkers(slices: readonly FrameRange[]): Marker[] {
   }));
 }
 
+/** Holds the state of applying, so that its changes do not render the waveform and the slices. */
+function SlicerFooter({ planning, hasManualEdits }: { planning: ChopPlanning; hasManualEdits: boolean }) {
+  const { isApplying, applySlices } = useApplySlices(planning, hasManualEdits);
+  return (
+    <ScreenFooter>
+      <Button
+        label={`Start pad: ${getPadLabel(planning.plan.startPadIndex)}`}
+        variant="secondary"
+        onPress={planning.chooseStartPad}
+        style={layout.fill}
+      />
+      <Button label="Apply to pads" disabled={isApplying} onPress={applySlices} style={layout.fill} />
+    </ScreenFooter>
+  );
+}
+
 function Slicer({ audio, origin, onBack }: SampleContentProps & { origin: SlicerOrigin }) {
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isTwoPane = useIsTwoPane();
+  const hasPinnedOptions = useWindowDimensions().height >= TALL_WINDOW_HEIGHT && !isTwoPane;
   const styles = useStyles();
   const colors = useColors();
   const { sample } = audio;
@@ -57,14 +75,22 @@ function Slicer({ audio, origin, onBack }: SampleContentProps & { origin: Slicer
   const slicing = useSlicing(sample, origin.earlierChops?.cuts ?? normalizeCuts(sample.cutFrames ?? [], sample.frames));
   const { slices, selectedIndex } = slicing;
   const planning = useChopPlan(origin, slicing.cuts);
-  const { startPadIndex } = planning.plan;
-  const { isApplying, applySlices } = useApplySlices(planning, slicing.hasManualEdits);
   const { isPlaying, playheadFrame, playRange, stopAudition } = useAudition(audio.source);
 
   const playSliceAt = useStableCallback((frame: number) => {
     playRange(slices[findSliceIndex(slices, frame)]);
     slicing.selectFrame(frame);
   });
+  const sliceGrid = (
+    <SliceGrid
+      audio={audio}
+      edit={edit}
+      slices={slices}
+      selectedIndex={selectedIndex}
+      startPadIndex={planning.plan.startPadIndex}
+      onPlay={playSliceAt}
+    />
+  );
 
   return (
     <>
@@ -95,33 +121,25 @@ function Slicer({ audio, origin, onBack }: SampleContentProps & { origin: Slicer
         onTap={playSliceAt}
         style={styles.waveform}
       />
-      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-        <SliceControls slicing={slicing} />
-        {!isTall && <ChopOptions {...planning} />}
-        <SliceGrid
-          audio={audio}
-          edit={edit}
-          slices={slices}
-          selectedIndex={selectedIndex}
-          startPadIndex={startPadIndex}
-          onPlay={playSliceAt}
-        />
-      </ScrollView>
+      <View style={styles.panels}>
+        <ScrollView style={layout.fill} contentContainerStyle={styles.panelContent}>
+          <SliceControls slicing={slicing} />
+          {!hasPinnedOptions && <ChopOptions {...planning} />}
+          {!isTwoPane && sliceGrid}
+        </ScrollView>
+        {isTwoPane && (
+          <ScrollView style={layout.fill} contentContainerStyle={[styles.panelContent, styles.sideContent]}>
+            {sliceGrid}
+          </ScrollView>
+        )}
+      </View>
       <PlaybackNotice />
-      {isTall && (
+      {hasPinnedOptions && (
         <View style={[layout.column, styles.options]}>
           <ChopOptions {...planning} />
         </View>
       )}
-      <ScreenFooter>
-        <Button
-          label={`Start pad: ${getPadLabel(startPadIndex)}`}
-          variant="secondary"
-          onPress={planning.chooseStartPad}
-          style={layout.fill}
-        />
-        <Button label="Apply to pads" disabled={isApplying} onPress={applySlices} style={layout.fill} />
-      </ScreenFooter>
+      <SlicerFooter planning={planning} hasManualEdits={slicing.hasManualEdits} />
     </>
   );
 }
@@ -133,14 +151,13 @@ export function SlicerScreen({ sampleId, padIndex }: { sampleId: string; padInde
   // A snapshot, so that applying the slices does not change the screen while it closes.
   const [{ song, kitId }] = useState({ song: editor.song.getState(), kitId: editor.getSelectedTrack().kitId });
   const kit = getKit(song, kitId);
-  const pad = kit.pads.find(({ index }) => index === padIndex);
+  const sourcePad = kit.pads.find(({ index }) => index === padIndex);
   const uncutSampleId = useStore(samples, ({ items }) => getUncutSample(sampleId, items)?.id ?? sampleId);
   return (
-    <SampleScreen title="Slicer" sampleId={pad?.layers[0]?.sampleId === sampleId ? uncutSampleId : sampleId}>
+    <SampleScreen title="Slicer" sampleId={sourcePad?.layers[0]?.sampleId === sampleId ? uncutSampleId : sampleId}>
       {(props) => {
         const source = props.audio.sample;
         const earlierChops = findAppliedChops(kit, source, samples.getState().items, padIndex);
-        const sourcePad = earlierChops?.pads[0] ?? pad;
         return <Slicer {...props} origin={{ song, kitId, source, sourcePad, earlierChops }} />;
       }}
     </SampleScreen>
@@ -150,8 +167,9 @@ export function SlicerScreen({ sampleId, padIndex }: { sampleId: string; padInde
 const useStyles = createStylesHook((colors) => ({
   selectedSlice: { backgroundColor: colors.accentTint },
   waveform: { flexGrow: 10, flexBasis: 200 },
-  /** The basis fits the controls and two rows of slices. */
-  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 256 },
+  /** The basis fits the controls with either the options or two rows of slices. */
+  panels: { flexDirection: 'row', minHeight: 0, flexGrow: 1, flexShrink: 1, flexBasis: 256 },
+  sideContent: { paddingLeft: 0 },
   options: { paddingBottom: 0 },
   panelContent: { paddingHorizontal: SCREEN_INSET, paddingVertical: 4, gap: 4 },
 }));

@@ -18,8 +18,9 @@ export function useChopPlan({ song, ...origin }: SlicerOrigin, cuts: readonly nu
   const { source, sourcePad, earlierChops } = origin;
   const kit = getKit(song, origin.kitId);
   const sliceCount = cuts.length + 1;
-  const { tempo, correctTempo } = useTempoCorrection(source, { start: 0, end: source.frames }, sourcePad?.sourceBpm);
-  const [chosenTempoMode, setTempoMode] = useState(sourcePad?.tempoMode ?? 'off');
+  const tempoPad = sourcePad && sourcePad.tempoMode !== 'off' ? sourcePad : (earlierChops?.pads[0] ?? sourcePad);
+  const { tempo, correctTempo } = useTempoCorrection(source, { start: 0, end: source.frames }, tempoPad?.sourceBpm);
+  const [chosenTempoMode, setTempoMode] = useState(tempoPad?.tempoMode ?? 'off');
   const [chosenWritesPattern, setWritesPattern] = useState<boolean>();
   const [chosenPadIndex, setChosenPadIndex] = useState<number>();
   const startPadIndex = chosenPadIndex ?? findStartPadIndex(kit, sliceCount, earlierChops);
