@@ -9,7 +9,7 @@ import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
 import type { LiveOutput } from './liveEngine';
 
 const LOOKAHEAD_MS = 200;
-/** The phone's engine drops control events beyond about 1,024 between two render quanta. */
+/** Between two render quanta the phone's engine queues 1,024 graph operations and 8,192 control events, the mixer's too. */
 const MAX_EVENTS_PER_BATCH = 800;
 /** After a stall of the JS thread, events that are later than this are skipped instead of sounding all at once. */
 export const MAX_LATENESS_MS = 100;
