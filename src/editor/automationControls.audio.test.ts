@@ -148,3 +148,15 @@ test('a move that no longer fits its lane ends the take with a message', async (
     ['lane-limit'],
   );
 });
+
+test('a control that is held still overwrites its lane, but creates none', async () => {
+  const holdControl = (name) => (editor) => editor.controls.holdControl(getTarget(editor, name));
+  const { editor } = await performMoves({ automation: { filter: createLane([0, 0], [3840, 1]) } }, 2560, [
+    [START, startPlayback('overdub')],
+    [960, holdControl('volume'), holdControl('filter')],
+    [1920, (heldEditor) => heldEditor.endGesture()],
+  ]);
+  const track = getTrack(editor);
+  assertValues((tick) => getControlValue(track, 'filter', tick), { 1800: 0.25, 2880: 0.75 });
+  assert.deepEqual(Object.keys(track.automation), ['filter']);
+});

@@ -75,7 +75,8 @@ export function createAutomationControls(
 
   function recordPassedTicks(hold: Hold, { startTick, endTick }: TickRange): void {
     const { trackId, name, value } = hold;
-    if (name === 'pan' || !findTrack(trackId)) return;
+    const track = findTrack(trackId);
+    if (!track || name === 'pan') return;
     const isContinued = Math.abs(startTick - (hold.points.at(-1)?.tick ?? Infinity)) < 1;
     if (!isContinued) hold.points = [{ tick: startTick, value }];
     const lastPoint = hold.points[hold.points.length - 1];
@@ -84,6 +85,8 @@ export function createAutomationControls(
     const points = thinLane(hold.points, THINNING_TOLERANCE * (CONTROL_RANGES[name].max - CONTROL_RANGES[name].min));
     // The next move replaces the last point, which can make the one before it redundant.
     hold.points = hold.points.slice(hold.points.indexOf(points.at(-3) ?? points[0]));
+    // Touching a control without moving it, as a scroll may, creates no lane.
+    if (!getLane(track, name) && value === track[name]) return;
     engine.getMixer().overrideControl(trackId, name, value);
     history.applyEdit((song) => writeLanePoints(song, { trackId, name }, points));
   }
@@ -100,10 +103,12 @@ export function createAutomationControls(
   function applyMove(hold: Hold, track: Track): void {
     const { trackId, name, value, initialTrack, initialValue } = hold;
     const isRecorded = name !== 'pan' && (transport.getState().recordMode !== 'off' || hold.points.length > 0);
-    if (!isRecorded && !getLane(track, name)) {
+    const hasLane = getLane(track, name) !== null;
+    const isOverride = isRecorded || (hasLane && name !== 'volume');
+    engine.getMixer().overrideControl(trackId, name, isOverride ? value : undefined);
+    if (isOverride) return;
+    if (!hasLane) {
       history.applyGestureEdit((song) => updateTrack(song, trackId, { [name]: value }));
-    } else if (isRecorded || name !== 'volume') {
-      engine.getMixer().overrideControl(trackId, name, value);
     } else {
       const peak = getRestingValue(getProject(), initialTrack, name);
       const scaledPeak = initialValue > 0 ? (peak * value) / initialValue : Math.max(peak, value);

@@ -1,13 +1,13 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NameText } from '@/src/components/NameText';
 import { Slider } from '@/src/components/Slider';
 import { getTrackColor } from '@/src/theme/audioColors';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { formatGain } from '@/src/utils/text';
 
+import { CompactTrackName } from '../tracks/CompactTrackName';
 import { TrackButton, TrackRowFrame } from '../tracks/TrackRowFrame';
 import { TRACK_ROW_HEIGHT, type TrackRowProps } from '../tracks/TrackScroller';
 import { AutomationDot } from './AutomationDot';
@@ -30,8 +30,10 @@ const TrackMeter = memo(function TrackMeter({ trackId, color }: { trackId: strin
 const TrackName = memo(function TrackName({ track, isSelected, isAudible }: TrackRowProps) {
   return (
     <TrackButton track={track} isSelected={isSelected} style={styles.name}>
-      <NameText name={track.name} variant="caption" color={isAudible ? 'text' : 'secondaryText'} lineCount={2} />
-      <AutomationDot trackId={track.id} name="volume" label={`${track.name} volume`} />
+      <View style={styles.dotColumn}>
+        <AutomationDot trackId={track.id} name="volume" label={`${track.name} volume`} />
+      </View>
+      <CompactTrackName name={track.name} color={isAudible ? 'text' : 'secondaryText'} />
     </TrackButton>
   );
 });
@@ -68,10 +70,9 @@ const styles = StyleSheet.create({
     minWidth: 64,
     maxWidth: 150,
     height: TRACK_ROW_HEIGHT,
-    marginRight: -6,
-    paddingLeft: 12,
+    marginRight: -5,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
   },
+  dotColumn: { width: 13, alignItems: 'center' },
 });

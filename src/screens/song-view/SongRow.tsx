@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
-import { NameText } from '@/src/components/NameText';
 import { showToast } from '@/src/components/Toast';
 import { Touchable } from '@/src/components/Touchable';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
@@ -20,6 +19,7 @@ import { patchState } from '@/src/utils/store';
 import { formatCount } from '@/src/utils/text';
 
 import { openTrackNotes } from '../sequencer/gridState';
+import { CompactTrackName } from '../tracks/CompactTrackName';
 import { TrackButton } from '../tracks/TrackRowFrame';
 import { TRACK_ROW_HEIGHT, type TrackRowProps } from '../tracks/TrackScroller';
 import type { SongColumn } from './songAxis';
@@ -121,12 +121,7 @@ export function SongRow({ track, isSelected, isAudible }: TrackRowProps) {
   return (
     <View style={styles.row}>
       <TrackButton track={track} isSelected={isSelected} style={[styles.name, { width: labelWidth }]}>
-        <NameText
-          name={track.name}
-          variant={isSelected ? 'captionStrong' : 'caption'}
-          color={isSelected ? 'accent' : isAudible ? 'text' : 'secondaryText'}
-          lineCount={2}
-        />
+        <CompactTrackName name={track.name} color={isSelected ? 'accent' : isAudible ? 'text' : 'secondaryText'} />
       </TrackButton>
       <Cells
         trackId={track.id}

@@ -14,8 +14,9 @@ export interface LaneHandle extends LanePoint {
 export const LANE_PADDING = 18;
 const HIT_RADIUS = 22;
 const ZERO_SNAP_DISTANCE = 5;
-/** Handles of a recorded move that are closer than this would hide its line. */
-const MIN_HANDLE_DISTANCE = 9;
+/** More handles would hide the line of a recorded move, so only the ends of wide segments get one. */
+const MAX_SPARSE_COUNT = 24;
+const MIN_SEGMENT_WIDTH = 14;
 
 const getDistance = (first: { x: number; y: number }, second: { x: number; y: number }) =>
   Math.hypot(first.x - second.x, first.y - second.y);
@@ -63,11 +64,12 @@ export function createLaneGeometry(axis: SongAxis, left: number, height: number,
 
     /** Returns zero-length segments, which a round line cap draws as dots. */
     getHandlesPath(lane: Lane): string {
-      const drawnHandles: LaneHandle[] = [];
-      for (const handle of listHandles(lane)) {
-        const previous = drawnHandles.at(-1);
-        if (!previous || getDistance(previous, handle) >= MIN_HANDLE_DISTANCE) drawnHandles.push(handle);
-      }
+      const handles = listHandles(lane);
+      const isLongSegment = (index: number) =>
+        (handles[index + 1]?.x ?? Infinity) - (handles[index]?.x ?? -Infinity) >= MIN_SEGMENT_WIDTH;
+      const drawnHandles = handles.filter(
+        (_, index) => handles.length <= MAX_SPARSE_COUNT || isLongSegment(index - 1) || isLongSegment(index),
+      );
       return drawnHandles.map(({ x, y }) => `M${Math.round(x)} ${Math.round(y)}h0.01`).join('');
     },
   };

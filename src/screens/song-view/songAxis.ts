@@ -71,7 +71,7 @@ function groupParts(parts: SongPart[], width: number): SongPart[] {
     if (!last) return first;
     return {
       ...createBarsPart({ fromBar: first.fromBar, toBar: last.toBar }),
-      heading: `${first.heading} +${others.length}`,
+      heading: `${first.heading}…`,
     };
   });
 }
