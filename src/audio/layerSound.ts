@@ -59,7 +59,7 @@ export function getPadSpeed({ tune, tempoMode, sourceBpm }: Pad, bpm: number): n
 }
 
 /** Returns the semitones that `tempoMode: 'repitch'` adds to the tune of `pad` at `bpm`. */
-export function getRepitchSemitones({ tempoMode, sourceBpm }: Pad, bpm: number): number {
+function getRepitchSemitones({ tempoMode, sourceBpm }: Pad, bpm: number): number {
   return tempoMode === 'repitch' && sourceBpm !== undefined ? SEMITONES_PER_OCTAVE * Math.log2(bpm / sourceBpm) : 0;
 }
 
