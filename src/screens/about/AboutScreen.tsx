@@ -41,6 +41,17 @@ function showLicense(license: keyof typeof licenseTexts): void {
   ));
 }
 
+function SourceCodeRow({ name, url }: { name: string; url: string }) {
+  return (
+    <ListRow
+      title={`${name} source code`}
+      role="link"
+      hasChevron
+      onPress={() => runAction('Couldn’t open the link', () => Linking.openURL(url))}
+    />
+  );
+}
+
 export function AboutScreen() {
   return (
     <Screen>
@@ -58,14 +69,15 @@ export function AboutScreen() {
             footer={`${name} is © ${owner} and comes with no warranty. Chopwax uses it unmodified, as a separate library that you may replace under the GNU ${license} or later.`}
           >
             <ListRow title={`${name} license`} value={license} hasChevron onPress={() => showLicense(license)} />
-            <ListRow
-              title={`${name} source code`}
-              role="link"
-              hasChevron
-              onPress={() => runAction('Couldn’t open the link', () => Linking.openURL(sourceUrl))}
-            />
+            <SourceCodeRow name={name} url={sourceUrl} />
           </ListSection>
         ))}
+        <ListSection
+          title="Audio file reading by Mediabunny"
+          footer="Mediabunny is © Vanilagy and contributors. Chopwax uses it unmodified under the Mozilla Public License 2.0."
+        >
+          <SourceCodeRow name="Mediabunny" url="https://github.com/Vanilagy/mediabunny" />
+        </ListSection>
       </ScrollView>
     </Screen>
   );
