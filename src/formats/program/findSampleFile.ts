@@ -1,16 +1,20 @@
 import { getBaseName, getDirectoryPrefix } from '@/src/utils/fileNames';
 import { foldCase } from '@/src/utils/text';
 
+import { HARDWARE_NAME_LENGTH } from './records';
+
 /** The MPC2000 stores characters 9 to 16 of a name where a computer does not see them. */
 export const SHORT_NAME_LENGTH = 8;
 
 const foldName = (name: string) => foldCase(name).trim();
-const shortenName = (foldedName: string) => foldedName.slice(0, SHORT_NAME_LENGTH).trimEnd();
+const truncateName = (foldedName: string, length: number) => foldedName.slice(0, length).trimEnd();
+const isTruncationOf = (shortName: string, longName: string) =>
+  [SHORT_NAME_LENGTH, HARDWARE_NAME_LENGTH].some((length) => truncateName(longName, length) === shortName);
 
 /**
- * Returns a function that finds the file of a program's sample among `files`, whose names are relative paths. It tries
- * the full name and then the first 8 characters, first under the program's directory and then elsewhere. A file that
- * bears one of `referencedNames` never stands in for another name.
+ * Returns a function that finds the file of a program's sample among `files`, whose names are relative paths: first
+ * under the program's directory, then elsewhere. Without a file of the same name, it accepts the only file for which
+ * one name is the other cut to 8 or 16 characters. A file that bears one of `referencedNames` replaces no other.
  */
 export function createSampleFileFinder<File extends { name: string }>(
   files: readonly File[],
@@ -20,9 +24,10 @@ export function createSampleFileFinder<File extends { name: string }>(
   const entriesByShortName = new Map<string, { file: File; name: string; directory: string }[]>();
   for (const file of files) {
     const name = foldName(getBaseName(file.name));
-    const entries = entriesByShortName.get(shortenName(name)) ?? [];
+    const shortName = truncateName(name, SHORT_NAME_LENGTH);
+    const entries = entriesByShortName.get(shortName) ?? [];
     entries.push({ file, name, directory: getDirectoryPrefix(file.name) });
-    entriesByShortName.set(shortenName(name), entries);
+    entriesByShortName.set(shortName, entries);
   }
   for (const entries of entriesByShortName.values())
     entries.sort((first, second) => first.directory.length - second.directory.length);
@@ -30,17 +35,16 @@ export function createSampleFileFinder<File extends { name: string }>(
   return (sampleName: string, programPath: string): { file: File; isSubstitute: boolean } | null => {
     const name = foldName(sampleName);
     const programDirectory = getDirectoryPrefix(programPath);
-    const allEntries = entriesByShortName.get(shortenName(name)) ?? [];
+    const allEntries = entriesByShortName.get(truncateName(name, SHORT_NAME_LENGTH)) ?? [];
     const nearbyEntries = allEntries.filter(({ directory }) => directory.startsWith(programDirectory));
     for (const entries of [nearbyEntries, allEntries]) {
-      const unreserved = entries.filter((entry) => !reservedNames.has(entry.name));
-      const match =
-        entries.find((entry) => entry.name === name) ??
-        unreserved.find((entry) => name.startsWith(entry.name) || entry.name.startsWith(name)) ??
-        (entries === nearbyEntries && unreserved.length === 1 && !allEntries.some((entry) => entry.name === name)
-          ? unreserved[0]
-          : null);
-      if (match) return { file: match.file, isSubstitute: match.name !== name || entries !== nearbyEntries };
+      const exactMatch = entries.find((entry) => entry.name === name);
+      if (exactMatch) return { file: exactMatch.file, isSubstitute: entries !== nearbyEntries };
+      const matches = entries.filter(
+        (entry) =>
+          !reservedNames.has(entry.name) && (isTruncationOf(entry.name, name) || isTruncationOf(name, entry.name)),
+      );
+      if (matches.length === 1) return { file: matches[0].file, isSubstitute: true };
     }
     return null;
   };

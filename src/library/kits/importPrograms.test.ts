@@ -56,6 +56,21 @@ test('names match without case, then by 8 characters, but never take the file of
   assert.deepEqual(report.substitutedSamples, [{ sampleName: 'Snare Dry Room', fileName: 'SNARE DR.wav' }]);
 });
 
+test('a similar file replaces a sample only if it is the one whose name differs by a cut at 8 or 16', async () => {
+  for (const [sampleName, fileNames, expected] of [
+    ['808 Hat_closed', ['808 Hat_open'], undefined],
+    ['SoulChop1', ['SoulChop10'], undefined],
+    ['SoulChop10', ['SoulChop1'], undefined],
+    ['SoulChop', ['SoulChop1', 'SoulChop2'], undefined],
+    ['SoulChop', ['SoulChop1'], ['SoulChop1']],
+    ['Sixteen_letters_', ['sixteen_letters_more', 'Sixteen_l'], ['sixteen_letters_more']],
+  ]) {
+    const program = createMpc1000Bytes([{ names: [sampleName] }]);
+    const { names, report } = await importFiles({ 'Kit.pgm': program, ...createSounds(...fileNames) });
+    assert.deepEqual([names[0], report.missingSampleNames], [expected, expected ? [] : [sampleName]]);
+  }
+});
+
 test('each program takes the samples of its own directory, and unused sounds become a further kit', async () => {
   const program = createMpc1000Bytes([{ names: ['kick'] }]);
   const { library, imports } = await importFiles({
