@@ -8,6 +8,8 @@ export interface PcmFormat {
   channelCount: number;
   /** The smallest depth that stores the audio without loss. */
   bitDepth: BitDepth;
+  /** The speaker positions of the channels, as WAVE_FORMAT_EXTENSIBLE defines them, where the file states any. */
+  channelMask?: number;
 }
 
 /** Random access to audio that need not fit in memory. */
@@ -67,23 +69,4 @@ export function copySource(source: PcmSource, targets: readonly Float32Array[], 
   return forEachChunk(source, task, (channels, startFrame) => {
     channels.forEach((channel, index) => targets[index].set(channel, startFrame));
   });
-}
-
-/** Reduces more than two channels to stereo: channels 1 and 2 keep their sides, and the others go to both at −3 dB. */
-export function downmixToStereo(source: PcmSource): PcmSource {
-  if (source.channelCount <= 2) return source;
-  const scale = 1 / (1 + (source.channelCount - 2) * Math.SQRT1_2);
-  return {
-    ...source,
-    channelCount: 2,
-    bitDepth: 32,
-    async readFrames(startFrame, frameCount) {
-      const [left, right, ...otherChannels] = await source.readFrames(startFrame, frameCount);
-      const center = new Float32Array(frameCount);
-      for (const channel of otherChannels) {
-        for (let frame = 0; frame < frameCount; frame++) center[frame] += channel[frame] * Math.SQRT1_2;
-      }
-      return [left, right].map((side) => side.map((value, frame) => (value + center[frame]) * scale));
-    },
-  };
 }

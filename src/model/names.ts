@@ -16,7 +16,7 @@ export function createName(text: string, suffix = ''): string {
   const baseName =
     text
       .normalize('NFC')
-      .replace(/[\s\u0000-\u001f]+/g, ' ')
+      .replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, ' ')
       .trim() || 'Untitled';
   return (
     [...baseName]

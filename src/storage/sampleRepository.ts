@@ -1,4 +1,12 @@
-import { downmixToStereo, forEachChunk, type PcmSource } from '@/src/dsp/pcm';
+import { downmixToStereo } from '@/src/dsp/downmix';
+import {
+  findLevelRepair,
+  MAX_PLAUSIBLE_PEAK,
+  repairSource,
+  repairValues,
+  type LevelRepair,
+} from '@/src/dsp/levelRepair';
+import { forEachChunk, type PcmSource } from '@/src/dsp/pcm';
 import { measureBucketPeaks, measurePeak } from '@/src/dsp/peaks';
 import { resampleSource } from '@/src/dsp/resample';
 import { createAudioFileError } from '@/src/formats/audio/openAudio';
@@ -105,6 +113,7 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     schema: sampleSchema,
   });
   const pendingConversions = new Map<string, Promise<void>>();
+  const levelRepairs = new Map<string, LevelRepair | null>();
 
   async function saveMetadata(sample: Sample, peaks: Float32Array): Promise<void> {
     const peakBytes = new Uint8Array(peaks.buffer, 0, getPeakCount(sample.frames) * peaks.BYTES_PER_ELEMENT);
@@ -123,11 +132,16 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     const source = downmixToStereo(audio);
     const sample = describeSample(id, fields, source);
     const peaks = createPeakArray(source.frameCount);
-    try {
-      await writeWavFile(fileSystem, sample.filePath, source, {
+    const writeAudio = (content: PcmSource) =>
+      writeWavFile(fileSystem, sample.filePath, content, {
         ...task,
         onChunk: (channels, startFrame) => addChunkPeaks(peaks, channels, startFrame),
       });
+    try {
+      await writeAudio(source);
+      const repair = measurePeak(peaks) > MAX_PLAUSIBLE_PEAK ? await findLevelRepair(source, task) : null;
+      if (repair) await writeAudio(repairSource(source, repair));
+      levelRepairs.set(id, null);
       await saveMetadata(sample, peaks);
     } catch (error) {
       await deleteEntityDirectory(fileSystem, getSampleDirectory(id));
@@ -154,6 +168,17 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
     return sample;
   }
 
+  /** Version 1.0 stored float audio without a repair. Such a file stays as it is and is repaired while it is read. */
+  async function getLevelRepair(sampleId: string): Promise<LevelRepair | null> {
+    const sample = collection.getState().items.get(sampleId);
+    if (sample && !levelRepairs.has(sampleId) && (await fileSystem.hasFile(getSamplePeaksPath(sampleId)))) {
+      const isPlausible = measurePeak(await readStoredPeaks(sampleId)) <= MAX_PLAUSIBLE_PEAK;
+      const file = { name: sample.name, path: sample.filePath };
+      levelRepairs.set(sampleId, isPlausible ? null : await withAudioFile(fileSystem, file, findLevelRepair));
+    }
+    return levelRepairs.get(sampleId) ?? null;
+  }
+
   async function convertAudio(sample: Sample, sampleRate: number, path: string): Promise<void> {
     if (await fileSystem.hasFile(path)) return;
     await withAudio(sample, sample.sampleRate, (source) =>
@@ -177,11 +202,24 @@ export async function openSampleRepository(fileSystem: FileSystem): Promise<Samp
       );
     }
     await pendingConversions.get(path);
-    return withAudioFile(fileSystem, { name: sample.name, path }, operation);
+    return withAudioFile(fileSystem, { name: sample.name, path }, async (source) => {
+      const repair = source.bitDepth === 32 && (await getLevelRepair(sample.id));
+      if (!repair) return operation(source);
+      if (path === sample.filePath) return operation(repairSource(source, repair));
+      // The stored conversion may predate the repair.
+      return withAudio(sample, sample.sampleRate, (repaired) => operation(resampleSource(repaired, sampleRate)));
+    });
+  }
+
+  async function readStoredPeaks(sampleId: string): Promise<Float32Array> {
+    const { buffer, length } = new Uint8Array(await readFileBytes(fileSystem, getSamplePeaksPath(sampleId)));
+    return new Float32Array(buffer, 0, Math.floor(length / Float32Array.BYTES_PER_ELEMENT));
   }
 
   async function readPeaks(sampleId: string): Promise<Float32Array> {
-    return new Float32Array(new Uint8Array(await readFileBytes(fileSystem, getSamplePeaksPath(sampleId))).buffer);
+    const peaks = await readStoredPeaks(sampleId);
+    const repair = measurePeak(peaks) > MAX_PLAUSIBLE_PEAK && (await getLevelRepair(sampleId));
+    return repair ? repairValues(peaks, repair) : peaks;
   }
 
   return { ...collection, createSample, moveFileToSample, withAudio, readPeaks };

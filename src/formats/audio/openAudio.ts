@@ -61,7 +61,7 @@ export async function openAudio(
 ): Promise<PcmSource> {
   const layout = await readLayout(source);
   if (typeof layout === 'string') throw createAudioFileError(layout, fileName);
-  const { sampleRate, channelCount, bitDepth, dataOffset, bytesPerBlock, framesPerBlock } = layout;
+  const { sampleRate, channelCount, channelMask, bitDepth, dataOffset, bytesPerBlock, framesPerBlock } = layout;
   if (!isPcmFormatValid(layout)) throw createAudioFileError('corrupt-audio', fileName);
 
   const countFrames = (byteCount: number) => Math.floor(byteCount / bytesPerBlock) * framesPerBlock;
@@ -83,6 +83,7 @@ export async function openAudio(
   return {
     sampleRate,
     channelCount,
+    channelMask,
     bitDepth,
     frameCount,
     async readFrames(startFrame, count) {

@@ -56,7 +56,8 @@ export async function readWavLayout(source: ByteSource): Promise<AudioLayout | L
   const formatBody = new Uint8Array(FORMAT_BODY_BYTES);
   formatBody.set(await source.readBytes(formatChunk.bodyOffset, Math.min(formatChunk.byteCount, FORMAT_BODY_BYTES)));
   const format = createDataView(formatBody);
-  const formatTag = format.getUint16(format.getUint16(0, true) === WAVE_FORMAT_EXTENSIBLE ? 24 : 0, true);
+  const isExtensible = format.getUint16(0, true) === WAVE_FORMAT_EXTENSIBLE;
+  const formatTag = format.getUint16(isExtensible ? 24 : 0, true);
   const channelCount = format.getUint16(2, true);
   const adpcmHeader = ADPCM_HEADERS[formatTag];
   let bytesPerBlock = format.getUint16(12, true);
@@ -81,6 +82,7 @@ export async function readWavLayout(source: ByteSource): Promise<AudioLayout | L
   return {
     sampleRate: format.getUint32(4, true),
     channelCount,
+    channelMask: isExtensible ? format.getUint32(20, true) : undefined,
     bitDepth: getLosslessBitDepth(sampleWidth * 8),
     dataOffset: dataChunk.bodyOffset,
     dataByteCount: await readDataByteCount(source, dataChunk, chunks.get('ds64')),
