@@ -1,6 +1,6 @@
 import { getRelativePath, type ExportedFile, type ExportJob } from '@/src/model/exportJob';
 import { withTemporaryPath } from '@/src/storage/files';
-import { convertDecibelsToGain, sumBy } from '@/src/utils/math';
+import { sumBy } from '@/src/utils/math';
 
 import { listRemovedNames, type IdentifiedOutput } from './delivery/previousFiles';
 import { writeOutputs, type WritingServices } from './delivery/writeOutputs';
@@ -8,9 +8,6 @@ import type { LayerRenderer } from './layerRenders';
 import { createClippingStage, createLoudnessStage, type LevelStage } from './mastering/levelStage';
 import { createNothingAudibleError, type ExportPlan } from './planExport';
 import { withRenderedRanges, type RenderedRange } from './renderRanges';
-
-/** An MP3's overshoot varies from one encoding to the next, so each further pass leaves this much more room. */
-const PASS_MARGIN_DECIBELS = 0.2;
 
 export type RenderProgress =
   | { phase: 'sounds' | 'levels'; fraction: number }
@@ -20,7 +17,7 @@ export type RenderResult = Pick<ExportJob, 'files' | 'frameCount' | 'appliedGain
 
 export interface RenderOptions {
   layerRenderer: LayerRenderer;
-  /** Receives the files. After a failure it may hold partial ones. */
+  /** Receives the files and holds nothing else. After a failure it may hold partial ones. */
   outputDirectory: string;
   signal?: AbortSignal;
   onProgress?: (progress: RenderProgress) => void;
@@ -39,7 +36,7 @@ export function renderExport(
     onProgress: (fraction: number) => onProgress?.({ phase, fraction }),
   });
 
-  /** Writes all files, and again with lower peaks for as long as a decoded MP3 is too loud. */
+  /** Writes all files, and again for as long as the decoded MP3s miss their level. */
   async function writeFiles(outputs: readonly IdentifiedOutput[], initialStage: LevelStage) {
     for (let stage = initialStage, passIndex = 0; ; passIndex++) {
       const files = await writeOutputs(services, plan, outputs, {
@@ -49,10 +46,11 @@ export function renderExport(
         onProgress: (output, fraction, waveform) =>
           onProgress?.({ phase: 'files', fraction, passIndex, outputIndex: outputs.indexOf(output), waveform }),
       });
-      const decodedPeak = files.reduce((peak, file) => Math.max(peak, file.levels?.truePeak ?? 0), 0);
-      if (plan.options.format === 'wav' || decodedPeak <= stage.maxDecodedPeak) return { files, stage };
-      const margin = convertDecibelsToGain(-PASS_MARGIN_DECIBELS * (passIndex + 1));
-      stage = await stage.lowerPeaks((margin * stage.maxDecodedPeak) / decodedPeak);
+      const decodedLevels = files.flatMap((file) => file.levels ?? []);
+      const nextStage = plan.options.format === 'mp3' && (await stage.reviseStage(decodedLevels, passIndex));
+      if (!nextStage) return { files, stage };
+      stage = nextStage;
+      await fileSystem.deletePath(outputDirectory);
     }
   }
 

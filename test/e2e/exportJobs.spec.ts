@@ -41,9 +41,10 @@ async function shareZip(page, buttonName) {
 }
 
 test('four taps share every section as one zip', async ({ page }) => {
-  await openStoredSong(page, SONG, 'export');
+  await openStoredSong(page, { ...SONG, project: { ...SONG.project, lengthBars: 5 } }, 'export');
   await clickButton(page, 'Range: Whole song');
   await clickMenuItem(page, 'Every section');
+  await expect(page.getByText('1 bar is in no section and left out.')).toBeVisible();
   await clickButton(page, 'Export 2 sections as MP3');
   expect(Object.keys((await shareZip(page, 'Share ZIP')).entries)).toEqual([
     '01_Intro/Test_120bpm_Intro_Mix.mp3',

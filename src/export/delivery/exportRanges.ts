@@ -63,6 +63,14 @@ export function resolveBars(project: Project, range: ExportRange): BarRange {
   return { fromBar, toBar };
 }
 
+/** Returns the number of bars that `splitBySection` leaves out because no section has them. */
+export function countSkippedBars(project: Project, options: ExportOptions): number {
+  if (!options.splitBySection) return 0;
+  const skippedFlags = new Array<boolean>(options.toBar + 1).fill(true, options.fromBar);
+  for (const { fromBar, toBar } of project.sections) skippedFlags.fill(false, fromBar, toBar + 1);
+  return skippedFlags.filter(Boolean).length;
+}
+
 export function getRangeLabel(project: Project, options: ExportOptions): RangeLabel {
   const { fromBar, toBar, tailMode } = options;
   const name =

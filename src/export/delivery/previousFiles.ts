@@ -44,8 +44,9 @@ export async function compareWithPreviousJob(
   const index = findEquivalentFileIndex(job, output);
   if (index < 0 || job.appliedGain !== gain) return { comparison: 'changed' };
   const [file, path] = [job.files[index], job.outputPaths[index]];
-  // The names are in the tags, and the number in the file name seeds the dither.
+  // The names are in the tags, and the number in the file name seeds the dither. `gain` does not determine a limiter.
   const isIdentical =
+    !job.master &&
     file.fileName === output.fileName &&
     file.name === output.name &&
     file.section?.name === output.section?.name &&

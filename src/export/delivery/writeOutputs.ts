@@ -1,6 +1,5 @@
 import { getRelativePath, type ExportedFile } from '@/src/model/exportJob';
 import type { CoreServices } from '@/src/platform/services';
-import { convertDecibelsToGain } from '@/src/utils/math';
 import { mapInBatches, withResource } from '@/src/utils/tasks';
 
 import { encodeBlocks } from '../encodeBlocks';
@@ -9,9 +8,6 @@ import { measureFileLevels } from '../mastering/fileLevels';
 import type { LevelStage } from '../mastering/levelStage';
 import type { ExportPlan } from '../planExport';
 import { compareWithPreviousJob, type IdentifiedOutput } from './previousFiles';
-
-/** Hard-clipped noise, the worst case found, decodes about 8 dB above its sample peak. */
-const MAX_MP3_OVERSHOOT = convertDecibelsToGain(12);
 
 export type WritingServices = Pick<CoreServices, 'fileSystem' | 'mp3Encoder' | 'audioDecoder'>;
 
@@ -22,7 +18,7 @@ interface WriteOptions {
   onProgress(output: IdentifiedOutput, fraction: number, waveform: readonly number[]): void;
 }
 
-/** Writes the file of `output`. An MP3 that could decode above `stage.maxDecodedPeak` gets its `levels`. */
+/** Writes the file of `output`. An MP3 above `stage.maxUnmeasuredPeak` gets its `levels`. */
 async function encodeOutput(
   services: WritingServices,
   plan: ExportPlan,
@@ -53,12 +49,12 @@ async function encodeOutput(
   const file = await withResource(fileSystem.openWriter(path), (writer) =>
     options.format === 'wav' ? writeWavExport(writer, request) : writeMp3Export(writer, mp3Encoder, request),
   );
-  const canOvershoot = options.format === 'mp3' && file.peak * MAX_MP3_OVERSHOOT > stage.maxDecodedPeak;
+  const needsLevels = options.format === 'mp3' && file.peak > stage.maxUnmeasuredPeak;
   return {
     ...fields,
     ...file,
     waveform: file.waveform.map((value) => Number(value.toPrecision(3))),
-    levels: canOvershoot ? await measureFileLevels(services, path, options, output.frameCount, signal) : undefined,
+    levels: needsLevels ? await measureFileLevels(services, path, options, output.frameCount, signal) : undefined,
   };
 }
 

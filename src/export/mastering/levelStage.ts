@@ -1,6 +1,7 @@
 import { applyLimiterGains } from '@/src/dsp/limiter';
 import type { PcmSource } from '@/src/dsp/pcm';
-import { isFloatFormat, isZipped, type ExportJob } from '@/src/model/exportJob';
+import { measurePeak } from '@/src/dsp/peaks';
+import { isFloatFormat, isZipped, type ExportJob, type FileLevels } from '@/src/model/exportJob';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { convertDecibelsToGain } from '@/src/utils/math';
 import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
@@ -18,29 +19,44 @@ const CEILING_DECIBELS = { wav: -0.1, mp3: -1 };
 export const LIMITER_CEILING = convertDecibelsToGain(-1.05);
 const MAX_DECODED_PEAK = convertDecibelsToGain(-0.05);
 const MAX_DECODED_MASTER_PEAK = convertDecibelsToGain(-0.55);
+/** Hard-clipped noise, the worst case found, decodes about 8 dB above its sample peak. */
+const MAX_MP3_OVERSHOOT = convertDecibelsToGain(12);
+/** An MP3's overshoot varies from one encoding to the next, so each further pass leaves this much more room. */
+const PASS_MARGIN_DECIBELS = 0.2;
+/** At its lower bitrates, LAME lowers the level and cuts the highs. */
+const MAX_ENCODING_LOSS_LU = 0.2;
 
 /** The audio of a job's files at their final level. */
 export interface LevelStage {
   /** The encoder applies it to every stream. */
   gain: number;
   master?: ExportJob['master'];
-  /** The true peak that a decoded MP3 must stay under. */
-  maxDecodedPeak: number;
+  /** An MP3 with a higher sample peak must be decoded and measured for `reviseStage`. */
+  maxUnmeasuredPeak: number;
   openStream(output: ExportOutput): Promise<FloatStream>;
-  /** Returns the stage whose peaks are `ratio` times those of this one. */
-  lowerPeaks(ratio: number): Promise<LevelStage>;
+  /** Given the levels of the decoded MP3s, returns the stage to encode them with again, or null if they are right. */
+  reviseStage(decodedLevels: readonly FileLevels[], passIndex: number): Promise<LevelStage | null>;
 }
 
 export function getSampleCeiling(format: ExportJob['format']): number {
   return convertDecibelsToGain(CEILING_DECIBELS[format]);
 }
 
+/** Returns the factor that brings the decoded true peaks under `maxPeak`, or 1 if they are. */
+function computePeakCorrection(decodedLevels: readonly FileLevels[], maxPeak: number, passIndex: number): number {
+  const peak = measurePeak(decodedLevels.map((levels) => levels.truePeak));
+  return peak > maxPeak ? (maxPeak / peak) * convertDecibelsToGain(-PASS_MARGIN_DECIBELS * (passIndex + 1)) : 1;
+}
+
 function createGainStage(ranges: readonly RenderedRange[], gain: number, maxDecodedPeak = Infinity): LevelStage {
   return {
     gain,
-    maxDecodedPeak,
+    maxUnmeasuredPeak: maxDecodedPeak / MAX_MP3_OVERSHOOT,
     openStream: ({ rangeIndex, stemKey }) => ranges[rangeIndex].openOutput(stemKey),
-    lowerPeaks: async (ratio) => createGainStage(ranges, gain * ratio, maxDecodedPeak),
+    async reviseStage(decodedLevels, passIndex) {
+      const correction = computePeakCorrection(decodedLevels, maxDecodedPeak, passIndex);
+      return correction < 1 ? createGainStage(ranges, gain * correction, maxDecodedPeak) : null;
+    },
   };
 }
 
@@ -97,19 +113,27 @@ export async function createLoudnessStage(
     mixes.push(await spoolStream(fileSystem, `${spoolDirectory}/${index}`, stream, options.sampleRate, spoolTask));
   }
   const isLoop = options.tailMode === 'wrap';
-  const findMaster = await createMasterSearch(mixes, { loudnessTarget, isLoop }, createSubtask(task, 2, 3));
+  const findMaster = await createMasterSearch(mixes, isLoop, createSubtask(task, 2, 3));
   if (!findMaster) return createGainStage(ranges, 1);
 
-  const createStage = async (ceiling: number): Promise<LevelStage> => {
-    const { gain, limiterGains, ...master } = await findMaster(ceiling);
+  /** `encodingLoss` is the loudness in LU that an earlier pass lost in the encoder. */
+  const createStage = async (ceiling: number, encodingLoss: number): Promise<LevelStage> => {
+    const master = await findMaster(loudnessTarget + encodingLoss, ceiling);
     return {
-      gain,
-      master,
-      maxDecodedPeak: MAX_DECODED_MASTER_PEAK,
+      gain: master.gain,
+      master: { loudness: master.loudness - encodingLoss, minLimiterGain: master.minLimiterGain },
+      maxUnmeasuredPeak: 0,
       openStream: async ({ rangeIndex }) =>
-        createSourceStream(applyLimiterGains(mixes[rangeIndex], limiterGains[rangeIndex])),
-      lowerPeaks: (ratio) => createStage(ceiling * ratio),
+        createSourceStream(applyLimiterGains(mixes[rangeIndex], master.limiterGains[rangeIndex])),
+      async reviseStage(decodedLevels, passIndex) {
+        const correction = computePeakCorrection(decodedLevels, MAX_DECODED_MASTER_PEAK, passIndex);
+        const loss = master.maxMixLoudness - Math.max(...decodedLevels.map(({ loudness }) => loudness ?? -Infinity));
+        const needsMakeup = passIndex === 0 && Number.isFinite(loss) && loss > MAX_ENCODING_LOSS_LU;
+        return correction < 1 || needsMakeup
+          ? createStage(ceiling * correction, needsMakeup ? loss : encodingLoss)
+          : null;
+      },
     };
   };
-  return createStage(LIMITER_CEILING);
+  return createStage(LIMITER_CEILING, 0);
 }

@@ -61,6 +61,13 @@ for (const request of [{ bitDepth: 16 }, { bitDepth: 32, sampleRate: 44100 }, { 
   });
 }
 
+test('an MP3 at a low bitrate makes up for the loudness that encoding takes', async () => {
+  const [mix] = await renderFiles(DRUM_LOOP, { format: 'mp3', bitrate: 128, loudnessTarget: -14 });
+  const { loudness, truePeakDecibels } = measureWithFfmpeg(mix.bytes);
+  assertClose(loudness, -14, 0.2);
+  assert.ok(truePeakDecibels <= -0.5);
+});
+
 test('a peak between samples is limited, although no sample exceeds the ceiling', async () => {
   const burst = Float32Array.from({ length: 200 }, (_, frame) => (frame % 4 < 2 ? 0.5 : -0.5));
   const pads = [{ audio: createSine(1000, 72_000, 48000, 0.14) }, { audio: burst }];

@@ -24,11 +24,8 @@ export interface Master {
   minLimiterGain: number;
   /** The integrated loudness of all mixes together, in LUFS. */
   loudness: number;
-}
-
-interface MasterOptions {
-  loudnessTarget: number;
-  isLoop: boolean;
+  /** That of the loudest mix alone. */
+  maxMixLoudness: number;
 }
 
 /**
@@ -37,9 +34,9 @@ interface MasterOptions {
  */
 export async function createMasterSearch(
   mixes: readonly PcmSource[],
-  { loudnessTarget, isLoop }: MasterOptions,
+  isLoop: boolean,
   task: TaskOptions = {},
-): Promise<((ceiling: number) => Promise<Master>) | null> {
+): Promise<((loudnessTarget: number, ceiling: number) => Promise<Master>) | null> {
   const { signal } = task;
   const profiles: LoudnessProfile[] = [];
   for (const [index, mix] of mixes.entries())
@@ -50,22 +47,26 @@ export async function createMasterSearch(
   let envelopes = await computeEnvelopes();
   let minRefinedPeak = Infinity;
 
-  async function measureLoudness(gain: number, limiterGains: Float32Array[]): Promise<number | null> {
-    const blockPowers: number[][] = [];
-    for (const [index, profile] of profiles.entries())
-      blockPowers.push(await computeBlockPowers(profile, limiterGains[index]));
-    return computeIntegratedLoudness(blockPowers.flat(), gain);
-  }
-
   async function createMaster(gain: number, ceiling: number): Promise<Master> {
-    throwIfAborted(signal);
-    const limiterGains = await mapInBatches(envelopes, (envelope) => computeLimiterGains(envelope, ceiling / gain));
-    const loudness = (await measureLoudness(gain, limiterGains)) ?? -Infinity;
-    return { gain, limiterGains, loudness, minLimiterGain: Math.min(1, ceiling / (gain * peak)) };
+    const limiterGains: Float32Array[] = [];
+    const blockPowers: number[][] = [];
+    for (const [index, profile] of profiles.entries()) {
+      throwIfAborted(signal);
+      limiterGains.push(await computeLimiterGains(envelopes[index], ceiling / gain));
+      blockPowers.push(await computeBlockPowers(profile, limiterGains[index]));
+    }
+    const computeLoudness = (powers: number[]) => computeIntegratedLoudness(powers, gain) ?? -Infinity;
+    return {
+      gain,
+      limiterGains,
+      minLimiterGain: Math.min(1, ceiling / (gain * peak)),
+      loudness: computeLoudness(blockPowers.flat()),
+      maxMixLoudness: Math.max(...blockPowers.map(computeLoudness)),
+    };
   }
 
   /** A secant search in decibels. It ends below the target if that needs more than `MAX_LIMITING_DECIBELS`. */
-  async function searchGain(initialGain: number, ceiling: number): Promise<Master> {
+  async function searchGain(initialGain: number, loudnessTarget: number, ceiling: number): Promise<Master> {
     const maxGain = (ceiling / peak) * convertDecibelsToGain(MAX_LIMITING_DECIBELS);
     let master = await createMaster(Math.min(initialGain, maxGain), ceiling);
     for (let step = 0, slope = 1; step < MAX_SEARCH_STEP_COUNT; step++) {
@@ -80,18 +81,19 @@ export async function createMasterSearch(
   }
 
   // At full scale, the absolute gate does not hide a very quiet mix.
-  const normalizedLoudness = peak > 0 ? await measureLoudness(1 / peak, []) : null;
-  if (normalizedLoudness === null) return null;
+  const normalizedLoudness = peak > 0 ? (await createMaster(1 / peak, Infinity)).loudness : -Infinity;
+  if (normalizedLoudness === -Infinity) return null;
 
-  return async (ceiling) => {
-    let master = await searchGain(convertDecibelsToGain(loudnessTarget - normalizedLoudness) / peak, ceiling);
+  return async (loudnessTarget, ceiling) => {
+    const linearGain = convertDecibelsToGain(loudnessTarget - normalizedLoudness) / peak;
+    let master = await searchGain(linearGain, loudnessTarget, ceiling);
     while (ceiling / master.gain < minRefinedPeak) {
       minRefinedPeak = (TRUE_PEAK_MARGIN * ceiling) / master.gain;
       for (const [index, mix] of mixes.entries())
         await refineTruePeaks(mix, profiles[index], { minPeak: minRefinedPeak, isLoop, signal });
       peak = measureMaxPeak();
       envelopes = await computeEnvelopes();
-      master = await searchGain(master.gain, ceiling);
+      master = await searchGain(master.gain, loudnessTarget, ceiling);
     }
     return master;
   };

@@ -28,7 +28,7 @@ const PAGE_ROW_COUNT = 70;
 function describeProgress({ progress, outputs, remainingSeconds }: ActiveExport): string {
   if (progress.phase !== 'files') return progress.phase === 'sounds' ? 'Preparing sounds' : 'Checking levels';
   const file = outputs.length === 1 ? 'Writing the file' : `File ${progress.outputIndex + 1} of ${outputs.length}`;
-  const step = progress.passIndex > 0 ? 'Lowering the MP3’s peaks' : file;
+  const step = progress.passIndex > 0 ? 'Correcting the MP3’s level' : file;
   if (remainingSeconds === null) return step;
   const time =
     remainingSeconds < 90

@@ -68,8 +68,10 @@ export function ExportResult({ job, onDelete }: { job: ExportJob; onDelete(): vo
   const stemPlayers = players.filter((player) => player !== mixPlayer);
   const sectionNames = [...new Set(job.files.flatMap((file) => file.section?.name ?? []))];
   const [levels, changes] = [describeLevels(job), describeChanges(job)];
-  const changedCount = listChangedFiles(job).length;
-  const canShareChanges = changedCount > 0 && changedCount < job.files.length;
+  const changedFiles = listChangedFiles(job);
+  const canShareChanges = changedFiles.length > 0 && changedFiles.length < job.files.length;
+  const getSectionLabel = (name: string) =>
+    canShareChanges && changedFiles.some((file) => file.section?.name === name) ? `${name} · Changed` : name;
 
   const stemList = stemPlayers.length > 0 && (
     <ListSection>
@@ -93,7 +95,7 @@ export function ExportResult({ job, onDelete }: { job: ExportJob; onDelete(): vo
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
             <OptionGroup
               label="Section"
-              options={sectionNames.map((name) => ({ value: name, label: name }))}
+              options={sectionNames.map((name) => ({ value: name, label: getSectionLabel(name) }))}
               value={sectionName}
               onChange={(name) => {
                 playback.stopMedia();

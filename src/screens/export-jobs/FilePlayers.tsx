@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -16,7 +16,6 @@ import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { ExportedFile, FileLevels } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
-import { useColors } from '@/src/theme/useColors';
 import { clamp, convertDecibelsToGain } from '@/src/utils/math';
 import { formatClockTime, formatGain } from '@/src/utils/text';
 
@@ -55,7 +54,6 @@ export function FilePlayerCard({
   onPlay,
   onStop,
 }: FilePlayerProps & { isMeasuring: boolean }) {
-  const colors = useColors();
   const waveformProps = useFileWaveform(file);
   const waveformHeight = useIsTwoPane() ? 180 : 72;
   const { width, onLayout } = useLayoutSize();
@@ -96,7 +94,9 @@ export function FilePlayerCard({
         {file.levels ? (
           <LevelReadouts levels={file.levels} />
         ) : (
-          isMeasuring && <ActivityIndicator aria-label="Measuring loudness" color={colors.secondaryText} />
+          <AppText variant="footnote" color="secondaryText">
+            {isMeasuring ? 'Measuring…' : 'Not measured'}
+          </AppText>
         )}
       </View>
       <GestureDetector gesture={seekGesture} touchAction="pan-y">

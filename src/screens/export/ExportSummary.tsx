@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Notice } from '@/src/components/Notice';
 import { Pill } from '@/src/components/Pill';
+import { countSkippedBars } from '@/src/export/delivery/exportRanges';
 import type { ExportPlan } from '@/src/export/planExport';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
@@ -30,6 +31,7 @@ export function ExportSummary({ setup: { song, options, plan, planningError } }:
   const { library } = useApplication();
   const editor = useEditor();
   const bounceToPad = useBounceToPad();
+  const skippedBarCount = countSkippedBars(song.project, options);
   const soloedTracks = getSoloedTracks(song.tracks);
   const soloSubject = soloedTracks.length === 1 ? `“${soloedTracks[0].name}” is` : `${soloedTracks.length} tracks are`;
   return (
@@ -40,6 +42,12 @@ export function ExportSummary({ setup: { song, options, plan, planningError } }:
             tone="warning"
             message={`${soloSubject} soloed, so the other tracks are left out.`}
             action={{ label: 'Export all', onPress: editor.commands.clearSolo }}
+          />
+        )}
+        {skippedBarCount > 0 && planningError === undefined && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(skippedBarCount, 'bar is', 'bars are')} in no section and left out.`}
           />
         )}
         {planningError !== undefined && <Notice tone="error" message={getUserMessage(planningError)} />}
