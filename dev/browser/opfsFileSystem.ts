@@ -6,6 +6,9 @@ import type { WriteCommand, WriteReply } from './opfsWorker';
 
 /** Container headers take many small reads, each of which would otherwise be a round trip to the browser process. */
 const HEAD_CACHE_BYTES = 4096;
+/** A large write returns before the worker has finished it, so that the page produces the next one meanwhile. */
+const MIN_DEFERRED_WRITE_BYTES = 2 ** 18;
+const MAX_DEFERRED_WRITE_COUNT = 8;
 
 type MovableFileHandle = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -47,12 +50,20 @@ export function createOpfsFileSystem(worker: Worker): FileSystem {
 
   async function openWriter(path: string): Promise<FileWriter> {
     await sendCommand({ type: 'open', path });
+    const pendingWrites: Promise<void>[] = [];
     return {
-      writeBytes(bytes, offset) {
+      async writeBytes(bytes, offset) {
         const copy = bytes.slice();
-        return sendCommand({ type: 'write', path, bytes: copy, offset }, [copy.buffer]);
+        const maxPendingCount = bytes.length < MIN_DEFERRED_WRITE_BYTES ? 0 : MAX_DEFERRED_WRITE_COUNT;
+        pendingWrites.push(sendCommand({ type: 'write', path, bytes: copy, offset }, [copy.buffer]));
+        // Marks a rejection as handled until a later call rethrows it.
+        void Promise.allSettled(pendingWrites.slice(-1));
+        while (pendingWrites.length > maxPendingCount) await pendingWrites.shift();
       },
-      close: () => sendCommand({ type: 'close', path }),
+      async close() {
+        await sendCommand({ type: 'close', path });
+        await Promise.all(pendingWrites);
+      },
     };
   }
 

@@ -27,6 +27,16 @@ function computeUpperBounds({ startFrame, endFrame, clips }: Block): Float64Arra
   return bounds;
 }
 
+/** Returns the larger of `knownPeak` and the peak of `window`, reading only the buckets whose bound exceeds it. */
+function raisePeak(knownPeak: number, [left, right]: readonly Float32Array[], bounds: Float64Array): number {
+  let peak = knownPeak;
+  for (let bucket = 0, start = 0; bucket < bounds.length; bucket++, start += BUCKET_FRAMES) {
+    const end = start + BUCKET_FRAMES;
+    if (bounds[bucket] > peak) peak = Math.max(peak, measurePeak(left, start, end), measurePeak(right, start, end));
+  }
+  return peak;
+}
+
 /**
  * Returns the larger of `knownPeak` and the exact peak of the mix of `blocks`, by branch and bound: only windows whose
  * upper bound exceeds the largest peak so far are mixed.
@@ -41,7 +51,7 @@ export async function findPeak(
   for (const block of blocks) {
     if (block.original) continue;
     const bounds = computeUpperBounds(block);
-    const maxBound = Math.max(...bounds);
+    const maxBound = measurePeak(bounds);
     if (maxBound > knownPeak) candidates.push({ block, bounds, maxBound });
     if (isYieldDue()) await yieldIfDue(signal);
   }
@@ -51,9 +61,9 @@ export async function findPeak(
     if (maxBound <= peak) break;
     const mixWindow = await openBlock(block);
     for (let bucket = 0; bucket < bounds.length; bucket += BUCKETS_PER_WINDOW) {
-      if (measurePeak(bounds.subarray(bucket, bucket + BUCKETS_PER_WINDOW)) <= peak) continue;
-      const window = mixWindow(bucket / BUCKETS_PER_WINDOW);
-      if (window) peak = Math.max(peak, measurePeak(window[0]), measurePeak(window[1]));
+      const windowBounds = bounds.subarray(bucket, bucket + BUCKETS_PER_WINDOW);
+      const window = measurePeak(windowBounds) > peak ? mixWindow(bucket / BUCKETS_PER_WINDOW) : null;
+      if (window) peak = raisePeak(peak, window, windowBounds);
       if (isYieldDue()) await yieldIfDue(signal);
     }
   }

@@ -33,7 +33,11 @@ function createHash() {
     addNumber,
     addText(text: string): void {
       addNumber(text.length);
-      for (let index = 0; index < text.length; index++) addNumber(text.charCodeAt(index));
+      // The texts are ASCII, so that a number holds seven characters.
+      for (let index = 0, codes = 0; index < text.length; index++) {
+        codes = (index % 7 === 0 ? 0 : 128 * codes) + text.charCodeAt(index);
+        if (index % 7 === 6 || index === text.length - 1) addNumber(codes);
+      }
     },
     getDigest: () => [high, low].map((word) => (word >>> 0).toString(16).padStart(8, '0')).join(''),
   };

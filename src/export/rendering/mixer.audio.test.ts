@@ -11,8 +11,9 @@ import { assertStereoClose, recordAllocations, renderReference } from '@/test/su
 import { assertClose, createConstant, createNoise, LSB_24, sumSignals } from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 
+import { createExportRunner } from '../exportRunner';
 import { scheduleRange } from '../exportVoices';
-import { resolveExportOptions } from '../planExport';
+import { planExport, resolveExportOptions } from '../planExport';
 
 const BAR_TICKS = 3840;
 /** −80 dBFS. */
@@ -187,6 +188,20 @@ test('chunks that spill to disk give the same samples', async () => {
   const { files } = await exportSong(library, song, { preventClipping: false }, createTestRenderer(library, 0));
   // The phone's engine sums the inputs of a node in an order that varies.
   assertStereoClose(files[0], (await exportFiles())[0], LSB_24);
+});
+
+test('cancelling while the mixer renders starts no further chunk and leaves no temporary file', async () => {
+  const { library, song } = await createFixture(MIXED_SONG);
+  const runner = createExportRunner(library);
+  const { contextLengths } = recordAllocations(library);
+  const { createOfflineContext } = library.audioBackend;
+  library.audioBackend.createOfflineContext = (frameCount, sampleRate) => {
+    if (contextLengths.length === 1) runner.cancelJob();
+    return createOfflineContext(frameCount, sampleRate);
+  };
+  const job = await runner.runJob(await planExport(library, song, {}), createTestRenderer(library, 0));
+  const temporaryPaths = [...library.fileSystem.files.keys()].filter((path) => path.startsWith('temporary'));
+  assert.deepEqual([job.state, contextLengths.length, temporaryPaths], ['cancelled', 2, []]);
 });
 
 const WORK_CASES = [
