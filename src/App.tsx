@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -49,9 +49,8 @@ export function App({ services }: { services: Services }) {
     () => unexpectedErrors.addListener((error) => services.crashReporter.recordError(redactError(error))),
     [services],
   );
-  const createLoader = () => () => openApplication(services);
-  const [loadApplication, setLoader] = useState(createLoader);
-  const { value: application, error } = useAsyncValue(loadApplication);
+  const loadApplication = useCallback(() => openApplication(services), [services]);
+  const { value: application, error, reloadValue } = useAsyncValue(loadApplication);
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider>
@@ -62,7 +61,7 @@ export function App({ services }: { services: Services }) {
           <Screen>
             {error !== undefined && (
               <EmptyState icon="error" title="Chopwax couldn’t start" message={getUserMessage(error)}>
-                <Button label="Try again" onPress={() => setLoader(createLoader)} />
+                <Button label="Try again" onPress={reloadValue} />
               </EmptyState>
             )}
           </Screen>

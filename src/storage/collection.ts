@@ -8,9 +8,9 @@ import {
 } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { createStore, type ReadableStore } from '@/src/utils/store';
-import { createSerialQueue, mapInBatches } from '@/src/utils/tasks';
+import { createSerialQueue, mapInBatches, yieldIfDue } from '@/src/utils/tasks';
 
-import { deleteEntityDirectory, readLatestManifest, writeManifestRevision, type ReadFailure } from './manifests';
+import { createRevisionWriter, deleteEntityDirectory, readLatestManifest, type ReadFailure } from './manifests';
 
 export interface CollectionState<Item> {
   items: ReadonlyMap<string, Item>;
@@ -22,11 +22,13 @@ export interface CollectionState<Item> {
 
 /** An observable set of entities, each stored as a `Manifest` in `<rootDirectory>/<id>/` and listed as an `Item`. */
 export interface Collection<Item, Manifest = Item> extends ReadableStore<CollectionState<Item>> {
-  /** Reads the manifests of `ids` that have not been read yet. */
+  /** Reads the manifests of `ids` that have not been read yet or are `unavailable`. */
   loadItems(ids: readonly string[]): Promise<void>;
   loadAll(): Promise<void>;
   saveItem(id: string, manifest: Manifest): Promise<void>;
   deleteItem(id: string): Promise<void>;
+  /** Notifies the listeners once. */
+  deleteItems(ids: readonly string[]): Promise<void>;
 }
 
 /**
@@ -45,6 +47,8 @@ export async function openCollection<Manifest extends Item & object, Item = Mani
   const items = new Map<string, Item>();
   const readFailures = new Map<string, ReadFailure>();
   const enqueueWrite = createSerialQueue();
+  const writeRevision = createRevisionWriter(fileSystem);
+  const isReadDue = (id: string) => unreadIds.has(id) || readFailures.get(id) === 'unavailable';
   const getDirectory = (id: string) => `${rootDirectory}/${id}`;
   const createState = () => ({
     items: new Map(items),
@@ -57,6 +61,7 @@ export async function openCollection<Manifest extends Item & object, Item = Mani
     const result = await readLatestManifest(fileSystem, getDirectory(id), (json) =>
       itemSchema.parse(migrateDocument(format, json)),
     );
+    readFailures.delete(id);
     if (result.status === 'valid') items.set(id, result.manifest);
     else if (result.status === 'missing') await fileSystem.deletePath(getDirectory(id));
     else readFailures.set(id, result.status);
@@ -64,7 +69,7 @@ export async function openCollection<Manifest extends Item & object, Item = Mani
   }
 
   async function readItemOnce(id: string): Promise<void> {
-    if (unreadIds.has(id) && !pendingReads.has(id))
+    if (isReadDue(id) && !pendingReads.has(id))
       pendingReads.set(
         id,
         readItem(id).finally(() => pendingReads.delete(id)),
@@ -73,35 +78,46 @@ export async function openCollection<Manifest extends Item & object, Item = Mani
   }
 
   async function loadItems(ids: readonly string[]): Promise<void> {
-    if (store.getState().isLoaded) return;
+    if (store.getState().isLoaded && !ids.some(isReadDue)) return;
     await mapInBatches(ids, readItemOnce);
     store.setState(createState());
+  }
+
+  function deleteItems(ids: readonly string[]): Promise<void> {
+    return enqueueWrite(async () => {
+      try {
+        for (const [index, id] of ids.entries()) {
+          if (index > 0) await yieldIfDue();
+          await readItemOnce(id);
+          await deleteEntityDirectory(fileSystem, getDirectory(id));
+          items.delete(id);
+          readFailures.delete(id);
+        }
+      } finally {
+        store.setState(createState());
+      }
+    });
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     loadItems,
-    loadAll: () => loadItems([...unreadIds]),
+    loadAll: () => loadItems([...unreadIds, ...readFailures.keys()]),
 
     saveItem: (id, manifest) =>
       enqueueWrite(async () => {
-        await readItemOnce(id);
+        // A failed read is not repeated here: `manifest` was made without the stored one.
+        if (unreadIds.has(id)) await readItemOnce(id);
         if (readFailures.get(id) === 'newer') throw new NewerVersionError();
         if (readFailures.has(id))
-          throw new Error(`The corrupt manifest in ${getDirectory(id)} must not be overwritten`);
-        await writeManifestRevision(fileSystem, getDirectory(id), serializeDocument(format, manifest));
+          throw new Error(`The ${readFailures.get(id)} manifest in ${getDirectory(id)} must not be overwritten`);
+        await writeRevision(getDirectory(id), serializeDocument(format, manifest));
         items.set(id, itemSchema.parse(manifest));
         store.setState(createState());
       }),
 
-    deleteItem: (id) =>
-      enqueueWrite(async () => {
-        await readItemOnce(id);
-        await deleteEntityDirectory(fileSystem, getDirectory(id));
-        items.delete(id);
-        readFailures.delete(id);
-        store.setState(createState());
-      }),
+    deleteItem: (id) => deleteItems([id]),
+    deleteItems,
   };
 }

@@ -87,8 +87,8 @@ const POWER_LOSS_EFFECTS = {
 
 for (const [description, corruptFile] of Object.entries(POWER_LOSS_EFFECTS)) {
   test(`a power loss that ${description} returns the project to a recent revision`, async (context) => {
-    let nowMs = Date.now();
-    context.mock.method(Date, 'now', () => nowMs);
+    let nowMs = 0;
+    context.mock.method(performance, 'now', () => nowMs);
     const { projects, fileSystem } = await createStoredLibrary();
     const createVersion = (tick) => insertNote(oldSong, { ...addedNote, tick });
     const listManifestPaths = () => [...fileSystem.files.keys()].filter((path) => path.includes('/manifest.'));
@@ -105,6 +105,48 @@ for (const [description, corruptFile] of Object.entries(POWER_LOSS_EFFECTS)) {
     assert.equal(listManifestPaths().length, 2);
   });
 }
+
+/** Empties the files of `fileSystem` that are not in `durablePaths`, and returns the tempo that the project opens with. */
+async function loadBpmAfterPowerLoss(fileSystem, durablePaths) {
+  for (const path of fileSystem.files.keys())
+    if (!durablePaths.has(path)) fileSystem.files.set(path, new Uint8Array(0));
+  return (await (await relaunchLibrary(fileSystem)).projects.loadSong(projectId)).project.bpm;
+}
+
+for (const [description, changeIndex, changeMs] of [
+  ['set back an hour', 10, -3_600_000],
+  ['set forward an hour', 109, 3_600_000],
+]) {
+  test(`a power loss after the clock was ${description} costs at most two minutes`, async (context) => {
+    let elapsedMs = 0;
+    let clockOffsetMs = Date.now();
+    context.mock.method(performance, 'now', () => elapsedMs);
+    context.mock.method(Date, 'now', () => clockOffsetMs + elapsedMs);
+    const { projects, fileSystem } = await createTestLibrary();
+    let durablePaths;
+    // One save every 30 s. The last three have not been written back.
+    for (let saveIndex = 1; saveIndex <= 110; saveIndex++, elapsedMs += 29_999) {
+      if (saveIndex === changeIndex) clockOffsetMs += changeMs;
+      await projects.saveSong(updateProject(oldSong, { bpm: 100 + saveIndex }));
+      if (saveIndex === 107) durablePaths = new Set(fileSystem.files.keys());
+    }
+    assert.equal(await loadBpmAfterPowerLoss(fileSystem, durablePaths), 207);
+  });
+}
+
+test('a power loss just after a launch keeps the last save before it, also if its revision is a future time', async () => {
+  const { projects, fileSystem } = await createStoredLibrary();
+  for (const bpm of [101, 102]) await projects.saveSong(updateProject(oldSong, { bpm }));
+  await fileSystem.moveFile(
+    `projects/${projectId}/manifest.3.json`,
+    `projects/${projectId}/manifest.9999999999999.json`,
+  );
+  const durablePaths = new Set(fileSystem.files.keys());
+  const relaunched = await relaunchLibrary(fileSystem);
+  for (const bpm of [103, 104, 105]) await relaunched.projects.saveSong(updateProject(oldSong, { bpm }));
+  assert.equal((await relaunched.projects.loadSong(projectId)).project.bpm, 105);
+  assert.equal(await loadBpmAfterPowerLoss(fileSystem, durablePaths), 102);
+});
 
 for (const [text, failure, code] of [
   ['{"schemaVersion":1,', 'corrupt', 'corrupt-project'],

@@ -7,7 +7,7 @@ import type { FileSystem } from '@/src/platform/fileSystem';
 import { yieldIfDue } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
-import { IncompleteRevisionError } from './manifests';
+import { readRevisionFile } from './manifests';
 
 /* Notes are stored in immutable files of limited size, so that a save writes only what changed, in short tasks. */
 
@@ -28,11 +28,7 @@ export async function readNotePages(
 ): Promise<NotePage[]> {
   const pages: NotePage[] = [];
   for (const id of pageIds) {
-    const path = `${directory}/${getPageFileName(id)}`;
-    const text = await fileSystem.readText(path).catch(async (cause: unknown) => {
-      throw (await fileSystem.hasFile(path)) ? cause : new IncompleteRevisionError(`${path} does not exist`, { cause });
-    });
-    const json: unknown = JSON.parse(text);
+    const json = await readRevisionFile(fileSystem, `${directory}/${getPageFileName(id)}`);
     // A version 1 page is a bare array.
     pages.push({ id, ...parseDocument(PAGE_FORMAT, Array.isArray(json) ? { schemaVersion: 1, notes: json } : json) });
     await yieldIfDue();

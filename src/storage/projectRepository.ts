@@ -11,7 +11,7 @@ import { reportUnexpectedError, UserError } from '@/src/utils/errors';
 import { createSerialQueue } from '@/src/utils/tasks';
 
 import { openCollection, type Collection } from './collection';
-import { readAllRevisions, readLatestManifest } from './manifests';
+import { createUnavailableError, readAllRevisions, readLatestManifest } from './manifests';
 import { deleteUnreferencedPages, readNotePages, writeNotePages, type NotePage } from './notePages';
 import { getNotesDirectory, getProjectDirectory, PROJECTS_DIRECTORY } from './paths';
 
@@ -66,6 +66,7 @@ export async function openProjectRepository(fileSystem: FileSystem): Promise<Pro
       };
     });
     if (result.status === 'newer') throw result.cause;
+    if (result.status === 'unavailable') throw createUnavailableError('This project', result.cause);
     if (result.status !== 'valid') throw createCorruptProjectError(result);
     const { project, kits, tracks, pages } = result.manifest;
     pageCache = { projectId, pages };

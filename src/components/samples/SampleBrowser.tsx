@@ -3,14 +3,16 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Separator } from '@/src/components/ListSection';
+import { Notice } from '@/src/components/Notice';
 import { Surface } from '@/src/components/Surface';
 import { SearchField } from '@/src/components/TextField';
+import { useApplication } from '@/src/hooks/useApplication';
 import { useSearchQuery } from '@/src/hooks/useSearchQuery';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
 import type { Sample } from '@/src/model/sample';
 import type { CollectionState } from '@/src/storage/collection';
 import { layout } from '@/src/theme/layout';
-import { matchesQuery } from '@/src/utils/text';
+import { formatCount, matchesQuery } from '@/src/utils/text';
 
 import type { MediaPlayback } from '../useMediaPlayback';
 import { SampleRow } from './SampleRow';
@@ -28,7 +30,9 @@ interface SampleBrowserProps {
 
 /** A search field over a virtualized list of every stored sample. The search covers names and sources. */
 export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSelect }: SampleBrowserProps) {
-  const { items, isLoaded } = listing;
+  const { items, readFailures, isLoaded } = listing;
+  const { loadAll } = useApplication().library.samples;
+  const unavailableCount = [...readFailures.values()].filter((failure) => failure === 'unavailable').length;
   const samples = useMemo(() => sortNewestFirst(items.values()), [items]);
   const [query, setQuery] = useSearchQuery(samples.length, '');
   const deferredQuery = useDeferredValue(query).trim();
@@ -43,7 +47,7 @@ export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSe
   const togglePlayback = useStableCallback((sample: Sample) => playback.toggleMedia({ path: sample.filePath }));
 
   if (!isLoaded) return <LoadingState label="Loading sounds" />;
-  if (samples.length === 0)
+  if (samples.length + unavailableCount === 0)
     return (
       <EmptyState
         icon="waveform"
@@ -56,7 +60,16 @@ export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSe
       <View style={layout.inset}>
         <SearchField label="Search sounds" value={query} onChangeText={setQuery} />
       </View>
-      {matches.length === 0 ? (
+      {unavailableCount > 0 && (
+        <View style={layout.inset}>
+          <Notice
+            tone="warning"
+            message={`${formatCount(unavailableCount, 'sound')} couldn’t be read just now.`}
+            action={{ label: 'Try again', onPress: loadAll }}
+          />
+        </View>
+      )}
+      {matches.length === 0 && deferredQuery !== '' ? (
         <EmptyState icon="search" title="No matches" message="Check the spelling or try a shorter word." />
       ) : (
         <View style={[layout.fill, !isFullWidth && layout.inset]}>

@@ -23,7 +23,7 @@ interface SampleScreenProps {
 /** A screen that works on one sample, with its loading and error states. */
 export function SampleScreen({ title, sampleId, children }: SampleScreenProps) {
   const getProjectPath = useProjectPath();
-  const { audio, error } = useSampleAudio(sampleId);
+  const { audio, error, reloadAudio } = useSampleAudio(sampleId);
   const handleBack = () => navigateBack(getProjectPath('pads'));
   return (
     <Screen>
@@ -36,6 +36,7 @@ export function SampleScreen({ title, sampleId, children }: SampleScreenProps) {
             <LoadingState label="Opening sample" />
           ) : (
             <EmptyState icon="error" title="Can’t open this sample" message={getUserMessage(error)}>
+              <Button label="Try again" onPress={reloadAudio} />
               <Button label="Go back" variant="secondary" onPress={handleBack} />
             </EmptyState>
           )}

@@ -46,7 +46,15 @@ export const KitRow = memo(function KitRow({ kit, isSelected, onOpen }: KitRowPr
 });
 
 export function UnreadableKitRow({ kitId }: { kitId: string }) {
-  const failure = useStore(useApplication().library.kits, (state) => state.readFailures.get(kitId));
+  const { kits } = useApplication().library;
+  const failure = useStore(kits, (state) => state.readFailures.get(kitId));
   const { deleteCorruptKit } = useKitActions();
-  return <UnreadableItemRow itemKind="kit" failure={failure} onDelete={() => deleteCorruptKit(kitId)} />;
+  return (
+    <UnreadableItemRow
+      itemKind="kit"
+      failure={failure}
+      onRetry={kits.loadAll}
+      onDelete={() => deleteCorruptKit(kitId)}
+    />
+  );
 }

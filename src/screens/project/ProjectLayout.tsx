@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
 
+import { Button } from '@/src/components/Button';
 import { dismissDialogs } from '@/src/components/dialogs/dialogStack';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
@@ -25,7 +26,7 @@ export function ProjectLayout({ projectId }: { projectId: string }) {
     },
     [application, projectId],
   );
-  const { value: editor, error } = useAsyncValue(openEditor);
+  const { value: editor, error, isPending, reloadValue } = useAsyncValue(openEditor);
   // A dialog that outlived the project would edit a closed editor.
   useEffect(() => dismissDialogs, []);
 
@@ -39,10 +40,12 @@ export function ProjectLayout({ projectId }: { projectId: string }) {
   return (
     <Screen>
       <ScreenHeader title={application.library.projects.getState().items.get(projectId)?.project.name ?? 'Project'} />
-      {error === undefined ? (
+      {isPending ? (
         <LoadingState label="Opening project" />
       ) : (
-        <EmptyState icon="error" title="Can’t open this project" message={getUserMessage(error)} />
+        <EmptyState icon="error" title="Can’t open this project" message={getUserMessage(error)}>
+          <Button label="Try again" onPress={reloadValue} />
+        </EmptyState>
       )}
     </Screen>
   );

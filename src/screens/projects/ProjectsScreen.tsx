@@ -25,7 +25,8 @@ import { useProjectActions } from './useProjectActions';
 const CARD_GAP = 12;
 
 export function ProjectsScreen() {
-  const { items, readFailures, isLoaded } = useStore(useApplication().library.projects);
+  const { projects } = useApplication().library;
+  const { items, readFailures, isLoaded } = useStore(projects);
   const actions = useProjectActions();
   const showAppMenu = useAppMenu(actions.openDemo);
   const columnCount = useIsTwoPane() ? 2 : 1;
@@ -77,6 +78,7 @@ export function ProjectsScreen() {
               <UnreadableItemRow
                 itemKind="project"
                 failure={readFailures.get(item)}
+                onRetry={projects.loadAll}
                 onDelete={() => actions.confirmDeletion(item, 'Damaged project')}
               />
             ) : (
