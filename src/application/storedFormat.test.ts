@@ -151,7 +151,10 @@ test('a version 1 kit opens with its report, audio and peaks', async () => {
   assert.deepEqual([kit.name, kit.source, getSampleNamesByPad(library, kit)], ['Pack', 'imported', { 0: ['rim'] }]);
   assert.match((await readImportReport(library.fileSystem, kit.id)).skippedFiles[0], /^“broken.wav”/);
   assert.deepEqual(await readSampleChannels(library, sampleId), [createConstant(0.125, 64)]);
-  assert.deepEqual(await library.samples.readPeaks(sampleId), Float32Array.of(0.125));
+  assert.deepEqual(
+    await library.samples.readPeaks(library.samples.getState().items.get(sampleId)),
+    Float32Array.of(0.125),
+  );
 });
 
 test('a version 1 export job opens with its file', async () => {

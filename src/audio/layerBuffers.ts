@@ -1,10 +1,9 @@
 import { copySource, createMemorySource } from '@/src/dsp/pcm';
 import { getBufferChannels, type EngineBuffer } from '@/src/platform/audioBackend';
-import { createAudioFileCache } from '@/src/storage/audioFileCache';
 import { writeWavFile } from '@/src/storage/audioFiles';
 import type { Library } from '@/src/storage/library';
-import { TEMPORARY_STRETCH_DIRECTORY } from '@/src/storage/paths';
-import { throwIfAborted, waitForMs } from '@/src/utils/tasks';
+import { getStretchedAudioPath, TEMPORARY_STRETCH_DIRECTORY } from '@/src/storage/paths';
+import { createSerialQueue, throwIfAborted, waitForMs } from '@/src/utils/tasks';
 
 import { withStretchedSource, withUnstretchedSource, type SourceOperation } from './bufferSources';
 import type { BufferSpec } from './bufferSpec';
@@ -50,7 +49,8 @@ export function createLayerBufferCache(
   { samples, audioBackend, fileSystem }: Pick<Library, 'samples' | 'audioBackend' | 'fileSystem'>,
   stretchDirectory = TEMPORARY_STRETCH_DIRECTORY,
 ): LayerBufferCache {
-  const stretchedFiles = createAudioFileCache(fileSystem, stretchDirectory);
+  const enqueueStretch = createSerialQueue();
+  const getPath = (key: string) => getStretchedAudioPath(stretchDirectory, key);
   let entries = new Map<string, CacheEntry>();
   let storedKeyList = '';
 
@@ -71,14 +71,16 @@ export function createLayerBufferCache(
     if (buffer) return operation(createMemorySource(getBufferChannels(buffer), spec.sampleRate));
     if (!unstretched) return withUnstretchedSource(samples, spec, operation);
     const writeFile = (path: string) =>
-      withStretchedSource(
-        samples,
-        spec,
-        unstretched,
-        (source) => writeWavFile(fileSystem, path, source, { signal }),
-        signal,
+      enqueueStretch(() =>
+        withStretchedSource(
+          samples,
+          spec,
+          unstretched,
+          (source) => writeWavFile(fileSystem, path, source, { signal }),
+          signal,
+        ),
       );
-    return stretchedFiles.withFile(spec.key, writeFile, operation);
+    return samples.audioCache.withFile({ path: getPath(spec.key), frameCount: spec.frameCount, writeFile }, operation);
   }
 
   function readBuffer(spec: BufferSpec, signal?: AbortSignal): Promise<EngineBuffer> {
@@ -92,7 +94,7 @@ export function createLayerBufferCache(
   }
 
   const needsStretch = async (spec: BufferSpec) =>
-    spec.unstretched !== undefined && !(await stretchedFiles.hasFile(spec.key));
+    spec.unstretched !== undefined && !(await fileSystem.hasFile(getPath(spec.key)));
 
   async function readContent(entry: CacheEntry, spec: BufferSpec): Promise<void> {
     const { signal } = entry.controller;
@@ -141,7 +143,11 @@ export function createLayerBufferCache(
       const keys = [...entries.values()].flatMap(({ spec }) => (spec.unstretched ? spec.key : []));
       if (keys.join() === storedKeyList) return;
       storedKeyList = keys.join();
-      await stretchedFiles.deleteOtherFiles(keys);
+      const retainedPaths = keys.map(getPath);
+      for (const { name } of await fileSystem.listDirectory(stretchDirectory)) {
+        const path = `${stretchDirectory}/${name}`;
+        if (!retainedPaths.includes(path)) await samples.audioCache.deleteFile(path);
+      }
     },
   };
 }

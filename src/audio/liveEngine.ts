@@ -32,7 +32,9 @@ export interface LiveOutput {
 
 /** Joins the output session and the loaded sounds of an open project, and makes both follow its edits. */
 export interface LiveEngine
-  extends Pick<OutputSession<LiveOutput>, 'getRunningOutput' | 'resumeOutput'>, Pick<LoadedSounds, 'addSoundSet'> {
+  extends
+    Pick<OutputSession<LiveOutput>, 'getRunningOutput' | 'resumeOutput'>,
+    Pick<LoadedSounds, 'addSoundSet' | 'updateSounds'> {
   buffers: LayerBufferCache;
   /** The state of the song's pads. */
   loading: ReadableStore<SoundLoadingState>;
@@ -131,6 +133,7 @@ export function createLiveEngine(
     buffers,
     loading,
     addSoundSet: sounds.addSoundSet,
+    updateSounds: sounds.updateSounds,
     getRunningOutput: session.getRunningOutput,
     resumeOutput: session.resumeOutput,
     getMixer: () => session.getOutput().mixer,

@@ -29,7 +29,7 @@ export interface SoundSet extends ReadableStore<SoundLoadingState> {
 export interface LoadedSounds {
   /** Starts loading the pads that `getPads` returns. Earlier sets get their share of the budget first. */
   addSoundSet(getPads: () => readonly Pad[]): SoundSet;
-  /** Call it when the pads of a set or the sound context have changed. */
+  /** Call it when the pads of a set or the sound context have changed, or to repeat the loads that failed. */
   updateSounds(): void;
   /** Drops all audio until the next update. */
   unloadSounds(): void;
@@ -61,9 +61,14 @@ export function createLoadedSounds(options: LoadedSoundsOptions): LoadedSounds {
   let latestUpdateId = 0;
   let isClosed = false;
 
-  /** Reports the first failure, after trying all of `specs`. */
-  async function loadBuffers(state: Store<SoundLoadingState>, specs: BufferSpec[], updateId: number): Promise<void> {
-    let error: unknown = null;
+  /** Reports `manifestError` or else the first failure, after trying all of `specs`. */
+  async function loadBuffers(
+    state: Store<SoundLoadingState>,
+    specs: BufferSpec[],
+    updateId: number,
+    manifestError: unknown,
+  ): Promise<void> {
+    let error = manifestError;
     const storeError = (cause: unknown) => void (error ??= cause);
     const silentSpecs = specs.filter((spec) => !buffers.getPlayableBuffer(spec));
     if (silentSpecs.length > 0) updateState(state, { isLoading: true, error });
@@ -78,7 +83,7 @@ export function createLoadedSounds(options: LoadedSoundsOptions): LoadedSounds {
 
   async function loadSounds(updateId: number): Promise<void> {
     const pads = [...soundSets].flatMap(({ getPads }) => getPads());
-    await samples.loadItems(pads.flatMap((pad) => pad.layers.map((layer) => layer.sampleId)));
+    const manifestError = (await samples.loadPadSamples(pads).catch((error: unknown) => error)) ?? null;
     if (updateId !== latestUpdateId) return;
     await prepareContext();
     if (updateId !== latestUpdateId) return;
@@ -89,7 +94,7 @@ export function createLoadedSounds(options: LoadedSoundsOptions): LoadedSounds {
       if (unloadedPads.length + state.getState().unloadedPads.size > 0)
         updateState(state, { unloadedPads: new Set(unloadedPads) });
     }
-    await Promise.all(plans.map(({ state, specs }) => loadBuffers(state, specs, updateId)));
+    await Promise.all(plans.map(({ state, specs }) => loadBuffers(state, specs, updateId, manifestError)));
     if (updateId === latestUpdateId) await buffers.deleteUnusedFiles().catch(reportUnexpectedError);
   }
 

@@ -4,12 +4,14 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useApplication } from '@/src/hooks/useApplication';
+import type { Sample } from '@/src/model/sample';
 import type { MediaPlayer, Playback } from '@/src/platform/device';
 import { UserError } from '@/src/utils/errors';
 
 import { showError } from './dialogs/dialogs';
 
-type Media = Parameters<MediaPlayer['startPlayback']>[0];
+/** The file of a `sample` is verified first, since a player would play what is left of a damaged one. */
+type Media = Parameters<MediaPlayer['startPlayback']>[0] & { sample?: Sample };
 
 export interface MediaPlayback {
   /** The path or URL that is playing, or null. */
@@ -25,7 +27,8 @@ const getLocation = (media: Media) => ('url' in media ? media.url : media.path);
 
 /** Plays one file or URL at a time. It stops when the component unmounts or the app is interrupted. */
 export function useMediaPlayer(): MediaPlayback {
-  const { mediaPlayer, audioSession, device } = useApplication().services;
+  const { library, services } = useApplication();
+  const { mediaPlayer, audioSession, device } = services;
   const [activeLocation, setActiveLocation] = useState<string | null>(null);
   const positionSeconds = useSharedValue(0);
   const currentRequest = useRef<{ playback?: Playback } | null>(null);
@@ -56,7 +59,11 @@ export function useMediaPlayer(): MediaPlayback {
           error instanceof UserError ? error : new UserError('playback-failed', message, { cause: error }),
         );
     }
-    mediaPlayer.startPlayback(media, { startSeconds, isLooping, onEnded }).then((playback) => {
+    async function startPlayback() {
+      if (media.sample) await library.samples.verifyAudio(media.sample);
+      return mediaPlayer.startPlayback(media, { startSeconds, isLooping, onEnded });
+    }
+    startPlayback().then((playback) => {
       request.playback = playback;
       if (currentRequest.current !== request) playback.stop();
     }, onEnded);

@@ -63,6 +63,9 @@ export async function openProjectEditor(
   await library.samples.loadItems(getSampleIds(storedSong.kits));
 
   const history = createSongHistory(storedSong, library, audioBudgetBytes);
+  const releaseSamples = library.samples.retainSamples(() =>
+    getSampleIds([...new Set(history.listValues().flatMap((song) => song.kits))]),
+  );
   const selection = createStore(createInitialSelection(storedSong));
   const autosave = startAutosave(history, library.projects);
   const engine = createLiveEngine(library, services.audioSession, history, audioBudgetBytes);
@@ -116,7 +119,7 @@ export async function openProjectEditor(
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       transport.stopPlayback();
-      await Promise.all([autosave.close(), engine.close()]);
+      await Promise.all([autosave.close().finally(releaseSamples), engine.close()]);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { getRelativePath, type ExportJob } from '@/src/model/exportJob';
+import { getSampleIds } from '@/src/model/kit';
 import { listFilesRecursively, withTemporaryPath } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
 import { getExportFilesDirectory } from '@/src/storage/paths';
@@ -145,6 +146,7 @@ export function createExportRunner(library: Library): ExportRunner {
     const job = createJob(plan);
     abortController = new AbortController();
     const reportProgress = createProgressReporter(job.id, plan);
+    const releaseSamples = library.samples.retainSamples(() => getSampleIds(plan.song.kits));
     reportProgress({ phase: 'sounds', fraction: 0 });
     try {
       await saveJob(job);
@@ -158,6 +160,7 @@ export function createExportRunner(library: Library): ExportRunner {
           : { ...job, state: 'failed', error: getUserMessage(error) },
       );
     } finally {
+      releaseSamples();
       store.setState(null);
     }
   }

@@ -7,7 +7,7 @@ import { createSong, createTrack, type Song } from '@/src/model/song';
 import { createChokeResolver } from '@/src/sequencing/chokes';
 import { getBreakpoints, getEndOffset } from '@/src/sequencing/envelope';
 import { createVoice, getVoiceGain, scheduleVoices, type Voice } from '@/src/sequencing/voices';
-import { createMissingSampleError } from '@/src/storage/sampleRepository';
+import { createSampleFileError } from '@/src/storage/sampleReader';
 import { UserError } from '@/src/utils/errors';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
@@ -121,7 +121,7 @@ async function scheduleLayers(
     for (const layer of gain * getStaticVolume(voice.track) > 0 ? getMatchingLayers(pad, velocity) : []) {
       const sound = getLayerSounds(voice)[pad.layers.indexOf(layer)];
       if (sound) addLayerVoice(voice, gain, sound);
-      else if (voice.startFrame >= 0) throw createMissingSampleError(`pad ${getPadLabel(pad.index)}`);
+      else if (voice.startFrame >= 0) throw createSampleFileError('missing', `pad ${getPadLabel(pad.index)}`);
     }
     if (isYieldDue()) await yieldIfDue(signal);
   }

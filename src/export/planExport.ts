@@ -8,7 +8,6 @@ import type { SampleMap } from '@/src/model/sample';
 import { getProjectSampleRate, type Song } from '@/src/model/song';
 import { parseOrThrow } from '@/src/model/validation';
 import type { Library } from '@/src/storage/library';
-import { createMissingSampleError } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
 import { mapInBatches } from '@/src/utils/tasks';
@@ -79,17 +78,18 @@ export async function planExport(
   request: unknown,
   signal?: AbortSignal,
 ): Promise<ExportPlan> {
+  await library.samples.loadPadSamples(song.kits.flatMap((kit) => kit.pads));
   const samples = library.samples.getState().items;
   const options = resolveExportOptions(song, samples, request);
   const ranges: PlannedRange[] = [];
   for (const { bars, ...names } of listRanges(song.project, options))
     ranges.push({ ...(await scheduleRange(song, samples, { ...options, ...bars }, signal)), ...names });
   if (ranges.every((range) => range.voices.length === 0)) throw createNothingAudibleError();
-  const requestsByKey = new Map(ranges.flatMap((range) => range.requests).map((entry) => [entry.key, entry]));
-  await mapInBatches([...requestsByKey.values()], async ({ sound, padIndex }) => {
-    if (!(await library.fileSystem.hasFile(sound.buffer.sample.filePath)))
-      throw createMissingSampleError(`pad ${getPadLabel(padIndex)}`);
-  });
+  const requests = ranges.flatMap((range) => range.requests);
+  const padIndexesBySample = new Map(requests.map(({ sound, padIndex }) => [sound.buffer.sample, padIndex]));
+  await mapInBatches([...padIndexesBySample], ([sample, index]) =>
+    library.samples.verifyAudio(sample, getPadLabel(index)),
+  );
 
   const outputs = listOutputs(song, samples, options, ranges);
   const estimatedFrameCount = sumBy(ranges, (range) => range.estimatedFrameCount);

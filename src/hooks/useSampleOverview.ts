@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 
 import { measureBucketPeaks, normalizePeaks, resizePeaks } from '@/src/dsp/peaks';
-import { PEAK_BUCKET_FRAMES, type SampleRepository } from '@/src/storage/sampleRepository';
 import type { Sample } from '@/src/model/sample';
+import { PEAK_BUCKET_FRAMES } from '@/src/storage/samplePeaks';
+import type { SampleRepository } from '@/src/storage/sampleRepository';
 
 import { useApplication } from './useApplication';
 import { useAsyncValue } from './useAsyncValue';
@@ -16,7 +17,7 @@ const overviewsBySampleId = new Map<string, number[]>();
 
 /** The peaks file is too coarse to draw a short sound, which is quick to read whole. */
 function readDetailedPeaks(samples: SampleRepository, sample: Sample): Promise<Float32Array> {
-  if (sample.frames >= (OVERVIEW_LENGTH / 2) * PEAK_BUCKET_FRAMES) return samples.readPeaks(sample.id);
+  if (sample.frames >= (OVERVIEW_LENGTH / 2) * PEAK_BUCKET_FRAMES) return samples.readPeaks(sample);
   return samples.withAudio(sample, sample.sampleRate, async (source) =>
     measureBucketPeaks(await source.readFrames(0, source.frameCount), Math.ceil(source.frameCount / OVERVIEW_LENGTH)),
   );

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 
 import { deinterleaveChannels } from '@/src/dsp/deinterleave';
 import { measureBucketPeaks } from '@/src/dsp/peaks';
-import { PEAK_BUCKET_FRAMES } from '@/src/storage/sampleRepository';
+import { PEAK_BUCKET_FRAMES } from '@/src/storage/samplePeaks';
 import { sumBy } from '@/src/utils/math';
 import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
 import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
@@ -43,7 +43,7 @@ async function assertStoredAudio(library, sample, expectedChannels) {
   assert.deepEqual([sample.channels, sample.frames], [expectedChannels.length, expectedChannels[0].length]);
   expectedChannels.forEach((expected, index) => assertSignalsClose(channels[index], expected, LSB_24));
   assertSignalsClose(
-    await library.samples.readPeaks(sample.id),
+    await library.samples.readPeaks(sample),
     measureBucketPeaks(expectedChannels, PEAK_BUCKET_FRAMES),
     LSB_24,
   );
@@ -214,10 +214,7 @@ test('a fault at any write step keeps every frame that reached the disk', async 
           signal.subarray(0, sample.frames),
           LSB_24,
         );
-        assert.equal(
-          (await library.samples.readPeaks(sample.id)).length,
-          Math.ceil(sample.frames / PEAK_BUCKET_FRAMES),
-        );
+        assert.equal((await library.samples.readPeaks(sample)).length, Math.ceil(sample.frames / PEAK_BUCKET_FRAMES));
       }
     },
   );

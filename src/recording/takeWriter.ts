@@ -6,7 +6,7 @@ import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
 import type { FileSystem, FileWriter } from '@/src/platform/fileSystem';
 import { writeFileBytes } from '@/src/storage/files';
 import { getTakePath, TEMPORARY_DIRECTORY } from '@/src/storage/paths';
-import { addChunkPeaks, createPeakArray } from '@/src/storage/sampleRepository';
+import { addChunkPeaks, createPeakArray } from '@/src/storage/samplePeaks';
 import { createSerialQueue } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 

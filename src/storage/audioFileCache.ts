@@ -1,54 +1,63 @@
 import type { PcmSource } from '@/src/dsp/pcm';
 import type { FileSystem } from '@/src/platform/fileSystem';
-import { createSerialQueue } from '@/src/utils/tasks';
+import { createSerialQueue, withResource } from '@/src/utils/tasks';
 
-import { withAudioFile } from './audioFiles';
+import { openStoredAudio, type StoredAudio } from './audioFiles';
 import { createFileAtomically } from './files';
 
-/** A directory of WAV files that can be computed again from their keys. */
-export interface AudioFileCache {
-  hasFile(key: string): Promise<boolean>;
-  /** Opens the file of `key`. If it is absent, `writeFile` creates it first; files are created one at a time. */
-  withFile<Result>(
-    key: string,
-    writeFile: (path: string) => Promise<void>,
-    operation: (source: PcmSource) => Promise<Result>,
-  ): Promise<Result>;
-  /** Deletes the files that are neither open nor of one of `keys`. */
-  deleteOtherFiles(keys: readonly string[]): Promise<void>;
+export interface CachedAudioFile {
+  path: string;
+  frameCount: number;
+  writeFile(temporaryPath: string): Promise<void>;
 }
 
-export function createAudioFileCache(fileSystem: FileSystem, directory: string): AudioFileCache {
-  const enqueueWrite = createSerialQueue();
-  const openPaths: string[] = [];
-  let deletion = Promise.resolve();
-  const getPath = (key: string) => `${directory}/${key.replaceAll(/[^\w.-]/g, '_')}.wav`;
+/** The WAV files that can be computed again. All access goes through one instance, so none is deleted while in use. */
+export interface AudioFileCache {
+  /** Opens `file`, after writing it if it is absent or incomplete. */
+  withFile<Result>(file: CachedAudioFile, operation: (source: PcmSource) => Promise<Result>): Promise<Result>;
+  /** Resolves with false, and deletes nothing, if the file is in use. */
+  deleteFile(path: string): Promise<boolean>;
+}
+
+type SerialQueue = ReturnType<typeof createSerialQueue>;
+
+export function createAudioFileCache(fileSystem: FileSystem): AudioFileCache {
+  const activePaths = new Map<string, { userCount: number; enqueue: SerialQueue }>();
+
+  async function withPath<Result>(path: string, operation: (enqueue: SerialQueue) => Promise<Result>) {
+    const entry = activePaths.get(path) ?? { userCount: 0, enqueue: createSerialQueue() };
+    activePaths.set(path, entry);
+    entry.userCount++;
+    try {
+      return await operation(entry.enqueue);
+    } finally {
+      if (--entry.userCount === 0) activePaths.delete(path);
+    }
+  }
+
+  async function openFile({ path, frameCount, writeFile }: CachedAudioFile): Promise<StoredAudio> {
+    const storedAudio = await openStoredAudio(fileSystem, path, frameCount);
+    if (typeof storedAudio !== 'string') return storedAudio;
+    if (storedAudio === 'damaged') await fileSystem.deletePath(path);
+    await createFileAtomically(fileSystem, path, writeFile);
+    const newAudio = await openStoredAudio(fileSystem, path, frameCount);
+    if (typeof newAudio === 'string') throw new Error(`writeFile did not write ${frameCount} frames for ${path}`);
+    return newAudio;
+  }
 
   return {
-    hasFile: (key) => fileSystem.hasFile(getPath(key)),
+    withFile: (file, operation) =>
+      withPath(file.path, (enqueue) =>
+        withResource(
+          enqueue(() => openFile(file)),
+          ({ source }) => operation(source),
+        ),
+      ),
 
-    async withFile(key, writeFile, operation) {
-      const path = getPath(key);
-      openPaths.push(path);
-      try {
-        await Promise.allSettled([deletion]);
-        if (!(await fileSystem.hasFile(path)))
-          await enqueueWrite(
-            async () => (await fileSystem.hasFile(path)) || createFileAtomically(fileSystem, path, writeFile),
-          );
-        return await withAudioFile(fileSystem, { name: key, path }, operation);
-      } finally {
-        openPaths.splice(openPaths.indexOf(path), 1);
-      }
+    async deleteFile(path) {
+      if (activePaths.has(path)) return false;
+      await withPath(path, (enqueue) => enqueue(() => fileSystem.deletePath(path)));
+      return true;
     },
-
-    deleteOtherFiles: (keys) =>
-      enqueueWrite(async () => {
-        const retainedPaths = new Set(keys.map(getPath));
-        for (const { name } of await fileSystem.listDirectory(directory)) {
-          const path = `${directory}/${name}`;
-          if (!retainedPaths.has(path) && !openPaths.includes(path)) await (deletion = fileSystem.deletePath(path));
-        }
-      }),
   };
 }

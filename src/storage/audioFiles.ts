@@ -4,7 +4,10 @@ import { openAudio } from '@/src/formats/audio/openAudio';
 import { createWavHeader } from '@/src/formats/audio/wavChunks';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import type { FileSystem } from '@/src/platform/fileSystem';
+import { UserError } from '@/src/utils/errors';
 import { withResource, type TaskOptions } from '@/src/utils/tasks';
+
+import { catchMissingFile } from './files';
 
 /** Opens a WAV or AIFF file for the duration of `operation`. Errors name `file.name`. */
 export function withAudioFile<Result>(
@@ -15,6 +18,32 @@ export function withAudioFile<Result>(
   return withResource(fileSystem.openReader(file.path), async (reader) =>
     operation(await openAudio(reader, file.name)),
   );
+}
+
+export interface StoredAudio {
+  source: PcmSource;
+  close(): Promise<void>;
+}
+
+/** Opens a WAV file that the app wrote with `frameCount` frames. A failed read rejects, and is not `damaged`. */
+export async function openStoredAudio(
+  fileSystem: FileSystem,
+  path: string,
+  frameCount: number,
+): Promise<StoredAudio | 'missing' | 'damaged'> {
+  const reader = await catchMissingFile(fileSystem, path, fileSystem.openReader(path));
+  if (!reader) return 'missing';
+  let isComplete = false;
+  try {
+    const source = await openAudio(reader, path, Infinity);
+    isComplete = source.frameCount === frameCount;
+    return isComplete ? { source, close: () => reader.close() } : 'damaged';
+  } catch (error) {
+    if (error instanceof UserError) return 'damaged';
+    throw error;
+  } finally {
+    if (!isComplete) await reader.close();
+  }
 }
 
 interface WavWriteOptions extends TaskOptions {

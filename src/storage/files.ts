@@ -11,6 +11,24 @@ export function readFileBytes(fileSystem: FileSystem, path: string): Promise<Uin
   return withResource(fileSystem.openReader(path), (reader) => reader.readBytes(0, reader.byteCount));
 }
 
+/** Resolves with null if `reading`, which opens `path`, fails because that file does not exist. */
+export function catchMissingFile<Result>(
+  fileSystem: FileSystem,
+  path: string,
+  reading: Promise<Result>,
+): Promise<Result | null> {
+  return reading.catch(async (error: unknown) => {
+    if (await fileSystem.hasFile(path)) throw error;
+    return null;
+  });
+}
+
+/** Returns 0 for a file that does not exist. */
+export async function getFileByteCount(fileSystem: FileSystem, path: string): Promise<number> {
+  const reading = withResource(fileSystem.openReader(path), async (reader) => reader.byteCount);
+  return (await catchMissingFile(fileSystem, path, reading)) ?? 0;
+}
+
 export function writeFileBytes(fileSystem: FileSystem, path: string, bytes: Uint8Array): Promise<void> {
   return withResource(fileSystem.openWriter(path), (writer) => writer.writeBytes(bytes, 0));
 }

@@ -28,7 +28,11 @@ class IncompleteRevisionError extends Error {
 
 /** For a failed read, which says nothing about the content. `subject` starts the sentence. */
 export function createUnavailableError(subject: string, cause?: unknown): UserError {
-  return new UserError('read-failed', `${subject} couldn’t be read just now. Nothing has been changed.`, { cause });
+  return new UserError('read-failed', `${subject} couldn’t be read just now. Try again.`, { cause });
+}
+
+export function isUnavailableError(error: unknown): boolean {
+  return error instanceof UserError && error.code === 'read-failed';
 }
 
 function getManifestPath(directory: string, revision: number): string {

@@ -17,6 +17,8 @@ export const TEMPORARY_STRETCH_DIRECTORY = `${TEMPORARY_DIRECTORY}/stretched`;
 export const getProjectDirectory = (projectId: string) => `${PROJECTS_DIRECTORY}/${projectId}`;
 export const getNotesDirectory = (projectId: string) => `${getProjectDirectory(projectId)}/notes`;
 export const getStretchDirectory = (projectId: string) => `${getProjectDirectory(projectId)}/stretched`;
+export const getStretchedAudioPath = (directory: string, key: string) =>
+  `${directory}/${key.replaceAll(/[^\w.-]/g, '_')}.wav`;
 export const getKitReportPath = (kitId: string) => `${KITS_DIRECTORY}/${kitId}/report.json`;
 export const getSampleDirectory = (sampleId: string) => `${SAMPLES_DIRECTORY}/${sampleId}`;
 export const getSampleAudioPath = (sampleId: string) => `${getSampleDirectory(sampleId)}/audio.wav`;
@@ -26,3 +28,7 @@ export const getConvertedAudioPath = (sampleId: string, sampleRate: number) =>
 export const getTakePath = (takeId: string) => `${TAKES_DIRECTORY}/${takeId}.wav`;
 export const getExportFilesDirectory = (jobId: string) => `${EXPORTS_DIRECTORY}/${jobId}/files`;
 export const getSegmentsDirectory = (packId: string) => `${DOWNLOADS_DIRECTORY}/${packId}/segments`;
+
+/** Tests whether `path` is converted or stretched audio. */
+export const isCachedAudioPath = (path: string) =>
+  /^(samples\/[^/]+\/audio\.\d+\.wav$|(projects\/[^/]+|temporary)\/stretched\/)/.test(path);

@@ -16,6 +16,7 @@ test('findBackupExclusion matches reproducible files', () => {
   const convertedPath = paths.getConvertedAudioPath('id', 48000);
   assert.equal(findBackupExclusion(convertedPath), convertedPath);
   assert.equal(findBackupExclusion(paths.getSegmentsDirectory('id')), paths.getSegmentsDirectory('id'));
+  assert.equal(findBackupExclusion(paths.getStretchDirectory('id')), paths.getStretchDirectory('id'));
   assert.equal(findBackupExclusion(paths.getExportFilesDirectory('id')), paths.EXPORTS_DIRECTORY);
   assert.equal(findBackupExclusion(paths.TEMPORARY_DIRECTORY), paths.TEMPORARY_DIRECTORY);
 });

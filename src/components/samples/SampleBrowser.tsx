@@ -44,7 +44,7 @@ export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSe
     [samples, deferredQuery],
   );
   const handleSelect = useStableCallback(onSelect);
-  const togglePlayback = useStableCallback((sample: Sample) => playback.toggleMedia({ path: sample.filePath }));
+  const togglePlayback = useStableCallback((sample: Sample) => playback.toggleMedia({ path: sample.filePath, sample }));
 
   if (!isLoaded) return <LoadingState label="Loading sounds" />;
   if (samples.length + unavailableCount === 0)

@@ -9,7 +9,7 @@ import { convertSongToManifest } from '@/src/model/archive';
 import { createSamplePad } from '@/src/model/pad';
 import { exportSong } from '@/test/support/exportSong';
 import { addPickedFiles, createWavBytes, createZipBytes } from '@/test/support/kitFiles';
-import { createTestLibrary, forEachWriteFault } from '@/test/support/library';
+import { createTestLibrary, forEachWriteFault, readSampleChannels, relaunchLibrary } from '@/test/support/library';
 import { assertMutationsHandled } from '@/test/support/mutations';
 import { createNoise } from '@/test/support/signals';
 import { buildSong, createTestSong } from '@/test/support/songs';
@@ -88,14 +88,78 @@ test('a backup that was unpacked, reformatted and zipped again restores', async 
   assert.deepEqual([restored.song.notesByTrackId, restored.missingSampleNames], [song.notesByTrackId, []]);
 });
 
-test('a missing sample file is reported by both backup and restore', async () => {
-  const { library, song } = await createBackup();
-  await library.fileSystem.deletePath([...library.samples.getState().items.values()][0].filePath);
-  const { bytes, missingSampleNames } = await backUpSong(library, song);
-  assert.deepEqual(
-    [missingSampleNames, (await restoreBytes(library, bytes)).missingSampleNames],
-    [['Sound 1'], ['Sound 1']],
-  );
+async function createTwoSoundSong() {
+  const library = await createTestLibrary();
+  const pads = [{ audio: createNoise(100) }, { audio: createNoise(100, 2) }];
+  const song = await buildSong(library, { pads, tracks: [{ notes: [0] }, { notes: [480] }] });
+  return { library, song, sample: library.samples.getState().items.get(song.kits[0].pads[0].layers[0].sampleId) };
+}
+
+/** Asserts that `bytes` restores on another device with its notes and second sound, and names the first. */
+async function assertPartialRestore(bytes, song, expectedName) {
+  const library = await createTestLibrary();
+  const restored = await restoreBytes(library, bytes);
+  assert.deepEqual([restored.missingSampleNames, restored.song.notesByTrackId], [[expectedName], song.notesByTrackId]);
+  const [{ sampleId }] = restored.song.kits[0].pads[1].layers;
+  assert.deepEqual(await readSampleChannels(library, sampleId), [createNoise(100, 2)]);
+  await assert.rejects(exportSong(library, restored.song), { message: /pad A01 is missing/ });
+}
+
+for (const [description, expectedName, damageSample] of [
+  ['without its audio', 'Sound 1', (fileSystem, { filePath }) => fileSystem.deletePath(filePath)],
+  [
+    'with truncated audio',
+    'Sound 1',
+    ({ files }, { filePath }) => files.set(filePath, files.get(filePath).slice(0, -4)),
+  ],
+  [
+    'with unreadable audio',
+    'Sound 1',
+    (fileSystem, { filePath }) => {
+      const { openReader } = fileSystem;
+      fileSystem.openReader = (path) => (path === filePath ? Promise.reject(new Error('EIO')) : openReader(path));
+    },
+  ],
+  [
+    'with a torn manifest',
+    'Pad A01',
+    (fileSystem, { id }) => fileSystem.writeText(`samples/${id}/manifest.1.json`, '{'),
+  ],
+  ['that is gone', 'Pad A01', (fileSystem, { id }) => fileSystem.deletePath(`samples/${id}`)],
+]) {
+  test(`a sample ${description} is named by both backup and restore`, async () => {
+    const { library, song, sample } = await createTwoSoundSong();
+    await damageSample(library.fileSystem, sample);
+    const { bytes, missingSampleNames } = await backUpSong(await relaunchLibrary(library.fileSystem), song);
+    assert.deepEqual(missingSampleNames, [expectedName]);
+    await assertPartialRestore(bytes, song, expectedName);
+  });
+}
+
+async function createEditedBackup(editWav) {
+  const { library, song, sample } = await createTwoSoundSong();
+  const files = unzipSync((await backUpSong(library, song)).bytes);
+  const path = `samples/${sample.id}.wav`;
+  return { song, bytes: createZipBytes({ ...files, [path]: editWav(files[path]) }) };
+}
+
+for (const [description, editWav] of Object.entries({
+  'an empty WAV': () => new Uint8Array(0),
+  'a WAV of only a header': (bytes) => bytes.slice(0, -400),
+  'a WAV of zeros': (bytes) => new Uint8Array(bytes.length),
+})) {
+  test(`a backup with ${description} restores and names that sound`, async () => {
+    const { song, bytes } = await createEditedBackup(editWav);
+    await assertPartialRestore(bytes, song, 'Sound 1');
+  });
+}
+
+test('a sound that was replaced by a shorter file restores with that length', async () => {
+  const { bytes } = await createEditedBackup(() => createWavBytes(createNoise(40)));
+  const library = await createTestLibrary();
+  const { missingSampleNames } = await restoreBytes(library, bytes);
+  const frameCounts = [...library.samples.getState().items.values()].map((sample) => sample.frames);
+  assert.deepEqual([missingSampleNames, frameCounts], [[], [40, 100]]);
 });
 
 test('a refused or cancelled restore leaves nothing behind', async () => {

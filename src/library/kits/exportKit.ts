@@ -9,7 +9,7 @@ import type { Sample } from '@/src/model/sample';
 import { writeWavFile } from '@/src/storage/audioFiles';
 import { copyFile, withCleanupOnFailure, writeFileBytes } from '@/src/storage/files';
 import type { Library } from '@/src/storage/library';
-import { createMissingSampleError } from '@/src/storage/sampleRepository';
+import { createSampleFileError } from '@/src/storage/sampleReader';
 import { UserError } from '@/src/utils/errors';
 import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
 
@@ -20,17 +20,16 @@ export interface KitExport {
   report: KitExportReport;
 }
 
-/** Throws for a kit that is empty or has a missing sample. */
-export async function loadKitSamples({ samples, fileSystem }: Library, kit: Kit): Promise<Record<string, Sample>> {
-  const sampleIds = getSampleIds([kit]);
-  if (sampleIds.length === 0) throw new UserError('empty-kit', `“${kit.name}” has no sounds to export.`);
-  await samples.loadItems(sampleIds);
+/** Throws for a kit that is empty or has a missing or damaged sample. */
+export async function loadKitSamples({ samples }: Library, kit: Kit): Promise<Record<string, Sample>> {
+  if (getSampleIds([kit]).length === 0) throw new UserError('empty-kit', `“${kit.name}” has no sounds to export.`);
+  await samples.loadPadSamples(kit.pads);
   const samplesById: Record<string, Sample> = {};
   for (const pad of kit.pads) {
     for (const { sampleId } of pad.layers) {
       const sample = samples.getState().items.get(sampleId);
-      if (!sample || !(await fileSystem.hasFile(sample.filePath)))
-        throw createMissingSampleError(`pad ${getPadLabel(pad.index)}`);
+      if (!sample) throw createSampleFileError('missing', `pad ${getPadLabel(pad.index)}`);
+      await samples.verifyAudio(sample, getPadLabel(pad.index));
       samplesById[sampleId] = sample;
     }
   }

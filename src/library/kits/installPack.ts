@@ -40,9 +40,10 @@ function installSample({ fileSystem, samples }: Library, file: PickedFile, signa
     for (const sample of samples.getState().items.values()) {
       const isCandidate =
         sample.source === 'purchased' && sample.name === name && sample.sampleRate === audio.sampleRate;
-      if (!isCandidate || !(await fileSystem.hasFile(sample.filePath))) continue;
-      if (await samples.withAudio(sample, sample.sampleRate, (stored) => isSameAudio(stored, audio, signal)))
-        return sample;
+      if (!isCandidate) continue;
+      // A stored copy that cannot be read is replaced.
+      const comparison = samples.withAudio(sample, sample.sampleRate, (stored) => isSameAudio(stored, audio, signal));
+      if (await comparison.catch(() => false)) return sample;
     }
     return samples.createSample({ name, source: 'purchased' }, audio, { signal });
   });
@@ -72,6 +73,10 @@ export function installPack(
   archive: PickedFile,
   signal: AbortSignal,
 ): Promise<string[]> {
+  // Any purchased sample may be reused before the kit that refers to it is stored.
+  const releaseSamples = library.samples.retainSamples(() =>
+    [...library.samples.getState().items.values()].flatMap(({ id, source }) => (source === 'purchased' ? id : [])),
+  );
   return withExtractedArchive(library, archive, { signal }, async (directory) => {
     const { kits } = await readPackManifest(library, packId, directory);
     await Promise.all([library.kits.loadAll(), library.samples.loadAll()]);
@@ -96,5 +101,5 @@ export function installPack(
     const kitIds = kits.map((kit) => kit.id);
     for (const { id } of listPackKits(library, packId)) if (!kitIds.includes(id)) await library.kits.deleteItem(id);
     return kitIds;
-  });
+  }).finally(releaseSamples);
 }

@@ -5,7 +5,7 @@ import { measureBucketPeaks, measurePeak } from '@/src/dsp/peaks';
 import { createWavHeader } from '@/src/formats/audio/wavChunks';
 import { concatBytes } from '@/src/formats/bytes';
 import { getConvertedAudioPath, getSamplePeaksPath } from '@/src/storage/paths';
-import { PEAK_BUCKET_FRAMES } from '@/src/storage/sampleRepository';
+import { PEAK_BUCKET_FRAMES } from '@/src/storage/samplePeaks';
 import { exportSong } from '@/test/support/exportSong';
 import { importBytes } from '@/test/support/imports';
 import { createTestLibrary, relaunchLibrary } from '@/test/support/library';
@@ -53,6 +53,6 @@ test('a huge value that version 1.0 stored does not silence an export at either 
     const { files } = await exportSong(library, song, { sampleRate });
     assertClose(measureRms(files[0].left.subarray(0, 3000)), measureRms(TONE), 0.02);
   }
-  assert.equal(measurePeak(await library.samples.readPeaks(id)), 1);
+  assert.equal(measurePeak(await library.samples.readPeaks(library.samples.getState().items.get(id))), 1);
   assert.deepEqual(fileSystem.files.get(filePath), createFloatWav(audio));
 });

@@ -3,7 +3,9 @@ import { createPeakPyramid, measurePyramidPeak, type PeakPyramid } from '@/src/d
 import { measurePeak } from '@/src/dsp/peaks';
 import type { FrameRange } from '@/src/dsp/sampleEdit';
 import type { Sample } from '@/src/model/sample';
-import { PEAK_BUCKET_FRAMES, type SampleRepository } from '@/src/storage/sampleRepository';
+import { createUnavailableError } from '@/src/storage/manifests';
+import { PEAK_BUCKET_FRAMES } from '@/src/storage/samplePeaks';
+import type { SampleRepository } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 
 /** A stored sample, ready to draw and audition. */
@@ -16,7 +18,9 @@ export interface SampleAudio {
 
 export async function loadSampleAudio(samples: SampleRepository, sampleId: string): Promise<SampleAudio> {
   await samples.loadItems([sampleId]);
-  const sample = samples.getState().items.get(sampleId);
+  const { items, readFailures } = samples.getState();
+  if (readFailures.get(sampleId) === 'unavailable') throw createUnavailableError('This sample');
+  const sample = items.get(sampleId);
   if (!sample) throw new UserError('unknown-sample', 'This sample is no longer in your library.');
   const format = await samples.withAudio(sample, sample.sampleRate, async (source) => source);
   return {
@@ -26,7 +30,7 @@ export async function loadSampleAudio(samples: SampleRepository, sampleId: strin
       readFrames: (startFrame, frameCount) =>
         samples.withAudio(sample, sample.sampleRate, (source) => source.readFrames(startFrame, frameCount)),
     },
-    pyramid: createPeakPyramid(await samples.readPeaks(sampleId), PEAK_BUCKET_FRAMES),
+    pyramid: createPeakPyramid(await samples.readPeaks(sample), PEAK_BUCKET_FRAMES),
   };
 }
 

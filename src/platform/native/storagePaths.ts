@@ -1,5 +1,6 @@
-/** Exports, temporary files, partial downloads and sample-rate conversions, as named in src/storage/paths.ts. */
-const REPRODUCIBLE_PATH = /^(exports|temporary|downloads\/[^/]+\/segments)(?=\/|$)|^samples\/[^/]+\/audio\.\d+\.wav$/;
+/** Exports, temporary files, partial downloads, converted and stretched audio, as named in src/storage/paths.ts. */
+const REPRODUCIBLE_PATH =
+  /^(exports|temporary|downloads\/[^/]+\/segments|projects\/[^/]+\/stretched)(?=\/|$)|^samples\/[^/]+\/audio\.\d+\.wav$/;
 
 /** Returns `path` or its ancestor if that is to be excluded from device backups. */
 export function findBackupExclusion(path: string): string | undefined {

@@ -34,7 +34,7 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
   const { fileSystem } = useApplication().library;
   const { showKitMenu } = useKitActions();
   const [bankIndex, setBankIndex] = useState(listUsedBanks(kit)[0] ?? 0);
-  const { triggerPad, isLoading, error } = useKitAudition(kit.pads, bankIndex);
+  const { triggerPad, isLoading, error, reloadSounds } = useKitAudition(kit.pads, bankIndex);
   const { value: report } = useAsyncValue(
     useCallback(() => readImportReport(fileSystem, kit.id), [fileSystem, kit.id]),
   );
@@ -63,7 +63,7 @@ export function KitDetail({ kit, onClose }: KitDetailProps) {
       />
       <View onLayout={onLayout} style={[layout.fill, layout.column, styles.content]}>
         {error !== undefined ? (
-          <Notice tone="error" message={getUserMessage(error)} />
+          <Notice tone="error" message={getUserMessage(error)} action={{ label: 'Try again', onPress: reloadSounds }} />
         ) : (
           report && (
             <Notice

@@ -24,7 +24,7 @@ export function useKitAudition(pads: readonly Pad[], bankIndex: number) {
     },
     [editor, pads, bankIndex],
   );
-  const { isPending, error } = useAsyncValue(openAudition);
+  const { isPending, error, reloadValue } = useAsyncValue(openAudition);
 
   function triggerPad(padIndex: number, velocity: number) {
     const releasePad = auditionRef.current?.triggerPad(
@@ -35,5 +35,5 @@ export function useKitAudition(pads: readonly Pad[], bankIndex: number) {
     return releasePad;
   }
 
-  return { triggerPad, isLoading: isPending, error };
+  return { triggerPad, isLoading: isPending, error, reloadSounds: reloadValue };
 }

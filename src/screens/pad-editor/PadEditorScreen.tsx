@@ -55,7 +55,8 @@ export function PadEditorScreen() {
   const editing = usePadEditing();
   const { pad, color, toolId } = editing;
   const { addLayer } = useLayerActions(editing);
-  const loadingError = useStore(useEditor().engine.loading, (state) => state.error);
+  const { engine } = useEditor();
+  const loadingError = useStore(engine.loading, (state) => state.error);
   const isTwoPane = useIsTwoPane();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const Panel = PANELS[toolId];
@@ -76,7 +77,13 @@ export function PadEditorScreen() {
           style={isWaveformFlexible ? styles.fittedPanel : layout.fill}
           contentContainerStyle={[layout.column, styles.panel]}
         >
-          {loadingError !== null && <Notice tone="warning" message={getUserMessage(loadingError)} />}
+          {loadingError !== null && (
+            <Notice
+              tone="warning"
+              message={getUserMessage(loadingError)}
+              action={{ label: 'Try again', onPress: engine.updateSounds }}
+            />
+          )}
           <Panel {...editing} />
         </ScrollView>
       </View>

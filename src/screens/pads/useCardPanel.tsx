@@ -7,6 +7,7 @@ import { Pill } from '@/src/components/Pill';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import type { Pad } from '@/src/model/pad';
+import { isUnavailableError } from '@/src/storage/manifests';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
@@ -56,7 +57,14 @@ export function useCardPanel(pad: Pad): ReactNode {
   if (unloadedPads.has(pad)) {
     return <Pill isDense icon="warning" label="Not loaded. Why?" onPress={showExplanation} style={layout.fill} />;
   }
-  if (error !== null) return <Hint text={getUserMessage(error)} color="warning" />;
+  if (error !== null) {
+    return (
+      <>
+        <Hint text={getUserMessage(error)} color="warning" />
+        {isUnavailableError(error) && <Pill label="Try again" isDebounced onPress={engine.updateSounds} />}
+      </>
+    );
+  }
   if (isLoadingStarterKit) {
     return <ActivityIndicator aria-label="Loading the starter kit" color={colors.secondaryText} style={layout.fill} />;
   }

@@ -11,7 +11,7 @@ import type { Project } from '@/src/model/project';
 import { formatCount } from '@/src/utils/text';
 
 function describeMissingSamples(names: readonly string[]): string {
-  return `${formatCount(names.length, 'sound file is', 'sound files are')} missing from the backup: ${names.join(', ')}.`;
+  return `${formatCount(names.length, 'sound is', 'sounds are')} missing or damaged in this backup: ${names.join(', ')}. Everything else is complete.`;
 }
 
 export function useProjectBackup() {

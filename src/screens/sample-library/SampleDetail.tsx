@@ -32,7 +32,7 @@ export function SampleDetail({ sample, playback, actions }: SampleDetailProps) {
             variant="accent"
             icon={isPlaying ? 'stop' : 'play'}
             label={isPlaying ? 'Stop' : 'Play'}
-            onPress={() => playback.toggleMedia({ path: sample.filePath })}
+            onPress={() => playback.toggleMedia({ path: sample.filePath, sample })}
           />
           <View style={layout.fill}>
             <AppText role="heading" variant="header" numberOfLines={2}>
