@@ -1,8 +1,9 @@
 import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
 import { createMemorySource } from '@/src/dsp/pcm';
-import type { StarterSoundId } from '@/src/library/kits/starterKit';
+import { STARTER_LOOP_BPM, STARTER_SWING, type StarterSoundId } from '@/src/library/kits/starterKit';
 import { writeWavFile } from '@/src/storage/audioFiles';
 
+import { synthesizeBreak } from './synthesis/drumBreak';
 import {
   synthesizeClap,
   synthesizeClick,
@@ -11,11 +12,18 @@ import {
   synthesizeShaker,
   synthesizeSnare,
 } from './synthesis/drums';
-import { synthesizeBass, synthesizeKeys, synthesizeVowel } from './synthesis/instruments';
+import {
+  synthesizeBass,
+  synthesizeKeys,
+  synthesizePiano,
+  synthesizeRiser,
+  synthesizeStrings,
+  synthesizeVowel,
+} from './synthesis/instruments';
 import { SAMPLE_RATE } from './synthesis/signal';
 
 const SOUNDS: Record<StarterSoundId, Float32Array[]> = {
-  kick: synthesizeDrum({}),
+  kick: synthesizeDrum({ frequencyHz: 55, sweepRatio: 5, decaySeconds: 0.06, clickLevel: 0.8, drive: 3 }),
   snare: synthesizeSnare({}),
   closedHat: synthesizeCymbal({}),
   openHat: synthesizeCymbal({ decaySeconds: 0.16 }),
@@ -23,14 +31,14 @@ const SOUNDS: Record<StarterSoundId, Float32Array[]> = {
   clap: synthesizeClap({}),
   shaker: synthesizeShaker({}),
   crash: synthesizeCymbal({ decaySeconds: 0.5, cutoffHz: 3600, pitchRatio: 1.47, noiseLevel: 2.6, isStereo: true }),
-  bassF: synthesizeBass({ midiNote: 29 }),
-  bassC: synthesizeBass({ midiNote: 36 }),
-  bassDFlat: synthesizeBass({ midiNote: 37 }),
-  tom: synthesizeDrum({ frequencyHz: 104, sweepRatio: 1.7, decaySeconds: 0.12, drive: 1.1 }),
-  keysF: synthesizeKeys({ midiNotes: [53, 56, 60, 63, 67] }),
-  keysC: synthesizeKeys({ midiNotes: [48, 55, 58, 63, 67] }),
-  keysDFlat: synthesizeKeys({ midiNotes: [49, 56, 60, 63, 65] }),
-  vox: synthesizeVowel({ midiNote: 68 }),
+  bass: synthesizeBass({ midiNote: 29, drive: 9 }),
+  keys: synthesizePiano({}),
+  bell: synthesizeKeys({ midiNotes: [77], decaySeconds: 0.45, brightness: 0.14, modulatorRatio: 3 }),
+  tom: synthesizeDrum({ frequencyHz: 131, sweepRatio: 1.7, decaySeconds: 0.1, clickLevel: 0.7, drive: 1.6 }),
+  drumBreak: synthesizeBreak({ bpm: STARTER_LOOP_BPM, swing: STARTER_SWING }),
+  strings: synthesizeStrings({}),
+  riser: synthesizeRiser({ durationSeconds: 240 / STARTER_LOOP_BPM }),
+  vox: synthesizeVowel({}),
 };
 
 async function writeSounds(): Promise<void> {

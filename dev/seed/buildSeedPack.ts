@@ -32,9 +32,10 @@ function renderPreview({ bpm, swing, sounds }: SeedPack, audio: Float32Array[][]
       const choke = hits.find(
         (hit) => pad.muteGroup && hit.pad.muteGroup === pad.muteGroup && hit.startFrame > startFrame,
       );
+      const gain = pad.level * Math.sqrt(1 + (2 * channelIndex - 1) * (pad.pan ?? 0));
       const length = Math.min(source.length, (choke?.startFrame ?? frameCount) - startFrame);
       for (let frame = 0; frame < length; frame++) {
-        mix[startFrame + frame] += source[frame] * pad.level * Math.min(1, (length - frame) / CHOKE_FRAMES);
+        mix[startFrame + frame] += source[frame] * gain * Math.min(1, (length - frame) / CHOKE_FRAMES);
       }
     }
     return (seconds: number) => mix[Math.round(seconds * SAMPLE_RATE)];

@@ -18,7 +18,7 @@ import {
   type SeedPack,
 } from './seedSounds';
 
-const ROUND_BASS = { decaySeconds: 0.3, drive: 1.3 };
+const ROUND_BASS = { decaySeconds: 0.3, drive: 2.5 };
 const LONG_BASS = { decaySeconds: 0.6, drive: 6 };
 const ACID_BASS = { decaySeconds: 0.12, cutoffHz: 1100, resonance: 5, detune: 0 };
 const BELL = { decaySeconds: 0.6, brightness: 0.3, modulatorRatio: 3.5 };

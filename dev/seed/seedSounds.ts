@@ -70,19 +70,19 @@ function defineInstrument<Options>(
   });
 }
 
-export const defineKick = defineInstrument(synthesizeDrum, { level: 0.8 });
-export const defineTom = defineInstrument(synthesizeDrum, { level: 0.45, pan: 0.2 });
+export const defineKick = defineInstrument(synthesizeDrum, { level: 0.55 });
+export const defineTom = defineInstrument(synthesizeDrum, { level: 0.45, pan: 0.35 });
 export const defineSnare = defineInstrument(synthesizeSnare, { level: 0.6 });
 export const defineClap = defineInstrument(synthesizeClap, { level: 0.55 });
-export const defineClick = defineInstrument(synthesizeClick, { level: 0.35, pan: -0.2 });
-export const defineHat = defineInstrument(synthesizeCymbal, { level: 0.3, pan: 0.15, muteGroup: 1 });
+export const defineClick = defineInstrument(synthesizeClick, { level: 0.35, pan: -0.35 });
+export const defineHat = defineInstrument(synthesizeCymbal, { level: 0.3, pan: 0.3, muteGroup: 1 });
 export const defineCymbal = defineInstrument(synthesizeCymbal, { level: 0.28 });
-export const defineShaker = defineInstrument(synthesizeShaker, { level: 0.2, pan: -0.3 });
-export const defineBass = defineInstrument(synthesizeBass, { level: 0.5, muteGroup: 2, voiceMode: 'mono' });
-export const defineSynthBass = defineInstrument(synthesizeStab, { level: 0.55, muteGroup: 2, voiceMode: 'mono' });
-export const defineKeys = defineInstrument(synthesizeKeys, { level: 0.45, muteGroup: 3, voiceMode: 'mono' });
+export const defineShaker = defineInstrument(synthesizeShaker, { level: 0.2, pan: -0.55 });
+export const defineBass = defineInstrument(synthesizeBass, { level: 0.33, muteGroup: 2, voiceMode: 'mono' });
+export const defineSynthBass = defineInstrument(synthesizeStab, { level: 0.45, muteGroup: 2, voiceMode: 'mono' });
+export const defineKeys = defineInstrument(synthesizeKeys, { level: 0.6, muteGroup: 3, voiceMode: 'mono' });
 export const defineMallet = defineInstrument(synthesizeKeys, { level: 0.3 });
-export const defineStab = defineInstrument(synthesizeStab, { level: 0.5 });
+export const defineStab = defineInstrument(synthesizeStab, { level: 0.6 });
 export const defineVowel = defineInstrument(synthesizeVowel, { level: 0.35 });
 
 /** Returns a two-bar pattern with hits on `steps`. */

@@ -57,6 +57,10 @@ export function renderSound(durationSeconds: number, ...signals: Signal[]): Floa
       (_, frame) => signal(frame / SAMPLE_RATE) * Math.min(1, (5 * (frameCount - 1 - frame)) / frameCount),
     ),
   );
+  return normalizeSound(channels);
+}
+
+export function normalizeSound(channels: Float32Array[]): Float32Array[] {
   const gain = NORMALIZED_PEAK / Math.max(...channels.map((channel) => measurePeak(channel)));
   return channels.map((channel) => channel.map((value) => value * gain));
 }

@@ -28,11 +28,15 @@ export function decodeStereo(bytes) {
 }
 
 /** Returns the integrated loudness in LUFS and the true peak in dBTP that ffmpeg's EBU R 128 meter reads, to 0.1. */
-export function measureWithFfmpeg(bytes) {
+export function measureWithFfmpeg(bytes, filter = 'anull') {
   const { stderr } = withTemporaryFile(bytes, 'bin', (path) =>
-    spawnSync('ffmpeg', ['-nostats', '-i', path, '-af', 'ebur128=peak=true:framelog=verbose', '-f', 'null', '-'], {
-      encoding: 'utf8',
-    }),
+    spawnSync(
+      'ffmpeg',
+      ['-nostats', '-i', path, '-af', `${filter},ebur128=peak=true:framelog=verbose`, '-f', 'null', '-'],
+      {
+        encoding: 'utf8',
+      },
+    ),
   );
   const [, loudness, truePeakDecibels] = /[^]*I: +(\S+) LUFS[^]*Peak: +(\S+) dBFS/.exec(stderr).map(Number);
   return { loudness, truePeakDecibels };

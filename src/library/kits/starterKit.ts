@@ -6,31 +6,36 @@ import type { Library } from '@/src/storage/library';
 import { createSerialQueue } from '@/src/utils/tasks';
 
 import { withSampleRollback } from '../samples/importAudio';
+import { addKit } from './manageKits';
 
-const STARTER_KIT_ID = 'c0ffee00-0000-4000-8000-000000000001';
+/** A new set of sounds takes a new id, so that a library keeps the kit that an earlier release installed. */
+const STARTER_KIT_ID = 'c0ffee00-0000-4000-8000-000000000002';
+export const STARTER_LOOP_BPM = 98;
+export const STARTER_SWING = 57;
 const HAT = { muteGroup: 1 } as const;
-const BASS = { muteGroup: 2, voiceMode: 'mono' } as const;
-const KEYS = { muteGroup: 3, voiceMode: 'mono' } as const;
+const LOOP = { sourceBpm: STARTER_LOOP_BPM, tempoMode: 'repitch', voiceMode: 'mono' } as const;
+
+type StarterPad = Partial<Pad> & { name: string };
 
 /** The bundled sounds in pad order, by asset name. scripts/generateStarterKit.ts synthesizes them. */
 const STARTER_PADS = {
   kick: { name: 'Kick', level: 0.8 },
   snare: { name: 'Snare', level: 0.65 },
-  closedHat: { name: 'Closed Hat', level: 0.35, pan: 0.15, ...HAT },
-  openHat: { name: 'Open Hat', level: 0.3, pan: 0.15, ...HAT },
+  closedHat: { name: 'Closed Hat', level: 0.35, pan: 0.3, ...HAT },
+  openHat: { name: 'Open Hat', level: 0.3, pan: 0.3, ...HAT },
   rim: { name: 'Rim', level: 0.4, pan: -0.2 },
   clap: { name: 'Clap', level: 0.55 },
-  shaker: { name: 'Shaker', level: 0.25, pan: -0.35 },
+  shaker: { name: 'Shaker', level: 0.25, pan: -0.55 },
   crash: { name: 'Crash', level: 0.35 },
-  bassF: { name: '808 F', level: 0.5, ...BASS },
-  bassC: { name: '808 C', level: 0.5, ...BASS },
-  bassDFlat: { name: '808 Db', level: 0.5, ...BASS },
+  bass: { name: '808', level: 0.45, voiceMode: 'mono' },
+  keys: { name: 'Keys', level: 0.3, playMode: 'gate', releaseMs: 180 },
+  bell: { name: 'Bell', level: 0.3 },
   tom: { name: 'Tom', level: 0.5, pan: 0.25 },
-  keysF: { name: 'Keys Fm', level: 0.45, ...KEYS },
-  keysC: { name: 'Keys Cm', level: 0.45, ...KEYS },
-  keysDFlat: { name: 'Keys Db', level: 0.45, ...KEYS },
+  drumBreak: { name: 'Break', level: 0.7, ...LOOP },
+  strings: { name: 'Strings', level: 0.3, playMode: 'gate', releaseMs: 400 },
+  riser: { name: 'Riser', level: 0.3, ...LOOP },
   vox: { name: 'Vox', level: 0.3 },
-} satisfies Record<string, Partial<Pad> & { name: string }>;
+} satisfies Record<string, StarterPad>;
 
 export type StarterSoundId = keyof typeof STARTER_PADS;
 export const STARTER_SOUND_IDS = Object.keys(STARTER_PADS) as StarterSoundId[];
@@ -50,19 +55,17 @@ export function installStarterKit(
       await library.kits.deleteItem(STARTER_KIT_ID);
 
     const files = await Promise.all(STARTER_SOUND_IDS.map(readSound));
-    return withSampleRollback(library, async ({ samples, kits }) => {
+    return withSampleRollback(library, async ({ samples }) => {
       const pads: Pad[] = [];
       for (const [index, soundId] of STARTER_SOUND_IDS.entries()) {
-        const { name, ...parameters } = STARTER_PADS[soundId];
+        const { name, ...parameters }: StarterPad = STARTER_PADS[soundId];
         const sample = await samples.createSample(
-          { name, source: 'factory' },
+          { name, source: 'factory', bpm: parameters.sourceBpm },
           await openAudio(createByteSource(files[index]), name),
         );
         pads.push({ ...createSamplePad(index, sample), ...parameters });
       }
-      const kit = { ...createKit('Starter kit', 'factory', pads), id: STARTER_KIT_ID };
-      await kits.saveItem(kit.id, kit);
-      return kit;
+      return addKit(library, { ...createKit('Starter kit', 'factory', pads), id: STARTER_KIT_ID });
     });
   });
 }

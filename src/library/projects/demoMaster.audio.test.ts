@@ -12,13 +12,14 @@ import { createDemoSong } from './demoSong';
 
 for (const loudnessTarget of [-14, -9]) {
   for (const [format, maxTruePeak] of Object.entries({ wav: -1, mp3: -0.5 })) {
-    test(`the demo as ${format} reaches ${loudnessTarget} LUFS under ${maxTruePeak} dBTP`, async () => {
+    test(`the demo as ${format} reaches ${loudnessTarget} LUFS under ${maxTruePeak} dBTP, and loses at most 5 LU on a phone speaker`, async () => {
       const library = await createTestLibrary();
       const kit = await installStarterKit(library, (soundId) => readFile(`assets/starter-kit/${soundId}.wav`));
       const request = { format, loudnessTarget, sampleRate: 44100 };
       const { files } = await exportSong(library, createDemoSong(kit), request);
       const { loudness, truePeakDecibels } = measureWithFfmpeg(files[0].bytes);
       assertClose(loudness, loudnessTarget, 0.3);
+      assertClose(measureWithFfmpeg(files[0].bytes, 'highpass=f=300').loudness, loudness, 5);
       assert.ok(truePeakDecibels <= maxTruePeak, `true peak ${truePeakDecibels}`);
     });
   }
