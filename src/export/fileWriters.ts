@@ -10,8 +10,13 @@ import { withResource } from '@/src/utils/tasks';
 
 import type { OutputLevels, PcmBlock } from './encodeBlocks';
 
+/** Returns all that the tags of a file may say about `project`. */
+export function getTaggedFields({ name, bpm, timeSignature: { num, den } }: Project) {
+  return { name, bpm, timeSignature: { num, den } };
+}
+
 export interface AudioFileRequest {
-  project: Project;
+  project: ReturnType<typeof getTaggedFields>;
   options: ExportOptions;
   title: string;
   frameCount: number;

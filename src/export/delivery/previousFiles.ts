@@ -3,6 +3,7 @@ import type { FileSystem } from '@/src/platform/fileSystem';
 import { withResource } from '@/src/utils/tasks';
 
 import type { ExportOutput } from '../exportOutputs';
+import { getTaggedFields } from '../fileWriters';
 import type { ExportPlan } from '../planExport';
 
 /** An output with what is known of its audio before it is mixed. */
@@ -50,7 +51,7 @@ export async function compareWithPreviousJob(
     file.fileName === output.fileName &&
     file.name === output.name &&
     file.section?.name === output.section?.name &&
-    job.project.name === plan.song.project.name &&
+    JSON.stringify(getTaggedFields(job.project)) === JSON.stringify(getTaggedFields(plan.song.project)) &&
     file.frameCount === output.frameCount &&
     (await hasCompleteFile(fileSystem, path, file.byteCount));
   return isIdentical ? { comparison: 'identical', original: { file, path } } : { comparison: 'equivalent' };

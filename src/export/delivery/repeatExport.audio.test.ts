@@ -210,6 +210,9 @@ const requestArbitrary = fc
 test('a reused file never differs from a fresh render', async () => {
   const applyEdits = (song, edits) => edits.reduce((result, [kind, ...rest]) => EDITS[kind](...rest)(result), song);
   const editsArbitrary = fc.array(editArbitrary, { minLength: 1, maxLength: 3 });
+  const examples = Object.entries(CHANGES).flatMap(([kind, changes]) =>
+    changes.map((change) => [{ ...STEMS, bitDepth: 16, tailMode: 'wrap' }, [], [kind, 0, change]]),
+  );
   let reusedCount = 0;
   await fc.assert(
     fc.asyncProperty(requestArbitrary, editsArbitrary, editArbitrary, async (request, initialEdits, edit) => {
@@ -229,7 +232,7 @@ test('a reused file never differs from a fresh render', async () => {
       }
       reusedCount += listComparisons(repeated).filter((comparison) => comparison === 'identical').length;
     }),
-    { seed: 2027, numRuns: 24, endOnFailure: true },
+    { seed: 2027, examples, numRuns: examples.length + 16, endOnFailure: true },
   );
   assert.ok(reusedCount > 20, `reusedCount ${reusedCount}`);
 });

@@ -3,7 +3,7 @@ import type { CoreServices } from '@/src/platform/services';
 import { mapInBatches, withResource } from '@/src/utils/tasks';
 
 import { encodeBlocks } from '../encodeBlocks';
-import { writeMp3Export, writeWavExport, type AudioFileRequest } from '../fileWriters';
+import { getTaggedFields, writeMp3Export, writeWavExport, type AudioFileRequest } from '../fileWriters';
 import { measureFileLevels } from '../mastering/fileLevels';
 import type { LevelStage } from '../mastering/levelStage';
 import type { ExportPlan } from '../planExport';
@@ -27,7 +27,7 @@ async function encodeOutput(
 ): Promise<ExportedFile> {
   const { fileSystem, mp3Encoder } = services;
   const { options } = plan;
-  const { project } = plan.song;
+  const project = getTaggedFields(plan.song.project);
   const { rangeIndex: _, ...fields } = output;
   const path = `${outputDirectory}/${getRelativePath(output)}`;
   const isMix = output.stemKey === null;
