@@ -122,7 +122,7 @@ export function createTransport(
   }
 
   function listVoices(span: PlaySpan): Voice[] {
-    const voices = span.isCountIn ? [] : scheduleVoices(songStore.getState(), span.timeline, span, span.loopEndTick);
+    const voices = span.isCountIn ? [] : scheduleVoices(songStore.getState(), span.timeline, span, span.pass);
     for (const voice of voices) voice.startFrame += span.originFrame;
     return voiceTransforms.reduce((transformed, transform) => transform(transformed, span), voices);
   }

@@ -68,7 +68,9 @@ export function createTakeRecorder({ history, selection, transport, settings }: 
 
   function erasePassedNotes(passedTicks: TickRange): void {
     const song = history.getState();
-    const notes = listPassedNotes(song.project, passedTicks, (range) => listErasableNotes(song, scope, range));
+    const notes = listPassedNotes(song.project, passedTicks, (range) =>
+      listErasableNotes(song, scope, range, transport.getLoopRange()),
+    );
     for (const trackId of new Set(notes.map((note) => note.trackId))) {
       history.applyEdit((current) => removeNotes(current, trackId, notes));
     }
@@ -149,7 +151,7 @@ export function createTakeRecorder({ history, selection, transport, settings }: 
   transport.passedTicks.addListener(recordPassedTicks);
   transport.scheduleResets.addListener(() => silentUntilFrames.clear());
   transport.addVoiceTransform((voices, span) => {
-    const erasableNotes = listErasableNotes(history.getState(), scope, span);
+    const erasableNotes = listErasableNotes(history.getState(), scope, span, span.pass);
     return voices.filter(
       ({ noteId, startFrame }) =>
         startFrame >= (silentUntilFrames.get(noteId) ?? 0) && !erasableNotes.some((note) => note.id === noteId),

@@ -1,13 +1,12 @@
+import { isOnRow, type NoteRow } from '@/src/edits/noteSteps';
 import type { NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
-import { getNotesInRange } from '@/src/sequencing/notes';
+import { getPassNotes } from '@/src/sequencing/barNotes';
 import type { TickRange } from '@/src/sequencing/ticks';
 
-/** A pad that is held in Erase. A null `pitch` stands for every pitch. */
-export interface ErasedPad {
+/** A pad that is held in Erase. */
+export interface ErasedPad extends NoteRow {
   trackId: string;
-  padIndex: number;
-  pitch: number | null;
 }
 
 /** The pass in which Record replaces the notes that its track had at the first hit. */
@@ -23,18 +22,15 @@ export interface EraseScope {
   erasedPads: Set<ErasedPad>;
 }
 
-/** A note that was added or moved into `range` during the pass is not replaced. */
-function listReplacedNotes(song: Song, { trackId, previousNotes }: ReplacePass, range: TickRange): NoteEvent[] {
-  const previousIds = new Set(getNotesInRange(previousNotes, range).map((note) => note.id));
-  return getNotesInRange(getTrackNotes(song, trackId), range).filter((note) => previousIds.has(note.id));
-}
-
-/** Returns the notes with a stored tick in `range` that are removed when the playhead passes them. */
-export function listErasableNotes(song: Song, { replacePass, erasedPads }: EraseScope, range: TickRange): NoteEvent[] {
-  const padNotes = [...erasedPads].flatMap(({ trackId, padIndex, pitch }) =>
-    getNotesInRange(getTrackNotes(song, trackId), range).filter(
-      (note) => note.padIndex === padIndex && (pitch === null || note.pitch === pitch),
-    ),
+/** Returns the notes in `range` of a pass through `loopRange` that are removed when the playhead passes them. */
+export function listErasableNotes(song: Song, scope: EraseScope, range: TickRange, loopRange: TickRange): NoteEvent[] {
+  const listPlayedNotes = (notes: readonly NoteEvent[]) => getPassNotes(song.project, notes, range, loopRange);
+  const padNotes = [...scope.erasedPads].flatMap(({ trackId, ...row }) =>
+    listPlayedNotes(getTrackNotes(song, trackId)).filter((note) => isOnRow(note, row)),
   );
-  return replacePass ? [...listReplacedNotes(song, replacePass, range), ...padNotes] : padNotes;
+  if (!scope.replacePass) return padNotes;
+  // A note that was added or moved into `range` during the pass is not replaced.
+  const { trackId, previousNotes } = scope.replacePass;
+  const previousIds = new Set(listPlayedNotes(previousNotes).map((note) => note.id));
+  return [...listPlayedNotes(getTrackNotes(song, trackId)).filter((note) => previousIds.has(note.id)), ...padNotes];
 }

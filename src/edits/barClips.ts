@@ -1,8 +1,8 @@
 import type { BarRange, NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
+import { getBarNotes } from '@/src/sequencing/barNotes';
 import { countBars, getBarTicks } from '@/src/sequencing/ticks';
 
-import { getBarNotes } from './barNotes';
 import { removeNotes, upsertNotes } from './noteEdits';
 import { copyNote } from './notes';
 

@@ -1,10 +1,10 @@
 import type { BarRange, Project } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
+import { getBarNotes } from '@/src/sequencing/barNotes';
 import { countBars } from '@/src/sequencing/ticks';
 import { sumBy } from '@/src/utils/math';
 
 import { copyTrackBars, planBarPaste, subtractNotes, type BarTarget } from './barClips';
-import { getBarNotes } from './barNotes';
 import { listRegions, type Region } from './sectionEdits';
 
 const PATTERN_BAR_COUNTS = [1, 2, 3, 4, 6, 8];

@@ -1,13 +1,13 @@
 import { MAX_BAR_COUNT } from '@/src/model/limits';
 import type { BarRange, NoteEvent, Section } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
+import { getBarNotes } from '@/src/sequencing/barNotes';
 import { countBars, getBarTicks, getTickRange } from '@/src/sequencing/ticks';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
 import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { joinAutomation } from './automationEdits';
-import { getBarNotes } from './barNotes';
 import { copyNote, shiftNote } from './notes';
 import { updateProject } from './songEdits';
 

@@ -1,9 +1,9 @@
 import type { BarRange, NoteEvent, Project } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
+import { getBarNotes } from '@/src/sequencing/barNotes';
 import { getStep, getStepTicks } from '@/src/sequencing/gridSteps';
 import { getBarNumber, getBarTicks, getBeatTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
 
-import { getBarNotes } from './barNotes';
 import { extendSongToTick, overwriteNotes } from './noteEdits';
 import { copyNote } from './notes';
 

@@ -53,9 +53,10 @@ async function scheduleNotes(song: Song, range: ExportRange, signal: AbortSignal
   const { timeline, ticks, isLoop } = range;
   const chokes = createChokeResolver();
   const voices: Voice[] = [];
-  for (let startTick = isLoop ? ticks.startTick : 0; startTick < ticks.endTick; startTick += timeline.barTicks) {
+  const pass = isLoop ? ticks : { startTick: 0, endTick: ticks.endTick };
+  for (let { startTick } = pass; startTick < pass.endTick; startTick += timeline.barTicks) {
     const bar = { startTick, endTick: startTick + timeline.barTicks };
-    for (const voice of scheduleVoices(song, timeline, bar, ticks.endTick)) {
+    for (const voice of scheduleVoices(song, timeline, bar, pass)) {
       voice.startFrame -= range.originFrame;
       chokes.addVoice(voice);
       voices.push(voice);

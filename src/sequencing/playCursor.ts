@@ -1,6 +1,7 @@
 import type { Project } from '@/src/model/project';
 import { clamp } from '@/src/utils/math';
 
+import { ENDLESS_PASS, type LoopPass } from './barNotes';
 import { getBarTicks, getBeatTicks, type TickRange } from './ticks';
 import { createTimeline, type Timeline } from './timeline';
 
@@ -13,7 +14,7 @@ export interface PlaySpan extends TickRange {
   project: Project;
   timeline: Timeline;
   originFrame: number;
-  loopEndTick: number;
+  pass: LoopPass;
   isCountIn: boolean;
 }
 
@@ -65,16 +66,16 @@ export function createPlayCursor(
 ): PlayCursor {
   const countInTick = startTick - countInBars * getBarTicks(initialProject.timeSignature);
   /** The longest possible spans, in playing order. The last one grows as the cursor advances. */
-  const segments = [createSegment(initialProject, countInTick, startFrame, Infinity, true)];
+  const segments = [createSegment(initialProject, countInTick, startFrame, ENDLESS_PASS, true)];
   const getLastSegment = () => segments[segments.length - 1];
   const getStartFrame = (span: PlaySpan) => getSpanFrame(span, span.startTick);
   const getEndFrame = () => getSpanFrame(getLastSegment(), getLastSegment().endTick);
   const findSegment = (frame: number) => segments.findLast((span) => getStartFrame(span) <= frame) ?? segments[0];
 
-  function createSegment(project: Project, tick: number, frame: number, loopEndTick: number, isCountIn: boolean) {
+  function createSegment(project: Project, tick: number, frame: number, pass: LoopPass, isCountIn: boolean) {
     const timeline = createTimeline(project, sampleRate);
     const originFrame = frame - timeline.getFrame(tick, true);
-    return { startTick: tick, endTick: tick, project, timeline, originFrame, loopEndTick, isCountIn };
+    return { startTick: tick, endTick: tick, project, timeline, originFrame, pass, isCountIn };
   }
 
   /** Returns the segment in which the cursor continues: the last one, or a new one after a jump or a change. */
@@ -82,12 +83,16 @@ export function createPlayCursor(
     const last = getLastSegment();
     const isCountIn = last.isCountIn && last.endTick < startTick;
     const isOutsideLoop = !isCountIn && (last.endTick < loopRange.startTick || last.endTick >= loopRange.endTick);
-    const isUnchanged = project === last.project && loopRange.endTick === last.loopEndTick;
+    const isUnchanged =
+      project === last.project &&
+      loopRange.startTick === last.pass.startTick &&
+      loopRange.endTick === last.pass.endTick;
     if (isUnchanged && isCountIn === last.isCountIn && !isOutsideLoop) return last;
     const frame = getEndFrame();
     const tick = isOutsideLoop ? loopRange.startTick : last.endTick;
     segments.splice(0, segments.indexOf(findSegment(frame - HISTORY_SECONDS * sampleRate)));
-    segments.push(createSegment(project, tick, frame, loopRange.endTick, isCountIn));
+    const pass = { ...loopRange, entryTick: last.isCountIn ? tick : undefined };
+    segments.push(createSegment(project, tick, frame, pass, isCountIn));
     return getLastSegment();
   }
 

@@ -1,7 +1,7 @@
 import type { NoteEvent, Track } from '@/src/model/project';
 import { getKit, getTrackNotes, type Song } from '@/src/model/song';
 
-import { getNotesInRange } from './notes';
+import { ENDLESS_PASS, getPassNotes, type PassNote } from './barNotes';
 import type { TickRange } from './ticks';
 
 /** Groups the notes that share their tick with another note by tick, pad and pitch. `notes` is ordered by tick. */
@@ -29,10 +29,10 @@ export function mergeStackedNotes(notes: NoteEvent[]): NoteEvent[] {
   return notes.filter((note) => !duplicates.has(note));
 }
 
-/** Returns the notes of `track` that start in `range` and sound, ordered by tick. A muted pad has none. */
-export function listSoundingNotes(song: Song, track: Track, range: TickRange): NoteEvent[] {
+/** Returns the notes of `track` that `pass` starts in `range` and that sound, ordered by tick. A muted pad has none. */
+export function listSoundingNotes(song: Song, track: Track, range: TickRange, pass = ENDLESS_PASS): PassNote[] {
   const { pads } = getKit(song, track.kitId);
   return mergeStackedNotes(
-    getNotesInRange(getTrackNotes(song, track.id), range).filter((note) => !pads[note.padIndex].muted),
+    getPassNotes(song.project, getTrackNotes(song, track.id), range, pass).filter((note) => !pads[note.padIndex].muted),
   );
 }

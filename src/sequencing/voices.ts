@@ -3,6 +3,7 @@ import { isGated, type Pad } from '@/src/model/pad';
 import type { Track } from '@/src/model/project';
 import { getAudibleTracks, getKit, type Song } from '@/src/model/song';
 
+import type { LoopPass } from './barNotes';
 import type { Envelope } from './envelope';
 import { listSoundingNotes } from './soundingNotes';
 import type { TickRange } from './ticks';
@@ -70,20 +71,21 @@ export function compareVoices(first: Voice, second: Voice): number {
 }
 
 /**
- * Resolves mute, solo, swing and envelopes for the notes whose stored tick is in `range`, ordered by `compareVoices`.
- * Held notes are released at `lastReleaseTick` at the latest. Chokes span calls; see chokes.ts.
+ * Resolves mute, solo, swing and envelopes for the notes that `pass` starts in `range`, ordered by `compareVoices`.
+ * Held notes are released at the end of `pass` at the latest. Chokes span calls; see chokes.ts.
  */
-export function scheduleVoices(song: Song, timeline: Timeline, range: TickRange, lastReleaseTick: number): Voice[] {
+export function scheduleVoices(song: Song, timeline: Timeline, range: TickRange, pass: LoopPass): Voice[] {
+  const passTicks = pass.endTick - pass.startTick;
   const voices: Voice[] = [];
   for (const track of getAudibleTracks(song.tracks)) {
     const { pads } = getKit(song, track.kitId);
-    for (const note of listSoundingNotes(song, track, range)) {
+    for (const note of listSoundingNotes(song, track, range, pass)) {
       const pad = pads[note.padIndex];
       const startFrame = timeline.getFrame(note.tick, note.bypassSwing);
       const voice = createVoice(track, pad, note.velocity, startFrame, timeline.sampleRate, note.pitch);
       voice.noteId = note.id;
       if (isGated(pad)) {
-        const releaseTick = Math.min(note.tick + note.durationTicks, lastReleaseTick);
+        const releaseTick = Math.min(note.tick + note.durationTicks, pass.endTick + (note.isWrapped ? passTicks : 0));
         voice.releaseOffset = Math.max(0, timeline.getFrame(releaseTick, note.bypassSwing) - startFrame);
       }
       voices.push(voice);

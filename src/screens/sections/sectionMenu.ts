@@ -3,9 +3,9 @@ import { promptName, promptNumber } from '@/src/components/dialogs/prompts';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { getBarNotes } from '@/src/edits/barNotes';
 import { listRegions, type Region } from '@/src/edits/sectionEdits';
 import { getTrackNotes } from '@/src/model/song';
+import { getBarNotes } from '@/src/sequencing/barNotes';
 import { countBars, formatBars, getTickRange } from '@/src/sequencing/ticks';
 
 export function duplicateSection({ commands }: ProjectEditor, region: Region): Promise<void> {

@@ -1,8 +1,8 @@
 import type { ProjectEditor } from '@/src/editor/projectEditor';
-import { getBarNotes } from '@/src/edits/barNotes';
 import type { NoteClip } from '@/src/edits/noteClips';
 import type { BarRange, NoteEvent } from '@/src/model/project';
 import { getTrackNotes } from '@/src/model/song';
+import { getBarNotes } from '@/src/sequencing/barNotes';
 import { getBarNumber, getBarTicks } from '@/src/sequencing/ticks';
 import { createStore, patchState, type Store } from '@/src/utils/store';
 

@@ -1,8 +1,9 @@
 import type { BarRange, NoteEvent, Project } from '@/src/model/project';
-import { getNoteKey, getNotesInRange } from '@/src/sequencing/notes';
-import { getNoteValueTicks, getSongTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
 
-/* A note that was played just before a bar line is that bar's downbeat, so edits of whole bars treat it as part of that bar. */
+import { getNoteKey, getNotesInRange } from './notes';
+import { getBarTicks, getNoteValueTicks, getSongTicks, getTickRange, type TickRange } from './ticks';
+
+/* A note that was played just before a bar line is that bar's downbeat, so bar edits and loops treat it as part of that bar. */
 
 const EARLY_LIMIT_TICKS = getNoteValueTicks('1/32');
 const FINEST_TRIPLET_TICKS = getNoteValueTicks('1/32T');
@@ -65,4 +66,60 @@ export function getBarNotes(project: Project, notes: readonly NoteEvent[], bars:
   return leadInNotes.concat(
     nextBarNotes.length > 0 ? startingNotes.filter((note) => !nextBarNotes.includes(note)) : startingNotes,
   );
+}
+
+/** The ticks that one pass plays. A pass from tick 0 has no earlier notes, whether or not it repeats. */
+export interface LoopPass extends TickRange {
+  /** The tick at which playback starts, if it does so in this pass. */
+  entryTick?: number;
+}
+
+export const ENDLESS_PASS: LoopPass = { startTick: 0, endTick: Infinity };
+
+export interface PassNote extends NoteEvent {
+  /** Set for a downbeat of the next pass, which is held across the loop end. */
+  isWrapped?: boolean;
+}
+
+/** Returns the early downbeats of the bar that starts at `tick`, if one does. */
+function getEarlyDownbeats(project: Project, notes: readonly NoteEvent[], tick: number): NoteEvent[] {
+  const previousBar = tick / getBarTicks(project.timeSignature);
+  return previousBar > 0 && Number.isInteger(previousBar) ? getLeadInNotes(project, notes, previousBar) : [];
+}
+
+/** Returns the notes in `range`, with the early downbeats of `loop` at its end, where they replace those of the next bar. */
+function getLoopNotes(project: Project, notes: readonly NoteEvent[], range: TickRange, loop: TickRange): PassNote[] {
+  const rangeNotes = getNotesInRange(notes, range);
+  const reachesEnd = range.endTick > loop.endTick - EARLY_LIMIT_TICKS;
+  const downbeats = reachesEnd ? getEarlyDownbeats(project, notes, loop.startTick) : [];
+  if (downbeats.length === 0) return rangeNotes;
+  const loopTicks = loop.endTick - loop.startTick;
+  const wrappedNotes = downbeats.map((note) => ({
+    ...note,
+    tick: note.tick + loopTicks,
+    origTick: note.origTick + loopTicks,
+    isWrapped: true,
+  }));
+  const wrappedKeys = downbeats.map(getNoteKey);
+  const replacedNotes = getEarlyNotes(notes, loop.endTick).filter((note) => wrappedKeys.includes(getNoteKey(note)));
+  return rangeNotes
+    .filter((note) => !replacedNotes.includes(note))
+    .concat(getNotesInRange(wrappedNotes, range))
+    .sort((first, second) => first.tick - second.tick);
+}
+
+/**
+ * Returns the notes that `pass` plays in `range`, ordered by the tick at which it plays them. Playback that starts on a
+ * bar line plays that bar's early downbeats on the line.
+ */
+export function getPassNotes(
+  project: Project,
+  notes: readonly NoteEvent[],
+  range: TickRange,
+  pass: LoopPass,
+): PassNote[] {
+  const { entryTick } = pass;
+  const loopNotes = getLoopNotes(project, notes, range, pass);
+  if (entryTick !== range.startTick) return loopNotes;
+  return [...getEarlyDownbeats(project, notes, entryTick).map((note) => ({ ...note, tick: entryTick })), ...loopNotes];
 }
