@@ -67,7 +67,7 @@ export function createPadPlayer(options: PadPlayerOptions): PadPlayer {
   function repeatHit(output: LiveOutput, hit: RepeatedHit): HeldPad {
     const voice = createHitVoice(history.getState(), hit, output);
     if (!voice) return SILENT_PAD;
-    const stopSounding = repeater.startRepeats(output, hit, voice);
+    const stopSounding = repeater.startRepeats(output, hit, voice, release);
     const stopRecording = recorder.recordRepeats(output, hit);
     const unsubscribe = modes.subscribe(() => {
       const { padAction, repeatRate } = modes.getState();

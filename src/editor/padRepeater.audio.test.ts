@@ -90,6 +90,15 @@ test('a held pad moves to the grid of the song at Play, and ends at Stop', async
   assert.deepEqual(onsetTimes, [0, 480, 1024, 1504]);
 });
 
+test('a pad that is still held after Stop records and replaces nothing in the next take', async () => {
+  const { listTicks } = await performSong({ tracks: [{ notes: [1200] }] }, 3200, [
+    [START, setRate('1/8'), startPlayback(), finger.press],
+    [512, stopPlayback],
+    [1024, startPlayback('replace')],
+  ]);
+  assert.deepEqual(listTicks(), [1200]);
+});
+
 for (const [name, endRepeats] of [
   ['turning Repeat off', setModes({ padAction: 'play' })],
   ['an interruption', (_, services) => services.emitInterruption()],

@@ -14,8 +14,11 @@ import { createHitVoice, type RepeatedHit } from './padHit';
 
 /** Sounds the pads that are held in Repeat: on the song's grid while it plays, otherwise on a grid from the first touch. */
 export interface PadRepeater {
-  /** Starts `firstVoice`, which stands for the nearest step, and repeats `hit` until the returned function is called. */
-  startRepeats(output: LiveOutput, hit: RepeatedHit, firstVoice: Voice): () => void;
+  /**
+   * Starts `firstVoice`, which stands for the nearest step, and repeats `hit` until the returned function is called.
+   * Stop or a lost output calls `releasePad`, which must call that function.
+   */
+  startRepeats(output: LiveOutput, hit: RepeatedHit, firstVoice: Voice, releasePad: () => void): () => void;
   /** Applies a changed `rate` or `velocity` to the hits inside the lookahead. */
   rescheduleRepeats(): void;
 }
@@ -31,7 +34,7 @@ export function createPadRepeater(
   transport: Transport,
   songStore: ReadableStore<Song>,
 ): PadRepeater {
-  const touchesByHit = new Map<RepeatedHit, { output: LiveOutput; frame: number }>();
+  const touchesByHit = new Map<RepeatedHit, { output: LiveOutput; frame: number; releasePad(): void }>();
   /** Runs while pads are held and the song is stopped. */
   let freeClock: { scheduler: Scheduler; removeListener(): void } | null = null;
 
@@ -72,8 +75,7 @@ export function createPadRepeater(
   }
 
   function stopAllRepeats(): void {
-    touchesByHit.clear();
-    rescheduleRepeats();
+    for (const { releasePad } of touchesByHit.values()) releasePad();
   }
 
   // A repeat takes the place of an equal note, such as the one that it recorded in the previous pass.
@@ -90,11 +92,11 @@ export function createPadRepeater(
 
   return {
     rescheduleRepeats,
-    startRepeats(output, hit, firstVoice) {
+    startRepeats(output, hit, firstVoice, releasePad) {
       const timeline = createTimeline(songStore.getState().project, output.context.sampleRate);
       if (isGated(firstVoice.pad)) firstVoice.releaseOffset = timeline.getFrame(getNoteValueTicks(hit.rate), true);
       output.voicePool.startVoice(firstVoice);
-      touchesByHit.set(hit, { output, frame: firstVoice.startFrame });
+      touchesByHit.set(hit, { output, frame: firstVoice.startFrame, releasePad });
       if (!transport.getState().isPlaying) freeClock ??= startFreeClock(output, firstVoice.startFrame);
       rescheduleRepeats();
       return () => {
