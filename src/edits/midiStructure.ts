@@ -1,6 +1,6 @@
 import type { MidiSequence } from '@/src/formats/midi/readMidi';
 import { MAX_BPM, MIN_BPM } from '@/src/model/limits';
-import { createName } from '@/src/model/names';
+import { createUniqueName } from '@/src/model/names';
 import { timeSignatureSchema, type Project, type Section } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
 import { getBarTicks } from '@/src/sequencing/ticks';
@@ -35,10 +35,14 @@ export function countMidiBars({ tickScale }: MidiSequence, { timeSignature }: Pr
 /** Returns a section for each marker inside the song. Unless the file states its length, it ends at the next marker. */
 export function listMidiSections(sequence: MidiSequence, project: Project): Section[] {
   const getBar = (time: number) => countMidiBars(sequence, project, time) + 1;
+  const names: string[] = [];
   return sequence.markers.flatMap(({ time, value: { name, barCount } }, index, markers) => {
     const fromBar = getBar(time);
     const nextBar = barCount === undefined ? getBar(markers[index + 1]?.time ?? Infinity) : fromBar + barCount;
     const toBar = Math.min(nextBar - 1, project.lengthBars);
-    return fromBar <= toBar ? { id: createUuid(), name: createName(name), fromBar, toBar } : [];
+    if (toBar < fromBar) return [];
+    const uniqueName = createUniqueName(name, names);
+    names.push(uniqueName);
+    return { id: createUuid(), name: uniqueName, fromBar, toBar };
   });
 }

@@ -169,6 +169,12 @@ test('a blank song takes the meter and the markers, but not the length of an ove
   assert.deepEqual(listSections(song).flat(), ['Intro', 1, 2, 'Verse', 3, 4]);
 });
 
+test('markers with the same name become sections with different names', async () => {
+  const markers = ['Verse', 'Hook', 'Verse'].map((text, index) => ({ type: 'marker', text, deltaTime: index && 384 }));
+  const { song } = await importTracks([[...markers, createNoteEvents({ noteNumber: 36 })]]);
+  assert.deepEqual(listSections(song).flat(), ['Verse', 1, 1, 'Hook', 2, 2, 'Verse 2', 3, 3]);
+});
+
 test('a melody plays on the chosen pad and kit, within two octaves, beside drums that keep their pads', async () => {
   const original = createTestSong();
   const kit = createKit('Keys');
