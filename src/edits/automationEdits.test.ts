@@ -70,7 +70,7 @@ test('joined ranges keep their values', () => {
   fc.assert(
     fc.property(laneArbitrary, fc.array(rangeArbitrary, { maxLength: 5 }), (filter, finiteRanges) => {
       const ranges = [...finiteRanges, { startTick: 30720, endTick: Infinity }];
-      const joined = automationSchema.parse(joinAutomation({ filter }, ranges));
+      const joined = automationSchema.parse(joinAutomation({ automation: { filter } }, ranges));
       let joinedTick = 0;
       for (const { startTick, endTick } of ranges) {
         for (let tick = startTick; tick < Math.min(endTick, 80000); tick += 120, joinedTick += 120) {
@@ -89,13 +89,13 @@ test('joining ranges in their own order adds no point', () => {
     { startTick: 3840, endTick: 15360 },
     { startTick: 15360, endTick: Infinity },
   ];
-  assert.deepEqual(joinAutomation(automation, ranges), automation);
+  assert.deepEqual(joinAutomation({ automation }, ranges), automation);
 });
 
-test('an edit that would exceed the point limit is refused', () => {
+test('an edit that would exceed the point limit throws', () => {
   const volume = Array.from({ length: MAX_LANE_POINT_COUNT }, (_, index) => ({ tick: index / 8, value: index % 2 }));
   const ranges = [3840, Infinity].map((endTick) => ({ startTick: 0, endTick }));
-  assert.throws(() => joinAutomation({ volume }, ranges), /A lane holds up to 20000 points/);
+  assert.throws(() => joinAutomation({ automation: { volume } }, ranges), /A lane holds up to 20000 points/);
 });
 
 test('adding, moving and deleting points leaves a valid lane', () => {
@@ -137,6 +137,27 @@ test('clearing the only bars with a move removes the lane', () => {
   const bars = { fromBar: 2, toBar: 3 };
   const sweptSong = writeLaneShape(song, getTrackIds(song), 'sweepOut', bars);
   assert.deepEqual(clearLanes(sweptSong, getTrackIds(song), 'filter', bars), song);
+});
+
+test('clearing a recorded volume boost returns to the level around it, also after the lane was scaled', () => {
+  const volume = createLane([4000, 0.5], [5000, 1], [7000, 1], [7000, 0.5]);
+  const song = createTestSong({ tracks: [{ volume: 0.5, automation: { volume } }] });
+  for (const [boostedSong, expectedVolume] of [
+    [song, 0.5],
+    [scaleVolumeLane(song, song.tracks[0], 0.5), 0.25],
+  ]) {
+    for (const toBar of [2, 4]) {
+      const [track] = clearLanes(boostedSong, getTrackIds(song), 'volume', { fromBar: 1, toBar }).tracks;
+      assert.deepEqual([track.volume, track.automation], [expectedVolume, {}]);
+    }
+  }
+});
+
+test('deleting the only bars with a move removes the lane', async () => {
+  const song = createTestSong();
+  const region = { sectionId: null, name: 'Intro', fromBar: 1, toBar: 2 };
+  const sweptSong = writeLaneShape(song, getTrackIds(song), 'sweepIn', region);
+  assert.deepEqual((await deleteRegion(sweptSong, region)).tracks, song.tracks);
 });
 
 test('scaling a volume lane keeps its shape at both ends of the fader', () => {

@@ -83,17 +83,17 @@ export function deleteLanePoint(song: Song, target: LaneTarget, pointIndex: numb
   });
 }
 
-/** Returns `bars` of each lane to the control's resting value, and removes a lane of which nothing is left. */
+/** Returns `bars` of each lane to the control's static value, and removes a lane of which nothing is left. */
 export function clearLanes(song: Song, trackIds: readonly string[], name: LaneName, bars: BarRange): Song {
   const { startTick, endTick } = getTickRange(bars, song.project.timeSignature);
   const isWholeSong = countBars(bars) >= song.project.lengthBars;
   return trackIds.reduce((editedSong, trackId) => {
     const track = getTrack(song, trackId);
     if (!getLane(track, name)) return editedSong;
-    const value = getRestingValue(song.project, track, name);
+    const value = track[name];
     const points = [startTick, endTick].map((tick) => ({ tick, value }));
     const lane = overwriteLane(getLane(track, name), value, points);
-    const isEmpty = isWholeSong || lane.every((point) => point.value === track[name]);
+    const isEmpty = isWholeSong || lane.every((point) => point.value === value);
     return editLane(editedSong, { trackId, name }, () => (isEmpty ? [] : lane));
   }, song);
 }
@@ -114,28 +114,31 @@ export function writeLaneShape(song: Song, trackIds: readonly string[], shape: L
   }, song);
 }
 
-/** Gives the track the volume lane of `original`, scaled so that its peak is as near to `peakValue` as its range allows. */
+/** Gives the track the volume and its lane of `original`, scaled so that the lane's peak is nearest to `peakValue`. */
 export function scaleVolumeLane(song: Song, original: Track, peakValue: number): Song {
   const lane = original.automation.volume ?? [];
   const peak = getRestingValue(song.project, original, 'volume');
-  const volume = clamp(peakValue, MIN_SCALED_PEAK, 1);
-  const scaledLane = lane.map(({ tick, value }) => ({
-    tick,
-    value: peak > 0 ? Math.min(1, (value / peak) * volume) : volume,
-  }));
+  const scaledPeak = clamp(peakValue, MIN_SCALED_PEAK, 1);
+  const scaleValue = (value: number) => (peak > 0 ? Math.min(1, (value / peak) * scaledPeak) : scaledPeak);
+  const scaledLane = lane.map(({ tick, value }) => ({ tick, value: scaleValue(value) }));
   return editLane(
-    updateTrack(song, original.id, { volume }),
+    updateTrack(song, original.id, { volume: scaleValue(original.volume) }),
     { trackId: original.id, name: 'volume' },
     () => scaledLane,
   );
 }
 
-/** Lays `ranges` of every lane end to end from tick 0. A range may repeat or be empty, and the last is endless. */
-export function joinAutomation(automation: Automation, ranges: readonly TickRange[]): Automation {
+/**
+ * Lays `ranges` of every lane end to end from tick 0. A range may repeat or be empty, and the last is endless. A lane
+ * that is left with only the static value of its control is removed.
+ */
+export function joinAutomation(track: Track, ranges: readonly TickRange[]): Automation {
   const joinedAutomation: Automation = {};
   for (const name of LANE_NAMES) {
-    const lane = automation[name];
-    if (lane?.length) assertLaneSize((joinedAutomation[name] = joinLaneRanges(lane, ranges)));
+    const lane = getLane(track, name);
+    const joinedLane = lane ? joinLaneRanges(lane, ranges) : [];
+    assertLaneSize(joinedLane);
+    if (joinedLane.some(({ value }) => value !== track[name])) joinedAutomation[name] = joinedLane;
   }
   return joinedAutomation;
 }

@@ -84,7 +84,7 @@ export async function joinBarSegments(song: Song, segments: readonly BarSegment[
   }
 
   const ranges = placements.map((placement) => getTickRange(placement, timeSignature));
-  const tracks = song.tracks.map((track) => ({ ...track, automation: joinAutomation(track.automation, ranges) }));
+  const tracks = song.tracks.map((track) => ({ ...track, automation: joinAutomation(track, ranges) }));
   const sections = moveSections(song.project.sections, placements);
   return updateProject({ ...song, tracks, notesByTrackId }, { lengthBars, sections });
 }
