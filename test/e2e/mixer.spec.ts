@@ -1,11 +1,24 @@
+import { LIVE_MASTER_GAIN } from '@/src/audio/liveEngine';
 import { getControlValue } from '@/src/sequencing/automation';
+import { decodeStereo } from '@/test/support/decodeAudio';
 import { createLane } from '@/test/support/lanes';
-import { createConstant, createNoise } from '@/test/support/signals';
+import { createConstant, createNoise, measureMaxDifference } from '@/test/support/signals';
 import { listTicks } from '@/test/support/songArbitraries';
 
 import { expectAccessible } from './support/accessibility';
-import { clickButton, clickSwitch, dragBy, enterNumber, getButton, getPad, selectOption } from './support/app';
+import {
+  clickButton,
+  clickSwitch,
+  collectDownloads,
+  dragBy,
+  enterNumber,
+  getButton,
+  getPad,
+  selectOption,
+  selectTab,
+} from './support/app';
 import { expect, test } from './support/fixtures';
+import { captureOutput, installOutputRecorder } from './support/liveOutput';
 import { expectSavedSong } from './support/sequencer';
 import { openStoredSong } from './support/storedSongs';
 import { openTouchScreen } from './support/touch';
@@ -85,6 +98,28 @@ test('a fader follows its lane in playback and rests at its peak', async ({ page
   await expectValueText(page, 'Kick volume', '−20.0');
   await clickButton(page, 'Stop');
   await expectValueText(page, 'Kick volume', '−6.0');
+});
+
+test('the export has the lanes and effects that playback has', async ({ page }) => {
+  const volume = Array.from({ length: 80 }, (_, index) => ({
+    tick: index * 48,
+    value: 0.6 + 0.4 * Math.sin(index / 3),
+  }));
+  const automation = { volume, filter: createLane([0, -0.6], [1500, 0.6], [1500, 0]) };
+  const tracks = [{ notes: [487, 1201], pan: -0.3, reverbSend: 0.5, delaySend: 0.5, automation }];
+  await installOutputRecorder(page);
+  await openMixer(page, { pads: [{ audio: createNoise(30000) }], tracks });
+  const { values } = await captureOutput(page, 3, () => clickButton(page, 'Play'));
+  await clickButton(page, 'Stop');
+  await selectTab(page, 'Export');
+  await selectOption(page, 'Loop: Seamless WAV');
+  await clickButton(page, 'Export loop as WAV');
+  const [{ bytes }] = await collectDownloads(page, () => clickButton(page, 'Share'));
+  const [live, exported] = [values.map((value) => value / LIVE_MASTER_GAIN), decodeStereo(bytes).left].map((signal) =>
+    signal.subarray(signal.findIndex((value) => Math.abs(value) > 0.01)).subarray(0, 60000),
+  );
+  expect(exported).toHaveLength(60000);
+  expect(measureMaxDifference(live, exported)).toBeLessThan(3e-4);
 });
 
 test('presets and the Custom dialog set the effects', async ({ page }) => {

@@ -35,11 +35,6 @@ export function isEffectName(stage: StripStage): stage is EffectName {
   return EFFECT_NAMES.some((effectName) => effectName === stage);
 }
 
-/** Tests whether the dry output of `track` equals its voices at `getStaticVolume`, whatever it sends. */
-export function isDryNeutral(track: Track): boolean {
-  return getTrackStages(track).every(isEffectName);
-}
-
 export function hasSend(track: Track, effectName: EffectName): boolean {
   return getTrackStages(track).includes(effectName);
 }

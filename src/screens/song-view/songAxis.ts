@@ -4,7 +4,7 @@ import { countBars, formatBars, getBarTicks, getBeatTicks, getTickRange, type Ti
 import { clamp, roundToMultiple } from '@/src/utils/math';
 
 /** A section, or a run of bars that stands in for one. */
-export interface SongPart extends BarRange {
+interface SongPart extends BarRange {
   name: string;
   /** The heading of its column: the section's name, or the first bar's number. */
   heading: string;
