@@ -5,7 +5,7 @@ import { createSubtask, isYieldDue, yieldIfDue, type TaskOptions } from '@/src/u
 import { getStemKey } from './exportOutputs';
 import type { LayerVoice, RangeSchedule } from './exportVoices';
 import type { LayerRenderer } from './layerRenders';
-import { createBlocks, listBlockBoundaries } from './rendering/blocks';
+import { createBlockGroups } from './rendering/blocks';
 import { getMixerOutputs } from './rendering/chunkGrid';
 import { createClipMix, type OutputAudio, type RetentionBudget } from './rendering/clipMix';
 import { mergeClips, type Clip } from './rendering/clips';
@@ -84,7 +84,6 @@ async function openRange(
     if (isYieldDue()) await yieldIfDue(signal);
   }
   const frameCount = getOutputFrameCount(range, lastEndFrame);
-  const boundaries = listBlockBoundaries(range, frameCount);
   const getVoices = (stemKey: string | null) => (stemKey === null ? voices : (voicesByStemKey.get(stemKey) ?? []));
   const clipsByStemKey = new Map<string | null, Clip[]>();
   let mix: OutputAudio | undefined;
@@ -106,9 +105,14 @@ async function openRange(
     frameCount,
     async openOutput(stemKey, onProgress) {
       if (stemKey === null && mix) return mix;
-      const blocks = await createBlocks(await getClips(stemKey, { signal, onProgress }), boundaries, signal);
-      if (stemKey !== null) return createClipMix(blocks, { windowCount: MAX_RETAINED_STEM_WINDOW_COUNT }, signal);
-      return (mix = await createClipMix(blocks, budget, signal));
+      const groups = await createBlockGroups(
+        await getClips(stemKey, { signal, onProgress }),
+        range,
+        frameCount,
+        signal,
+      );
+      if (stemKey !== null) return createClipMix(groups, { windowCount: MAX_RETAINED_STEM_WINDOW_COUNT }, signal);
+      return (mix = await createClipMix(groups, budget, signal));
     },
     computeFingerprint: (stemKey) =>
       computeFingerprint(range, getVoices(stemKey), getMixerOutputs(stemKey, 'mix'), signal),

@@ -1,7 +1,7 @@
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import { MAX_BLOCK_FRAMES } from '../floatStream';
-import { hasEqualContent, type Clip } from './clips';
+import { hasEqualContent, limitLoadFrames, type Clip } from './clips';
 import type { ExportRange } from './exportRange';
 
 /**
@@ -22,23 +22,17 @@ export interface Block {
 }
 
 /** Returns the start frame of each block, followed by `frameCount`. Blocks start on bar lines, so equal bars give equal blocks. */
-export function listBlockBoundaries({ timeline, ticks, originFrame }: ExportRange, frameCount: number): number[] {
+function listBlockBoundaries(
+  { timeline, ticks, originFrame }: ExportRange,
+  frameCount: number,
+  blockFrames: number,
+): number[] {
   const boundaries: number[] = [];
   for (let tick = ticks.startTick, frame = 0; frame < frameCount; tick += timeline.barTicks) {
     const barEndFrame = Math.min(frameCount, timeline.getFrame(tick + timeline.barTicks) - originFrame);
-    for (; frame < barEndFrame; frame = Math.min(barEndFrame, frame + MIX_BLOCK_FRAMES)) boundaries.push(frame);
+    for (; frame < barEndFrame; frame = Math.min(barEndFrame, frame + blockFrames)) boundaries.push(frame);
   }
   return [...boundaries, frameCount];
-}
-
-/** Joins the blocks of each bar into groups of at most `MAX_BLOCK_FRAMES`. */
-export function groupBlocks(blocks: readonly Block[]): Block[][] {
-  const groups: Block[][] = [];
-  for (let index = 0; index < blocks.length; index += groups[groups.length - 1].length) {
-    const { startFrame, endFrame } = blocks[index];
-    groups.push(blocks.slice(index, index + (endFrame - startFrame === MIX_BLOCK_FRAMES ? 2 : 1)));
-  }
-  return groups;
 }
 
 function computeHash({ startFrame, endFrame, clips }: Block): number {
@@ -94,4 +88,24 @@ export async function createBlocks(
     if (isYieldDue()) await yieldIfDue(signal);
   }
   return blocks;
+}
+
+/** Returns the blocks of a file of `frameCount` frames, joined within each bar into groups of `MAX_BLOCK_FRAMES`. */
+export async function createBlockGroups(
+  clips: readonly Clip[],
+  range: ExportRange,
+  frameCount: number,
+  signal: AbortSignal | undefined,
+  blockFrames = MIX_BLOCK_FRAMES,
+): Promise<Block[][]> {
+  const blocks = await createBlocks(clips, listBlockBoundaries(range, frameCount, blockFrames), signal);
+  const loadFrames = blocks.reduce((frames, block) => limitLoadFrames(block.clips, frames), blockFrames);
+  if (loadFrames < blockFrames) return createBlockGroups(clips, range, frameCount, signal, loadFrames);
+  const groups: Block[][] = [[]];
+  for (const block of blocks) {
+    const isGroupFull = groups[groups.length - 1].push(block) * blockFrames === MAX_BLOCK_FRAMES;
+    if (block.endFrame < frameCount && (isGroupFull || block.endFrame - block.startFrame < blockFrames))
+      groups.push([]);
+  }
+  return groups;
 }

@@ -8,7 +8,7 @@ import {
   type FloatStream,
   type FloatWindow,
 } from '../floatStream';
-import { groupBlocks, type Block } from './blocks';
+import type { Block } from './blocks';
 import { loadSegments } from './clips';
 import { findPeak } from './findPeak';
 
@@ -23,12 +23,13 @@ export interface RetentionBudget {
   windowCount: number;
 }
 
-/** Returns the stream that sums the clips of `blocks`. */
+/** Returns the stream that sums the clips of `groups`, with one block per group. */
 export async function createClipMix(
-  blocks: readonly Block[],
+  groups: readonly Block[][],
   budget: RetentionBudget,
   signal: AbortSignal | undefined,
 ): Promise<OutputAudio> {
+  const blocks = groups.flat();
   const retainedWindows = new Map<number, FloatWindow>();
   const scratchWindows: (Float32Array[] | undefined)[] = [];
 
@@ -79,7 +80,7 @@ export async function createClipMix(
     streamBlocks.push(streamBlock);
   }
 
-  for (const group of groupBlocks(blocks).reverse()) {
+  for (const group of [...groups].reverse()) {
     addStreamBlock(group);
     if (isYieldDue()) await yieldIfDue(signal);
   }

@@ -1,9 +1,13 @@
 import type { MixSegment } from '@/src/dsp/mixSegments';
 import { addFadeOut, getBreakpoints, type Envelope } from '@/src/sequencing/envelope';
 
+import { WINDOW_FRAMES } from '../floatStream';
 import type { ExportRange } from './exportRange';
 import type { Render } from './renderStore';
 import type { Strip, VoiceRoute } from './voiceRoutes';
+
+/** 32 MB. */
+const MAX_LOADED_FRAMES = 2 ** 22;
 
 export const NO_ENVELOPE: Envelope = {
   attackFrames: 0,
@@ -129,6 +133,13 @@ function appendSegments(
       originFrame,
     });
   }
+}
+
+/** Halves `frameCount`, down to one window, until `loadSegments` reads a bounded amount from files for `clips`. */
+export function limitLoadFrames(clips: readonly Clip[], frameCount: number): number {
+  if (frameCount <= WINDOW_FRAMES || clips.length * frameCount <= MAX_LOADED_FRAMES) return frameCount;
+  const fileClips = clips.filter((clip) => typeof clip.render.channels === 'function');
+  return limitLoadFrames(fileClips, fileClips.length < clips.length ? frameCount : frameCount / 2);
 }
 
 /** Returns segments that are valid from `startFrame` up to `endFrame`. Every clip must overlap that range. */

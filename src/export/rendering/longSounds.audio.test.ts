@@ -102,6 +102,29 @@ test('a loop wraps every piece of a sound that outlasts it', async () => {
   left.forEach((value, frame) => assertClose(value / Math.SQRT2, frame < BAR_FRAMES / 2 ? 0.8 : 0.7, 1e-6));
 });
 
+test('hundreds of overlapping voices are read from disk in shorter parts, with the same samples', async () => {
+  const library = await createTestLibrary();
+  const song = await buildSong(library, {
+    project: { lengthBars: 1 },
+    pads: [{ audio: createNoise(40_000), pan: 0.5 }],
+    tracks: [{ notes: Array.from({ length: 260 }, (_, tick) => tick) }],
+  });
+  const request = { bitDepth: 16 };
+  const [expected] = (await exportSong(library, song, request)).files;
+  const { openReader } = library.fileSystem;
+  let maxByteCount = 0;
+  library.fileSystem.openReader = async (path) => {
+    const reader = await openReader(path);
+    const readBytes = (offset, byteCount) => {
+      if (!path.endsWith('.wav')) maxByteCount = Math.max(maxByteCount, byteCount);
+      return reader.readBytes(offset, byteCount);
+    };
+    return { ...reader, readBytes };
+  };
+  assertStereoClose((await exportSong(library, song, request, createTestRenderer(library, 0))).files[0], expected, 0);
+  assert.equal(maxByteCount, 8192 * 4);
+});
+
 test('short notes at offsets into a long sample at another rate neither load nor convert all of it', async () => {
   const library = await createTestLibrary();
   const song = await buildSong(library, {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import fc from 'fast-check';
+
 import { measurePeak } from '@/src/dsp/peaks';
 import { createTimeline } from '@/src/sequencing/timeline';
 import { sumBy } from '@/src/utils/math';
@@ -106,6 +108,38 @@ test('a range has the tails of earlier notes and the lanes at its position', asy
     const [range] = await exportFiles({ fromBar, toBar: 5 });
     assertStereoClose(range, whole, TOLERANCE, startFrame, getFrame(5 * BAR_TICKS) - startFrame);
   }
+});
+
+test('a range with random settings and lanes equals its slice of one uninterrupted render', () => {
+  const tick = fc.integer({ min: 0, max: 6 * 32 - 1 }).map((step) => step * 120);
+  const level = fc.constantFrom(0, 0, 0.4, 1);
+  const position = fc.constantFrom(0, 0, -0.6, 0.3);
+  const createLaneArbitrary = (value) =>
+    fc
+      .array(fc.record({ tick, value }), { maxLength: 4 })
+      .map((points) => points.sort((first, second) => first.tick - second.tick));
+  const controls = { volume: level, filter: position, reverbSend: level, delaySend: level };
+  const lanes = Object.fromEntries(Object.entries(controls).map(([name, value]) => [name, createLaneArbitrary(value)]));
+  const track = fc.record({
+    ...controls,
+    pan: position,
+    notes: fc.uniqueArray(tick, { minLength: 6, maxLength: 10 }),
+    automation: fc.record(lanes, { requiredKeys: [] }),
+  });
+  const property = fc.asyncProperty(
+    track,
+    track,
+    fc.integer({ min: 1, max: 6 }),
+    fc.constantFrom('mix', 'stems'),
+    async (first, second, fromBar, mode) => {
+      const tracks = [first, second, { notes: [5 * BAR_TICKS] }];
+      const { library, song, exportFiles } = await createFixture({ ...MIXED_SONG, tracks });
+      const mix = (await exportFiles({ fromBar, toBar: 6, mode, includeMix: true })).at(-1);
+      const startFrame = createTimeline(song.project, 48000).getFrame((fromBar - 1) * BAR_TICKS);
+      assertStereoClose(mix, await renderReference(library, song), TOLERANCE, startFrame);
+    },
+  );
+  return fc.assert(property, { seed: 2027, numRuns: 4, endOnFailure: true });
 });
 
 test('a range without notes of its own has the echoes of an earlier one', async () => {

@@ -8,7 +8,7 @@ import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { MAX_BLOCK_FRAMES, WINDOW_FRAMES } from '../floatStream';
 import { createBlocks, type Block } from './blocks';
 import { CHUNK_BUFFER_FRAMES, createChunkGrid, MAX_STRIPS_PER_CONTEXT } from './chunkGrid';
-import { createClipList, loadSegments, NO_ENVELOPE, type Clip } from './clips';
+import { createClipList, limitLoadFrames, loadSegments, NO_ENVELOPE, type Clip } from './clips';
 import { createContextQueue } from './contextQueue';
 import type { ExportRange } from './exportRange';
 import { measureRenderPeaks, RENDER_GAIN, type Render, type RenderStore } from './renderStore';
@@ -40,8 +40,9 @@ function getLeadFrames({ originFrame }: ExportRange, chunk: Block): number {
 /** Writes the part of the clips of `strip` that lies in `chunk` to the silent `channels`. */
 async function mixStripInput(chunk: Block, strip: Strip, channels: Float32Array[], signal?: AbortSignal) {
   const stripClips = chunk.clips.filter((clip) => clip.strip === strip);
-  for (let startFrame = chunk.startFrame; startFrame < chunk.endFrame; startFrame += MAX_BLOCK_FRAMES) {
-    const endFrame = Math.min(chunk.endFrame, startFrame + MAX_BLOCK_FRAMES);
+  const stepFrames = limitLoadFrames(stripClips, MAX_BLOCK_FRAMES);
+  for (let startFrame = chunk.startFrame; startFrame < chunk.endFrame; startFrame += stepFrames) {
+    const endFrame = Math.min(chunk.endFrame, startFrame + stepFrames);
     const clips = stripClips.filter((clip) => clip.startFrame < endFrame && clip.endFrame > startFrame);
     const segments = await loadSegments(clips, startFrame, endFrame);
     for (let frame = startFrame; frame < endFrame; frame += WINDOW_FRAMES) {
