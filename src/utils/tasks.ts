@@ -21,16 +21,19 @@ export function isYieldDue(): boolean {
   return Math.abs(Date.now() - sliceStartMs) >= TIME_SLICE_MS;
 }
 
+/** Starts a new time slice. */
+export async function yieldToEventLoop(): Promise<void> {
+  await new Promise((resolve) => {
+    setTimeout(resolve, 0);
+    // React Native's timers wait for the next frame, and on Android they stop in the background, where a save must finish.
+    globalThis.requestIdleCallback?.(resolve);
+  });
+  sliceStartMs = Date.now();
+}
+
 /** Yields to the event loop once per time slice, and throws `CancellationError` if `signal` is aborted. */
 export async function yieldIfDue(signal?: AbortSignal): Promise<void> {
-  if (isYieldDue()) {
-    await new Promise((resolve) => {
-      setTimeout(resolve, 0);
-      // React Native's timers wait for the next frame, and on Android they stop in the background, where a save must finish.
-      globalThis.requestIdleCallback?.(resolve);
-    });
-    sliceStartMs = Date.now();
-  }
+  if (isYieldDue()) await yieldToEventLoop();
   throwIfAborted(signal);
 }
 

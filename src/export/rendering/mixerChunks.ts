@@ -3,7 +3,7 @@ import { createOfflineMixer, getMixerTailFrames, type MixerOutput } from '@/src/
 import { mixSegments } from '@/src/dsp/mixSegments';
 import type { Track } from '@/src/model/project';
 import { getBufferChannels, type AudioBackend, type EngineBuffer } from '@/src/platform/audioBackend';
-import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
+import { isYieldDue, yieldIfDue, yieldToEventLoop, type TaskOptions } from '@/src/utils/tasks';
 
 import { MAX_BLOCK_FRAMES, WINDOW_FRAMES } from '../floatStream';
 import { createBlocks, type Block } from './blocks';
@@ -17,17 +17,22 @@ import { flattenLanes, getConstantValues, type Strip } from './voiceRoutes';
 /** The buffers that are being filled or played at one time. */
 const MAX_INPUT_BUFFER_COUNT = MAX_STRIPS_PER_CONTEXT;
 
+/** Every `getChannelData` call adds the size of a channel to the pressure on the garbage collector, so views are kept. */
+interface InputBuffer {
+  buffer: EngineBuffer;
+  channels: Float32Array[];
+}
+
 /** What the outputs of one job share. */
 export interface MixerResources {
   audioBackend: AudioBackend;
   store: RenderStore;
   /** Input buffers whose context has finished. */
-  freeBuffers: EngineBuffer[];
+  freeBuffers: InputBuffer[];
 }
 
-interface StripInput {
+interface StripInput extends InputBuffer {
   track: Track;
-  buffer: EngineBuffer;
 }
 
 const findEndFrame = (clips: readonly Clip[]) => clips.reduce((max, clip) => Math.max(max, clip.endFrame), -Infinity);
@@ -115,18 +120,24 @@ export async function renderMixerChunks(
   const rendersByKey = new Map<string, Render[]>();
   let usedBufferCount = 0;
 
-  async function createInputBuffer(chunk: Block, strip: Strip): Promise<EngineBuffer> {
+  function createInputBuffer(): InputBuffer {
+    const buffer = audioBackend.createBuffer(2, CHUNK_BUFFER_FRAMES, range.timeline.sampleRate);
+    return { buffer, channels: getBufferChannels(buffer) };
+  }
+
+  async function fillInputBuffer(chunk: Block, strip: Strip): Promise<InputBuffer> {
     while (usedBufferCount >= MAX_INPUT_BUFFER_COUNT) await contexts.finishOldest();
     usedBufferCount++;
-    const buffer = freeBuffers.pop() ?? audioBackend.createBuffer(2, CHUNK_BUFFER_FRAMES, range.timeline.sampleRate);
-    const channels = getBufferChannels(buffer).map((channel) => channel.fill(0).subarray(getLeadFrames(range, chunk)));
+    const input = freeBuffers.pop() ?? createInputBuffer();
+    const channels = input.channels.map((channel) => channel.fill(0).subarray(getLeadFrames(range, chunk)));
     await mixStripInput(chunk, strip, channels, signal);
-    return buffer;
+    return input;
   }
 
   /** Returns a list that has one render per context of `chunk` once `contexts` has finished. */
   async function startChunk(chunk: Block): Promise<Render[]> {
     const strips = [...new Set(chunk.clips.flatMap((clip) => clip.strip ?? []))];
+    if (strips.length === 0) return [];
     const constantValues = strips.map(({ track }) => getConstantValues(range, track, chunk.startFrame, chunk.endFrame));
     const original = constantValues.flat().includes(null) ? chunk : (chunk.original ?? chunk);
     const key = [original.startFrame, constantValues].join();
@@ -138,11 +149,14 @@ export async function renderMixerChunks(
       const inputs: StripInput[] = [];
       for (; index < strips.length && inputs.length < MAX_STRIPS_PER_CONTEXT; index++) {
         const track = flattenLanes(strips[index].track, constantValues[index]);
-        inputs.push({ track, buffer: await createInputBuffer(chunk, strips[index]) });
+        inputs.push({ ...(await fillInputBuffer(chunk, strips[index])), track });
       }
+      // The first context may compute the reverb's response, which takes more than a time slice.
+      if (rendersByKey.size === 1) await yieldToEventLoop();
       await contexts.addRendering(renderStrips(audioBackend, range, chunk, inputs, outputs), async (output) => {
         usedBufferCount -= inputs.length;
-        freeBuffers.push(...inputs.map(({ buffer }) => buffer));
+        // Web Audio allows an engine to detach the views of a buffer that it plays.
+        freeBuffers.push(...inputs.filter((input) => input.channels[0].length > 0));
         const peaks = await measureRenderPeaks(output, signal);
         const channels = await store.storeChannels(output);
         renders.push({ frameCount: output[0].length, scale: 1 / RENDER_GAIN, peaks, channels });

@@ -71,6 +71,7 @@ export function createSoundRegistry() {
     const pieceFrames = getPieceFrames(pannedSound.sound);
     const overlapFrames = isUnprocessed(pannedSound) ? 0 : CROSSFADE_FRAMES;
     const pieces = new Map<number, RenderRequest>();
+    let lastPieces: RenderRequest[] = [];
 
     function getPiece(startFrame: number): RenderRequest {
       let piece = pieces.get(startFrame);
@@ -94,7 +95,9 @@ export function createSoundRegistry() {
           piece.frameCount = Math.max(piece.frameCount, Math.min(endFrame - frame, pieceFrames + overlapFrames));
           usedPieces.push(piece);
         }
-        return usedPieces;
+        // Most voices use the same pieces as the previous one, and share its list.
+        if (usedPieces[0] !== lastPieces[0] || usedPieces.length !== lastPieces.length) lastPieces = usedPieces;
+        return lastPieces;
       },
     };
   }
