@@ -5,6 +5,7 @@ import { getBarNotes } from '@/src/sequencing/barNotes';
 import { countBars, getBarTicks, getTickRange } from '@/src/sequencing/ticks';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
+import { sortNearlyOrdered } from '@/src/utils/sorting';
 import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { joinAutomation } from './automationEdits';
@@ -19,13 +20,6 @@ export interface BarSegment extends BarRange {
 
 interface Placement extends BarSegment {
   deltaBars: number;
-}
-
-/** Appends `note` and keeps `notes` ordered by tick: an early note may precede the last notes of the previous segment. */
-function appendInOrder(notes: NoteEvent[], note: NoteEvent): void {
-  let index = notes.length;
-  for (; index > 0 && notes[index - 1].tick > note.tick; index--) notes[index] = notes[index - 1];
-  notes[index] = note;
 }
 
 /** Moves each section with its first bar. It ends where its bars stop being consecutive. */
@@ -76,10 +70,12 @@ export async function joinBarSegments(song: Song, segments: readonly BarSegment[
       if (copiedTrackIds?.includes(id) === false) continue;
       const deltaTicks = deltaBars * getBarTicks(timeSignature);
       for (const note of getBarNotes(song.project, getTrackNotes(song, id), placement)) {
-        appendInOrder(notes, copiedTrackIds ? copyNote(note, id, deltaTicks) : shiftNote(note, deltaTicks));
+        notes.push(copiedTrackIds ? copyNote(note, id, deltaTicks) : shiftNote(note, deltaTicks));
         if (isYieldDue()) await yieldIfDue(task.signal);
       }
     }
+    // An early note may precede the last notes of the previous segment.
+    sortNearlyOrdered(notes, (first, second) => first.tick - second.tick);
     task.onProgress?.((index + 1) / song.tracks.length);
   }
 

@@ -7,6 +7,7 @@ import { createTrack, getTrackNotes, type Song } from '@/src/model/song';
 import { getBarTicks, getNoteValueTicks } from '@/src/sequencing/ticks';
 import { UserError } from '@/src/utils/errors';
 import { sumBy } from '@/src/utils/math';
+import { sortNearlyOrdered } from '@/src/utils/sorting';
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 import { formatCount } from '@/src/utils/text';
 
@@ -111,12 +112,11 @@ export async function addMidiTracks(
       barCount = Math.max(barCount, Math.round(endTick / barTicks));
       const { tick, durationTicks, bypassSwing } = convertTiming(startTick, endTick);
       const { velocity } = source;
-      const note = createNote({ trackId: track.id, tick, padIndex, pitch, velocity, durationTicks, bypassSwing });
-      // Removing swing can move a note before one that bypasses it.
-      notes.splice(notes.findLastIndex((other) => other.tick <= tick) + 1, 0, note);
+      notes.push(createNote({ trackId: track.id, tick, padIndex, pitch, velocity, durationTicks, bypassSwing }));
     }
     tracks.push(track);
-    notesByTrackId[track.id] = notes;
+    // Removing swing can move a note before one that bypasses it.
+    notesByTrackId[track.id] = sortNearlyOrdered(notes, (first, second) => first.tick - second.tick);
     task.onProgress?.((index + 1) / parts.length);
   }
 

@@ -9,6 +9,7 @@ import { listSoundingNotes } from '@/src/sequencing/soundingNotes';
 import { createSwingMapping } from '@/src/sequencing/swing';
 import { countBars, getBarTicks, getTickRange, type TickRange } from '@/src/sequencing/ticks';
 import { clamp } from '@/src/utils/math';
+import { sortNearlyOrdered } from '@/src/utils/sorting';
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { concatBytes, createDataView } from '../bytes';
@@ -90,10 +91,12 @@ function listNoteEvents(song: Song, track: Track, channel: number, range: TickRa
   const melodyPadIndexes = new Set(pitchedNotes.map((note) => note.padIndex));
   const convertTick = (tick: number, bypassSwing: boolean) =>
     Math.round(bypassSwing ? tick : applySwing(tick)) - range.startTick;
+  const onsets = listSoundingNotes(song, track, range).map((note) => ({
+    note,
+    onTick: Math.min(convertTick(note.tick, note.bypassSwing), lastTick - 1),
+  }));
   // Swing can move a note past one that bypasses it.
-  const onsets = listSoundingNotes(song, track, range)
-    .map((note) => ({ note, onTick: Math.min(convertTick(note.tick, note.bypassSwing), lastTick - 1) }))
-    .sort((first, second) => first.onTick - second.onTick);
+  sortNearlyOrdered(onsets, (first, second) => first.onTick - second.onTick);
   const events: NoteMessage[] = [];
   const lastNoteOffs = new Map<number, MidiEvent>();
   for (const { note, onTick } of onsets) {
@@ -115,7 +118,7 @@ function listNoteEvents(song: Song, track: Track, channel: number, range: TickRa
     lastNoteOffs.set(getNoteKey(note), noteOff);
     events.push({ type: 'noteOn', deltaTime: onTick, channel, noteNumber, velocity, melodyPadIndex }, noteOff);
   }
-  return events.sort(compareEvents);
+  return sortNearlyOrdered(events, compareEvents);
 }
 
 /** Precedes each of `messages` whose `melodyPadIndex` differs from the previous one's with an annotation. */
