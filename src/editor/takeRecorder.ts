@@ -3,7 +3,7 @@ import type { LiveOutput } from '@/src/audio/liveEngine';
 import type { RecordMode, Transport } from '@/src/audio/transport';
 import { getFrameFromNow } from '@/src/audio/transportScheduler';
 import { removeNotes } from '@/src/edits/noteEdits';
-import { createNote, insertNote } from '@/src/edits/notes';
+import { createNote, insertNote, insertNotes } from '@/src/edits/notes';
 import { TICKS_PER_QUARTER } from '@/src/model/limits';
 import type { NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
@@ -66,14 +66,20 @@ export function createTakeRecorder({ history, selection, transport, settings }: 
     transport.rescheduleVoices();
   }
 
+  /** Applies `editTrack` once to each track that has some of `notes`. */
+  function editTracks(editTrack: typeof insertNotes, notes: readonly NoteEvent[]): void {
+    for (const trackId of new Set(notes.map((note) => note.trackId))) {
+      const trackNotes = notes.filter((note) => note.trackId === trackId);
+      history.applyEdit((song) => editTrack(song, trackId, trackNotes));
+    }
+  }
+
   function erasePassedNotes(passedTicks: TickRange): void {
     const song = history.getState();
     const notes = listPassedNotes(song.project, passedTicks, (range) =>
       listErasableNotes(song, scope, range, transport.getLoopRange()),
     );
-    for (const trackId of new Set(notes.map((note) => note.trackId))) {
-      history.applyEdit((current) => removeNotes(current, trackId, notes));
-    }
+    editTracks(removeNotes, notes);
     if (!scope.replacePass) return;
     scope.replacePass.passedTickCount += countTicks(passedTicks);
     if (scope.replacePass.passedTickCount > countTicks(transport.getLoopRange())) resetReplacePass(false);
@@ -90,7 +96,7 @@ export function createTakeRecorder({ history, selection, transport, settings }: 
 
   function addNotes(notes: NoteEvent[]): void {
     if (isAwaitingFirstHit && notes.length > 0) beginReplacePass(notes[0]);
-    history.applyEdit((song) => notes.reduce(insertNote, song));
+    editTracks(insertNotes, notes);
   }
 
   function recordPassedTicks(passedTicks: TickRange): void {

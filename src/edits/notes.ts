@@ -33,14 +33,23 @@ export function setTrackNotes(song: Song, trackId: string, notes: readonly NoteE
   return { ...song, notesByTrackId: { ...song.notesByTrackId, [trackId]: notes } };
 }
 
-/** Adds `note` to its track, in place of any notes with its pad, pitch and tick. */
+/** Adds `notes` of one track, each in place of any notes with its pad, pitch and tick. They should be close in time. */
+export function insertNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
+  const trackNotes = getTrackNotes(song, trackId).slice();
+  const ticks = notes.map((note) => note.tick);
+  const startIndex = findFirstNoteIndex(trackNotes, Math.min(...ticks));
+  const nearbyNotes = trackNotes.slice(startIndex, findFirstNoteIndex(trackNotes, Math.max(...ticks) + 1));
+  const editedNotes = notes.reduce(
+    (others, note) => [
+      ...others.filter((other) => other.tick !== note.tick || getNoteKey(other) !== getNoteKey(note)),
+      note,
+    ],
+    nearbyNotes,
+  );
+  trackNotes.splice(startIndex, nearbyNotes.length, ...editedNotes.sort((first, second) => first.tick - second.tick));
+  return setTrackNotes(song, trackId, trackNotes);
+}
+
 export function insertNote(song: Song, note: NoteEvent): Song {
-  const notes = getTrackNotes(song, note.trackId).slice();
-  let index = findFirstNoteIndex(notes, note.tick);
-  while (notes[index]?.tick === note.tick) {
-    if (getNoteKey(notes[index]) === getNoteKey(note)) notes.splice(index, 1);
-    else index++;
-  }
-  notes.splice(index, 0, note);
-  return setTrackNotes(song, note.trackId, notes);
+  return insertNotes(song, note.trackId, [note]);
 }
