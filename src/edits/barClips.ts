@@ -63,27 +63,28 @@ export function clearTrackBars(song: Song, trackId: string, bars: BarRange): Son
   return removeNotes(song, trackId, getBarNotes(song.project, getTrackNotes(song, trackId), bars));
 }
 
-/** Returns, for each bar of `target`, the notes of `clip` that a paste adds and the notes of the track that it removes. */
-export function planBarPaste(song: Song, trackId: string, clip: BarClip, target: BarTarget) {
+/** Yields, for each bar of `target`, the notes of `clip` that a paste adds and the notes of the track that it removes. */
+export function* planBarPaste(song: Song, trackId: string, clip: BarClip, target: BarTarget) {
   const barTicks = getBarTicks(song.project.timeSignature);
   const { fromBar, anchorBar = fromBar } = target;
   // The clip may have been copied in a longer time signature.
   const clipBars = clip.map((notes) => notes.filter(({ tick }) => tick < barTicks));
-  return listBars(target).map((bar) => {
+  for (const bar of listBars(target)) {
     const lineTick = (bar - 1) * barTicks;
     const clipNotes = clipBars.at((bar - anchorBar) % clip.length)!;
     const trackNotes = getBarNotes(song.project, getTrackNotes(song, trackId), { fromBar: bar, toBar: bar });
-    return {
+    yield {
       lineTick,
+      isSilent: trackNotes.length === 0,
       addedNotes: subtractNotes(clipNotes, trackNotes, lineTick),
       removedNotes: subtractNotes(trackNotes, clipNotes, -lineTick),
     };
-  });
+  }
 }
 
 /** Replaces the notes of a track in each of `targets` with `clip`, repeated or cut to fill it. */
 export function pasteTrackBars(song: Song, trackId: string, clip: BarClip, ...targets: BarTarget[]): Song {
-  const changes = targets.flatMap((target) => planBarPaste(song, trackId, clip, target));
+  const changes = targets.flatMap((target) => [...planBarPaste(song, trackId, clip, target)]);
   const removedNotes = changes.flatMap((change) => change.removedNotes);
   const copies = changes.flatMap(({ addedNotes, lineTick }) =>
     addedNotes.map((note) => copyNote(note, trackId, lineTick)),

@@ -26,10 +26,10 @@ const song = createTestSong({
 });
 const trackId = song.tracks[0].id;
 
-test('a note added to one repeat of a loop reaches the other repeats, and nothing else changes', () => {
+test('a note added to one repeat of a loop reaches the other repeats, and nothing else changes', async () => {
   const bars = findPatternBars(song, trackId, 6);
   assert.deepEqual(bars, { fromBar: 5, toBar: 6 });
-  const targets = listRepeatTargets(song, trackId, bars);
+  const targets = await listRepeatTargets(song, trackId, bars);
   assert.deepEqual(
     targets.map(({ isSilent, addedCount, removedCount }) => [isSilent, addedCount, removedCount]),
     [

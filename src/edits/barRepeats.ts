@@ -1,8 +1,8 @@
 import type { BarRange, Project } from '@/src/model/project';
-import { getTrackNotes, type Song } from '@/src/model/song';
-import { getBarNotes } from '@/src/sequencing/barNotes';
+import type { Song } from '@/src/model/song';
 import { countBars } from '@/src/sequencing/ticks';
 import { sumBy } from '@/src/utils/math';
+import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import { copyTrackBars, planBarPaste, subtractNotes, type BarTarget } from './barClips';
 import { listRegions, type Region } from './sectionEdits';
@@ -25,23 +25,30 @@ function findRegion(project: Project, bar: number): Region {
 }
 
 /** Lists every region. `bars` stay where they are in their own, and get the same offset from the start of the others. */
-export function listRepeatTargets(song: Song, trackId: string, bars: BarRange): RepeatTarget[] {
+export async function listRepeatTargets(
+  song: Song,
+  trackId: string,
+  bars: BarRange,
+  signal?: AbortSignal,
+): Promise<RepeatTarget[]> {
   const { project } = song;
   const clip = copyTrackBars(song, trackId, bars);
   const offsetBars = bars.fromBar - findRegion(project, bars.fromBar).fromBar;
-  return listRegions(project).map((region) => {
+  const targets = listRegions(project).map((region) => {
     const overlapsSource = region.fromBar <= bars.toBar && bars.fromBar <= region.toBar;
-    const target = { ...region, anchorBar: overlapsSource ? bars.fromBar : region.fromBar + offsetBars };
-    const changes = planBarPaste(song, trackId, clip, target);
-    return {
-      ...target,
-      isSilent: getBarNotes(project, getTrackNotes(song, trackId), region).length === 0,
-      addedCount: sumBy(changes, ({ addedNotes }) => addedNotes.length),
-      removedCount: sumBy(changes, ({ removedNotes }) => removedNotes.length),
-      changedBarCount: changes.filter(({ addedNotes, removedNotes }) => addedNotes.length + removedNotes.length > 0)
-        .length,
-    };
+    const anchorBar = overlapsSource ? bars.fromBar : region.fromBar + offsetBars;
+    return { ...region, anchorBar, isSilent: true, addedCount: 0, removedCount: 0, changedBarCount: 0 };
   });
+  for (const target of targets) {
+    for (const { isSilent, addedNotes, removedNotes } of planBarPaste(song, trackId, clip, target)) {
+      target.isSilent &&= isSilent;
+      target.addedCount += addedNotes.length;
+      target.removedCount += removedNotes.length;
+      if (addedNotes.length + removedNotes.length > 0) target.changedBarCount++;
+      if (isYieldDue()) await yieldIfDue(signal);
+    }
+  }
+  return targets;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { AppText } from '@/src/components/AppText';
 import { Dialog } from '@/src/components/dialogs/Dialog';
@@ -11,6 +11,7 @@ import { SwitchRow } from '@/src/components/SwitchRow';
 import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { findPatternBars, listRepeatTargets, type RepeatTarget } from '@/src/edits/barRepeats';
+import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import type { BarRange, Track } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 import { formatBars } from '@/src/sequencing/ticks';
@@ -38,12 +39,18 @@ interface CopyBarsDialogProps {
   song: Song;
   track: Track;
   initialBars: BarRange;
+  initialTargets: RepeatTarget[];
   close(choice: CopyChoice | null): void;
 }
 
-function CopyBarsDialog({ song, track, initialBars, close }: CopyBarsDialogProps) {
+function CopyBarsDialog({ song, track, initialBars, initialTargets, close }: CopyBarsDialogProps) {
   const [bars, setBars] = useState(initialBars);
-  const allTargets = useMemo(() => listRepeatTargets(song, track.id, bars), [song, track, bars]);
+  const listTargets = useCallback(
+    async (signal: AbortSignal) =>
+      bars === initialBars ? initialTargets : listRepeatTargets(song, track.id, bars, signal),
+    [song, track, bars, initialBars, initialTargets],
+  );
+  const { value: allTargets = initialTargets, isPending } = useAsyncValue(listTargets);
   const [checks, setChecks] = useState(() => allTargets.map(({ isSilent }) => !isSilent));
   const targets = allTargets.filter((target, index) => checks[index] && hasChanges(target));
   const hasChecks = checks.includes(true);
@@ -54,7 +61,7 @@ function CopyBarsDialog({ song, track, initialBars, close }: CopyBarsDialogProps
       message={`Repeats ${formatBars(bars).toLowerCase()} of ${track.name} through these sections.`}
       buttons={[
         { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
-        { label: 'Copy', disabled: targets.length === 0, onPress: () => close({ bars, targets }) },
+        { label: 'Copy', disabled: isPending || targets.length === 0, onPress: () => close({ bars, targets }) },
       ]}
     >
       <ListSection>
@@ -103,8 +110,9 @@ export async function showCopyBarsDialog(editor: ProjectEditor, bars?: BarRange)
   const song = editor.song.getState();
   const track = editor.getSelectedTrack();
   const initialBars = bars ?? findPatternBars(song, track.id, getViewBar(editor));
+  const initialTargets = await listRepeatTargets(song, track.id, initialBars);
   const choice = await presentDialog<CopyChoice>((close) => (
-    <CopyBarsDialog song={song} track={track} initialBars={initialBars} close={close} />
+    <CopyBarsDialog song={song} track={track} initialBars={initialBars} initialTargets={initialTargets} close={close} />
   ));
   if (!choice) return;
   commands.pasteTrackBars(track.id, commands.copyTrackBars(track.id, choice.bars), ...choice.targets);
