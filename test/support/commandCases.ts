@@ -1,3 +1,4 @@
+import { createIdentityEdit } from '@/src/dsp/sampleEdit';
 import { applyParameter } from '@/src/editor/parameters';
 import { planArrangement } from '@/src/edits/arrangeLoop';
 import { LANE_SHAPES } from '@/src/edits/automationEdits';
@@ -14,11 +15,15 @@ import { getStep, listSteps } from '@/src/sequencing/gridSteps';
 import { getSongTicks, getTickRange } from '@/src/sequencing/ticks';
 
 const EARLY_LIMIT_TICKS = 120;
+const TAKE_TICKS = 720;
+/** Covers quantizing or swing, and the ticks that pass between two steps of the clock. */
+const TAKE_MARGIN_TICKS = 720;
 
 /**
  * Lists edits of `song` with random arguments, each as `[commandName, arguments, scope]`. A scope names the `parts` of
  * the song that may change, the existing notes that may (`hasNote`), the track that may gain notes (`addsTo`, or true
- * for any), and whether the command `movesBars`. `applyEdit` stands for a continuous control.
+ * for any), and whether the command `movesBars`. `applyEdit` stands for a continuous control,
+ * and `recordTake` for a take.
  */
 export function listCommandCases(song, { sample, samples, kit, midiSequence }, getRandom) {
   const pickItem = (items) => items[Math.floor(getRandom() * items.length)];
@@ -48,6 +53,23 @@ export function listCommandCases(song, { sample, samples, kit, midiSequence }, g
     const ticks = [note.tick, ...(note.tick < getSongTicks(project) ? [note.tick - getSongTicks(project)] : [])];
     return isOnTrack(note) && ticks.some((value) => value > startTick - EARLY_LIMIT_TICKS && value < endTick);
   }
+  function isNearTake(note) {
+    const songTicks = getSongTicks(project);
+    const offsetTicks = (((note.tick - tick + TAKE_MARGIN_TICKS) % songTicks) + songTicks) % songTicks;
+    return isOnTrack(note) && note.tick < songTicks && offsetTicks < TAKE_TICKS + 2 * TAKE_MARGIN_TICKS;
+  }
+  function createTakeCase(recordMode, padAction) {
+    const press = { padIndex, pitch: row.pitch ?? 0, velocity: 90 };
+    const take = { recordMode, padAction, press, startTick: tick, tickCount: TAKE_TICKS, lane, laneValue: amount };
+    const replacesAllPads = recordMode === 'replace' && padAction !== 'erase';
+    const hasNote = (note) => isNearTake(note) && (replacesAllPads || note.padIndex === padIndex);
+    return ['recordTake', [take], { parts: [trackId], hasNote, addsTo: padAction !== 'erase' && trackId }];
+  }
+  const sampleEdit = {
+    ...createIdentityEdit(sample.frames),
+    range: { start: 500, end: 500 + sample.frames },
+    isReversed: isOn,
+  };
   const setParameter = (target, value) => ['applyEdit', [(current) => applyParameter(current, target, value)]];
   const withScope = (scope, ...cases) => cases.filter(Boolean).map((commandCase) => [...commandCase, scope]);
   function createSlicingCase(cuts) {
@@ -165,6 +187,9 @@ export function listCommandCases(song, { sample, samples, kit, midiSequence }, g
         hasNote: (note) => isOnTrack(note) && note.padIndex === padIndex && stepTicks.includes(note.tick),
       },
     ],
+    ...['play', 'repeat', 'erase'].flatMap((padAction) =>
+      ['replace', 'overdub'].map((recordMode) => createTakeCase(recordMode, padAction)),
+    ),
     ['clearTrackNotes', [trackId], { hasNote: isOnTrack }],
     ['clearTrackBars', [trackId, region], { hasNote: isInRegion }],
     [
@@ -188,6 +213,7 @@ export function listCommandCases(song, { sample, samples, kit, midiSequence }, g
       hasLayer && ['renamePad', [kitId, padIndex, name]],
       hasLayer && ['removeLayer', [kitId, padIndex, 0]],
       hasLayer && ['replaceLayerSample', [kitId, padIndex, 0, sample.id]],
+      hasLayer && ['assignEditedSample', [kitId, padIndex, 0, sample, sampleEdit]],
       hasLayer && ['setLoopMode', [padScope, pickItem(['off', 'forward', 'alternate'])]],
       hasLayer && setParameter({ ...padScope, scope: 'layer', layerIndex: 0, name: 'velMin' }, pickInteger(1, 127)),
       ['clearPads', [padScope]],

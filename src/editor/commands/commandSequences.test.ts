@@ -11,11 +11,13 @@ import { getTrackNotes } from '@/src/model/song';
 import { getBarTicks } from '@/src/sequencing/ticks';
 import { UserError } from '@/src/utils/errors';
 import { createRandomGenerator } from '@/src/utils/math';
+import { patchState } from '@/src/utils/store';
 import { listCommandCases } from '@/test/support/commandCases';
 import { createTestCommands } from '@/test/support/editorCommands';
 import { createTestLibrary } from '@/test/support/library';
 import { createMidiBytes, createNoteEvents } from '@/test/support/midiFiles';
 import { createNoise } from '@/test/support/signals';
+import { createSimulatedPlayback } from '@/test/support/simulatedPlayback';
 import { assertValidSong, songArbitrary } from '@/test/support/songArbitraries';
 import { addTestSample } from '@/test/support/songs';
 
@@ -44,6 +46,24 @@ function assertWithinScope(song, editedSong, { parts = [], hasNote = () => false
     assert.ok([true, trackId].includes(addsTo), 'no note must be added outside the scope');
 }
 
+/** Holds one pad and one control of the lane's track through a take of about `tickCount` ticks. */
+async function recordTake(editor, { recordMode, padAction, press, startTick, tickCount, lane, laneValue }) {
+  const { transport, controls, padPlayer, advanceClock } = createSimulatedPlayback(editor);
+  let passedTickCount = 0;
+  transport.passedTicks.addListener((range) => (passedTickCount += range.endTick - range.startTick));
+  patchState(editor.selection, { trackId: lane.trackId });
+  patchState(padPlayer.modes, { padAction });
+  transport.seekToTick(startTick);
+  await transport.startPlayback(recordMode);
+  while (passedTickCount === 0) advanceClock();
+  const heldPad = padPlayer.pressPad(press);
+  controls.moveControl({ scope: 'track', ...lane }, laneValue);
+  while (passedTickCount < tickCount) advanceClock();
+  transport.stopPlayback();
+  heldPad.release();
+  controls.releaseControl();
+}
+
 test('any sequence of commands keeps the song valid, stays in its scope, can be undone and survives a reload', async () => {
   const library = await createTestLibrary();
   const sample = await addTestSample(library, createNoise(4000));
@@ -56,7 +76,13 @@ test('any sequence of commands keeps the song valid, stays in its scope, can be 
     createMidiBytes([[36, 38].map((noteNumber) => createNoteEvents({ noteNumber }))]),
   );
 
-  async function runCommand({ commands, history }, seed) {
+  async function runCommand(editor, seed) {
+    const { history } = editor;
+    const commands = {
+      ...editor.commands,
+      applyEdit: history.applyEdit,
+      recordTake: (take) => recordTake(editor, take),
+    };
     const song = history.getState();
     const getRandom = createRandomGenerator(seed);
     const cases = listCommandCases(
@@ -66,7 +92,7 @@ test('any sequence of commands keeps the song valid, stays in its scope, can be 
     );
     const [name, commandArguments, scope] = cases[Math.floor(getRandom() * cases.length)];
     try {
-      await (commands[name] ?? history[name])(...commandArguments);
+      await commands[name](...commandArguments);
     } catch (error) {
       if (!(error instanceof UserError)) throw error;
       return assert.equal(history.getState(), song, `${name} must change nothing when it throws`);
