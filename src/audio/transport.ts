@@ -46,8 +46,6 @@ export interface Transport extends ReadableStore<TransportState> {
   passedTicks: Emitter<TickRange>;
   /** Emits the pending `passedTicks` now. Call it before changing what they are recorded with. */
   flushPassedTicks(): void;
-  /** Returns the emitted spans from `fromFrame` on. */
-  listScheduledSpans(fromFrame: number): PlaySpan[];
   addVoiceTransform(transform: VoiceTransform): void;
   /** Brings the voices inside the lookahead up to date with the transforms. Song edits do this by themselves. */
   rescheduleVoices(): void;
@@ -92,7 +90,7 @@ function haveSameVoices(first: Song, second: Song): boolean {
   );
 }
 
-export function getLoopBars(project: Project, loopSectionId: string | null): BarRange {
+function getLoopBars(project: Project, loopSectionId: string | null): BarRange {
   const section = findPlayableSection(project, loopSectionId);
   return { fromBar: section?.fromBar ?? 1, toBar: Math.min(section?.toBar ?? Infinity, project.lengthBars) };
 }
@@ -234,7 +232,6 @@ export function createTransport(
     scheduleResets,
     passedTicks,
     flushPassedTicks,
-    listScheduledSpans: (fromFrame) => playback?.cursor.listSpans(fromFrame) ?? [],
     addVoiceTransform: (transform) => void voiceTransforms.push(transform),
     rescheduleVoices,
     isScheduling: () => playback !== null,

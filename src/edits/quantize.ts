@@ -49,7 +49,7 @@ export function quantizeNotes(project: Project, notes: readonly NoteEvent[], str
  * Returns the tick of `note` as played. A note that wrapped from the end of a loop to its start has an `origTick` whole
  * bars away, and only the remainder is its played timing. It wraps back only from the start of the song to its end.
  */
-function getPlayedTick({ timeSignature, lengthBars }: Project, { tick, origTick }: NoteEvent): number {
+function getUnquantizedTick({ timeSignature, lengthBars }: Project, { tick, origTick }: NoteEvent): number {
   if (origTick - tick <= MAX_QUANTIZE_TICKS) return origTick;
   const barTicks = getBarTicks(timeSignature);
   const playedTick = origTick - Math.round((origTick - tick) / barTicks) * barTicks;
@@ -60,7 +60,7 @@ function getPlayedTick({ timeSignature, lengthBars }: Project, { tick, origTick 
 /** Restores the played timing and returns the notes that changed. */
 export function unquantizeNotes(project: Project, notes: readonly NoteEvent[]): NoteEvent[] {
   return notes.flatMap((note) => {
-    const tick = getPlayedTick(project, note);
+    const tick = getUnquantizedTick(project, note);
     return tick === note.tick ? [] : { ...note, tick, origTick: tick };
   });
 }

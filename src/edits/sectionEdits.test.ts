@@ -154,7 +154,7 @@ test('a copied note can still be unquantized in its new bar', async () => {
   );
 });
 
-test('an edit past 999 bars is refused', async () => {
+test('an edit past 999 bars throws', async () => {
   const song = createTestSong({ project: { lengthBars: 500 } });
   await assert.rejects(duplicateRegion(song, listRegions(song.project)[0]), {
     code: 'bar-limit',

@@ -43,13 +43,13 @@ export function LaneCanvas({ laneName }: { laneName: LaneName }) {
   const target = { trackId: track.id, name: laneName };
   const lane = track.automation[laneName] ?? [];
   const { label, formatValue } = CONTROL_SLIDERS[laneName];
-  const grabbedHandle = useRef<LaneHandle>(undefined);
+  const touchedHandle = useRef<LaneHandle>(undefined);
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
 
   const drag = useDragGesture('both', {
-    onBegin: (position) => (grabbedHandle.current = geometry.findHandle(lane, position)),
+    onBegin: (position) => (touchedHandle.current = geometry.findHandle(lane, position)),
     onMove({ x, y, startX, startY }) {
-      const handle = grabbedHandle.current;
+      const handle = touchedHandle.current;
       if (!handle) return;
       setDraggedIndex(handle.pointIndex);
       editor.commands.moveLanePoint(target, handle.pointIndex, {
