@@ -18,6 +18,19 @@ for (const ratio of [0.5, 0.85, 1.3, 2]) {
     assert.deepEqual([onTimeCount, addedCount], [hitCount, 0]);
   });
 
+  test(`at ${ratio}× a hit shortly after the start, as in an equal slice of a played break, moves to its scaled position`, async () => {
+    for (const onsetFrame of [0, 300, 900, 1500, 2000]) {
+      const input = createNoise(9600).map((value, frame) =>
+        frame < onsetFrame ? 0.01 * value : value * Math.exp((onsetFrame - frame) / 1000),
+      );
+      const stretched = await stretchSource(createMemorySource([input], 48000), ratio * input.length);
+      const [output] = await stretched.readFrames(0, stretched.frameCount);
+      const threshold = 0.1 * measurePeak(input);
+      const outputFrame = output.findIndex((value) => Math.abs(value) > threshold);
+      assert.ok(Math.abs(outputFrame - ratio * onsetFrame) <= 96, `Frame ${onsetFrame} moved to ${outputFrame}`);
+    }
+  });
+
   test(`at ${ratio}× a tone keeps its pitch and level`, async () => {
     for (const frequencyHz of [55, 440, 1760]) {
       const input = createSine(frequencyHz, 96_000);

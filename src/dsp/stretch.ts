@@ -1,6 +1,7 @@
 import { clamp } from '@/src/utils/math';
 import { createSubtask, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
+import { findLeadingCut } from './leadingHit';
 import type { PcmSource } from './pcm';
 import { createAlignmentSearch, type AlignmentSearch } from './stretchAlignment';
 import { CUT_LEAD_MS, detectTransients, selectTransientCuts } from './transients';
@@ -33,13 +34,17 @@ interface Grain {
 /** Returns a grain for the start and for each hit, followed by one that marks the end. */
 async function listAnchors(source: PcmSource, frameCount: number, task: TaskOptions): Promise<Grain[]> {
   const { cuts } = selectTransientCuts(await detectTransients(source, task), HIT_SENSITIVITY, Infinity);
-  const fadeFrames = Math.round(HIT_FADE_SECONDS * source.sampleRate);
+  const leadingCut = await findLeadingCut(source);
+  const maxFadeFrames = Math.round(HIT_FADE_SECONDS * source.sampleRate);
   const leadFrames = (CUT_LEAD_MS * source.sampleRate) / 1000;
   const anchors = [{ outputFrame: 0, sourceFrame: 0, fadeFrames: 0, similarity: 1, gain: 1 }];
-  for (const cut of cuts) {
-    const outputFrame = Math.round(((cut + leadFrames) * frameCount) / source.frameCount - leadFrames) - fadeFrames;
-    if (outputFrame > anchors[anchors.length - 1].outputFrame + 2 * fadeFrames)
-      anchors.push({ outputFrame, sourceFrame: cut - fadeFrames, fadeFrames, similarity: 1, gain: 1 });
+  for (const cut of leadingCut === undefined ? cuts : [leadingCut, ...cuts]) {
+    const previous = anchors[anchors.length - 1];
+    const outputCut = Math.round(((cut + leadFrames) * frameCount) / source.frameCount - leadFrames);
+    const gapFrames = Math.min(outputCut - previous.outputFrame, cut - previous.sourceFrame) - previous.fadeFrames;
+    const fadeFrames = Math.min(maxFadeFrames, Math.floor(gapFrames / 2));
+    if (fadeFrames > 0)
+      anchors.push({ ...previous, outputFrame: outputCut - fadeFrames, sourceFrame: cut - fadeFrames, fadeFrames });
   }
   return [
     ...anchors,

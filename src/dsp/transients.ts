@@ -16,7 +16,7 @@ const SCAN_STEP_MS = 3;
 const ATTACK_WINDOW_MS = 10;
 const BACKGROUND_WINDOW_MS = 20;
 /** Closer rises, such as the bursts of a clap, are one hit. */
-const MIN_SPACING_MS = 45;
+export const MIN_SPACING_MS = 45;
 /** A cut precedes the estimated attack, so that an error in either direction leaves the attack whole. */
 export const CUT_LEAD_MS = 1.2;
 /** Energy below this fraction of the mean is treated as background. */
