@@ -4,10 +4,10 @@ import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
 import type { Sample, SampleMap } from '@/src/model/sample';
 import { getKit, getTrackNotes, type Song } from '@/src/model/song';
 
-import { getInheritedSettings, type AppliedChops, type ChopPlan } from './chopLayout';
+import { findUnchangedChopPad, getInheritedSettings, type AppliedChops, type ChopPlan } from './chopLayout';
 import { planChopPattern, writeChopPattern } from './chopPattern';
 import { setTrackNotes } from './notes';
-import { replaceLayerSample } from './padEdits';
+import { replaceLayerSample, updateLayer } from './padEdits';
 import { setPads } from './songEdits';
 
 /** Returns 0, which means no group, if `pads` use every group. */
@@ -49,7 +49,7 @@ function remapNotes(song: Song, kitId: string, newPadIndexes: ReadonlyMap<number
   return result;
 }
 
-/** Chops correspond by number while their count is unchanged, and otherwise by the nearest start in the source. */
+/** Chops correspond by number if markers were only moved, and otherwise by the nearest start in the source. */
 function replaceChops(
   song: Song,
   plan: ChopPlan,
@@ -60,22 +60,21 @@ function replaceChops(
   const { kitId, startPadIndex, sourceBpm, tempoMode } = plan;
   const chopIndexes = earlier.pads.map((pad) => pad.index - earlier.startPadIndex);
   const earlierCuts = earlier.cuts ?? createEqualCuts(plan.source.frames, Math.max(...chopIndexes) + 1);
-  const isSameCount = earlierCuts.length === plan.cuts.length;
+  const hasSameNumbers =
+    earlierCuts.length === plan.cuts.length &&
+    earlierCuts.every((cut, index) => plan.cuts[index] === cut || !plan.cuts.includes(cut));
   const startFrames = [0, ...plan.cuts];
-  const earlierFrames = chopIndexes.map((index) => (isSameCount ? startFrames : [0, ...earlierCuts])[index] ?? 0);
+  const earlierFrames = chopIndexes.map((index) => (hasSameNumbers ? startFrames : [0, ...earlierCuts])[index] ?? 0);
 
   const pads = chops.map((chop, index) => {
     const earlierPad = earlier.pads[findNearestIndex(earlierFrames, startFrames[index])];
-    const isSameChop = isSameCount && earlierPad.index - earlier.startPadIndex === index;
+    const isSameChop = hasSameNumbers && earlierPad.index - earlier.startPadIndex === index;
     const name = isSameChop ? earlierPad.name : undefined;
-    return {
-      ...replaceLayerSample(earlierPad, 0, chop.id, samples),
-      ...getInheritedSettings(plan),
-      index: startPadIndex + index,
-      name,
-      sourceBpm,
-      tempoMode,
-    };
+    const unchangedPad = findUnchangedChopPad(plan, index);
+    const pad = unchangedPad
+      ? { ...unchangedPad, layers: updateLayer(unchangedPad.layers, 0, { sampleId: chop.id }) }
+      : { ...replaceLayerSample(earlierPad, 0, chop.id, samples), name };
+    return { ...pad, ...getInheritedSettings(plan), index: startPadIndex + index, sourceBpm, tempoMode };
   });
   const newPadIndexes = new Map(
     earlier.pads.map((pad, index) => [pad.index, startPadIndex + findNearestIndex(startFrames, earlierFrames[index])]),

@@ -1,4 +1,4 @@
-import { normalizeCuts } from '@/src/dsp/slices';
+import { getSliceRanges, normalizeCuts } from '@/src/dsp/slices';
 import { getPadChop, listChopPads } from '@/src/model/chops';
 import type { Kit } from '@/src/model/kit';
 import { PAD_COUNT } from '@/src/model/limits';
@@ -71,6 +71,26 @@ export function findAppliedChops(
   const chops = candidates.find(({ pads }) => pads.some(({ index }) => index === padIndex)) ?? candidates.at(0);
   const cuts = chops && (chops.cuts ?? getCutsFromLengths(chops.pads, source, samples));
   return chops && { ...chops, cuts: cuts && normalizeCuts(cuts, source.frames) };
+}
+
+/** Returns the pad of the earlier chop that has the same frames of the source as slice `index` of `plan`. */
+export function findUnchangedChopPad({ source, cuts, earlierChops }: ChopPlan, index: number): Pad | undefined {
+  if (!earlierChops?.cuts) return undefined;
+  const { start, end } = getSliceRanges(cuts, source.frames)[index];
+  const earlierIndex = getSliceRanges(earlierChops.cuts, source.frames).findIndex(
+    (range) => range.start === start && range.end === end,
+  );
+  return earlierChops.pads.find((pad) => pad.index - earlierChops.startPadIndex === earlierIndex);
+}
+
+export const isEditedChop = (chop: Sample, source: Sample) => chop.parentId !== source.id;
+
+/** Returns the pads of the earlier chops whose sample edit `plan` drops, because it cuts their audio differently. */
+export function listRecutEditedPads(plan: ChopPlan, samples: SampleMap): Pad[] {
+  const unchangedPads = Array.from({ length: plan.cuts.length + 1 }, (_, index) => findUnchangedChopPad(plan, index));
+  return (plan.earlierChops?.pads ?? []).filter(
+    (pad) => !unchangedPads.includes(pad) && isEditedChop(getFirstSample(pad, samples)!, plan.source),
+  );
 }
 
 export function describeMissingPads(startPadIndex: number, sliceCount: number): string {

@@ -13,8 +13,15 @@ export interface Chop {
 
 const CHOP_NAME_PATTERN = /^(.*) chop (\d+)(.*)$/;
 
-export function createChopName(sourceName: string, chopIndex: number): string {
-  return createName(sourceName, ` chop ${chopIndex + 1}`);
+export function createChopName(sourceName: string, chopIndex: number, editSuffix = ''): string {
+  return createName(sourceName, ` chop ${chopIndex + 1}${editSuffix}`);
+}
+
+/** Returns `name` with the number of chop `chopIndex`. A name that the user chose stays as it is. */
+export function renumberChopName(name: string, chopIndex: number): string {
+  return name.replace(CHOP_NAME_PATTERN, (_name, sourceName: string, _number, editSuffix: string) =>
+    createChopName(sourceName, chopIndex, editSuffix),
+  );
 }
 
 /**

@@ -3,10 +3,11 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { getRangeLength } from '@/src/dsp/sampleEdit';
+import { createIdentityEdit, getRangeLength } from '@/src/dsp/sampleEdit';
 import { createEqualCuts, getSliceRanges, normalizeCuts } from '@/src/dsp/slices';
-import { findAppliedChops } from '@/src/edits/chopLayout';
+import { findAppliedChops, listRecutEditedPads } from '@/src/edits/chopLayout';
 import { getUncutSample } from '@/src/model/chops';
+import { getTrackNotes } from '@/src/model/song';
 import { sumBy } from '@/src/utils/math';
 import { createChopFixture } from '@/test/support/chops';
 import { forEachWriteFault, readSampleChannels } from '@/test/support/library';
@@ -14,6 +15,7 @@ import { createNoise } from '@/test/support/signals';
 
 import { createProjectBackup, restoreProjectBackup } from '../backups/projectBackup';
 import { withStoredChops } from './applySlices';
+import { saveSampleEdit } from './sampleDraft';
 import { updateSample } from './updateSample';
 
 const noise = createNoise(1001);
@@ -44,6 +46,51 @@ test('any cuts, down to single frames, give finite chops that are at most 1 ms l
     { seed: 1, numRuns: 25 },
   );
 });
+
+/** The third of four chops is trimmed and reversed, has settings that refer to its frames, and has a note. */
+async function createEditedChopFixture() {
+  const fixture = await createChopFixture(createNoise(8001), { tracks: [{ notes: [{ padIndex: 2, tick: 0 }] }] });
+  const { library, commands, kitId, getKit, applySlices } = fixture;
+  await applySlices(4, { cuts: [2000, 4000, 6000] });
+  const pad = getKit().pads[2];
+  const edit = { ...createIdentityEdit(1500), isReversed: true };
+  const sample = await saveSampleEdit(library.samples, pad.layers[0].sampleId, edit);
+  const layers = [{ ...pad.layers[0], sampleId: sample.id, offsetSamples: 50 }];
+  commands.pastePad(kitId, 2, { ...pad, layers, name: 'Swell', loopMode: 'forward', loopStart: 100, loopEnd: 900 });
+  return fixture;
+}
+
+for (const [description, cuts, expectedIndex] of [
+  ['moving another marker', [1500, 4000, 6000], 2],
+  ['adding a marker before it', [1000, 2000, 4000, 6000], 3],
+  ['removing a marker before it and adding one after it', [4000, 6000, 7000], 1],
+]) {
+  test(`a chop keeps its edit, offset, loop, name and notes after ${description}`, async () => {
+    const { library, source, history, getKit, createPlan, applySlices } = await createEditedChopFixture();
+    const earlierPad = getKit().pads[2];
+    assert.deepEqual(listRecutEditedPads(createPlan(4, { cuts }), library.samples.getState().items), []);
+    await applySlices(4, { cuts });
+    const pad = getKit().pads[expectedIndex];
+    const [{ sampleId }] = pad.layers;
+    assert.deepEqual(pad, { ...earlierPad, index: expectedIndex, layers: [{ ...earlierPad.layers[0], sampleId }] });
+    assert.deepEqual(
+      await readSampleChannels(library, sampleId),
+      await readSampleChannels(library, earlierPad.layers[0].sampleId),
+    );
+    const { items } = library.samples.getState();
+    assert.equal(items.get(sampleId).name, `Break chop ${expectedIndex + 1} reversed`);
+    assert.deepEqual(
+      getTrackNotes(history.getState(), history.getState().tracks[0].id).map((note) => note.padIndex),
+      [expectedIndex],
+    );
+    assert.deepEqual(findAppliedChops(getKit(), source, items), {
+      startPadIndex: 0,
+      pads: getKit().pads.slice(0, cuts.length + 1),
+      cuts,
+    });
+    assert.deepEqual(listRecutEditedPads(createPlan(3), items), [pad]);
+  });
+}
 
 test('a cancellation or a rejected edit deletes the chops that were already stored', async () => {
   const { library, applySlices } = await createChopFixture(noise, { tracks: Array(64).fill({}) });

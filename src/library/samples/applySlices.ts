@@ -1,9 +1,10 @@
+import type { PcmSource } from '@/src/dsp/pcm';
 import { getRangeLength } from '@/src/dsp/sampleEdit';
 import { createCrossfadedSlice } from '@/src/dsp/sliceCrossfade';
 import { createEqualCuts, getSliceRanges, MIN_EQUAL_SLICE_COUNT } from '@/src/dsp/slices';
 import { applyChops } from '@/src/edits/chopEdits';
-import type { ChopPlan } from '@/src/edits/chopLayout';
-import { createChopName } from '@/src/model/chops';
+import { findUnchangedChopPad, isEditedChop, type ChopPlan } from '@/src/edits/chopLayout';
+import { createChopName, renumberChopName } from '@/src/model/chops';
 import { createKit } from '@/src/model/kit';
 import { MIN_FADE_MS, PAD_COUNT } from '@/src/model/limits';
 import { getFirstSample } from '@/src/model/pad';
@@ -19,30 +20,31 @@ import { importAudioFile, withSampleRollback } from './importAudio';
 import { findSampleTempo } from './sampleTempo';
 import { updateSample } from './updateSample';
 
-/** Returns the earlier chop `index`, edited or not, if it was made with the cuts of `plan`. */
-function findReusableChop({ earlierChops, cuts }: ChopPlan, index: number, samples: SampleMap): Sample | undefined {
-  return earlierChops?.pads
-    .map((pad) => getFirstSample(pad, samples))
-    .find((sample) => sample?.chop?.index === index && sample.chop.cutFrames.join() === cuts.join());
-}
-
 function storeChops(samples: SampleRepository, plan: ChopPlan, task: TaskOptions): Promise<Sample[]> {
-  const { source } = plan;
-  const slices = getSliceRanges(plan.cuts, source.frames);
+  const { source, cuts } = plan;
+  const slices = getSliceRanges(cuts, source.frames);
+
+  /** A chop records the cuts of its whole slicing, so an edited one is copied when any other marker changes. */
+  async function storeChop(audio: PcmSource, index: number, chopTask: TaskOptions): Promise<Sample> {
+    const earlierPad = findUnchangedChopPad(plan, index);
+    const earlierChop = earlierPad && getFirstSample(earlierPad, samples.getState().items);
+    if (earlierChop?.chop?.cutFrames.join() === cuts.join()) return earlierChop;
+    const name = earlierChop ? renumberChopName(earlierChop.name, index) : createChopName(source.name, index);
+    const chop = { sourceId: source.id, index, cutFrames: [...cuts] };
+    if (earlierChop && isEditedChop(earlierChop, source))
+      return samples.withAudio(earlierChop, earlierChop.sampleRate, (editedAudio) =>
+        samples.createSample({ ...earlierChop, name, chop }, editedAudio, chopTask),
+      );
+    const slice = await createCrossfadedSlice(audio, slices, index, MIN_FADE_MS);
+    return samples.createSample({ name, source: 'sliced', parentId: source.id, chop }, slice, chopTask);
+  }
+
   return samples.withAudio(source, source.sampleRate, async (audio) => {
     const chops: Sample[] = [];
     for (const [index, range] of slices.entries()) {
       const onProgress = (fraction: number) =>
         task.onProgress?.((range.start + fraction * getRangeLength(range)) / source.frames);
-      const chop = { sourceId: source.id, index, cutFrames: [...plan.cuts] };
-      chops.push(
-        findReusableChop(plan, index, samples.getState().items) ??
-          (await samples.createSample(
-            { name: createChopName(source.name, index), source: 'sliced', parentId: source.id, chop },
-            await createCrossfadedSlice(audio, slices, index, MIN_FADE_MS),
-            { signal: task.signal, onProgress },
-          )),
-      );
+      chops.push(await storeChop(audio, index, { signal: task.signal, onProgress }));
     }
     return chops;
   });

@@ -8,7 +8,8 @@ import { runTask } from '@/src/components/dialogs/runTask';
 import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { showToast } from '@/src/components/Toast';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
-import { listOverwrittenPads, type ChopPlan } from '@/src/edits/chopLayout';
+import { listOverwrittenPads, listRecutEditedPads, type ChopPlan } from '@/src/edits/chopLayout';
+import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import { getPadLabel, type Pad } from '@/src/model/pad';
@@ -25,6 +26,16 @@ async function confirmOverwrite(pads: readonly Pad[]): Promise<boolean> {
     title: `Replace ${formatCount(pads.length, 'pad')}?`,
     message: `The slices replace what’s on ${formatPads(pads)}. You can undo this.`,
     confirmLabel: 'Replace',
+    isDestructive: true,
+  });
+}
+
+async function confirmRecut(pads: readonly Pad[]): Promise<boolean> {
+  if (pads.length === 0) return true;
+  return requestConfirmation({
+    title: `Cut ${formatCount(pads.length, 'edited chop')} again?`,
+    message: `The markers of ${formatPads(pads)} have changed. New chops come from the original sample, without your edits, which stay in your library.`,
+    confirmLabel: 'Cut again',
     isDestructive: true,
   });
 }
@@ -53,6 +64,7 @@ async function resolveEarlierChops({ plan, pattern }: ChopPlanning): Promise<Cho
 export function useApplySlices(planning: ChopPlanning, hasManualEdits: boolean) {
   const { plan } = planning;
   const { song, commands } = useEditor();
+  const { samples } = useApplication().library;
   const padsPath = useProjectPath()('pads');
   const [isApplying, setIsApplying] = useState(false);
   const [isApplied, setIsApplied] = useState(false);
@@ -75,7 +87,7 @@ export function useApplySlices(planning: ChopPlanning, hasManualEdits: boolean) 
       const { startPadIndex, cuts, earlierChops } = plan;
       const overwrittenPads = listOverwrittenPads(getCurrentKit(), startPadIndex, cuts.length + 1, earlierChops);
       const confirmedPlan = (await confirmOverwrite(overwrittenPads)) && (await resolveEarlierChops(planning));
-      if (!confirmedPlan) return;
+      if (!confirmedPlan || !(await confirmRecut(listRecutEditedPads(confirmedPlan, samples.getState().items)))) return;
       await runTask('Slicing', (task) => commands.applySlices(confirmedPlan, task));
       if (!confirmedPlan.earlierChops && getCurrentKit().pads[startPadIndex].muteGroup === 0)
         showToast('Every mute group is in use, so these slices don’t cut each other off.');
