@@ -124,7 +124,10 @@ export function createLiveEngine(
     const previousSong = song;
     song = songStore.getState();
     const haveSoundsChanged = song.kits !== previousSong.kits || song.project.bpm !== previousSong.project.bpm;
-    if (haveSoundsChanged) sounds.updateSounds();
+    if (haveSoundsChanged) {
+      session.replaceStoppedContext();
+      sounds.updateSounds();
+    }
     if (haveSoundsChanged || !areTracksEqualExceptMix(song.tracks, previousSong.tracks)) applySong();
   });
   const timer = setInterval(processOutput, PROCESS_INTERVAL_MS);

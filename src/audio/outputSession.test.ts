@@ -90,6 +90,19 @@ test('an interruption during the start leaves the output stopped until the next 
   assert.deepEqual(listStates(), ['running']);
 });
 
+test('only a context that has run and stopped is replaced to free its buffers, and the new one plays', async (context) => {
+  const { session, advanceClock, resumeAndGetState, listStates } = createFixture(context);
+  const replaceAndListStates = () => Promise.all([session.replaceStoppedContext(), advanceClock(200)]).then(listStates);
+  assert.deepEqual(await replaceAndListStates(), ['suspended']);
+  void session.resumeOutput();
+  await advanceClock(40);
+  assert.deepEqual(await replaceAndListStates(), ['running']);
+  session.getOutput().context.suspend();
+  session.replaceStoppedContext();
+  assert.deepEqual(await replaceAndListStates(), ['closed', 'suspended']);
+  assert.equal((await Promise.all([resumeAndGetState(), advanceClock(200)]))[0], 'running');
+});
+
 test('closing during a change of the sample rate leaves no context open', async (context) => {
   const { session, listStates } = createFixture(context);
   await Promise.all([session.setSampleRate(48000), session.close()]);

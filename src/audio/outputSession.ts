@@ -18,6 +18,11 @@ export interface OutputSession<Output> {
   invalidateSession(): void;
   /** Replaces the context. If the new one does not start, the next `resumeOutput` reports that. */
   setSampleRate(sampleRate: number): Promise<void>;
+  /**
+   * Replaces the context if it has run and is now stopped. On the phone only a running audio thread frees finished
+   * sources, so such a context keeps every buffer that they played.
+   */
+  replaceStoppedContext(): void;
   close(): Promise<void>;
 }
 
@@ -31,6 +36,7 @@ export function createOutputSession<Output extends { context: LiveContext }>(
   let output = createOutput(audioBackend.createLiveContext(sampleRate));
   /** A context reports `running` until its `close` has completed. */
   let closedContext: LiveContext | null = null;
+  let startedContext: LiveContext | null = null;
   let pendingResume: Promise<Output> | null = null;
   let isSessionActive = false;
   let isClosed = false;
@@ -52,7 +58,9 @@ export function createOutputSession<Output extends { context: LiveContext }>(
 
   /** On Android `resume` resolves while the stream is still starting, and a second one in that time mutes the output. */
   async function resumeContext(): Promise<void> {
-    if (isStartDue()) await output.context.resume();
+    if (!isStartDue()) return;
+    startedContext = output.context;
+    await startedContext.resume();
     for (let elapsedMs = 0; isStartDue(); elapsedMs += START_POLL_INTERVAL_MS) {
       if (elapsedMs >= START_TIMEOUT_MS)
         throw new Error(`context.state is ${output.context.state} ${START_TIMEOUT_MS} ms after resume()`);
@@ -80,6 +88,11 @@ export function createOutputSession<Output extends { context: LiveContext }>(
     setSampleRate(nextSampleRate) {
       sampleRate = nextSampleRate;
       return enqueueContextChange(() => replaceContext().then(resumeContext)).catch(reportUnexpectedError);
+    },
+    replaceStoppedContext() {
+      enqueueContextChange(async () => {
+        if (output.context === startedContext && startedContext.state !== 'running') await replaceContext();
+      }).catch(reportUnexpectedError);
     },
     close() {
       isClosed = true;
