@@ -115,6 +115,24 @@ test('a corrected tempo and the markers are kept, and chops are edited and repla
   expect(await getSliderValue(page, 'Tune')).toBe(-1);
 });
 
+test('an edited chop survives a change of other markers, and changing its own asks first', async ({ page }) => {
+  await openSlicer(page, createRamp(32_000));
+  await clickButton(page, 'Apply to pads');
+  await clickButton(page, 'Edit');
+  await openLayerSample(page, 'Edit sample');
+  await selectTab(page, 'Reverse');
+  for (const label of ['Reverse', 'Save', 'Assign to pad A02', 'Done']) await clickButton(page, label);
+
+  for (const label of ['Slice', 'Slice 8, A09', 'Remove marker', 'Apply to pads']) await clickButton(page, label);
+  await expect(getPad(page, 'A09')).toHaveAccessibleName('Pad A09, empty');
+  await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, Sound 1 chop 1 reversed');
+
+  for (const label of ['Slice', 'Slice 2, A03', 'Remove marker', 'Apply to pads']) await clickButton(page, label);
+  await expect(page.getByRole('dialog')).toContainText('The markers of A02 have changed');
+  await clickButton(page, 'Cut again');
+  await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, Sound 1 chop 1');
+});
+
 test('the beat can be stopped from the Slicer and the Sample Editor', async ({ page }) => {
   await openPads(page, { pads: [{ audio: createRamp(4800) }] });
   await clickButton(page, 'Edit');
