@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { createDrumLoop } from '@/test/support/drumLoops';
-import { scoreStretch } from '@/test/support/drumRecordings';
+import { hasAttackNear, scoreStretch } from '@/test/support/drumRecordings';
 import { createNoise, createSine } from '@/test/support/signals';
 
 import { createMemorySource } from './pcm';
@@ -29,6 +29,21 @@ for (const ratio of [0.5, 0.85, 1.3, 2]) {
       const outputFrame = output.findIndex((value) => Math.abs(value) > threshold);
       assert.ok(Math.abs(outputFrame - ratio * onsetFrame) <= 96, `Frame ${onsetFrame} moved to ${outputFrame}`);
     }
+  });
+
+  test(`at ${ratio}× a kick 12 ms before a hi-hat is kept whole with it`, async () => {
+    const [kickFrame, hatFrame] = [12_000, 12_576];
+    const kick = createSine(60, 12_000);
+    const input = createNoise(24_000).map(
+      (value, frame) =>
+        (frame < hatFrame ? 0.001 : Math.exp((hatFrame - frame) / 1000)) * value +
+        (frame < kickFrame ? 0.05 * kick[frame] : kick[frame - kickFrame] * Math.exp((kickFrame - frame) / 2000)),
+    );
+    const stretched = await stretchSource(createMemorySource([input], 48000), ratio * input.length);
+    const [output] = await stretched.readFrames(0, stretched.frameCount);
+    assert.ok(
+      hasAttackNear(output, input.subarray(kickFrame, hatFrame), Math.round(ratio * hatFrame) - hatFrame + kickFrame),
+    );
   });
 
   test(`at ${ratio}× a tone keeps its pitch and level`, async () => {

@@ -16,7 +16,9 @@ const HOP_SECONDS = 0.023;
 const SEARCH_HOPS = 0.45;
 /** The part of a hit that is never repeated. */
 const ATTACK_SECONDS = 0.035;
-/** The crossfade that ends where a hit starts. */
+/** The audio before a hit that is copied with it. The detector reports only one stroke of a flam, which may be the later. */
+const HEAD_SECONDS = 0.02;
+/** The crossfade at the start of that audio. */
 const HIT_FADE_SECONDS = 0.006;
 /** Above the Slicer's default: a missed hit would be doubled, while a false one costs only a crossfade. */
 const HIT_SENSITIVITY = 70;
@@ -31,39 +33,43 @@ interface Grain {
   gain: number;
 }
 
-/** Returns a grain for the start and for each hit, followed by one that marks the end. */
-async function listAnchors(source: PcmSource, frameCount: number, task: TaskOptions): Promise<Grain[]> {
+/** The grain of a hit, which starts `headFrames` into it. */
+interface Anchor extends Grain {
+  headFrames: number;
+}
+
+function createAnchor(outputCut: number, sourceCut: number, headFrames = 0, fadeFrames = 0): Anchor {
+  const [outputFrame, sourceFrame] = [outputCut - headFrames, sourceCut - headFrames];
+  return { outputFrame, sourceFrame, headFrames, fadeFrames, similarity: 1, gain: 1 };
+}
+
+/** Returns an anchor for the start and for each hit, followed by one that marks the end. */
+async function listAnchors(source: PcmSource, frameCount: number, task: TaskOptions): Promise<Anchor[]> {
   const { cuts } = selectTransientCuts(await detectTransients(source, task), HIT_SENSITIVITY, Infinity);
   const leadingCut = await findLeadingCut(source);
-  const maxFadeFrames = Math.round(HIT_FADE_SECONDS * source.sampleRate);
   const leadFrames = (CUT_LEAD_MS * source.sampleRate) / 1000;
-  const anchors = [{ outputFrame: 0, sourceFrame: 0, fadeFrames: 0, similarity: 1, gain: 1 }];
+  const anchors = [createAnchor(0, 0)];
   for (const cut of leadingCut === undefined ? cuts : [leadingCut, ...cuts]) {
     const previous = anchors[anchors.length - 1];
     const outputCut = Math.round(((cut + leadFrames) * frameCount) / source.frameCount - leadFrames);
-    const gapFrames = Math.min(outputCut - previous.outputFrame, cut - previous.sourceFrame) - previous.fadeFrames;
-    const fadeFrames = Math.min(maxFadeFrames, Math.floor(gapFrames / 2));
-    if (fadeFrames > 0)
-      anchors.push({ ...previous, outputFrame: outputCut - fadeFrames, sourceFrame: cut - fadeFrames, fadeFrames });
+    const gapFrames = Math.min(outputCut - previous.outputFrame, cut - previous.sourceFrame) - previous.headFrames;
+    const fadeFrames = Math.floor(Math.min(HIT_FADE_SECONDS * source.sampleRate, gapFrames / 2));
+    const headFrames = Math.floor(clamp(gapFrames / 4, fadeFrames, HEAD_SECONDS * source.sampleRate));
+    if (fadeFrames > 0) anchors.push(createAnchor(outputCut, cut, headFrames, fadeFrames));
   }
-  return [
-    ...anchors,
-    { outputFrame: frameCount, sourceFrame: source.frameCount, fadeFrames: 0, similarity: 1, gain: 1 },
-  ];
+  return [...anchors, createAnchor(frameCount, source.frameCount)];
 }
 
 /** Generates the grains that fill the output between the attack of `anchor` and `nextAnchor`. */
-function* generateGrains(anchor: Grain, nextAnchor: Grain, sampleRate: number, findAlignment: AlignmentSearch) {
+function* generateGrains(anchor: Anchor, nextAnchor: Anchor, sampleRate: number, findAlignment: AlignmentSearch) {
   const sourceLength = nextAnchor.sourceFrame - anchor.sourceFrame;
   const outputLength = nextAnchor.outputFrame - anchor.outputFrame;
-  const attackFrames = Math.max(
-    anchor.fadeFrames,
-    Math.floor(Math.min(anchor.fadeFrames + ATTACK_SECONDS * sampleRate, sourceLength / 2, outputLength / 2)),
-  );
+  const bodyFrames = Math.min(sourceLength, outputLength) - anchor.headFrames;
+  const attackFrames = anchor.headFrames + Math.floor(Math.min(ATTACK_SECONDS * sampleRate, bodyFrames / 2));
   const hopFrames = Math.max(1, Math.floor(Math.min(HOP_SECONDS * sampleRate, (sourceLength - attackFrames) / 3)));
   const speed = (sourceLength - attackFrames) / (outputLength - attackFrames);
   const minFrame = anchor.sourceFrame + attackFrames;
-  let previous = anchor;
+  let previous: Grain = anchor;
   let previousMagnitude = 0;
   for (let offset = attackFrames; offset < outputLength; offset += hopFrames) {
     const outputFrame = anchor.outputFrame + offset;
@@ -136,7 +142,7 @@ export async function stretchSource(source: PcmSource, frameCount: number, task:
   if (frameCount === source.frameCount) return source;
   const anchors = await listAnchors(source, frameCount, createSubtask(task, 0, 3));
   const findAlignment = await createAlignmentSearch(source, createSubtask(task, 1, 3));
-  const grains = [anchors[0]];
+  const grains: Grain[] = [anchors[0]];
   for (let index = 1; index < anchors.length; index++) {
     for (const grain of generateGrains(anchors[index - 1], anchors[index], source.sampleRate, findAlignment)) {
       grains.push(grain);

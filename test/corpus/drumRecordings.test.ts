@@ -37,11 +37,11 @@ test('at least 90% of recorded loops get their tempo', async (context) => {
 });
 
 for (const ratio of [0.5, 0.8, 1.25, 2]) {
-  test(`recorded drums stretched to ${ratio}× keep every hit on time and gain under 2% of onsets`, async (context) => {
+  test(`recorded drums stretched to ${ratio}× keep every hit on time and gain under 1% of onsets`, async (context) => {
     const { hitCount, onTimeCount, addedCount } = await sumScores(context, ({ path }) =>
       scoreStretch(decodeRecording(path), ratio),
     );
     assert.equal(onTimeCount, hitCount);
-    assert.ok(addedCount / hitCount < 0.02);
+    assert.ok(addedCount / hitCount < 0.01);
   });
 }

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { findLeadingCut } from '@/src/dsp/leadingHit';
 import { createMemorySource, type PcmSource } from '@/src/dsp/pcm';
 import { stretchSource } from '@/src/dsp/stretch';
 import { estimateTempo, getLoopBpm } from '@/src/dsp/tempo';
@@ -87,7 +88,7 @@ export async function scoreTempo({ path, downbeatSeconds }: DrumRecording, seed:
 }
 
 /** Tests whether `attack` occurs in `audio` within the tolerance of `expectedFrame`, with an error under −20 dB. */
-function hasAttackNear(audio: Float32Array, attack: Float32Array, expectedFrame: number): boolean {
+export function hasAttackNear(audio: Float32Array, attack: Float32Array, expectedFrame: number): boolean {
   const maxError = 0.01 * attack.reduce((sum, value) => sum + value * value, 0);
   const toleranceFrames = Math.floor(STRETCH_TOLERANCE_SECONDS * SAMPLE_RATE);
   for (let start = expectedFrame - toleranceFrames; start <= expectedFrame + toleranceFrames; start++) {
@@ -102,7 +103,10 @@ export async function scoreStretch(audio: Float32Array, ratio: number) {
   const stretched = await stretchSource(source, Math.round(ratio * source.frameCount));
   const [output] = await stretched.readFrames(0, stretched.frameCount);
   const hitFrames = (await findCutSeconds(source)).map((seconds) => Math.round(seconds * SAMPLE_RATE));
-  const possibleSeconds = (await findCutSeconds(source, Infinity)).map((seconds) => seconds * ratio);
+  const leadingSeconds = ((await findLeadingCut(source)) ?? 0) / SAMPLE_RATE;
+  const possibleSeconds = [leadingSeconds, ...(await findCutSeconds(source, Infinity))].map(
+    (seconds) => seconds * ratio,
+  );
   const outputSeconds = await findCutSeconds(createMemorySource([output], SAMPLE_RATE));
   return {
     hitCount: hitFrames.length,
