@@ -8,14 +8,14 @@ import { recordLiveOutput, STEP_FRAMES, waitUntilLoaded } from '@/test/support/l
 import { assertClose, assertSignalsClose, createConstant, createSine, measureRms } from '@/test/support/signals';
 import { buildSong, createTestSong } from '@/test/support/songs';
 
-import { AUDIO_BUDGET_BYTES, getSongAudioBytes } from './memoryBudget';
+import { assertWithinBudget, AUDIO_BUDGET_BYTES, getSongAudioBytes } from './memoryBudget';
 
 const MONO_FRAMES_PER_MEGABYTE = 250_000;
 const createPad = (value, megabytes) => ({ audio: createConstant(value, megabytes * MONO_FRAMES_PER_MEGABYTE) });
 const listUnloadedIndexes = ({ engine }) => [...engine.loading.getState().unloadedPads].map((pad) => pad.index);
 const replacePad = ({ commands, song }, pad) => commands.replacePads(song.getState().project.kitId, [pad]);
 
-test('an edit that would pass the budget is refused with the sizes and changes nothing', async () => {
+test('an edit that would pass the budget is rejected with the sizes and changes nothing', async () => {
   const library = await createTestLibrary();
   const song = await buildSong(library, { pads: [{ ...createPad(0.1, 2), tempoMode: 'stretch', sourceBpm: 120 }] });
   const [largeKit] = (await buildSong(library, { pads: [createPad(0.1, 3), createPad(0.1, 2)] })).kits;
@@ -68,6 +68,25 @@ test('a project over the budget plays the pads that fit, exports whole, and load
     actions,
   });
   assertSignalsClose([left[100], left[2 * STEP_FRAMES + 100]], [0.3, 0.6], 1e-6);
+});
+
+test('a pad can be cleared even if that raises the sample rate, and with it the memory of the other pads', () => {
+  const samples = [
+    [48000, 600],
+    [44100, 590],
+    [44100, 20],
+  ].map(([sampleRate, seconds], index) => ({
+    id: `${index}`,
+    name: 'Sound',
+    sampleRate,
+    channels: 2,
+    frames: seconds * sampleRate,
+  }));
+  const sampleMap = new Map(samples.map((sample) => [sample.id, sample]));
+  const pads = samples.map((sample, index) => createSamplePad(index, sample));
+  const [song, editedSong] = [pads, pads.slice(0, 2)].map((songPads) => createTestSong({ pads: songPads }));
+  assert.ok(getSongAudioBytes(editedSong, sampleMap) > getSongAudioBytes(song, sampleMap));
+  assert.doesNotThrow(() => assertWithinBudget(editedSong, song, sampleMap, 400e6));
 });
 
 for (const loopMode of ['forward', 'reverse', 'alternate']) {

@@ -57,8 +57,12 @@ export function createBufferAllocation(context: SoundContext, budgetBytes: numbe
 export const listSongPads = ({ kits }: Song) => kits.flatMap((kit) => kit.pads);
 
 /** Returns the memory that all pads of `song` take when they are loaded. */
-export function getSongAudioBytes(song: Song, samples: SampleMap): number {
-  const context = { samples, sampleRate: getProjectSampleRate(song.kits, samples), bpm: song.project.bpm };
+export function getSongAudioBytes(
+  song: Song,
+  samples: SampleMap,
+  sampleRate = getProjectSampleRate(song.kits, samples),
+): number {
+  const context = { samples, sampleRate, bpm: song.project.bpm };
   const allocation = createBufferAllocation(context, Infinity);
   allocation.allocatePads(listSongPads(song));
   return allocation.getByteCount();
@@ -72,8 +76,9 @@ export function assertWithinBudget(editedSong: Song, song: Song, samples: Sample
   if (editedSong.kits === song.kits && editedSong.project.bpm === song.project.bpm) return;
   const editedBytes = getSongAudioBytes(editedSong, samples);
   if (editedBytes <= budgetBytes) return;
+  // Removing audio can raise the project's sample rate, so both songs are compared at one rate.
+  if (editedBytes <= getSongAudioBytes(song, samples, getProjectSampleRate(editedSong.kits, samples))) return;
   const currentBytes = getSongAudioBytes(song, samples);
-  if (editedBytes <= currentBytes) return;
   throw new UserError(
     'audio-budget',
     `This project’s sounds would need ${formatMegabytes(editedBytes)} of memory. They need ` +
