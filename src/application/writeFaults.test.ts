@@ -82,7 +82,7 @@ test('a write fault during a bounce leaves the whole bounce or none', async () =
   );
 });
 
-test('a bounce of more than 10 minutes is refused before any write', async () => {
+test('a bounce of more than 10 minutes is rejected before any write', async () => {
   const { library, song } = await createFixture();
   const longSong = { ...song, project: { ...song.project, bpm: 60, lengthBars: 601 } };
   library.fileSystem.openWriter = assert.fail;

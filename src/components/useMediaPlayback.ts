@@ -10,7 +10,7 @@ import { UserError } from '@/src/utils/errors';
 
 import { showError } from './dialogs/dialogs';
 
-/** The file of a `sample` is verified first, since a player would play what is left of a damaged one. */
+/** The file of a `sample` is verified first, since a player would play what is left of a corrupt one. */
 type Media = Parameters<MediaPlayer['startPlayback']>[0] & { sample?: Sample };
 
 export interface MediaPlayback {

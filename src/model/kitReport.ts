@@ -20,7 +20,7 @@ export const importReportSchema = z.object({
   missingSampleNames: z.array(z.string()).default([]),
   /** Samples that were found under a shortened name or outside the program's directory. */
   substitutedSamples: z.array(z.object({ sampleName: z.string(), fileName: z.string() })).default([]),
-  /** One message per file that was refused. */
+  /** One message per file that was rejected. */
   skippedFiles: z.array(z.string()).default([]),
   movedPads: z.array(padMoveSchema).default([]),
   unsupportedParameters: z.array(padIssueSchema).default([]),

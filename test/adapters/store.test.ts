@@ -90,7 +90,7 @@ test('a paused download resumes after a restart from its stored part and install
   expect([...library.kits.getState().items.values()].map(({ name }) => name).sort()).toEqual(['Kick kit', 'Snare kit']);
 });
 
-test('a refused download names the cause', async () => {
+test('a rejected download names the cause', async () => {
   const { downloads } = (await launchSignedIn()).storefront;
   storeServer.interceptRequest = () => ({ status: 403 });
   await downloads.startDownload(await publishPack());

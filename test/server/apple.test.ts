@@ -76,7 +76,7 @@ test('a signed transaction grants the product that it names, once', async (conte
   assert.equal((await submitReceipt(server, otherUser, createReceipt(await signTransaction()))).status, 409);
 });
 
-test('a transaction of another chain, app or environment, or with a changed payload, is refused', async (context) => {
+test('a transaction of another chain, app or environment, or with a changed payload, is rejected', async (context) => {
   const { server, tokens } = await startAppleServer(context);
   const [header, , signature] = (await signTransaction({ productId: 'keys' })).split('.');
   const invalidTokens = await Promise.all([

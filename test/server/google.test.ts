@@ -59,7 +59,7 @@ test('a failed acknowledgement fails the request, so that the app submits the re
   assert.equal(mock.order.acknowledgementState, 1);
 });
 
-test('an unknown token, and a token of another product, are refused', async (context) => {
+test('an unknown token, and a token of another product, are rejected', async (context) => {
   const { server, tokens } = await startGoogleServer(context, 0);
   for (const changes of [{ token: 'forged' }, { token: '..' }, { token: `${RECEIPT.token}?` }, { productId: 'keys' }]) {
     assert.equal((await submitReceipt(server, tokens, { ...RECEIPT, ...changes })).status, 422);

@@ -28,7 +28,7 @@ const getStorageEnvironment = (server) => ({
   PACK_DIRECTORY: server.context.packDirectory,
 });
 
-test('the production entry refuses to start and names every missing or invalid variable', () => {
+test('the production entry rejects to start and names every missing or invalid variable', () => {
   const env = {
     TOKEN_SECRET: 'short',
     SMTP_URL: ' ',
@@ -112,7 +112,7 @@ test('the publish command adds a version only for changed content and keeps the 
   assert.equal((await sendRequest(server, 'GET /packs')).body[1].archiveUrl, '/packs/drums/archives/2');
 });
 
-test('an invalid pack source is refused with the field or file that is wrong', async () => {
+test('an invalid pack source is rejected with the field or file that is wrong', async () => {
   await assert.rejects(buildTestPack({ priceMinor: 1.99 }), /priceMinor/);
   await assert.rejects(
     buildTestPack({ kits: [{ name: 'Kit', pads: [{ name: 'Kick', file: '../Kick.wav' }] }] }),

@@ -23,7 +23,7 @@ test('an address signs in to one account whatever its case, surrounding spaces a
   );
 });
 
-test('the form refuses bad addresses and links, and escapes what was typed', async (context) => {
+test('the form rejects bad addresses and links, and escapes what was typed', async (context) => {
   const server = await startServer(context);
   for (const text of [
     '',
@@ -117,7 +117,7 @@ test('mails and attempts are limited per address and per client for an hour', as
   assert.equal(await countAcceptedRequests(1, () => ({ email })), 1);
 });
 
-test('an authorization code is refused if it is forged, expired, replayed or lacks its verifier', async (context) => {
+test('an authorization code is rejected if it is forged, expired, replayed or lacks its verifier', async (context) => {
   const server = await startServer(context);
   const { completeForms, exchangeCode } = createAuthorization(server);
   assert.equal((await exchangeCode('forged')).status, 401);
@@ -132,7 +132,7 @@ test('an authorization code is refused if it is forged, expired, replayed or lac
   assert.equal((await exchangeCode(code)).status, 401);
 });
 
-test('forged and expired tokens are refused', async (context) => {
+test('forged and expired tokens are rejected', async (context) => {
   const server = await startServer(context);
   const tokens = await signIn(server);
   const claims = decodeJwt(tokens.accessToken);

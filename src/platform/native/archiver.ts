@@ -48,7 +48,7 @@ export const nativeArchiver: Archiver = {
   },
 
   async extractZip(zipPath, targetDirectory, task = {}) {
-    // Android refuses an entry for the root directory (`/` or `./`), so a zip that has one is extracted by file name.
+    // Android rejects an entry for the root directory (`/` or `./`), so a zip that has one is extracted by file name.
     const allEntries = await nativeArchiver.listEntries(zipPath);
     const filePaths = allEntries.filter((entry) => !entry.isDirectory).map((entry) => entry.path);
     if (filePaths.length === 0) return;

@@ -27,7 +27,7 @@ export interface SessionState {
 
 export interface Session extends ReadableStore<SessionState> {
   startSession(tokens: Tokens): Promise<void>;
-  /** Runs `sendRequest` with a valid token. If the server refuses a refreshed token too, the session ends. */
+  /** Runs `sendRequest` with a valid token. If the server rejects a refreshed token too, the session ends. */
   withAccessToken<Result>(sendRequest: (accessToken: string) => Promise<Result>): Promise<Result>;
   /** Deletes the tokens from the device, also offline, and then revokes them if the server can be reached. */
   signOut(): Promise<void>;

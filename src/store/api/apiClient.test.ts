@@ -21,5 +21,5 @@ for (const [description, code, sendResponse] of FAILURES) {
   });
 }
 
-test('a build without a server address refuses requests', () =>
+test('a build without a server address rejects requests', () =>
   assert.rejects(createApiClient(undefined).listPacks(), { code: 'no-server' }));
