@@ -1,6 +1,9 @@
-import { createWebAudioDecoder } from '../portable/webAudioDecoder';
+import type { AudioDecoder } from '@/src/platform/audioDecoder';
+
 import { getFile } from './opfsHandles';
 
-export const browserAudioDecoder = createWebAudioDecoder(getFile, (data, sampleRate) =>
-  new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(data),
-);
+export const browserAudioDecoder: AudioDecoder = {
+  // Web Audio resamples to the rate of the decoding context.
+  decodeFile: async ({ path, sampleRate }) =>
+    new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(await (await getFile(path)).arrayBuffer()),
+};

@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset';
 import { createAudioBackend } from '@/src/platform/audioBackend';
 import type { Services } from '@/src/platform/services';
 
-import { createFflateArchiver } from '../portable/fflateArchiver';
+import { createZipArchiver } from '../portable/zipArchiver';
 import { wasmMp3Encoder } from '../portable/wasmMp3Encoder';
 import { browserAudioSession, browserDevice, browserKeyboard } from './device';
 import { createBrowserFilePicker } from './filePicker';
@@ -24,7 +24,7 @@ export function createBrowserServices(): Services {
     fileSystem,
     audioBackend: createAudioBackend(window),
     mp3Encoder: wasmMp3Encoder,
-    archiver: createFflateArchiver(fileSystem),
+    archiver: createZipArchiver(fileSystem),
     audioSession: browserAudioSession,
     ...browserSamplingServices,
     ...createBrowserOnlineServices(fileSystem),

@@ -1,7 +1,7 @@
-import type { FilePicker, PickedFile } from '@/src/platform/fileExchange';
+import type { ExternalFile, FilePicker } from '@/src/platform/fileExchange';
 import type { FileSystem } from '@/src/platform/fileSystem';
-import { getPickedFilePath } from '@/src/platform/fileExchange';
 import { writeByteSource } from '@/src/storage/files';
+import { mapInBatches } from '@/src/utils/tasks';
 
 import { createBlobSource } from '../portable/blobSource';
 
@@ -20,28 +20,26 @@ function showFileDialog(attributes: { multiple: boolean } | { webkitdirectory: t
 }
 
 export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
+  const createExternalFile = (file: File, relativePath: string): ExternalFile => ({
+    relativePath,
+    byteCount: file.size,
+    copyTo: (targetPath, task) => writeByteSource(fileSystem, targetPath, createBlobSource(file), task),
+  });
+
   return {
     async pickDirectory() {
       const files = await showFileDialog({ webkitdirectory: true });
       if (files.length === 0) return null;
       const [name] = files[0].webkitRelativePath.split('/');
       const listFiles = () =>
-        files.map((file) => ({
-          relativePath: file.webkitRelativePath.slice(name.length + 1),
-          byteCount: file.size,
-          copyTo: (targetPath: string) => writeByteSource(fileSystem, targetPath, createBlobSource(file)),
-        }));
+        files.map((file) => createExternalFile(file, file.webkitRelativePath.slice(name.length + 1)));
       return { name, listFiles };
     },
 
-    async pickFiles({ targetDirectory, allowsMultiple }) {
-      const pickedFiles: PickedFile[] = [];
-      for (const file of await showFileDialog({ multiple: allowsMultiple })) {
-        const path = getPickedFilePath(targetDirectory, pickedFiles.length, file.name);
-        await writeByteSource(fileSystem, path, createBlobSource(file));
-        pickedFiles.push({ name: file.name, path });
-      }
-      return pickedFiles;
-    },
+    // Reading the size of a file blocks on the browser process.
+    pickFiles: async ({ allowsMultiple }) =>
+      mapInBatches(await showFileDialog({ multiple: allowsMultiple }), async (file) =>
+        createExternalFile(file, file.name),
+      ),
   };
 }

@@ -29,7 +29,8 @@ function buildBundle() {
     entryPoints: ['dev/cli/main.ts'],
     bundle: true,
     platform: 'node',
-    external: ['node-web-audio-api'],
+    // A native addon, and the large packages that only imports load.
+    external: ['node-web-audio-api', '@zip.js/zip.js', 'mediabunny', '@audio/decode-aac', 'ogg-opus-decoder'],
     metafile: true,
     write: false,
   });

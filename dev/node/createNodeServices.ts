@@ -1,7 +1,7 @@
 import type { FileSystem } from '@/src/platform/fileSystem';
 import type { CoreServices } from '@/src/platform/services';
 
-import { createFflateArchiver } from '../portable/fflateArchiver';
+import { createZipArchiver } from '../portable/zipArchiver';
 import { wasmMp3Encoder } from '../portable/wasmMp3Encoder';
 import { nodeAudioBackend } from './nodeAudioBackend';
 import { createNodeAudioDecoder } from './nodeAudioDecoder';
@@ -12,6 +12,6 @@ export function createNodeServices(fileSystem: FileSystem): CoreServices {
     audioBackend: nodeAudioBackend,
     audioDecoder: createNodeAudioDecoder(fileSystem),
     mp3Encoder: wasmMp3Encoder,
-    archiver: createFflateArchiver(fileSystem),
+    archiver: createZipArchiver(fileSystem),
   };
 }

@@ -2,12 +2,14 @@ import { splitExtension, splitPath } from '@/src/utils/fileNames';
 
 import { decodeLatin1, type ByteSource } from './bytes';
 
-export type FileKind = 'sound' | 'compressed-sound' | 'program' | 'midi' | 'zip' | 'backup' | 'other';
+export type FileKind =
+  'sound' | 'compressed-sound' | 'program' | 'foreign-instrument' | 'midi' | 'zip' | 'backup' | 'other';
 
 const KINDS_BY_EXTENSION: [RegExp, FileKind][] = [
-  [/^(wave?|bwf|aif[fc]?|flac|snd)$/, 'sound'],
-  [/^(mp[34]|m4[av]|mov|aac|ogg|opus|caf|wma|rx2)$/, 'compressed-sound'],
+  [/^(wave?|bwf|aif[fc]?|flac|snd|og[ga]|opus)$/, 'sound'],
+  [/^(mp[34]|m4[av]|mov|aac|caf|wma|rx2)$/, 'compressed-sound'],
   [/^(pgm|xpm|akp)$/, 'program'],
+  [/^(sfz|sf2|exs|nki|adg|dspreset)$/, 'foreign-instrument'],
   [/^(midi?|rmi|smf|kar)$/, 'midi'],
   [/^zip$/, 'zip'],
   [/^chopwax$/, 'backup'],

@@ -1,16 +1,19 @@
-import type { CompressedFormat } from '@/src/formats/audio/compressedAudio';
+import type { DecodableContainer } from '@/src/formats/audio/compressedAudio';
 
 import type { EngineBuffer } from './audioBackend';
 
-export interface CompressedFile extends CompressedFormat {
+export interface CompressedFile {
   /** Storage-relative. Its extension need not match `container`. */
   path: string;
+  container: DecodableContainer;
+  /** The rate that the container states. */
+  sampleRate: number;
 }
 
-/** Decodes compressed audio and the sound track of videos. Both methods reject if the file has no readable audio. */
 export interface AudioDecoder {
-  /** Does not decode the audio. */
-  readDurationSeconds(file: CompressedFile): Promise<number>;
-  /** Decodes the whole file into memory, at the file's own sample rate. */
+  /**
+   * Decodes the whole file into memory, at its own sample rate and with its channels in WAV order. Rejects if it has no
+   * readable audio.
+   */
   decodeFile(file: CompressedFile): Promise<EngineBuffer>;
 }

@@ -9,8 +9,6 @@ export interface PickedFile {
 }
 
 export interface PickOptions {
-  /** Storage-relative directory that receives the copies. */
-  targetDirectory: string;
   allowsMultiple: boolean;
 }
 
@@ -21,11 +19,11 @@ export function getPickedFilePath(targetDirectory: string, index: number, name: 
 
 /** A file outside the app's storage. */
 export interface ExternalFile {
-  /** Relative to the picked directory, with `/` as the separator. */
+  /** The name of a picked file, or the path within a picked directory, with `/` as the separator. */
   relativePath: string;
   byteCount: number;
   /** `targetPath` is storage-relative. */
-  copyTo(targetPath: string): Promise<void>;
+  copyTo(targetPath: string, task: TaskOptions): Promise<void>;
 }
 
 export interface PickedDirectory {
@@ -38,7 +36,7 @@ export interface FilePicker {
   /** Returns null if the user cancels. */
   pickDirectory(): Promise<PickedDirectory | null>;
   /** Returns no files if the user cancels. Any type can be picked, since importers identify files by content. */
-  pickFiles(options: PickOptions): Promise<PickedFile[]>;
+  pickFiles(options: PickOptions): Promise<ExternalFile[]>;
 }
 
 export interface FileSharing {

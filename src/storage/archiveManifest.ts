@@ -1,26 +1,31 @@
 import { z } from 'zod';
 
+import { decodeLatin1 } from '@/src/formats/bytes';
 import { ARCHIVE_FORMAT, type ArchiveManifest } from '@/src/model/archive';
-import { noteEventSchema, type NoteEvent } from '@/src/model/project';
-import { createValidationError, parseExternalJson } from '@/src/model/validation';
+import { noteEventSchema } from '@/src/model/project';
+import { createValidationError } from '@/src/model/validation';
 import { getCurrentVersion, parseDocument, type JsonObject } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { UserError } from '@/src/utils/errors';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
 import { formatByteCount } from '@/src/utils/text';
 
-/* The manifest is one JSON document. Its notes are encoded and parsed in batches, so that no step blocks the UI. */
+import { readJsonFile } from './readJsonFile';
+
+/* The manifest is one JSON document. Its notes are encoded and validated in batches, so that no step blocks the UI. */
 
 export const ARCHIVE_MANIFEST_NAME = 'manifest.json';
 const CORRUPT_MESSAGE = 'This project backup is damaged.';
 /** About one million notes. */
 const MAX_MANIFEST_BYTES = 200e6;
 const NOTES_PER_BATCH = 200;
-const NOTE_LIST_START = /"noteEvents"\s*:\s*\[/;
+const NOTE_LIST_KEY = '"noteEvents"';
+const SEARCH_CHUNK_BYTES = 2 ** 16;
+const JSON_FAILURE = {
+  code: 'corrupt-archive',
+  message: `${CORRUPT_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`,
+};
 const noteBatchSchema = z.object({ noteEvents: z.array(noteEventSchema) });
-
-const parseJson = (text: string) =>
-  parseExternalJson(text, 'corrupt-archive', `${CORRUPT_MESSAGE} Its ${ARCHIVE_MANIFEST_NAME} can’t be read.`);
 
 /** Migrates the manifest, or a part of it that has its `schemaVersion`, and validates the result with `schema`. */
 function parseManifestPart<Output>(schema: z.ZodType<Output>, json: unknown): Output {
@@ -32,7 +37,7 @@ function parseManifestPart<Output>(schema: z.ZodType<Output>, json: unknown): Ou
 }
 
 /** Returns null if `directory` has no manifest. */
-async function readManifestText(fileSystem: FileSystem, directory: string): Promise<string | null> {
+async function findManifestPath(fileSystem: FileSystem, directory: string): Promise<string | null> {
   const path = `${directory}/${ARCHIVE_MANIFEST_NAME}`;
   if (!(await fileSystem.hasFile(path))) return null;
   if ((await withResource(fileSystem.openReader(path), async (reader) => reader.byteCount)) > MAX_MANIFEST_BYTES)
@@ -40,12 +45,21 @@ async function readManifestText(fileSystem: FileSystem, directory: string): Prom
       'archive-too-large',
       `Chopwax can’t open a ${ARCHIVE_MANIFEST_NAME} of more than ${formatByteCount(MAX_MANIFEST_BYTES)}.`,
     );
-  return fileSystem.readText(path);
+  return path;
 }
 
-/** Distinguishes a project's manifest from a file of the same name in a sample pack. */
+/** Distinguishes a project's manifest, even a damaged one, from a file of the same name in a sample pack. */
 export async function hasArchiveManifest(fileSystem: FileSystem, directory: string): Promise<boolean> {
-  return NOTE_LIST_START.test((await readManifestText(fileSystem, directory)) ?? '');
+  const path = await findManifestPath(fileSystem, directory);
+  if (path === null) return false;
+  return withResource(fileSystem.openReader(path), async (reader) => {
+    for (let offset = 0; offset < reader.byteCount; offset += SEARCH_CHUNK_BYTES) {
+      const bytes = await reader.readBytes(offset, SEARCH_CHUNK_BYTES + NOTE_LIST_KEY.length);
+      if (decodeLatin1(bytes, 0, bytes.length).includes(NOTE_LIST_KEY)) return true;
+      await yieldIfDue();
+    }
+    return false;
+  });
 }
 
 export async function readArchiveManifest(
@@ -53,38 +67,25 @@ export async function readArchiveManifest(
   directory: string,
   signal?: AbortSignal,
 ): Promise<ArchiveManifest> {
-  const text = await readManifestText(fileSystem, directory);
-  if (text === null)
+  const path = await findManifestPath(fileSystem, directory);
+  if (path === null)
     throw new UserError('corrupt-archive', `This isn’t a Chopwax project: it has no ${ARCHIVE_MANIFEST_NAME}.`);
-  const listStart = NOTE_LIST_START.exec(text);
-  const listOffset = listStart ? listStart.index + listStart[0].length : text.length;
-  // Matches flat objects that a comma follows. The last note is parsed with the rest of the document.
-  const batchPattern = new RegExp(`(?:\\s*\\{[^{}]*\\}\\s*,){1,${NOTES_PER_BATCH}}`, 'y');
-  const batchTexts: string[] = [];
-  let offset = (batchPattern.lastIndex = listOffset);
-  for (let match = batchPattern.exec(text); match; match = batchPattern.exec(text)) {
-    batchTexts.push(`[${match[0].slice(0, -1)}]`);
-    offset = batchPattern.lastIndex;
-    await yieldIfDue(signal);
-  }
-  const json = parseJson(text.slice(0, listOffset) + text.slice(offset));
+  const json: JsonObject = Object(await readJsonFile(fileSystem, path, JSON_FAILURE, signal));
+  const unvalidatedNotes: unknown[] = Array.isArray(json.noteEvents) ? json.noteEvents.splice(0) : [];
+  await yieldIfDue(signal);
   const manifest = parseManifestPart(ARCHIVE_FORMAT.schema, json);
-  const { schemaVersion } = json as JsonObject;
-  const batches: NoteEvent[][] = [];
-  for (const batchText of batchTexts) {
-    batches.push(parseManifestPart(noteBatchSchema, { schemaVersion, noteEvents: parseJson(batchText) }).noteEvents);
-    await yieldIfDue(signal);
-  }
-
   const trackIds = new Set(manifest.tracks.map((track) => track.id));
-  const noteEvents: NoteEvent[] = [];
-  for (const batch of [...batches, manifest.noteEvents]) {
+  for (let index = 0; index < unvalidatedNotes.length; index += NOTES_PER_BATCH) {
     await yieldIfDue(signal);
-    if (!batch.every((note) => trackIds.has(note.trackId)))
+    const { noteEvents } = parseManifestPart(noteBatchSchema, {
+      schemaVersion: json.schemaVersion,
+      noteEvents: unvalidatedNotes.slice(index, index + NOTES_PER_BATCH),
+    });
+    if (!noteEvents.every((note) => trackIds.has(note.trackId)))
       throw new UserError('corrupt-archive', `${CORRUPT_MESSAGE} noteEvents: trackId must refer to an entry of tracks`);
-    noteEvents.push(...batch);
+    manifest.noteEvents.push(...noteEvents);
   }
-  return { ...manifest, noteEvents };
+  return manifest;
 }
 
 export function writeArchiveManifest(

@@ -47,6 +47,13 @@ test('extracts zips with a root entry, backslashes, empty files or unflagged UTF
   });
 });
 
+test('reads a name that is not UTF-8 as code page 437', async () => {
+  const bytes = Buffer.from(createZipBytes({ 'CafX.wav': SOUND }))
+    .toString('latin1')
+    .replaceAll('CafX', 'Caf\x82');
+  assert.deepEqual(await extractFiles(new Uint8Array(Buffer.from(bytes, 'latin1'))), { 'Café.wav': SOUND });
+});
+
 test('refuses paths that leave the target directory', async () => {
   for (const path of ['../kick.wav', 'a/../../kick.wav', '/kick.wav', '..\\kick.wav', 'C:\\kick.wav'])
     await assert.rejects(extractFiles(createZipBytes({ 'snare.wav': SOUND, [path]: SOUND })), {

@@ -5,8 +5,8 @@ import { unzipSync, zipSync } from 'fflate';
 
 import { planRepeat } from '@/src/export/delivery/repeatExport';
 import { importKitDirectory, importKitFiles } from '@/src/library/kits/importKits';
-import { withPickedFiles } from '@/src/library/samples/importAudio';
 import { importAudioFiles } from '@/src/library/samples/importAudioFiles';
+import { withCopiedFiles } from '@/src/storage/copyExternalFiles';
 import { CancellationError } from '@/src/utils/errors';
 import { createWavBytes } from '@/test/support/kitFiles';
 
@@ -24,10 +24,12 @@ beforeEach(async () => (application = await launchApplication()));
 const listPaths = (directory) => readdirSync(directory, { recursive: true }).sort();
 const listSampleNames = () => [...application.library.samples.getState().items.values()].map(({ name }) => name).sort();
 
-function pickAndImportFiles(bytesByName, importFiles = importKitFiles) {
+async function pickAndImportFiles(bytesByName, importFiles = importKitFiles, task = {}) {
   writeUserFiles(bytesByName);
   storage.pickedPaths = Object.keys(bytesByName);
-  return withPickedFiles(application.services, true, (files) => importFiles(application.library, files, {}));
+  const { library, services } = application;
+  const externalFiles = await services.filePicker.pickFiles({ allowsMultiple: true });
+  return withCopiedFiles(library.fileSystem, externalFiles, task, (files) => importFiles(library, files, {}));
 }
 
 test('picked sounds are imported under their names, and the originals stay', async () => {
@@ -37,17 +39,25 @@ test('picked sounds are imported under their names, and the originals stay', asy
   expect(listPaths(join(APP_DIRECTORY, 'temporary'))).toEqual([]);
 });
 
-test('a picked MP3 is decoded whatever its extension is', async () => {
+test('a picked MP3 is decoded to its exact length, whatever its extension is', async () => {
   const { outputPaths } = await exportProject(application, await openTestProject(application), { format: 'mp3' });
   const files = { 'Beat.download': readFileSync(join(APP_DIRECTORY, outputPaths[0])) };
   const { samples, failures } = await pickAndImportFiles(files, importAudioFiles);
   expect(failures).toEqual([]);
-  expect(samples[0].frames / samples[0].sampleRate).toBeCloseTo(2, 1);
+  expect(samples[0].frames / samples[0].sampleRate).toBe(2);
+});
+
+test('cancelling while picked files are copied imports nothing and leaves no copy', async () => {
+  const abortController = new AbortController();
+  const task = { signal: abortController.signal, onProgress: () => abortController.abort() };
+  const files = { 'Kick.wav': SOUND, 'Snare.wav': SOUND };
+  await expect(pickAndImportFiles(files, importKitFiles, task)).rejects.toThrow(CancellationError);
+  expect([listSampleNames(), listPaths(join(APP_DIRECTORY, 'temporary'))]).toEqual([[], []]);
 });
 
 test('a cancelled picker is not an error', async () => {
   const { filePicker, fileSharing } = application.services;
-  expect(await pickAndImportFiles({})).toBeUndefined();
+  expect(await filePicker.pickFiles({ allowsMultiple: true })).toEqual([]);
   expect(await filePicker.pickDirectory()).toBeNull();
   expect(await fileSharing.saveFiles([], 'Stems')).toBe(false);
 });

@@ -35,7 +35,7 @@ function createProject(platform) {
       [SCRIPT_PATTERN]: [transformer, babelOptions],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!react-native|@react-native|expo|@expo|@audio|typed-binary|standard-navigation)',
+      '/node_modules/(?!react-native|@react-native|expo|@expo|@audio|mediabunny|typed-binary|standard-navigation)',
     ],
   };
 }

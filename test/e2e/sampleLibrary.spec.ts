@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 
 import { encodeCompressed, VIDEO_ARGUMENTS } from '@/test/support/compressedFiles';
-import { createSine, measureFrequency, measureRms } from '@/test/support/signals';
+import { assertSignalsClose, createSine, measureFrequency, measureRms } from '@/test/support/signals';
 
 import { expectAccessible } from './support/accessibility';
 import {
@@ -65,6 +65,22 @@ test('imports the sound of compressed files and videos, and names a silent video
     expect(frames / sampleRate).toBeCloseTo(1, 1);
     expect(measureFrequency(middle)).toBeCloseTo(Number(name), 0);
     expect(measureRms(middle)).toBeCloseTo(0.5 * Math.SQRT1_2, 1);
+  }
+});
+
+test('compressed files keep the length and timing of their original', async ({ page }) => {
+  const [tone] = createTone(101, 6);
+  const encodings = [['mp3'], ['m4a', '-b:a', '192k'], ['ogg'], ['opus'], ['flac']];
+  const encodeFile = (options) => ({
+    name: `Tone.${options[0]}`,
+    mimeType: 'application/octet-stream',
+    buffer: encodeCompressed([tone], 48000, ...options),
+  });
+  await importToLibrary(page, encodings.map(encodeFile));
+  await expect(page.getByText('5 sounds')).toBeVisible({ timeout: 30_000 });
+  for (const { frames, audio } of await readStoredSamples(page)) {
+    expect(frames).toBe(tone.length);
+    assertSignalsClose(audio[0].subarray(2048, -2048), tone.subarray(2048, -2048), 0.05);
   }
 });
 

@@ -1,20 +1,23 @@
 import { after } from 'node:test';
 
 import { nodeAudioBackend } from '@/dev/node/nodeAudioBackend';
+import { createNodeAudioDecoder } from '@/dev/node/nodeAudioDecoder';
 import { isPhoneEngineSelected, loadPhoneAudioEngine } from '@/dev/node/phoneAudioEngine';
 import { RENDER_QUANTUM_FRAMES } from '@/src/audio/contextTime';
 import { getBufferChannels } from '@/src/platform/audioBackend';
 
 /*
- * An engine has `audioBackend` and `createManualContext(frameCount, sampleRate)`. The latter returns a running live context
- * and `renderSteps(stepFrames, handleStep)`, which awaits `handleStep(frame)` before each step and returns the output.
+ * An engine has `audioBackend`, `createAudioDecoder(fileSystem)` and `createManualContext(frameCount, sampleRate)`. The
+ * last returns a running live context and `renderSteps(stepFrames, handleStep)`, which awaits `handleStep(frame)` before
+ * each step and returns the output.
  */
 
 function loadPhoneEngine() {
-  const { audioBackend, renderLiveFrames, close } = loadPhoneAudioEngine();
+  const { audioBackend, createAudioDecoder, renderLiveFrames, close } = loadPhoneAudioEngine();
   after(() => close());
   return {
     audioBackend,
+    createAudioDecoder,
     createManualContext(frameCount, sampleRate) {
       const context = audioBackend.createLiveContext(sampleRate);
       async function renderSteps(stepFrames, handleStep) {
@@ -46,6 +49,7 @@ export function overrideMembers(context, overrides) {
 function loadNodeEngine() {
   return {
     audioBackend: nodeAudioBackend,
+    createAudioDecoder: createNodeAudioDecoder,
     createManualContext(frameCount, sampleRate) {
       const offlineContext = nodeAudioBackend.createOfflineContext(frameCount, sampleRate);
       const overrides = { state: 'running', resume: async () => undefined, close: async () => undefined };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { createNodeAudioDecoder } from '@/dev/node/nodeAudioDecoder';
-import { createFflateArchiver } from '@/dev/portable/fflateArchiver';
+import { createZipArchiver } from '@/dev/portable/zipArchiver';
 import { wasmMp3Encoder } from '@/dev/portable/wasmMp3Encoder';
 import { runLaunchTasks } from '@/src/application/launchTasks';
 import { createExportRunner } from '@/src/export/exportRunner';
@@ -9,16 +8,16 @@ import { openLibrary } from '@/src/storage/library';
 import { createFaultyFileSystem } from '@/test/fakes/faultyFileSystem';
 import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 
-import { testAudioBackend } from './audioEngines';
+import { testAudioBackend, testEngine } from './audioEngines';
 
 /** Opens a library in memory, on the audio engine that `AUDIO_ENGINE` selects. */
 export function createTestLibrary({ fileSystem = createMemoryFileSystem(), ...services } = {}) {
   return openLibrary({
     fileSystem,
     audioBackend: testAudioBackend,
-    audioDecoder: createNodeAudioDecoder(fileSystem),
+    audioDecoder: testEngine.createAudioDecoder(fileSystem),
     mp3Encoder: wasmMp3Encoder,
-    archiver: createFflateArchiver(fileSystem),
+    archiver: createZipArchiver(fileSystem),
     ...services,
   });
 }

@@ -1,12 +1,11 @@
 import { useApplication } from '@/src/hooks/useApplication';
-import { withPickedFiles } from '@/src/library/samples/importAudio';
 import { importAudioFiles, type AudioImport } from '@/src/library/samples/importAudioFiles';
 import type { Sample } from '@/src/model/sample';
 import type { PickedFile } from '@/src/platform/fileExchange';
 import type { TaskOptions } from '@/src/utils/tasks';
 
 import { runAction, showAlert } from '../dialogs/dialogs';
-import { runTask } from '../dialogs/runTask';
+import { runPickedFilesTask } from '../dialogs/runPickedFilesTask';
 
 type FileImporter = (files: PickedFile[], task: TaskOptions) => Promise<AudioImport>;
 
@@ -15,7 +14,7 @@ export function useImportSounds(): (importFiles?: FileImporter) => Promise<Sampl
   const { library, services } = useApplication();
   return async (importFiles = (files, task) => importAudioFiles(library, files, task)) => {
     const result = await runAction('Couldn’t import', () =>
-      withPickedFiles(services, true, (files) => runTask('Importing sounds', (task) => importFiles(files, task))),
+      runPickedFilesTask(services, { title: 'Importing sounds', allowsMultiple: true }, importFiles),
     );
     if (!result) return [];
     const { samples, failures } = result;

@@ -72,7 +72,7 @@ export async function openDecodedMp3(
     );
     const buffer = await withTemporaryPath(fileSystem, async (path) => {
       await writeFileBytes(fileSystem, path, frames);
-      return audioDecoder.decodeFile({ path, container: 'mp3', startOffset: 0, bitDepth: 32 });
+      return audioDecoder.decodeFile({ path, container: 'mp3', sampleRate: format.sampleRate });
     });
     // Decoders differ in how many frames of the preroll they drop, so positions count from the end.
     const endFrame = (startIndex + mp3FrameCount) * PCM_FRAMES_PER_MP3_FRAME - delayFrames;

@@ -1,23 +1,27 @@
-import type { BitDepth } from '@/src/dsp/pcm';
-
-import { decodeLatin1, type ByteSource } from '../bytes';
-import { getLosslessBitDepth } from './container';
+import { createDataView, decodeLatin1, type ByteSource } from '../bytes';
+import { listChunks } from './container';
 import { parseMp3Frame } from './mp3Frames';
 
+/** `mp4` includes M4A and MOV. */
+export type AudioContainer = 'mp3' | 'flac' | 'mp4' | 'ogg' | 'adts';
+
+/** The containers that every platform's decoder reads. */
+export type DecodableContainer = Exclude<AudioContainer, 'adts'> | 'wav';
+
 export interface CompressedFormat {
-  /** `mp4` includes M4A and MOV. */
-  container: 'mp3' | 'flac' | 'mp4';
-  /** Where the container starts, after any ID3 tags and padding. */
+  container: AudioContainer;
+  /** Where the container starts, after any ID3 tags, padding or WAV header. */
   startOffset: number;
-  /** Lossy audio needs floating point, because its decoded peaks can exceed full scale. */
-  bitDepth: BitDepth;
 }
+
+type FrameSizeReader = (bytes: Uint8Array, offset: number) => number | undefined;
 
 const ID3_HEADER_BYTES = 10;
 const MAX_ID3_TAG_COUNT = 16;
+const ADTS_HEADER_BYTES = 7;
 const SEARCH_BYTES = 16384;
 /** One or two frame headers also occur by chance in other data. */
-const MP3_FRAME_RUN_LENGTH = 3;
+const FRAME_RUN_LENGTH = 3;
 
 async function skipId3Tags(source: ByteSource): Promise<number> {
   let offset = 0;
@@ -29,23 +33,42 @@ async function skipId3Tags(source: ByteSource): Promise<number> {
   return offset;
 }
 
-function hasConsecutiveMp3Frames(bytes: Uint8Array, offset: number, frameCount: number): boolean {
-  const frame = parseMp3Frame(bytes, offset);
-  return (
-    frame !== null && (frameCount === 1 || hasConsecutiveMp3Frames(bytes, offset + frame.byteCount, frameCount - 1))
-  );
+const getMp3FrameSize: FrameSizeReader = (bytes, offset) => parseMp3Frame(bytes, offset)?.byteCount;
+
+const getAdtsFrameSize: FrameSizeReader = (bytes, offset) =>
+  offset + ADTS_HEADER_BYTES <= bytes.length && bytes[offset] === 0xff && (bytes[offset + 1] & 0xf6) === 0xf0
+    ? (createDataView(bytes).getUint32(offset + 2) >> 5) & 0x1fff
+    : undefined;
+
+function hasFrameRun(
+  getFrameSize: FrameSizeReader,
+  bytes: Uint8Array,
+  offset: number,
+  frameCount = FRAME_RUN_LENGTH,
+): boolean {
+  const byteCount = getFrameSize(bytes, offset);
+  return !!byteCount && (frameCount === 1 || hasFrameRun(getFrameSize, bytes, offset + byteCount, frameCount - 1));
 }
 
-/** Identifies an MP3, FLAC, M4A, MP4 or MOV file by its content. Returns null for anything else. */
+/** FL Studio's packs hold a whole Ogg file in the data chunk of a WAV. */
+async function identifyOggInWav(source: ByteSource): Promise<CompressedFormat | null> {
+  const startOffset = (await listChunks(source, true)).get('data')?.bodyOffset ?? 0;
+  return decodeLatin1(await source.readBytes(startOffset, 4), 0, 4) === 'OggS'
+    ? { container: 'ogg', startOffset }
+    : null;
+}
+
+/** Identifies a compressed sound or a video by its content. Returns null for anything else. */
 export async function identifyCompressedAudio(source: ByteSource): Promise<CompressedFormat | null> {
   const startOffset = await skipId3Tags(source);
   const bytes = await source.readBytes(startOffset, SEARCH_BYTES);
-  if (decodeLatin1(bytes, 0, 4) === 'fLaC') {
-    const bitsPerSample = (((bytes[20] & 1) << 4) | (bytes[21] >> 4)) + 1;
-    return { container: 'flac', startOffset, bitDepth: getLosslessBitDepth(bitsPerSample) };
-  }
+  const signature = decodeLatin1(bytes, 0, 12);
+  if (signature.endsWith('WAVE')) return identifyOggInWav(source);
+  if (signature.startsWith('fLaC')) return { container: 'flac', startOffset };
+  if (signature.startsWith('OggS')) return { container: 'ogg', startOffset };
   // Older QuickTime files have no `ftyp` box.
-  if (/^(ftyp|moov|mdat|wide)$/.test(decodeLatin1(bytes, 4, 4))) return { container: 'mp4', startOffset, bitDepth: 32 };
-  const frameOffset = bytes.findIndex((_, offset) => hasConsecutiveMp3Frames(bytes, offset, MP3_FRAME_RUN_LENGTH));
-  return frameOffset < 0 ? null : { container: 'mp3', startOffset: startOffset + frameOffset, bitDepth: 32 };
+  if (/^[^]{4}(ftyp|moov|mdat|wide)/.test(signature)) return { container: 'mp4', startOffset };
+  if (hasFrameRun(getAdtsFrameSize, bytes, 0)) return { container: 'adts', startOffset };
+  const frameOffset = bytes.findIndex((_, offset) => hasFrameRun(getMp3FrameSize, bytes, offset));
+  return frameOffset < 0 ? null : { container: 'mp3', startOffset: startOffset + frameOffset };
 }

@@ -16,6 +16,7 @@ const FAILURE_MESSAGES = {
   'unsupported-encoding': 'uses an unsupported compression type. Save it as a standard WAV and try again.',
   'no-audio-frames': 'has no audio in it.',
   'no-readable-audio': 'has no sound that Chopwax can read. It may be a silent video, copy-protected or damaged.',
+  'audio-too-large': 'is too large to decode in its format. Save it as WAV or FLAC and try again.',
   'audio-too-long': `is longer than ${MAX_SAMPLE_SECONDS / 60} minutes. Shorten it and try again.`,
 };
 

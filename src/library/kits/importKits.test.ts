@@ -131,3 +131,10 @@ test('a write fault leaves only complete kits and their samples, and a full disk
     },
   );
 });
+
+test('an SFZ instrument is reported, and its sounds are imported', async () => {
+  const library = await createTestLibrary();
+  const [{ kit, report }] = await IMPORTERS.zip(library, { 'kit.sfz': TEXT, 'kick.wav': createWavBytes() });
+  assert.deepEqual(getSampleNamesByPad(library, kit), { 0: ['kick'] });
+  assert.match(report.skippedFiles.join(), /^“kit\.sfz” is an unsupported instrument/);
+});

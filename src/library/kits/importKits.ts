@@ -1,7 +1,7 @@
 import { isSystemFile } from '@/src/formats/fileKind';
 import type { PickedDirectory, PickedFile } from '@/src/platform/fileExchange';
+import { withCopiedFiles } from '@/src/storage/copyExternalFiles';
 import { withExtractedArchive } from '@/src/storage/extractArchive';
-import { withTemporaryPath } from '@/src/storage/files';
 import { writeImportReport } from '@/src/storage/importReports';
 import type { Library } from '@/src/storage/library';
 import { UserError } from '@/src/utils/errors';
@@ -10,7 +10,7 @@ import { createSubtask, yieldIfDue } from '@/src/utils/tasks';
 
 import { findUnpackedArchive } from '../backups/unpackedArchive';
 import { withSampleRollback } from '../samples/importAudio';
-import { copyPickedDirectory, detectFileKind, listImportSource, type ImportSource } from './importSources';
+import { detectFileKind, listImportSource, listPickedDirectory, type ImportSource } from './importSources';
 import { addKit } from './manageKits';
 import { createSkipError, readKits, type ImportedKit, type KitImportOptions, type SourceImport } from './readKits';
 
@@ -32,11 +32,7 @@ function storeKits(
     const errors = sources.flatMap((source) => source.errors);
     if (kits.length === 0)
       throw (
-        errors[0] ??
-        new UserError(
-          'nothing-to-import',
-          'There are no WAV, AIFF or SND sounds and no MPC programs in what you chose.',
-        )
+        errors[0] ?? new UserError('nothing-to-import', 'There are no sounds and no MPC programs in what you chose.')
       );
     const storedKits: ImportedKit[] = [];
     try {
@@ -103,15 +99,10 @@ export function importKitDirectory(
   directory: PickedDirectory,
   options: KitImportOptions = {},
 ): Promise<ImportedKit[]> {
-  return storeKits(library, options, (transaction) =>
-    withTemporaryPath(library.fileSystem, async (targetDirectory) => {
-      const source = await copyPickedDirectory(
-        library.fileSystem,
-        directory,
-        targetDirectory,
-        createStep(options, 0, 2),
-      );
-      return [await readKits(transaction, source, createStep(options, 1, 2))];
-    }),
-  );
+  return storeKits(library, options, async (transaction) => {
+    const externalFiles = await listPickedDirectory(library.fileSystem, directory, options.signal);
+    return withCopiedFiles(library.fileSystem, externalFiles, options, async (files, task) => [
+      await readKits(transaction, { name: directory.name, files }, { ...options, ...task }),
+    ]);
+  });
 }

@@ -1,14 +1,9 @@
 import { getKindByExtension, isSystemFile, readKindBySignature, type FileKind } from '@/src/formats/fileKind';
-import {
-  getPickedFilePath,
-  type ExternalFile,
-  type PickedDirectory,
-  type PickedFile,
-} from '@/src/platform/fileExchange';
+import type { ExternalFile, PickedDirectory, PickedFile } from '@/src/platform/fileExchange';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { checkImportSize } from '@/src/storage/extractArchive';
 import { listFilesRecursively } from '@/src/storage/files';
-import { withResource, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
+import { withResource, yieldIfDue } from '@/src/utils/tasks';
 
 /** A directory, an extracted zip or a selection of files. The `name` of each file is its relative path. */
 export interface ImportSource {
@@ -30,28 +25,20 @@ export async function listImportSource(fileSystem: FileSystem, directory: string
   return { name, files: paths.map((path) => ({ name: path, path: `${directory}/${path}` })) };
 }
 
-/** Lists `directory` within the import limits, then copies its files to `targetDirectory`. */
-export async function copyPickedDirectory(
+/** Lists the files of `directory`, and throws as soon as they exceed the import limits. */
+export async function listPickedDirectory(
   fileSystem: FileSystem,
   directory: PickedDirectory,
-  targetDirectory: string,
-  task: TaskOptions,
-): Promise<ImportSource> {
+  signal?: AbortSignal,
+): Promise<ExternalFile[]> {
   const freeByteCount = await fileSystem.getFreeByteCount();
   const externalFiles: ExternalFile[] = [];
   let byteCount = 0;
   for await (const file of directory.listFiles()) {
-    await yieldIfDue(task.signal);
+    await yieldIfDue(signal);
     if (isSystemFile(file.relativePath)) continue;
     byteCount += file.byteCount;
     checkImportSize(directory.name, externalFiles.push(file), byteCount, freeByteCount);
   }
-  const files: PickedFile[] = [];
-  for (const [index, file] of externalFiles.entries()) {
-    await yieldIfDue(task.signal);
-    const path = getPickedFilePath(targetDirectory, index, file.relativePath);
-    await file.copyTo(path);
-    task.onProgress?.(files.push({ name: file.relativePath, path }) / externalFiles.length);
-  }
-  return { name: directory.name, files };
+  return externalFiles;
 }

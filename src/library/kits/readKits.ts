@@ -36,6 +36,7 @@ export interface SourceImport {
 
 const SKIP_REASONS: Partial<Record<FileKind, string>> = {
   'compressed-sound': 'isn’t a WAV or AIFF file and may be a demo. Import it on its own if you want it.',
+  'foreign-instrument': 'is an unsupported instrument file, so its layers, key mapping and settings weren’t imported.',
   zip: 'is an archive inside the import. Import it on its own.',
   backup: 'is a project backup. Open it with “Restore backup” in the Projects list.',
 };

@@ -9,6 +9,7 @@ import { createByteSource } from '@/src/formats/bytes';
 import { writeFileBytes } from '@/src/storage/files';
 import { CancellationError } from '@/src/utils/errors';
 import { encodeCompressed, VIDEO_ARGUMENTS } from '@/test/support/compressedFiles';
+import { importBytes } from '@/test/support/imports';
 import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 import {
   assertClose,
@@ -30,12 +31,6 @@ async function storeFile(library, name, bytes) {
   const file = { name, path: `picked/${name}` };
   await writeFileBytes(library.fileSystem, file.path, bytes);
   return file;
-}
-
-async function importBytes(name, bytes) {
-  const library = await createTestLibrary();
-  const sample = await importAudioFile(library, await storeFile(library, name, bytes));
-  return { sample, channels: await readSampleChannels(library, sample.id) };
 }
 
 for (const [description, sampleRate, ...options] of [

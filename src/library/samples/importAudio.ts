@@ -1,52 +1,63 @@
 import type { PcmSource } from '@/src/dsp/pcm';
+import { identifyCompressedAudio } from '@/src/formats/audio/compressedAudio';
+import { openAudio } from '@/src/formats/audio/openAudio';
+import { readSampleMetadata } from '@/src/formats/audio/sampleMetadata';
+import type { ByteSource } from '@/src/formats/bytes';
 import type { Sample } from '@/src/model/sample';
-import type { FilePicker, PickedFile } from '@/src/platform/fileExchange';
-import { withAudioFile } from '@/src/storage/audioFiles';
+import type { PickedFile } from '@/src/platform/fileExchange';
 import { decodeAudioFile } from '@/src/storage/decodeAudioFile';
-import { withTemporaryPath } from '@/src/storage/files';
 import { createImportJournal } from '@/src/storage/importJournal';
 import type { Library } from '@/src/storage/library';
 import type { SampleFields } from '@/src/storage/sampleRepository';
 import { UserError } from '@/src/utils/errors';
 import { splitExtension } from '@/src/utils/fileNames';
-import type { TaskOptions } from '@/src/utils/tasks';
+import { withResource, type TaskOptions } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
-/**
- * Stores the sound of `file` as a new sample, by default named after the file and with the source `imported`. WAV and
- * AIFF are streamed; other formats go through the platform's decoder.
- */
-export async function importAudioFile(
+/** The share of an import's progress that listing the packets of a compressed file takes. */
+const LISTING_SHARE = 0.2;
+
+/** WAV and AIFF are read by the app; other formats go through the platform's decoder. */
+async function openSound(
   library: Library,
-  file: PickedFile,
-  task?: TaskOptions,
-  fields?: Partial<SampleFields>,
-  id?: string,
-): Promise<Sample> {
-  const storeAudio = (source: PcmSource) =>
-    library.samples.createSample(
-      { name: splitExtension(file.name).baseName, source: 'imported', ...fields },
-      source,
-      task,
-      id,
-    );
+  reader: ByteSource,
+  fileName: string,
+  task: TaskOptions,
+): Promise<PcmSource> {
   try {
-    return await withAudioFile(library.fileSystem, file, storeAudio);
+    return await openAudio(reader, fileName);
   } catch (error) {
-    if (!(error instanceof UserError && error.code === 'unknown-format')) throw error;
-    return storeAudio(await decodeAudioFile(library, file, task?.signal));
+    const isUnknown = error instanceof UserError && ['unknown-format', 'unsupported-encoding'].includes(error.code);
+    const format = isUnknown && (await identifyCompressedAudio(reader));
+    if (!format) throw error;
+    return decodeAudioFile(library, reader, fileName, format, task);
   }
 }
 
-/** Lets the user pick files and passes temporary copies to `operation`. Resolves with undefined if the user cancels. */
-export function withPickedFiles<Result>(
-  { fileSystem, filePicker }: Pick<Library, 'fileSystem'> & { filePicker: FilePicker },
-  allowsMultiple: boolean,
-  operation: (files: PickedFile[]) => Promise<Result>,
-): Promise<Result | undefined> {
-  return withTemporaryPath(fileSystem, async (targetDirectory) => {
-    const files = await filePicker.pickFiles({ targetDirectory, allowsMultiple });
-    return files.length > 0 ? operation(files) : undefined;
+/**
+ * Stores the sound of `file` as a new sample. Unless `fields` differ, it has the file's name, tempo, loop and markers,
+ * and the source `imported`.
+ */
+export function importAudioFile(
+  library: Library,
+  file: PickedFile,
+  { signal, onProgress }: TaskOptions = {},
+  fields?: Partial<SampleFields>,
+  id?: string,
+): Promise<Sample> {
+  return withResource(library.fileSystem.openReader(file.path), async (reader) => {
+    let listedShare = 0;
+    const audio = await openSound(library, reader, file.name, {
+      signal,
+      onProgress: (fraction) => onProgress?.((listedShare = fraction * LISTING_SHARE)),
+    });
+    const metadata = await readSampleMetadata(reader, audio.frameCount);
+    return library.samples.createSample(
+      { name: splitExtension(file.name).baseName, source: 'imported', ...metadata, ...fields },
+      audio,
+      { signal, onProgress: (fraction) => onProgress?.(listedShare + fraction * (1 - listedShare)) },
+      id,
+    );
   });
 }
 

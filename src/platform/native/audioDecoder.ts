@@ -1,23 +1,28 @@
-import { decodeAudioData, getAudioDuration } from 'react-native-audio-api';
+import { decodeAudioData } from 'react-native-audio-api';
 
-import type { AudioDecoder, CompressedFile } from '../audioDecoder';
+import { getOggChannelIndex } from '@/src/formats/audio/oggChannels';
+
+import type { EngineBuffer } from '../audioBackend';
+import type { AudioDecoder } from '../audioDecoder';
 import { nativeFileSystem, resolveFile } from './fileSystem';
 
-/** The library selects its decoder by extension and does not know `.mov`, so the file is renamed for `operation`. */
-async function withContainerExtension<Result>(
-  { path, container }: CompressedFile,
-  operation: (uri: string) => Promise<Result>,
-): Promise<Result> {
-  const renamedPath = `${path}.decoding.${container}`;
-  await nativeFileSystem.moveFile(path, renamedPath);
-  try {
-    return await operation(resolveFile(renamedPath).uri);
-  } finally {
-    await nativeFileSystem.moveFile(renamedPath, path);
-  }
+/** The project's patch makes the library return Ogg's channels as stored; unpatched, it drops the surround channels. */
+function reorderOggChannels(buffer: EngineBuffer): EngineBuffer {
+  const { length, numberOfChannels, sampleRate } = buffer;
+  const getChannelData = (index: number) => buffer.getChannelData(getOggChannelIndex(index, numberOfChannels));
+  return { length, numberOfChannels, sampleRate, getChannelData };
 }
 
 export const nativeAudioDecoder: AudioDecoder = {
-  readDurationSeconds: (file) => withContainerExtension(file, getAudioDuration),
-  decodeFile: (file) => withContainerExtension(file, decodeAudioData),
+  async decodeFile({ path, container }) {
+    // The library selects its decoder by extension.
+    const renamedPath = `${path}.decoding.${container}`;
+    await nativeFileSystem.moveFile(path, renamedPath);
+    try {
+      const buffer = await decodeAudioData(resolveFile(renamedPath).uri);
+      return container === 'ogg' ? reorderOggChannels(buffer) : buffer;
+    } finally {
+      await nativeFileSystem.moveFile(renamedPath, path);
+    }
+  },
 };

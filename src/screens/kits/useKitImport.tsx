@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
+import { runPickedFilesTask } from '@/src/components/dialogs/runPickedFilesTask';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { useApplication } from '@/src/hooks/useApplication';
 import { importKitDirectory, importKitFiles } from '@/src/library/kits/importKits';
-import { withPickedFiles } from '@/src/library/samples/importAudio';
 import type { Kit } from '@/src/model/kit';
 
 import { showImportReport } from './showImportReport';
@@ -57,8 +57,8 @@ export function useKitImport(onImported: (kits: Kit[]) => void): () => void {
 
   async function importChoice({ isDirectory, keepsPadPositions }: ImportChoice) {
     if (!isDirectory)
-      return withPickedFiles(services, true, (files) =>
-        runTask(TASK_TITLE, (task) => importKitFiles(library, files, { ...task, keepsPadPositions })),
+      return runPickedFilesTask(services, { title: TASK_TITLE, allowsMultiple: true }, (files, task) =>
+        importKitFiles(library, files, { ...task, keepsPadPositions }),
       );
     const directory = await services.filePicker.pickDirectory();
     return (

@@ -1,12 +1,12 @@
 import type { Application } from '@/src/application/application';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
+import { runPickedFilesTask } from '@/src/components/dialogs/runPickedFilesTask';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import type { MidiImportOptions, MidiImportReport } from '@/src/edits/midiTracks';
 import { readMidiFile } from '@/src/library/projects/importMidi';
-import { withPickedFiles } from '@/src/library/samples/importAudio';
 
 import { showPanel } from '../project/showPanel';
 import { MidiImportDialog } from './MidiImportDialog';
@@ -24,8 +24,10 @@ const REPORT_ROWS: [field: keyof MidiImportReport, title: string, subtitle?: str
 
 /** Lets the user pick a MIDI file, adds its tracks to the song as one undo step, and shows the report. */
 export async function importMidi({ library, services }: Application, editor: ProjectEditor): Promise<void> {
-  const sequence = await withPickedFiles(services, false, ([file]) =>
-    runTask('Reading MIDI', (task) => readMidiFile(library, file, task)),
+  const sequence = await runPickedFilesTask(
+    services,
+    { title: 'Reading MIDI', allowsMultiple: false },
+    ([file], task) => readMidiFile(library, file, task),
   );
   if (!sequence) return;
   const options = await presentDialog<MidiImportOptions>((close) => (

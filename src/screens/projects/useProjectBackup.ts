@@ -2,11 +2,11 @@ import { format } from 'date-fns';
 
 import { chooseDelivery } from '@/src/components/dialogs/chooseDelivery';
 import { runAction, showAlert } from '@/src/components/dialogs/dialogs';
+import { runPickedFilesTask } from '@/src/components/dialogs/runPickedFilesTask';
 import { runTask } from '@/src/components/dialogs/runTask';
 import { showToast } from '@/src/components/Toast';
 import { useApplication } from '@/src/hooks/useApplication';
 import { createProjectBackup, restoreProjectBackup } from '@/src/library/backups/projectBackup';
-import { withPickedFiles } from '@/src/library/samples/importAudio';
 import type { Project } from '@/src/model/project';
 import { formatCount } from '@/src/utils/text';
 
@@ -35,8 +35,8 @@ export function useProjectBackup() {
   }
 
   async function restoreBackup() {
-    const result = await withPickedFiles(services, false, ([file]) =>
-      runTask('Restoring', (task) => restoreProjectBackup(library, file, task)),
+    const result = await runPickedFilesTask(services, { title: 'Restoring', allowsMultiple: false }, ([file], task) =>
+      restoreProjectBackup(library, file, task),
     );
     if (!result) return;
     const title = `Restored “${result.song.project.name}”`;

@@ -114,7 +114,7 @@ const createNodeClass = (name) =>
 
 /** The library selects its decoder by the file's extension. */
 async function decodeAudioData(uri) {
-  if (!/\.(mp3|flac|m4a|mp4)$/.test(uri)) throw new Error('Failed to decode audio data.');
+  if (!/\.(mp3|flac|ogg|mp4)$/.test(uri)) throw new Error('Failed to decode audio data.');
   const { buffer } = new Uint8Array(await readFile(fileURLToPath(uri)));
   return new webAudio.OfflineAudioContext(2, 1, 48000).decodeAudioData(buffer);
 }
@@ -123,7 +123,6 @@ async function decodeAudioData(uri) {
 export const audioApi = {
   AudioContext,
   decodeAudioData,
-  getAudioDuration: async (uri) => (await decodeAudioData(uri)).duration,
   AudioBuffer: function ({ numberOfChannels, length, sampleRate }) {
     return nodeAudioBackend.createBuffer(numberOfChannels, length, sampleRate);
   },

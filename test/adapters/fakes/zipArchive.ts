@@ -4,7 +4,9 @@ import { dirname, join, relative } from 'node:path';
 import { inflateRawSync } from 'node:zlib';
 
 import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
-import { createFflateArchiver } from '@/dev/portable/fflateArchiver';
+import { createZipArchiver } from '@/dev/portable/zipArchiver';
+import { readZipEntries } from '@/dev/portable/zipReader';
+import { createByteSource } from '@/src/formats/bytes';
 
 import { APP_DIRECTORY } from './files';
 import { IS_IOS } from './system';
@@ -15,18 +17,18 @@ const HAS_SIZE_LIMIT = readFileSync(`node_modules/react-native-zip-archive/${SOU
   'exceeds its declared size',
 );
 
-const archiver = createFflateArchiver(createNodeFileSystem(APP_DIRECTORY));
+const archiver = createZipArchiver(createNodeFileSystem(APP_DIRECTORY));
 const createError = (code) => Object.assign(new Error(code), { code });
-const listEntries = (zipPath) =>
-  archiver
-    .listEntries(relative(APP_DIRECTORY, zipPath))
-    .catch(() => Promise.reject(createError('ERR_CORRUPT_ARCHIVE')));
+const listEntries = async (zipPath) =>
+  readZipEntries(createByteSource(new Uint8Array(await readFile(zipPath)))).catch(() =>
+    Promise.reject(createError('ERR_CORRUPT_ARCHIVE')),
+  );
 let isCancelled = false;
 
-function readEntry(zip, { headerOffset, compressedByteCount, method }) {
+function readEntry(zip, { offset: headerOffset, compressedSize, compressionMethod }) {
   const dataOffset = headerOffset + 30 + zip.readUInt16LE(headerOffset + 26) + zip.readUInt16LE(headerOffset + 28);
-  const data = zip.subarray(dataOffset, dataOffset + compressedByteCount);
-  return method === 0 ? data : inflateRawSync(data);
+  const data = zip.subarray(dataOffset, dataOffset + compressedSize);
+  return compressionMethod === 0 ? data : inflateRawSync(data);
 }
 
 /** react-native-zip-archive's native module, which takes plain paths. */
@@ -35,7 +37,12 @@ export const zipArchiveModule = {
   removeListeners() {},
   cancel: async () => void (isCancelled = true),
   listContents: async (zipPath) =>
-    (await listEntries(zipPath)).map(({ byteCount, ...entry }) => ({ ...entry, size: byteCount })),
+    (await listEntries(zipPath)).map((entry) => ({
+      path: entry.filename,
+      size: entry.uncompressedSize,
+      isDirectory: entry.directory,
+      isEncrypted: entry.encrypted,
+    })),
   zipFolder: (directory, zipPath) =>
     archiver.createZip(relative(APP_DIRECTORY, directory), relative(APP_DIRECTORY, zipPath)),
 
@@ -43,13 +50,13 @@ export const zipArchiveModule = {
     isCancelled = false;
     const zip = await readFile(zipPath);
     for (const entry of await listEntries(zipPath)) {
-      if (selectedPaths && !selectedPaths.includes(entry.path)) continue;
+      if (selectedPaths && !selectedPaths.includes(entry.filename)) continue;
       if (isCancelled) throw createError('ERR_CANCELLED');
-      const path = join(targetDirectory, entry.path);
+      const path = join(targetDirectory, entry.filename);
       if (!IS_IOS && relative(targetDirectory, path) === '') throw createError('ERR_UNSAFE_PATH');
-      if (entry.isDirectory) continue;
+      if (entry.directory) continue;
       const bytes = readEntry(zip, entry);
-      if (HAS_SIZE_LIMIT && bytes.length > entry.byteCount) throw createError('ERR_CORRUPT_ARCHIVE');
+      if (HAS_SIZE_LIMIT && bytes.length > entry.uncompressedSize) throw createError('ERR_CORRUPT_ARCHIVE');
       await mkdir(dirname(path), { recursive: true });
       await writeFile(path, bytes);
     }

@@ -1,3 +1,4 @@
+import type { Entry, FileEntry } from '@zip.js/zip.js';
 import { Zip, ZipPassThrough } from 'fflate';
 
 import type { Archiver } from '@/src/platform/fileExchange';
@@ -6,21 +7,33 @@ import { listFilesRecursively } from '@/src/storage/files';
 import { splitPath } from '@/src/utils/fileNames';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
 
-import { extractEntry, readCentralDirectory } from './zipReader';
-
 const CHUNK_BYTES = 2 ** 20;
 const MAX_ZIP_BYTES = 2 ** 32 - 1;
 
-export function createFflateArchiver(fileSystem: FileSystem): Archiver {
+/** Loads zip.js on first use, which keeps it out of start-up. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadZipReader = (): typeof import('./zipReader') => require('./zipReader');
+
+/** Some Windows tools end a directory's name with a backslash. */
+const isFileEntry = (entry: Entry): entry is FileEntry => !entry.directory && !entry.filename.endsWith('\\');
+
+export function createZipArchiver(fileSystem: FileSystem): Archiver {
   return {
-    listEntries: (zipPath) => withResource(fileSystem.openReader(zipPath), readCentralDirectory),
+    listEntries: async (zipPath) =>
+      (await withResource(fileSystem.openReader(zipPath), loadZipReader().readZipEntries)).map((entry) => ({
+        path: entry.filename,
+        byteCount: entry.uncompressedSize,
+        isDirectory: !isFileEntry(entry),
+        isEncrypted: entry.encrypted,
+      })),
 
     extractZip: (zipPath, targetDirectory, { signal, onProgress } = {}) =>
       withResource(fileSystem.openReader(zipPath), async (reader) => {
-        const entries = (await readCentralDirectory(reader)).filter((entry) => !entry.isDirectory);
+        const { readZipEntries, extractEntry } = loadZipReader();
+        const entries = (await readZipEntries(reader)).filter(isFileEntry);
         for (const [index, entry] of entries.entries()) {
-          const path = [targetDirectory, ...splitPath(entry.path)].join('/');
-          await withResource(fileSystem.openWriter(path), (writer) => extractEntry(reader, entry, writer, signal));
+          const path = [targetDirectory, ...splitPath(entry.filename)].join('/');
+          await withResource(fileSystem.openWriter(path), (writer) => extractEntry(entry, writer, signal));
           onProgress?.((index + 1) / entries.length);
         }
       }),
