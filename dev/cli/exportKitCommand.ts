@@ -21,7 +21,7 @@ export const exportKitCommand: Command = {
       `Unknown model ${modelName}.`,
     );
     const { song } = await readUnpackedArchive(library, resolve(projectDirectory));
-    const { report } = await exportKit(library, getKit(song, song.project.kitId), model, stagingDirectory);
+    const { report } = await exportKit(library, getKit(song, song.project.kitId), model, stagingDirectory, { song });
     await library.fileSystem.writeText(`${stagingDirectory}/report.json`, JSON.stringify(report, null, 2));
   },
 };

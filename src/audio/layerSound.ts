@@ -51,13 +51,6 @@ export function getLfoRateHz(lfo: Pad['lfo'], bpm: number): number {
   return lfo.sync ? ((bpm / 60) * TICKS_PER_QUARTER) / getNoteValueTicks(lfo.sync) : lfo.rateHz;
 }
 
-/** Returns the factor by which `pad` plays faster than its sample at `bpm`, through its tune and its tempo fit. */
-export function getPadSpeed({ tune, tempoMode, sourceBpm }: Pad, bpm: number): number {
-  const tuneRatio = 2 ** (tune / SEMITONES_PER_OCTAVE);
-  if (tempoMode === 'off' || sourceBpm === undefined) return tuneRatio;
-  return (bpm / sourceBpm) * (tempoMode === 'repitch' ? tuneRatio : 1);
-}
-
 /** Returns the semitones that `tempoMode: 'repitch'` adds to the tune of `pad` at `bpm`. */
 function getRepitchSemitones({ tempoMode, sourceBpm }: Pad, bpm: number): number {
   return tempoMode === 'repitch' && sourceBpm !== undefined ? SEMITONES_PER_OCTAVE * Math.log2(bpm / sourceBpm) : 0;

@@ -165,6 +165,13 @@ export function isGated(pad: Pad): boolean {
   return pad.playMode === 'gate' || pad.loopMode !== 'off';
 }
 
+/** Returns the factor by which `pad` plays faster than its sample at `bpm`, through its tune and its tempo fit. */
+export function getPadSpeed({ tune, tempoMode, sourceBpm }: Pad, bpm: number): number {
+  const tuneRatio = 2 ** (tune / 12);
+  if (tempoMode === 'off' || sourceBpm === undefined) return tuneRatio;
+  return (bpm / sourceBpm) * (tempoMode === 'repitch' ? tuneRatio : 1);
+}
+
 export function getMatchingLayers(pad: Pad, velocity: number): Layer[] {
   return pad.layers.filter((layer) => velocity >= layer.velMin && velocity <= layer.velMax);
 }

@@ -6,7 +6,7 @@ import { HARDWARE_MODELS } from '@/src/formats/program/planKitExport';
 import { addPickedFiles, createWavBytes } from '@/test/support/kitFiles';
 import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createNoise, createSine, measureFrequency } from '@/test/support/signals';
-import { buildSong } from '@/test/support/songs';
+import { buildSong, createTestSong } from '@/test/support/songs';
 
 import { exportKit } from './exportKit';
 import { importKitFiles } from './importKits';
@@ -15,10 +15,11 @@ const DITHER_TOLERANCE = 2 / 32768;
 const createAudio = (seed) => createNoise(200, seed);
 const findPadLabels = (issues, pattern) => issues.find(({ description }) => pattern.test(description))?.padLabels;
 
-async function exportAndImport(pads, format, sampleRate = 44100) {
+async function exportAndImport(pads, format, sampleRate = 44100, tracks = undefined) {
   const library = await createTestLibrary();
-  const [kit] = (await buildSong(library, { sampleRate, pads })).kits;
-  const { paths, report } = await exportKit(library, kit, format, 'output');
+  const song = await buildSong(library, { sampleRate, pads, tracks });
+  const [kit] = song.kits;
+  const { paths, report } = await exportKit(library, kit, format, 'output', { song });
   const files = paths.map((path) => ({
     name: basename(path),
     path,
@@ -141,7 +142,7 @@ test('a 16-bit 44.1 kHz sample is exported unchanged, also after any write fault
   const initialLibrary = await createTestLibrary();
   const bytes = createWavBytes();
   const [{ kit }] = await importKitFiles(initialLibrary, addPickedFiles(initialLibrary, { 'kick.wav': bytes }));
-  const runExport = (library) => exportKit(library, kit, 'mpc1000', 'temporary/kit');
+  const runExport = (library) => exportKit(library, kit, 'mpc1000', 'temporary/kit', { song: createTestSong() });
   await forEachWriteFault(initialLibrary.fileSystem, runExport, async (library) => {
     assert.deepEqual(library.fileSystem.files.get((await runExport(library)).paths[1]), bytes);
   });
@@ -151,5 +152,56 @@ test('an empty kit and a missing sample are refused', async () => {
   await assert.rejects(exportAndImport([], 'mpc1000'), { code: 'empty-kit' });
   const { library, kit } = await exportAndImport([{ audio: createAudio(1) }], 'wav');
   await library.samples.deleteItem(kit.pads[0].layers[0].sampleId);
-  await assert.rejects(exportKit(library, kit, 'mpc500', 'output'), { code: 'missing-sample', message: /pad A01/ });
+  await assert.rejects(exportKit(library, kit, 'mpc500', 'output', { song: createTestSong() }), {
+    code: 'missing-sample',
+    message: /pad A01/,
+  });
+});
+
+test('a tempo fit is applied at the project’s tempo, and reported', async () => {
+  const audio = createSine(441, 44100, 44100);
+  const { library, importedKit, report } = await exportAndImport(
+    [
+      { audio, sourceBpm: 80, tempoMode: 'repitch', tune: 1 },
+      { audio, sourceBpm: 90, tempoMode: 'stretch', tune: 12 },
+      { audio, sourceBpm: 30, tempoMode: 'repitch', tune: 5 },
+      { audio, sourceBpm: 90 },
+    ],
+    'mpc1000',
+  );
+  const pads = importedKit.pads.slice(0, 4);
+  const sounds = await Promise.all(pads.map(({ layers }) => readSampleChannels(library, layers[0].sampleId)));
+  assert.deepEqual(
+    pads.map(({ tune }) => tune),
+    [8.02, 12, 24, 0],
+  );
+  assert.deepEqual(
+    sounds.map(([channel]) => channel.length),
+    [44100, 66150, 44100, 44100],
+  );
+  assertClose(measureFrequency(sounds[1][0], 44100), 441, 1);
+  assert.deepEqual(findPadLabels(report.unsupportedParameters, /Fit to tempo.*120 BPM/), ['A01', 'A02', 'A03']);
+  assert.deepEqual(findPadLabels(report.adjustedParameters, /^Tune/), ['A03']);
+});
+
+test('pitched notes and the mixer settings of the kit’s tracks are reported', async () => {
+  const pads = [{ audio: createAudio(1) }, { audio: createAudio(2) }];
+  const tracks = [
+    { notes: [0], filter: -0.5, reverbSend: 0.3 },
+    { notes: [{ tick: 0, pitch: 3 }], automation: { volume: [{ tick: 0, value: 1 }] } },
+  ];
+  const { report } = await exportAndImport(pads, 'mpc1000', 44100, tracks);
+  assert.deepEqual(
+    report.unsupportedParameters.map(({ description, padLabels }) =>
+      `${description.split(':')[0]} ${padLabels}`.trim(),
+    ),
+    ['Track filter', 'Reverb', 'Automation', 'Notes played with Keys A02'],
+  );
+});
+
+test('a shortened name keeps the number of its chop', async () => {
+  const pads = [1, 12].map((number) => ({ audio: createAudio(number), name: `Funky Drummer side A chop ${number}` }));
+  const listNames = async (model) => (await exportAndImport(pads, model)).files.slice(1).map(({ name }) => name);
+  assert.deepEqual(await listNames('mpc1000'), ['Funky Drummer 1.WAV', 'Funky Drummer 12.WAV']);
+  assert.deepEqual(await listNames('mpc2000xl'), ['FUNKYDR1.WAV', 'FUNKYD12.WAV']);
 });

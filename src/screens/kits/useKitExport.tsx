@@ -39,7 +39,7 @@ export function useKitExport(): (kit: Kit) => Promise<void> {
     const { paths, report } = await runTask('Exporting the kit', (task) =>
       format === 'one-shots'
         ? exportOneShots(library, kit, directory, { ...task, layerRenderer, bpm: song.getState().project.bpm })
-        : exportKit(library, kit, format, directory, task),
+        : exportKit(library, kit, format, directory, { ...task, song: song.getState() }),
     );
     const [title, message] = describeExport(format, paths.length);
     const delivery = await chooseDelivery(

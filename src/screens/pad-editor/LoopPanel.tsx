@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { getPadSpeed } from '@/src/audio/layerSound';
 import { AppText } from '@/src/components/AppText';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { OptionGroup } from '@/src/components/OptionGroup';
@@ -12,7 +11,7 @@ import { getRangeLength, type FrameRange } from '@/src/dsp/sampleEdit';
 import { useProject } from '@/src/hooks/useEditor';
 import { useSampleAudio } from '@/src/hooks/useSampleAudio';
 import { MIN_LOOP_FRAMES } from '@/src/model/limits';
-import { getFirstSample, getLoopPoints } from '@/src/model/pad';
+import { getFirstSample, getLoopPoints, getPadSpeed } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
 import { getUserMessage } from '@/src/utils/errors';
 
