@@ -9,9 +9,11 @@ import { testAudioBackend } from '@/test/support/audioEngines';
 import { createLane } from '@/test/support/lanes';
 import { assertClose, createConstant, createSine, measureMaxStep, measureRms } from '@/test/support/signals';
 
-import { createOfflineMixer, getMixerTailFrames, MAX_TRACK_OPERATION_COUNT } from './offlineMixer';
+import { createOfflineMixer, getMixerTailFrames } from './offlineMixer';
 
 const RATE = 48000;
+/** An upper bound of what one `connectTrack` adds to the operation count, both effects included. */
+const MAX_TRACK_OPERATION_COUNT = 92;
 const ALL_OUTPUTS = ['dry', 'reverb', 'delay'];
 const song = createSong('Mixer');
 const createTone = (hertz, frameCount, sampleRate = RATE) => createSine(hertz, frameCount, sampleRate, 0.1);

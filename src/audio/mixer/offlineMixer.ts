@@ -34,8 +34,6 @@ export interface OfflineMixer {
   getOperationCount(): number;
 }
 
-/** An upper bound of what one `connectTrack` adds to the operation count, both effects included. */
-export const MAX_TRACK_OPERATION_COUNT = 92;
 /** The high-pass at its lowest cutoff decays by 150 dB in this time. */
 const FILTER_TAIL_SECONDS = 0.2;
 /** A param of the phone's engine queues 64 events, two of which set its first value. */
