@@ -165,6 +165,10 @@ test('a selected bar keeps its beats at a playhead set on the ruler, and is copi
   await chooseSelectionAction(page, 'Copy to other bars');
   const dialog = page.getByRole('dialog');
   await expect(dialog.getByRole('switch', { name: 'Break' })).not.toBeChecked();
+  await enterNumber(page, 'Last bar', 3);
+  await enterNumber(page, 'First bar', 3);
+  await expect(dialog.getByRole('switch', { name: 'Hook' })).toContainText('Removes 1 note');
+  await enterNumber(page, 'Last bar', 1);
   await expect(dialog.getByRole('switch', { name: 'Hook' })).toContainText('Adds 2 notes, removes 1');
   await clickButton(dialog, 'Copy');
   await expectSavedNotes(page, 'tick', [960, 4800, 16_320, 20_160]);
