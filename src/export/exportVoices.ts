@@ -28,7 +28,7 @@ export interface LayerVoice {
   /** Without the volume of the track. */
   gain: number;
   route: VoiceRoute;
-  /** Length under the envelope. With a pitch LFO it is an upper bound. */
+  /** Length under the envelope, up to `route.silentFrame`. With a pitch LFO it is an upper bound. */
   frameCount: number;
 }
 
@@ -99,8 +99,9 @@ async function scheduleLayers(
 
   function addLayerVoice(voice: Voice, gain: number, sound: ExportSound): void {
     const { track, pad, startFrame } = voice;
-    const frameCount = Math.min(getEndOffset(getBreakpoints(voice)), sound.maxFrameCount);
-    const route = routeVoice(track, startFrame, startFrame + frameCount);
+    const envelopeFrameCount = Math.min(getEndOffset(getBreakpoints(voice)), sound.maxFrameCount);
+    const route = routeVoice(track, startFrame, startFrame + envelopeFrameCount);
+    const frameCount = Math.min(envelopeFrameCount, route.silentFrame - startFrame);
     const firstOffset = Math.max(0, -startFrame - route.preRollFrames);
     const endOffset = Math.min(frameCount, range.cutFrame - startFrame);
     if (endOffset <= firstOffset || (route.directVolume ?? route.inputVolume) === 0) return;

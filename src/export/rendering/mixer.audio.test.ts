@@ -238,6 +238,19 @@ test('cancelling while the mixer renders starts no further chunk and leaves no t
   assert.deepEqual([job.state, contextLengths.length, temporaryPaths], ['cancelled', 2, []]);
 });
 
+test('an auto tail waits for the effects of a faded track, and not for its silent voices', async () => {
+  const volume = createLane([0, 1], [BAR_TICKS, 0], [BAR_TICKS, 1], [1.5 * BAR_TICKS, 0]);
+  const { library, song, exportFiles } = await createFixture({
+    project: { lengthBars: 2, delay: { timeTicks: 240, feedback: 0.5 } },
+    pads: [{ audio: createNoise(480_000, 1, 0.1) }],
+    tracks: [{ notes: [77], delaySend: 0.5, automation: { volume } }],
+  });
+  const [wholeSong] = await exportFiles();
+  const [firstBar] = await exportFiles({ toBar: 1 });
+  assert.deepEqual([wholeSong.left.length, firstBar.left.length], [192_000, 96_000 + 8 * 6000]);
+  assertStereoClose(wholeSong, await renderReference(library, song), TOLERANCE, 0, 192_000);
+});
+
 const WORK_CASES = [
   ['a pan renders each sound once', { pan: 0.5 }, 10_000],
   [

@@ -29,6 +29,8 @@ export interface VoiceRoute {
   tailFrames: number;
   /** How long before the start of the file audio can enter the mixer and still be heard in it. */
   preRollFrames: number;
+  /** The frame from which the track's volume lane stays at 0 to the end of the file; otherwise `Infinity`. */
+  silentFrame: number;
 }
 
 /** Tests whether a voice must pass through the mixer graph for a file that carries `outputs`. */
@@ -68,6 +70,14 @@ export function flattenLanes(track: Track, constantValues: readonly (number | nu
   return { ...track, automation };
 }
 
+function getSilentFrame({ timeline, ticks, originFrame, isLoop }: ExportRange, track: Track): number {
+  const lane = getLane(track, 'volume');
+  if (!lane || isLoop) return Infinity;
+  const points = sliceLane(lane, 0, ticks.endTick);
+  const silentPoint = points.at(points.findLastIndex(({ value }) => value > 0) + 1);
+  return silentPoint ? timeline.getFrame(silentPoint.tick) - originFrame : Infinity;
+}
+
 /** Returns a function that routes a voice by the frames in which it sounds, so that a fade costs only its own bars. */
 export function createVoiceRouter(range: ExportRange) {
   const stripsByKey = new Map<string, Strip>();
@@ -84,6 +94,7 @@ export function createVoiceRouter(range: ExportRange) {
   function createTrackRouter(track: Track) {
     const strip = getStrip(track);
     const hasLanes = LANE_NAMES.some((laneName) => getLane(track, laneName));
+    const silentFrame = getSilentFrame(range, track);
     const routes = new Map<string, VoiceRoute>();
 
     function createRoute(constantValues: (number | null)[]): VoiceRoute {
@@ -99,6 +110,7 @@ export function createVoiceRouter(range: ExportRange) {
         effectNames,
         tailFrames,
         preRollFrames: range.isLoop ? 0 : Math.min(tailFrames, range.originFrame),
+        silentFrame,
       };
     }
 
