@@ -1,6 +1,14 @@
 import { clamp, convertDecibelsToGain, convertGainToDecibels } from '@/src/utils/math';
 import { parseDecimal } from '@/src/utils/text';
 
+/** A way to type a value that is more than one number. */
+export interface ValueNotation {
+  hint: string;
+  formatValue(value: number): string;
+  /** The error is a message for the user. */
+  parseText(text: string): { value: number } | { error: string };
+}
+
 /** The unit in which a value is shown and typed. */
 export interface ValueUnit {
   symbol: string;
@@ -9,6 +17,8 @@ export interface ValueUnit {
   getValue?(amount: number): number;
   /** Other lowercase symbols that may be typed, each with its size in this unit. */
   factors?: Record<string, number>;
+  /** Replaces the number in a prompt. */
+  notation?: ValueNotation;
 }
 
 /** For a value stored as a fraction. */

@@ -45,7 +45,7 @@ export function formatPan(pan: number): string {
 }
 
 export function formatHertz(frequencyHz: number): string {
-  return frequencyHz < 1000 ? `${Math.round(frequencyHz)} Hz` : `${(frequencyHz / 1000).toFixed(1)} kHz`;
+  return Math.round(frequencyHz) < 1000 ? `${Math.round(frequencyHz)} Hz` : `${(frequencyHz / 1000).toFixed(1)} kHz`;
 }
 
 export function formatSampleRate(sampleRate: number): string {

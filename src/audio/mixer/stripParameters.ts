@@ -46,6 +46,12 @@ export function getCutoffHz(value: number): number {
   return openHz * (closedHz / openHz) ** Math.abs(value);
 }
 
+/** The inverse of `getCutoffHz`. */
+export function getFilterValue(type: FilterType, cutoffHz: number): number {
+  const { sign, openHz, closedHz } = FILTER_RANGES[type];
+  return (sign * Math.log(cutoffHz / openHz)) / Math.log(closedHz / openHz);
+}
+
 export function createGainMapping(control: MixerControl, mapValue = (value: number) => value): ParameterMapping {
   return { control, mapValue, maxChangePerSecond: 1 / GAIN_RAMP_SECONDS };
 }

@@ -116,16 +116,18 @@ export function promptNumber({ title, value, min, max, step }: NumberPromptOptio
 
 /** Asks for a value in `range.unit`. Resolves with the stored form of it, or with null if the user cancels. */
 export function promptAmount(title: string, value: number, range: ValueRange): Promise<number | null> {
-  const initialText = formatAmount(range.unit, value);
-  const message = formatValueRange(range);
+  const { notation } = range.unit;
+  const initialText = notation?.formatValue(value) ?? formatAmount(range.unit, value);
+  const message = notation?.hint ?? formatValueRange(range);
   return promptValue<number>({
     title,
     message,
     fieldLabel: title,
     initialText,
-    inputMode: message.startsWith('−') ? 'text' : 'decimal',
+    inputMode: notation || message.startsWith('−') ? 'text' : 'decimal',
     // `initialText` is rounded, so saving it untouched must not change the value.
-    parseText: (text) => (text === initialText ? { value } : parseTypedValue(text, range)),
+    parseText: (text) =>
+      text === initialText ? { value } : (notation?.parseText(text) ?? parseTypedValue(text, range)),
   });
 }
 

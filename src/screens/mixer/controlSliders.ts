@@ -1,12 +1,9 @@
-import { getCutoffHz } from '@/src/audio/mixer/stripParameters';
 import type { SliderProps } from '@/src/components/Slider';
-import { GAIN_UNIT, PAN_UNIT, PERCENT_UNIT } from '@/src/components/valueUnits';
+import { GAIN_UNIT, HERTZ_UNIT, PAN_UNIT, PERCENT_UNIT } from '@/src/components/valueUnits';
 import { CONTROL_RANGES, type MixerControl } from '@/src/model/mixer';
-import { formatGain, formatHertz, formatPan, formatPercent } from '@/src/utils/text';
+import { formatGain, formatPan, formatPercent } from '@/src/utils/text';
 
-function formatFilter(value: number): string {
-  return Math.abs(value) < 0.005 ? 'Open' : `${value < 0 ? 'LP' : 'HP'} ${formatHertz(getCutoffHz(value))}`;
-}
+import { FILTER_NOTATION } from './filterNotation';
 
 const PERCENT_PROPS = { step: 0.01, defaultValue: 0, unit: PERCENT_UNIT, formatValue: formatPercent };
 
@@ -21,7 +18,13 @@ export const CONTROL_SLIDERS: Record<MixerControl, Omit<SliderProps, 'value' | '
     formatValue: formatGain,
   },
   pan: { ...CONTROL_RANGES.pan, ...PERCENT_PROPS, label: 'Pan', unit: PAN_UNIT, formatValue: formatPan },
-  filter: { ...CONTROL_RANGES.filter, ...PERCENT_PROPS, label: 'Filter', formatValue: formatFilter },
+  filter: {
+    ...CONTROL_RANGES.filter,
+    ...PERCENT_PROPS,
+    label: 'Filter',
+    unit: { ...HERTZ_UNIT, notation: FILTER_NOTATION },
+    formatValue: FILTER_NOTATION.formatValue,
+  },
   reverbSend: { ...CONTROL_RANGES.reverbSend, ...PERCENT_PROPS, label: 'Reverb' },
   delaySend: { ...CONTROL_RANGES.delaySend, ...PERCENT_PROPS, label: 'Delay' },
 };
