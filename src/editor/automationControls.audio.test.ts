@@ -108,6 +108,24 @@ test('another automated control is heard while it is held, and returns to its la
   assert.equal(editor.history.availability.getState().canUndo, false);
 });
 
+test('only a move against a lane outside a take is temporary', async () => {
+  const results = [];
+  const moveAndRelease = (name) => (editor) => {
+    moveControl(name, 0.8)(editor);
+    results.push(editor.controls.isMoveTemporary(getTarget(editor, name)));
+    releaseControl(name)(editor);
+  };
+  await performMoves({ automation: { filter: createLane([0, -0.2]), volume: createLane([0, 0.5]) } }, 1920, [
+    [START, startPlayback()],
+    [320, moveAndRelease('filter')],
+    [640, moveAndRelease('volume')],
+    [960, moveAndRelease('reverbSend')],
+    [1280, startPlayback('overdub')],
+    [1600, moveAndRelease('filter')],
+  ]);
+  assert.deepEqual(results, [true, false, false, false]);
+});
+
 test('a seek and a tempo change give the value of the lane at once', async () => {
   const track = { notes: [0, 1920], automation: { volume: createLane([0, 0], [3840, 1]) } };
   const heardValues = [];

@@ -25,6 +25,8 @@ export interface AutomationControls {
   holdControl(target: ControlTarget): void;
   /** Holds a control at `value`. */
   moveControl(target: ControlTarget, value: number): void;
+  /** Tests whether a held control was moved against its lane outside a take, so that releasing it discards the move. */
+  isMoveTemporary(target: ControlTarget): boolean;
   /** Releases every control if `target` is omitted. The undo step lasts while any control is held. */
   releaseControl(target?: ControlTarget): void;
   /** Returns the value that is heard now: the held value, the lane's in playback, or else the resting value. */
@@ -42,6 +44,7 @@ interface Hold extends ControlTarget {
   initialValue: number;
   /** The recorded points that thinning can still drop, after the last one that it cannot. */
   points: Lane;
+  isTemporary?: boolean;
 }
 
 /** As a part of the control's range. */
@@ -104,7 +107,8 @@ export function createAutomationControls(
     const { trackId, name, value, initialTrack, initialValue } = hold;
     const isRecorded = name !== 'pan' && (transport.getState().recordMode !== 'off' || hold.points.length > 0);
     const hasLane = getLane(track, name) !== null;
-    const isOverride = isRecorded || (hasLane && name !== 'volume');
+    hold.isTemporary = !isRecorded && hasLane && name !== 'volume';
+    const isOverride = isRecorded || hold.isTemporary;
     engine.getMixer().overrideControl(trackId, name, isOverride ? value : undefined);
     if (isOverride) return;
     if (!hasLane) {
@@ -141,6 +145,10 @@ export function createAutomationControls(
     recordingErrors,
 
     holdControl,
+    isMoveTemporary({ trackId, name }) {
+      const hold = findHold(trackId, name);
+      return hold?.isTemporary === true && hold.points.length === 0;
+    },
 
     moveControl(target, value) {
       holdControl(target);

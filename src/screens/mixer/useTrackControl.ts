@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { SliderProps } from '@/src/components/Slider';
+import { showToast } from '@/src/components/Toast';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { getSelectedTrack } from '@/src/editor/selection';
 import { useEditor } from '@/src/hooks/useEditor';
@@ -44,6 +45,9 @@ export function useTrackControl(trackId: string, name: MixerControl): SliderProp
     value,
     onChangeStart: () => editor.controls.holdControl(target),
     onChange: (nextValue) => editor.setParameter(target, nextValue),
-    onChangeEnd: () => editor.controls.releaseControl(target),
+    onChangeEnd() {
+      if (editor.controls.isMoveTemporary(target)) showToast('This follows its lane. Edit it in Song view.');
+      editor.controls.releaseControl(target);
+    },
   };
 }
