@@ -1,8 +1,8 @@
 import { getOverallFraction } from '@/src/export/exportRunner';
 import type { LayerRenderer } from '@/src/export/layerRenders';
-import { planExport } from '@/src/export/planExport';
+import { planExport, resolveExportOptions } from '@/src/export/planExport';
 import { renderExport } from '@/src/export/renderExport';
-import type { ExportJob, ExportRequest } from '@/src/model/exportJob';
+import { isFloatFormat, type ExportJob, type ExportRequest } from '@/src/model/exportJob';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
 import type { BarRange } from '@/src/model/project';
 import type { Sample } from '@/src/model/sample';
@@ -13,6 +13,12 @@ import { UserError } from '@/src/utils/errors';
 import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
 
 import { importAudioFile } from './importAudio';
+
+export interface Bounce {
+  sample: Sample;
+  /** Under 1 if the bounce lowered the level to prevent clipping. */
+  appliedGain: number;
+}
 
 function checkPadLength(frameCount: number, sampleRate: number): void {
   if (frameCount <= MAX_SAMPLE_SECONDS * sampleRate) return;
@@ -37,7 +43,8 @@ export async function bounceToSample(
   song: Song,
   request: ExportRequest,
   task: TaskOptions,
-): Promise<Sample> {
+): Promise<Bounce> {
+  const options = resolveExportOptions(song, library.samples.getState().items, request);
   const plan = await planExport(
     library,
     song,
@@ -48,20 +55,23 @@ export async function bounceToSample(
       bitDepth: 24,
       sampleRate: undefined,
       loudnessTarget: null,
+      // A limiter or a float file does not clip, whatever `preventClipping` is, so neither does their bounce.
+      preventClipping: options.preventClipping || options.loudnessTarget !== null || isFloatFormat(options),
       splitBySection: false,
     },
     task.signal,
   );
   checkPadLength(plan.estimatedFrameCount, plan.options.sampleRate);
   return withTemporaryPath(library.fileSystem, async (outputDirectory) => {
-    const { files } = await renderExport(library, plan, {
+    const { files, appliedGain } = await renderExport(library, plan, {
       layerRenderer,
       outputDirectory,
       signal: task.signal,
       onProgress: (progress) => createSubtask(task, 0, 2).onProgress?.(getOverallFraction(progress, plan)),
     });
     const path = `${outputDirectory}/${files[0].fileName}`;
-    return importBounce(library, path, getBounceName(plan.options), createSubtask(task, 1, 2));
+    const sample = await importBounce(library, path, getBounceName(plan.options), createSubtask(task, 1, 2));
+    return { sample, appliedGain };
   });
 }
 
@@ -71,14 +81,10 @@ export async function bounceExportedFile(
   job: ExportJob,
   fileIndex: number,
   task: TaskOptions,
-): Promise<Sample> {
+): Promise<Bounce> {
   const { frameCount, section, stemLabel, name } = job.files[fileIndex];
   checkPadLength(frameCount, job.sampleRate);
   const rangeName = section?.name ?? getBounceName(job);
-  return importBounce(
-    library,
-    job.outputPaths[fileIndex],
-    stemLabel === null ? rangeName : `${rangeName} ${name}`,
-    task,
-  );
+  const sampleName = stemLabel === null ? rangeName : `${rangeName} ${name}`;
+  return { sample: await importBounce(library, job.outputPaths[fileIndex], sampleName, task), appliedGain: 1 };
 }

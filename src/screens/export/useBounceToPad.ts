@@ -6,22 +6,25 @@ import { pickPad } from '@/src/components/pads/pickPad';
 import { showToast } from '@/src/components/Toast';
 import { useEditor, useSelectedKit } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import type { Bounce } from '@/src/library/samples/bounceToSample';
 import { getPadLabel } from '@/src/model/pad';
-import type { Sample } from '@/src/model/sample';
 import type { TaskOptions } from '@/src/utils/tasks';
+import { formatGain } from '@/src/utils/text';
 
-/** Returns the function that asks for a pad, assigns it the result of `createSample` and shows the pads. */
+/** Returns the function that asks for a pad, assigns it the result of `createBounce` and shows the pads. */
 export function useBounceToPad() {
   const editor = useEditor();
   const kit = useSelectedKit();
   const getProjectPath = useProjectPath();
 
-  return (createSample: (task: TaskOptions) => Promise<Sample>) =>
+  return (createBounce: (task: TaskOptions) => Promise<Bounce>) =>
     runAction('Couldn’t bounce', async () => {
       const padIndex = await pickPad({ title: 'Bounce to pad', kit });
       if (padIndex === null) return;
-      editor.commands.assignSample(kit.id, padIndex, await runTask('Bouncing', createSample));
+      const { sample, appliedGain } = await runTask('Bouncing', createBounce);
+      editor.commands.assignSample(kit.id, padIndex, sample);
       router.dismissTo(getProjectPath('pads'));
-      showToast(`Bounced to pad ${getPadLabel(padIndex)}`);
+      const levelChange = appliedGain < 1 ? ` at ${formatGain(appliedGain)}, so it doesn’t clip` : '';
+      showToast(`Bounced to pad ${getPadLabel(padIndex)}${levelChange}`);
     });
 }
