@@ -52,6 +52,25 @@ test('four taps share every section as one zip', async ({ page }) => {
   ]);
 });
 
+test('Export again asks before a solo leaves tracks out', async ({ page }) => {
+  await openStoredSong(page, SONG, 'export');
+  await selectOption(page, 'Stems: WAV for a DAW');
+  await clickButton(page, 'Export 2 stems and mix');
+  await clickButton(page, 'Done');
+  await selectTab(page, 'Mixer');
+  await clickSwitch(page, 'Solo Kick');
+  await selectTab(page, 'Export');
+  await clickButton(page, 'Past exports');
+  await clickButton(page, 'Export again: Stems · WAV');
+  await clickButton(page.getByRole('dialog'), 'Export all');
+  await expect(
+    page.getByText('No stem changed. They are identical to your last export.', { exact: true }),
+  ).toBeVisible();
+  await clickButton(page, 'Export again');
+  await clickButton(page, 'Export soloed only');
+  await expect(page.getByText('Snare is no longer included.')).toBeVisible();
+});
+
 test('Export again marks the changed stem and shares it alone', async ({ page }) => {
   await openStoredSong(page, SONG, 'export');
   await selectOption(page, 'Stems: WAV for a DAW');

@@ -8,12 +8,12 @@ import type { ExportPlan } from '@/src/export/planExport';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { bounceToSample } from '@/src/library/samples/bounceToSample';
-import { getSoloedTracks } from '@/src/model/song';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
 import { formatByteCount, formatCount, formatSeconds } from '@/src/utils/text';
 
+import { getSoloWarning } from './soloWarning';
 import { useBounceToPad } from './useBounceToPad';
 import type { ExportSetup } from './useExportSetup';
 
@@ -32,15 +32,14 @@ export function ExportSummary({ setup: { song, options, plan, planningError } }:
   const editor = useEditor();
   const bounceToPad = useBounceToPad();
   const skippedBarCount = countSkippedBars(song.project, options);
-  const soloedTracks = getSoloedTracks(song.tracks);
-  const soloSubject = soloedTracks.length === 1 ? `“${soloedTracks[0].name}” is` : `${soloedTracks.length} tracks are`;
+  const soloWarning = getSoloWarning(song);
   return (
     <View style={styles.container}>
       <View style={[layout.column, styles.notices]}>
-        {soloedTracks.length > 0 && (
+        {soloWarning !== null && (
           <Notice
             tone="warning"
-            message={`${soloSubject} soloed, so the other tracks are left out.`}
+            message={soloWarning}
             action={{ label: 'Export all', onPress: editor.commands.clearSolo }}
           />
         )}

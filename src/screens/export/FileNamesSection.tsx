@@ -11,10 +11,12 @@ import type { Track } from '@/src/model/project';
 import { getFileTitle } from '../export-jobs/jobText';
 import type { ExportSetup } from './useExportSetup';
 
-/** Returns the first output of each stem, since every section has the same stems. */
+/** Returns the first output of each stem, then the mix. An effect's stem can first appear in a later section. */
 function listDistinctStems(outputs: readonly ExportOutput[]): ExportOutput[] {
   const stemKeys = new Set<string | null>();
-  return outputs.filter(({ stemKey }) => !stemKeys.has(stemKey) && stemKeys.add(stemKey));
+  return outputs
+    .filter(({ stemKey }) => !stemKeys.has(stemKey) && stemKeys.add(stemKey))
+    .sort((first, second) => Number(first.stemKey === null) - Number(second.stemKey === null));
 }
 
 /** The files of the plan. Tapping the stem of a track renames that track. */

@@ -12,6 +12,8 @@ import type { ExportJob, ExportRequest } from '@/src/model/exportJob';
 import { getSampleIds } from '@/src/model/kit';
 import type { Song } from '@/src/model/song';
 
+import { confirmSolo } from './soloWarning';
+
 /** Returns the functions that plan a job, start it and show its screen. */
 export function useStartExport(navigation: 'push' | 'replace') {
   const { library, exportRunner, services } = useApplication();
@@ -27,11 +29,17 @@ export function useStartExport(navigation: 'push' | 'replace') {
     return storedSong;
   }
 
-  /** `replacedJobId` is deleted only once the new job is running. */
-  async function startJob(createPlan: () => Promise<ExportPlan>, replacedJobId?: string): Promise<void> {
+  async function planJobRepeat(job: ExportJob): Promise<ExportPlan | null> {
+    const snapshot = await confirmSolo(await loadCurrentSong(job.projectId));
+    return snapshot && planRepeat(library, snapshot, job);
+  }
+
+  /** A null plan starts nothing. `replacedJobId` is deleted only once the new job is running. */
+  async function startJob(createPlan: () => Promise<ExportPlan | null>, replacedJobId?: string): Promise<void> {
     setIsStarting(true);
     await runAction('Couldn’t export', async () => {
       const plan = await createPlan();
+      if (!plan) return;
       if (plan.isStorageLow && !(await confirmLowStorage(plan.freeByteCount, 'Export anyway'))) return;
       void exportRunner.runJob(plan, layerRenderer).finally(services.device.acquireWakeLock());
       router[navigation](getProjectPath(`exports/${exportRunner.getState()?.jobId}`));
@@ -44,10 +52,6 @@ export function useStartExport(navigation: 'push' | 'replace') {
     isStarting,
     startExport: (request: ExportRequest) => startJob(() => planExport(library, song.getState(), request)),
     /** Exports a finished job again, or retries any other in its place. */
-    repeatExport: (job: ExportJob) =>
-      startJob(
-        async () => planRepeat(library, await loadCurrentSong(job.projectId), job),
-        job.state === 'done' ? undefined : job.id,
-      ),
+    repeatExport: (job: ExportJob) => startJob(() => planJobRepeat(job), job.state === 'done' ? undefined : job.id),
   };
 }
