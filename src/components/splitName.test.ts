@@ -10,6 +10,7 @@ test('the number or short last word of a name is its ending, and joined or combi
     ['Take', ' (2)'],
     ['Acoustic hat', ' open'],
     ['Tambourine', ''],
+    ['rock_110bpm', ''],
     ['Kick', ''],
     ['808', ''],
     ['A01', ''],
