@@ -46,14 +46,26 @@ function setLoopPoints(pad: Pad, points: LoopPoints, frameCount: number): Pad {
   };
 }
 
+function setSourceBpm(pad: Pad, sourceBpm: number | undefined): Pad {
+  return { ...pad, sourceBpm, tempoMode: sourceBpm ? pad.tempoMode : 'off' };
+}
+
+/** Passes the corrected tempo of `sampleId` to the pads that store one for it. A fitted pad would change its speed. */
+export function correctUnfittedPads(song: Song, sampleId: string, sourceBpm: number | undefined): Song {
+  return song.kits.reduce((result, { id, pads }) => {
+    const padIndexes = pads
+      .filter((pad) => pad.layers[0]?.sampleId === sampleId && pad.sourceBpm && pad.tempoMode === 'off')
+      .map(({ index }) => index);
+    return editPads(result, { kitId: id, padIndexes }, (pad) => setSourceBpm(pad, sourceBpm));
+  }, song);
+}
+
 /** Loop points and tempo describe the first layer's sample, so a first sample of another length brings its own. */
 function setLayers(pad: Pad, layers: Layer[], samples: SampleMap): Pad {
   const sample = samples.get(layers[0].sampleId);
   if (!sample || sample.frames === getFirstSample(pad, samples)?.frames) return { ...pad, layers };
   const samplePad = createSamplePad(pad.index, sample);
-  const { sourceBpm } = samplePad;
-  const tempoMode = sourceBpm ? pad.tempoMode : 'off';
-  return setLoopPoints({ ...pad, layers, sourceBpm, tempoMode }, samplePad, sample.frames);
+  return setLoopPoints(setSourceBpm({ ...pad, layers }, samplePad.sourceBpm), samplePad, sample.frames);
 }
 
 /** The first layer of a pad starts from default settings, because an empty pad shows none. */
@@ -89,15 +101,22 @@ export function replaceLayerSample(pad: Pad, layerIndex: number, sampleId: strin
 
 /**
  * Replaces the layer's sample with `sample`, the result of `edit` on it. The start offset and the loop stay on the same
- * audio. A reversed sample, and one that ends before the offset, plays from its start.
+ * audio. A reversed sample, and one that ends before the offset, plays from its start. A first layer gives the pad
+ * `sourceBpm`.
  */
-export function assignEditedSample(pad: Pad, layerIndex: number, sample: Sample, edit: SampleEdit): Pad {
+export function assignEditedSample(
+  pad: Pad,
+  layerIndex: number,
+  sample: Sample,
+  edit: SampleEdit,
+  sourceBpm: number | undefined,
+): Pad {
   const offset = pad.layers[layerIndex].offsetSamples - edit.range.start;
   const offsetSamples = edit.isReversed || offset >= sample.frames ? 0 : Math.max(0, offset);
   const editedPad = { ...pad, layers: updateLayer(pad.layers, layerIndex, { sampleId: sample.id, offsetSamples }) };
   if (layerIndex > 0) return editedPad;
   const { start, end } = getEditedRange(edit, { start: pad.loopStart, end: pad.loopEnd });
-  return setLoopPoints(editedPad, { loopStart: start, loopEnd: end }, sample.frames);
+  return setLoopPoints(setSourceBpm(editedPad, sourceBpm), { loopStart: start, loopEnd: end }, sample.frames);
 }
 
 export function setLoopMode(pad: Pad, loopMode: Pad['loopMode'], samples: SampleMap): Pad {

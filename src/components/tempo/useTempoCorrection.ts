@@ -13,22 +13,23 @@ import { showTempoDialog } from './showTempoDialog';
 
 /**
  * The tempo of `range` of a sample, and the dialog that stores a correction with the sample. `padBpm` takes precedence
- * over the sample's tempo until the first correction.
+ * over the sample's tempo until the first correction. `chosenBpm` is the latest of the two, and never an estimate.
  */
 export function useTempoCorrection({ id, sampleRate }: Sample, range: FrameRange, padBpm?: number) {
   const { samples } = useApplication().library;
   const editor = useEditor();
-  const [bpm, setBpm] = useState(padBpm);
+  const [chosenBpm, setChosenBpm] = useState(padBpm);
   const tempo = useSampleTempo(
     useStore(samples, ({ items }) => items.get(id)),
-    { range, bpm },
+    { range, bpm: chosenBpm },
   );
 
   function saveTempo(nextBpm?: number) {
-    setBpm(nextBpm);
-    void runAction('Couldn’t save the tempo', () =>
-      updateSample(samples, id, { bpm: nextBpm, isOneShot: nextBpm === undefined }),
-    );
+    setChosenBpm(nextBpm);
+    void runAction('Couldn’t save the tempo', () => {
+      editor.commands.correctUnfittedPads(id, nextBpm);
+      return updateSample(samples, id, { bpm: nextBpm, isOneShot: nextBpm === undefined });
+    });
   }
 
   const correctTempo = () =>
@@ -39,5 +40,5 @@ export function useTempoCorrection({ id, sampleRate }: Sample, range: FrameRange
       onChange: saveTempo,
       onClear: saveTempo,
     });
-  return { tempo, correctTempo };
+  return { tempo, chosenBpm, correctTempo };
 }

@@ -44,13 +44,40 @@ test('assigning an edit back keeps the offset and the loop on the same audio', (
   ]) {
     const { commands, kitId, getPad } = createFixture({ ...loopedPad, sourceBpm: 93, tempoMode: 'repitch' });
     const edit = { ...createIdentityEdit(1000), range: { start, end }, isReversed };
-    commands.assignEditedSample(kitId, 0, 0, createSample(end - start), edit);
+    commands.assignEditedSample(kitId, 0, 0, createSample(end - start), edit, 93);
     const { layers, loopStart, loopEnd, loopMode, tempoMode } = getPad();
     assert.deepEqual(
       [layers[0].offsetSamples, loopStart, loopEnd, loopMode, tempoMode],
       [...expected, 'forward', 'repitch'],
     );
   }
+});
+
+test('assigning an edit to the first layer gives the pad its corrected tempo, and a one-shot ends the fit', () => {
+  for (const [layerIndex, bpm, expected] of [
+    [0, 186, [186, 'stretch']],
+    [0, undefined, [undefined, 'off']],
+    [1, 186, [93, 'stretch']],
+  ]) {
+    const pad = { ...loopedPad, layers: [layer, layer], sourceBpm: 93, tempoMode: 'stretch' };
+    const { commands, kitId, getPad } = createFixture(pad);
+    commands.assignEditedSample(kitId, 0, layerIndex, sampleList[1], createIdentityEdit(1000), bpm);
+    assert.deepEqual([getPad().sourceBpm, getPad().tempoMode], expected);
+  }
+});
+
+test('the corrected tempo of a sample reaches its pads unless that would change their speed', () => {
+  const pads = [
+    loopedPad,
+    { ...loopedPad, tempoMode: 'repitch' },
+    { ...loopedPad, layers: [createSampleLayer(sampleList[1].id), layer] },
+  ].map((pad, index) => ({ ...pad, index, sourceBpm: 93 }));
+  const { commands, getPad } = createFixture(...pads);
+  commands.correctUnfittedPads(layer.sampleId, 186);
+  assert.deepEqual(
+    pads.map(({ index }) => getPad(index).sourceBpm),
+    [186, 93, 93],
+  );
 });
 
 test('a first sample of another length brings its own loop points and tempo', () => {

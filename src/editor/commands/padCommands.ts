@@ -4,6 +4,7 @@ import type { ChopPlan } from '@/src/edits/chopLayout';
 import {
   addLayer,
   assignEditedSample,
+  correctUnfittedPads,
   editPads,
   removeLayer,
   replaceLayerSample,
@@ -53,14 +54,21 @@ export function createPadCommands({ history, selection, library }: CommandContex
       changePad(kitId, padIndex, (pad) => removeLayer(pad, layerIndex, getSamples())),
     replaceLayerSample: (kitId: string, padIndex: number, layerIndex: number, sampleId: string) =>
       changePad(kitId, padIndex, (pad) => replaceLayerSample(pad, layerIndex, sampleId, getSamples())),
-    assignEditedSample: (kitId: string, padIndex: number, layerIndex: number, sample: Sample, edit: SampleEdit) =>
-      changePad(kitId, padIndex, (pad) => assignEditedSample(pad, layerIndex, sample, edit)),
+    assignEditedSample: (
+      kitId: string,
+      padIndex: number,
+      layerIndex: number,
+      sample: Sample,
+      edit: SampleEdit,
+      sourceBpm: number | undefined,
+    ) => changePad(kitId, padIndex, (pad) => assignEditedSample(pad, layerIndex, sample, edit, sourceBpm)),
 
     clearPads: (scope: PadScope) => changePads(scope, ({ index }) => createEmptyPad(index)),
     setPadsMuted: (scope: PadScope, muted: boolean) => updatePads(scope, { muted }),
     setVoiceMode: (scope: PadScope, voiceMode: Pad['voiceMode']) => updatePads(scope, { voiceMode }),
     setPlayMode: (scope: PadScope, playMode: Pad['playMode']) => updatePads(scope, { playMode }),
     setTempoFit: (scope: PadScope, fit: { sourceBpm: number; tempoMode?: Pad['tempoMode'] }) => updatePads(scope, fit),
+    correctUnfittedPads: bindEdit(history.applyEdit, correctUnfittedPads),
     setLoopMode: (scope: PadScope, loopMode: Pad['loopMode']) =>
       changePads(scope, (pad) => setLoopMode(pad, loopMode, getSamples())),
     setFilterType: (scope: PadScope, type: Pad['filter']['type']) =>

@@ -24,13 +24,14 @@ import { SampleTools } from './SampleTools';
 import { useSampleDraft, type DraftEditing } from './useSampleDraft';
 import { useSaveSample } from './useSaveSample';
 
-interface SampleEditorHeaderProps extends SampleContentProps, Pick<DraftEditing, 'draft'> {
+interface SampleEditorHeaderProps extends Pick<SampleContentProps, 'onBack'> {
+  editing: DraftEditing;
   onSave(): void;
 }
 
 /** Holds the state of saving, so that its changes do not render the waveform and the tools. */
-function SampleEditorHeader({ audio, draft, onBack, onSave }: SampleEditorHeaderProps) {
-  const { hasUnsavedEdits, saveSample } = useSaveSample(audio, draft, onBack);
+function SampleEditorHeader({ editing, onBack, onSave }: SampleEditorHeaderProps) {
+  const { hasUnsavedEdits, saveSample } = useSaveSample(editing, onBack);
 
   function handleSave() {
     onSave();
@@ -39,7 +40,7 @@ function SampleEditorHeader({ audio, draft, onBack, onSave }: SampleEditorHeader
 
   return (
     <ScreenHeader
-      title={audio.sample.name}
+      title={editing.audio.sample.name}
       subtitle={hasUnsavedEdits ? 'Sample Editor · Edited' : 'Sample Editor'}
       onBack={onBack}
       right={<IconButton icon="check" label="Save" variant="accent" onPress={handleSave} />}
@@ -86,7 +87,7 @@ function SampleEditor({ audio, onBack }: SampleContentProps) {
 
   return (
     <>
-      <SampleEditorHeader audio={audio} draft={draft} onBack={onBack} onSave={stopAudition} />
+      <SampleEditorHeader editing={editing} onBack={onBack} onSave={stopAudition} />
       <RangeEditor
         label="Selection"
         audio={audio}

@@ -18,6 +18,8 @@ import {
   moveSelectionEdge,
 } from '@/src/library/samples/sampleDraft';
 
+import { useSourceLayer } from './useSourceLayer';
+
 export type DraftEditing = ReturnType<typeof useSampleDraft>;
 
 /** The draft of `audio` with its undo history, the values derived from it, and the editor's two switches. */
@@ -25,6 +27,8 @@ export function useSampleDraft(audio: SampleAudio) {
   const [history] = useState(() => createEditHistory(createDraft(audio.sample.frames)));
   const [isLooping, setIsLooping] = useState(false);
   const [isSnapping, setIsSnapping] = useState(false);
+  const sourceLayer = useSourceLayer(audio.sample.id);
+  const padBpm = sourceLayer?.layerIndex === 0 ? sourceLayer.pad.sourceBpm : undefined;
   const draft = useStore(history);
   const { range, isReversed, selection, fadeInFrames, fadeOutFrames } = draft;
   const { value: selectionPeak } = useAsyncValue(
@@ -53,7 +57,7 @@ export function useSampleDraft(audio: SampleAudio) {
   }
 
   return {
-    ...useTempoCorrection(audio.sample, getSourceRange(draft, selection)),
+    ...useTempoCorrection(audio.sample, getSourceRange(draft, selection), padBpm),
     audio,
     history,
     draft,

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Dialog } from '@/src/components/dialogs/Dialog';
@@ -8,20 +8,21 @@ import { runTask } from '@/src/components/dialogs/runTask';
 import { useAssignToPad } from '@/src/components/pads/useAssignToPad';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
 import { useApplication } from '@/src/hooks/useApplication';
-import { useEditor, useSelectedKit, useSelectedPadIndex } from '@/src/hooks/useEditor';
+import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
-import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import {
   createDraft,
   getDraftKey,
   getSelectedEdit,
   resolveDraft,
   saveSampleEdit,
-  type SampleDraft,
 } from '@/src/library/samples/sampleDraft';
 import { getPadLabel } from '@/src/model/pad';
 import type { Sample } from '@/src/model/sample';
 import { waitForMs } from '@/src/utils/tasks';
+
+import type { DraftEditing } from './useSampleDraft';
+import { useSourceLayer } from './useSourceLayer';
 
 function requestNextStep(sample: Sample, assignLabel: string) {
   return presentDialog<'assign' | 'slice' | 'done'>((close) => (
@@ -38,19 +39,16 @@ function requestNextStep(sample: Sample, assignLabel: string) {
 }
 
 /**
- * Saves `draft` of `audio` and offers what to do with it; leaving with an unsaved edit asks first. The route parameter
- * `layer` names the layer of the selected pad that `audio` was opened from, which assigning then replaces.
+ * Saves `draft` of `audio` and offers what to do with it; leaving with an unsaved edit asks first. Assigning
+ * replaces the layer that `audio` was opened from, if any.
  */
-export function useSaveSample(audio: SampleAudio, draft: SampleDraft, onDone: () => void) {
+export function useSaveSample({ audio, draft, chosenBpm }: DraftEditing, onDone: () => void) {
   const parent = audio.sample;
   const { samples } = useApplication().library;
   const { commands } = useEditor();
   const getProjectPath = useProjectPath();
   const assignToPad = useAssignToPad();
-  const kit = useSelectedKit();
-  const pad = kit.pads[useSelectedPadIndex()];
-  const layerIndex = Number(useLocalSearchParams<{ layer?: string }>().layer);
-  const isLayerSample = pad.layers[layerIndex]?.sampleId === parent.id;
+  const sourceLayer = useSourceLayer(parent.id);
   const [samplesByDraftKey, setSamplesByDraftKey] = useState({ [getDraftKey(createDraft(parent.frames))]: parent });
   const savedSample: Sample | undefined = samplesByDraftKey[getDraftKey(draft)];
   const [isSaving, setIsSaving] = useState(false);
@@ -72,9 +70,19 @@ export function useSaveSample(audio: SampleAudio, draft: SampleDraft, onDone: ()
     return sample;
   }
 
-  function assignToLayer(sample: Sample): void {
-    commands.assignEditedSample(kit.id, pad.index, layerIndex, sample, getSelectedEdit(draft));
+  async function assignSample(sample: Sample): Promise<void> {
+    if (!sourceLayer) {
+      await assignToPad(sample);
+      return;
+    }
+    const { kitId, pad, layerIndex } = sourceLayer;
+    commands.assignEditedSample(kitId, pad.index, layerIndex, sample, getSelectedEdit(draft), chosenBpm);
     onDone();
+  }
+
+  function openSlicer(sample: Sample): void {
+    const query = sourceLayer ? `?pad=${sourceLayer.pad.index}&bpm=${chosenBpm ?? ''}` : '';
+    router.replace(getProjectPath(`samples/${sample.id}/slice${query}`));
   }
 
   async function saveSample(): Promise<void> {
@@ -84,11 +92,10 @@ export function useSaveSample(audio: SampleAudio, draft: SampleDraft, onDone: ()
       const sample = savedSample ?? (await writeSample());
       const nextStep = await requestNextStep(
         sample,
-        isLayerSample ? `Assign to pad ${getPadLabel(pad.index)}` : 'Assign to pad',
+        sourceLayer ? `Assign to pad ${getPadLabel(sourceLayer.pad.index)}` : 'Assign to pad',
       );
-      if (nextStep === 'assign') await (isLayerSample ? assignToLayer : assignToPad)(sample);
-      if (nextStep === 'slice')
-        router.replace(getProjectPath(`samples/${sample.id}/slice${isLayerSample ? `?pad=${pad.index}` : ''}`));
+      if (nextStep === 'assign') await assignSample(sample);
+      if (nextStep === 'slice') openSlicer(sample);
       if (nextStep === 'done') onDone();
     });
     setIsSaving(false);

@@ -144,8 +144,13 @@ function Slicer({ audio, origin, onBack }: SampleContentProps & { origin: Slicer
   );
 }
 
-/** `padIndex` is the pad that the Slicer was opened from. If that pad plays the chop `sampleId`, its source opens. */
-export function SlicerScreen({ sampleId, padIndex }: { sampleId: string; padIndex?: number }) {
+interface SlicerScreenProps extends Pick<SlicerOrigin, 'initialBpm'> {
+  sampleId: string;
+  /** The pad that the Slicer was opened from. If it plays the chop `sampleId`, its source opens. */
+  padIndex?: number;
+}
+
+export function SlicerScreen({ sampleId, padIndex, initialBpm }: SlicerScreenProps) {
   const { samples } = useApplication().library;
   const editor = useEditor();
   // A snapshot, so that applying the slices does not change the screen while it closes.
@@ -158,7 +163,7 @@ export function SlicerScreen({ sampleId, padIndex }: { sampleId: string; padInde
       {(props) => {
         const source = props.audio.sample;
         const earlierChops = findAppliedChops(kit, source, samples.getState().items, padIndex);
-        return <Slicer {...props} origin={{ song, kitId, source, sourcePad, earlierChops }} />;
+        return <Slicer {...props} origin={{ song, kitId, source, sourcePad, earlierChops, initialBpm }} />;
       }}
     </SampleScreen>
   );
