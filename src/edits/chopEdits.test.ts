@@ -148,6 +148,17 @@ test('slicing the source pad again passes on what was set there, and slicing a c
   }
 });
 
+test('a chop keeps its own tempo and fit until slicing again changes those of the group', async () => {
+  const { commands, kitId, getKit, applySlices } = await createFixture();
+  const describeFits = () => listUsedPads(getKit()).map(({ tempoMode, sourceBpm }) => `${tempoMode} ${sourceBpm}`);
+  await applySlices(3, { sourceBpm: 120, tempoMode: 'repitch' });
+  commands.setTempoFit({ kitId, padIndexes: [0] }, { sourceBpm: 240, tempoMode: 'stretch' });
+  await applySlices(3, { cuts: [2000, 5000], sourceBpm: 120, tempoMode: 'repitch' });
+  assert.deepEqual(describeFits(), ['stretch 240', 'repitch 120', 'repitch 120']);
+  await applySlices(3, { sourceBpm: 60, tempoMode: 'repitch' });
+  assert.deepEqual(describeFits(), ['stretch 60', 'repitch 60', 'repitch 60']);
+});
+
 test('an edited pattern is not rewritten, and unchanged cuts store no new sample', async () => {
   const { library, history, applySlices } = await createFixture();
   await applySlices(4, FIT);

@@ -4,7 +4,13 @@ import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
 import type { Sample, SampleMap } from '@/src/model/sample';
 import { getKit, getTrackNotes, type Song } from '@/src/model/song';
 
-import { findUnchangedChopPad, getInheritedSettings, type AppliedChops, type ChopPlan } from './chopLayout';
+import {
+  findUnchangedChopPad,
+  getCommonSettings,
+  getInheritedSettings,
+  type AppliedChops,
+  type ChopPlan,
+} from './chopLayout';
 import { planChopPattern, writeChopPattern } from './chopPattern';
 import { setTrackNotes } from './notes';
 import { replaceLayerSample, updateLayer } from './padEdits';
@@ -57,7 +63,8 @@ function replaceChops(
   chops: readonly Sample[],
   samples: SampleMap,
 ): Song {
-  const { kitId, startPadIndex, sourceBpm, tempoMode } = plan;
+  const { kitId, startPadIndex } = plan;
+  const commonSettings = getCommonSettings(earlier);
   const chopIndexes = earlier.pads.map((pad) => pad.index - earlier.startPadIndex);
   const earlierCuts = earlier.cuts ?? createEqualCuts(plan.source.frames, Math.max(...chopIndexes) + 1);
   const hasSameNumbers =
@@ -74,6 +81,9 @@ function replaceChops(
     const pad = unchangedPad
       ? { ...unchangedPad, layers: updateLayer(unchangedPad.layers, 0, { sampleId: chop.id }) }
       : { ...replaceLayerSample(earlierPad, 0, chop.id, samples), name };
+    // A value that the plan leaves as it was does not replace a chop's own.
+    const { sourceBpm } = plan.sourceBpm === commonSettings.sourceBpm ? earlierPad : plan;
+    const { tempoMode } = plan.tempoMode === commonSettings.tempoMode ? earlierPad : plan;
     return { ...pad, ...getInheritedSettings(plan), index: startPadIndex + index, sourceBpm, tempoMode };
   });
   const newPadIndexes = new Map(

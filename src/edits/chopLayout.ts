@@ -44,6 +44,19 @@ export function getInheritedSettings({ sourcePad, earlierChops }: ChopPlan): Par
   return Object.fromEntries(fields.map((field) => [field, sourcePad[field]]));
 }
 
+/** Returns the speed settings that most of `chops` have, so that one chop set apart does not stand for the group. */
+export function getCommonSettings({ pads }: AppliedChops): Pick<Pad, 'sourceBpm' | 'tempoMode' | 'tune'> {
+  function findCommonValue<Field extends keyof Pad>(field: Field): Pad[Field] {
+    const counts = pads.map((pad) => pads.filter((other) => other[field] === pad[field]).length);
+    return pads[counts.indexOf(Math.max(...counts))][field];
+  }
+  return {
+    sourceBpm: findCommonValue('sourceBpm'),
+    tempoMode: findCommonValue('tempoMode'),
+    tune: findCommonValue('tune'),
+  };
+}
+
 /** Chops of format version 1 have no overlap, so the lengths of a complete set give its cuts. */
 function getCutsFromLengths(pads: readonly Pad[], source: Sample, samples: SampleMap): number[] | undefined {
   let endFrame = 0;

@@ -54,6 +54,20 @@ test('repetitions that the next section cuts short are rewritten up to there', a
   );
 });
 
+test('the tune of a single chop does not change the timing of a rewritten pattern', async () => {
+  const { commands, history, kitId, getKit, applySlices } = await createChopFixture(createNoise(8000), {
+    sampleRate: 4000,
+  });
+  const listTicks = () => getTrackNotes(history.getState(), history.getState().tracks[1].id).map(({ tick }) => tick);
+  await applySlices(4, { writesPattern: true });
+  commands.pastePad(kitId, 0, { ...getKit().pads[0], tune: -12 });
+  await applySlices(4, { writesPattern: true });
+  assert.deepEqual(
+    listTicks(),
+    Array.from({ length: 16 }, (_, index) => 960 * index),
+  );
+});
+
 test('a pattern whose last note was erased or resized, or that follows the swing, is not rewritten', async () => {
   for (const editPattern of [
     (commands, trackId, notes) => commands.deleteNotes(trackId, notes.slice(-1)),

@@ -6,7 +6,7 @@ import type { NoteEvent, Project, Track } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
 import { getBarTicks, getSongTicks, type TickRange } from '@/src/sequencing/ticks';
 
-import { getInheritedSettings, type ChopPlan } from './chopLayout';
+import { getCommonSettings, getInheritedSettings, type ChopPlan } from './chopLayout';
 import { createNote, setTrackNotes } from './notes';
 import { addTrack, updateProject, updateTrack } from './songEdits';
 
@@ -17,8 +17,8 @@ const ROUNDING_FRAMES = 0.501;
 
 /** Fitted chops keep their beats. Others keep their distance in seconds, at the speed that their tune gives. */
 function getTicksPerFrame({ project }: Song, plan: ChopPlan): number {
-  const { source, sourceBpm, tempoMode } = plan;
-  const { tune = 0 } = { ...plan.earlierChops?.pads[0], ...getInheritedSettings(plan) };
+  const { source, sourceBpm, tempoMode, earlierChops } = plan;
+  const { tune = 0 } = { ...(earlierChops && getCommonSettings(earlierChops)), ...getInheritedSettings(plan) };
   const bpm = tempoMode !== 'off' && sourceBpm ? sourceBpm : project.bpm / 2 ** (tune / 12);
   return (bpm * TICKS_PER_QUARTER) / (60 * source.sampleRate);
 }

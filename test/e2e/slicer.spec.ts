@@ -16,6 +16,7 @@ import {
 } from './support/app';
 import { captureSound, getSlider, getSliderValue, openLayerSample, openPads } from './support/editors';
 import { expect, test } from './support/fixtures';
+import { getKitRow } from './support/kits';
 import { installOutputRecorder } from './support/liveOutput';
 
 const getTiles = (page) => page.getByRole('button', { name: /^Slice \d/ });
@@ -78,6 +79,48 @@ test('four taps take an imported break to its chops playing in time with the pro
     const onsetOffset = values.subarray(12_000 * eighth - 4000).findIndex((value) => Math.abs(value) > 0.02);
     expect(Math.abs(onsetOffset - 4000)).toBeLessThan(48);
   }
+});
+
+test('a correction of a stated tempo passes from the Slicer to the Sample Editor and back', async ({ page }) => {
+  await createProject(page);
+  await chooseFiles(
+    page,
+    () => clickButton(page, 'Import sounds'),
+    createWavFile('Break 104.7 BPM.wav', [createBreak()], 48000),
+  );
+  await waitForSounds(page);
+  await clickButton(page, 'Slice');
+  await page.getByText('Slicer · 2 bars · 104.7 BPM').click();
+  await clickButton(page, 'Double');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, 'Edit');
+  await selectOption(page, 'Repitch');
+  await openLayerSample(page, 'Edit sample');
+  await page.getByRole('button', { name: '4 bars · 209.4 BPM. Set the tempo' }).click();
+  await clickButton(page, 'Fewer bars');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Slice');
+  await expect(page.getByText(/Slicer · 3 bars/)).toBeVisible();
+});
+
+test('a kit loaded for the track above a written pattern leaves the pattern its chops', async ({ page }) => {
+  await openSlicer(page, createBreak());
+  await selectOption(page, 'Repitch');
+  await clickButton(page, 'Apply to pads');
+  await selectTab(page, 'Kits');
+  await getKitRow(page, 'Starter kit').click();
+  await clickButton(page, 'Load into project');
+  await clickButton(page, 'This track only');
+  await clickButton(page, 'Go to pads');
+  await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, Snare');
+
+  await selectTab(page, 'Sequencer');
+  await page.getByRole('button', { name: /^Track 2: / }).click();
+  await selectTab(page, 'Pads');
+  await expect(getPad(page, 'A02')).toHaveAccessibleName(/chop 1$/);
 });
 
 test('a corrected tempo and the markers are kept, and chops are edited and replaced as a group', async ({ page }) => {

@@ -221,6 +221,7 @@ export function listCommandCases(song, { sample, samples, kit, midiSequence }, g
       ['setVoiceMode', [padScope, 'mono']],
       ['setPlayMode', [padScope, 'gate']],
       ['setTempoFit', [padScope, { sourceBpm: 96, tempoMode: pickItem(['repitch', 'stretch']) }]],
+      ['correctUnfittedPads', [sample.id, 88]],
       ['setFilterType', [padScope, 'bandpass']],
       ['setLfoOptions', [padScope, { shape: 'saw' }]],
       setParameter({ ...padScope, scope: 'pad', name: pickItem(['level', 'pan', 'resonance', 'lfoDepth']) }, amount),

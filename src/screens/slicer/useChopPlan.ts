@@ -2,31 +2,40 @@ import { useState } from 'react';
 
 import { pickPad } from '@/src/components/pads/pickPad';
 import { useTempoCorrection } from '@/src/components/tempo/useTempoCorrection';
-import { findStartPadIndex, type ChopPlan } from '@/src/edits/chopLayout';
+import { findStartPadIndex, getCommonSettings, type ChopPlan } from '@/src/edits/chopLayout';
 import { planChopPattern } from '@/src/edits/chopPattern';
+import { useProject } from '@/src/hooks/useEditor';
 import { getKit, type Song } from '@/src/model/song';
 
 /** What the Slicer was opened on. */
 export interface SlicerOrigin extends Pick<ChopPlan, 'kitId' | 'source' | 'sourcePad' | 'earlierChops'> {
   song: Song;
+  /** Takes precedence over the tempo of the pads. */
+  initialBpm?: number;
 }
 
 export type ChopPlanning = ReturnType<typeof useChopPlan>;
 
 /** The choices about the chops, each with a default that applies until the user makes it. */
-export function useChopPlan({ song, ...origin }: SlicerOrigin, cuts: readonly number[]) {
+export function useChopPlan({ song, initialBpm, ...origin }: SlicerOrigin, cuts: readonly number[]) {
   const { source, sourcePad, earlierChops } = origin;
   const kit = getKit(song, origin.kitId);
   const sliceCount = cuts.length + 1;
-  const tempoPad = sourcePad && sourcePad.tempoMode !== 'off' ? sourcePad : (earlierChops?.pads[0] ?? sourcePad);
-  const { tempo, correctTempo } = useTempoCorrection(source, { start: 0, end: source.frames }, tempoPad?.sourceBpm);
-  const [chosenTempoMode, setTempoMode] = useState(tempoPad?.tempoMode ?? 'off');
+  const { bpm } = useProject();
+  const isSourceFitted = sourcePad && sourcePad.tempoMode !== 'off' && !earlierChops?.pads.includes(sourcePad);
+  const initialFit = earlierChops && !isSourceFitted ? getCommonSettings(earlierChops) : sourcePad;
+  const { tempo, correctTempo } = useTempoCorrection(
+    source,
+    { start: 0, end: source.frames },
+    initialBpm ?? initialFit?.sourceBpm,
+  );
+  const [chosenTempoMode, setTempoMode] = useState(initialFit?.tempoMode ?? 'off');
   const [chosenWritesPattern, setWritesPattern] = useState<boolean>();
   const [chosenPadIndex, setChosenPadIndex] = useState<number>();
   const startPadIndex = chosenPadIndex ?? findStartPadIndex(kit, sliceCount, earlierChops);
   const tempoMode = tempo ? chosenTempoMode : 'off';
   const draftPlan = { ...origin, cuts, startPadIndex, sourceBpm: tempo?.bpm, tempoMode, writesPattern: true };
-  const pattern = planChopPattern(song, draftPlan);
+  const pattern = planChopPattern({ ...song, project: { ...song.project, bpm } }, draftPlan);
   const writesPattern = chosenWritesPattern ?? (earlierChops ? pattern.track !== undefined : tempoMode !== 'off');
 
   async function chooseStartPad() {
