@@ -12,7 +12,14 @@ import { createTestSong } from '@/test/support/songs';
 
 import { applyParameter } from '../parameters';
 
-const createSample = (frames, fields = {}) => ({ id: crypto.randomUUID(), name: 'Sound', frames, ...fields });
+const createSample = (frames, fields = {}) => ({
+  id: crypto.randomUUID(),
+  name: 'Sound',
+  frames,
+  sampleRate: 48000,
+  channels: 1,
+  ...fields,
+});
 const sampleList = [1000, 1000, 300, 8].map((frames) => createSample(frames));
 const library = { samples: createStore({ items: new Map(sampleList.map((sample) => [sample.id, sample])) }) };
 const layer = { ...createSampleLayer(sampleList[0].id), offsetSamples: 250 };
