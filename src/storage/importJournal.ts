@@ -20,6 +20,11 @@ export function createImportJournal(fileSystem: FileSystem) {
   };
 }
 
+/** Returns the samples of the imports and slicings that have not finished. */
+export async function listJournaledSampleIds(fileSystem: FileSystem): Promise<string[]> {
+  return (await listFilesRecursively(fileSystem, IMPORTS_DIRECTORY)).map(getBaseName);
+}
+
 /**
  * Deletes the samples of the imports that a previous launch did not finish, unless a kit or project uses them or may
  * use them. Call it before the sample repository is opened.
@@ -36,7 +41,7 @@ export async function rollBackUnfinishedImports(
       ...getSampleIds([...kits.getState().items.values()]),
       ...[...projects.getState().items.values()].flatMap((summary) => summary.sampleIds),
     ]);
-    const sampleIds = (await listFilesRecursively(fileSystem, IMPORTS_DIRECTORY)).map(getBaseName);
+    const sampleIds = await listJournaledSampleIds(fileSystem);
     await mapInBatches(
       sampleIds.filter((id) => !usedIds.has(id)),
       (id) => deleteEntityDirectory(fileSystem, getSampleDirectory(id)),

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
 import type { Sample } from '@/src/model/sample';
 import { createStylesHook } from '@/src/theme/useColors';
 
+import { SamplePlayButton } from './SamplePlayButton';
 import { formatSampleSummary } from './sampleText';
 import { SampleWaveform } from './SampleWaveform';
 
@@ -37,11 +37,9 @@ export const SampleRow = memo(function SampleRow({
         onPress={() => onSelect(sample)}
         trailing={<SampleWaveform sample={sample} positionSeconds={positionSeconds} style={styles.waveform} />}
       >
-        <IconButton
-          variant="plain"
-          size={18}
-          icon={positionSeconds ? 'stop' : 'play'}
-          label={`${positionSeconds ? 'Stop' : 'Play'} ${sample.name}`}
+        <SamplePlayButton
+          sample={sample}
+          isPlaying={positionSeconds !== null}
           onPress={() => onTogglePlayback(sample)}
         />
       </ListRow>

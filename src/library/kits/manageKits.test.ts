@@ -25,7 +25,10 @@ test('deleting a kit keeps the samples of other kits, projects and the undo hist
   await initialLibrary.projects.saveSong(createSong('Stored', createSinglePadKit(kit, 1)));
   await forEachWriteFault(
     initialLibrary.fileSystem,
-    (library) => deleteKit(library, kit, [createSong('Undone', createSinglePadKit(kit, 2))]),
+    (library) => {
+      library.samples.retainSamples(() => [kit.pads[2].layers[0].sampleId]);
+      return deleteKit(library, kit);
+    },
     (library, hasSucceeded) => {
       const names = listSampleNames(library).join('');
       assert.match(names, hasSucceeded ? /^abc$/ : library.kits.getState().items.has(kit.id) ? /^abcd$/ : /^abcd?$/);
@@ -37,9 +40,9 @@ test('no sample is deleted with a user kit or while a project is damaged', async
   const { library: initialLibrary, kit } = await createLibraryWithKit();
   await initialLibrary.fileSystem.writeText('projects/damaged/manifest.1.json', '{');
   const library = await relaunchLibrary(initialLibrary.fileSystem);
-  await deleteKit(library, kit, []);
+  await deleteKit(library, kit);
   await library.projects.deleteProject('corrupt');
-  await deleteKit(library, await saveKitCopy(library, kit, 'Mine'), []);
+  await deleteKit(library, await saveKitCopy(library, kit, 'Mine'));
   assert.deepEqual([library.kits.getState().items.size, listSampleNames(library).length], [0, 4]);
 });
 
@@ -48,7 +51,7 @@ test('a factory kit can be duplicated, but not renamed or deleted', async () => 
   const kit = createKit('Starter', 'factory');
   await library.kits.saveItem(kit.id, kit);
   await assert.rejects(renameKit(library, kit, 'Mine'), { code: 'factory-kit' });
-  await assert.rejects(deleteKit(library, kit, []), { code: 'factory-kit' });
+  await assert.rejects(deleteKit(library, kit), { code: 'factory-kit' });
   const { name, source } = await saveKitCopy(library, kit, 'starter');
   assert.deepEqual([name, source], ['starter 2', 'user']);
 });

@@ -1,12 +1,11 @@
 import { getSampleIds, type Kit } from '@/src/model/kit';
 import { createUniqueName } from '@/src/model/names';
-import type { Song } from '@/src/model/song';
 import type { Library } from '@/src/storage/library';
 import { UserError } from '@/src/utils/errors';
-import { yieldIfDue } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
-import { getSampleUsage } from '../samples/sampleUsage';
+import { ignoreUnknownUsage } from '../samples/sampleUsage';
+import { deleteUnusedSamples } from '../storage/freeStorage';
 
 function checkIsEditable(kit: Kit): void {
   if (kit.source === 'factory')
@@ -33,19 +32,11 @@ export async function renameKit(library: Library, kit: Kit, name: string): Promi
 }
 
 /**
- * Deletes `kit`. The samples of an imported or purchased kit go with it unless a kit, a project or one of `openSongs`
- * uses them. The samples of a user's kit stay in the library.
+ * Deletes `kit`. The samples of an imported or purchased kit go with it unless anything else needs or may need them.
+ * The samples of a user's kit stay in the library.
  */
-export async function deleteKit(library: Library, kit: Kit, openSongs: readonly Song[]): Promise<void> {
+export async function deleteKit(library: Library, kit: Kit): Promise<void> {
   checkIsEditable(kit);
   await library.kits.deleteItem(kit.id);
-  if (kit.source === 'user') return;
-  const usage = await getSampleUsage(library, openSongs).catch((error: unknown) => {
-    if (error instanceof UserError && error.code === 'corrupt-library') return null;
-    throw error;
-  });
-  for (const sampleId of getSampleIds([kit])) {
-    if (usage && !usage.has(sampleId)) await library.samples.deleteItem(sampleId);
-    await yieldIfDue();
-  }
+  if (kit.source !== 'user') await deleteUnusedSamples(library, getSampleIds([kit])).catch(ignoreUnknownUsage);
 }

@@ -3,7 +3,6 @@ import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs
 import { promptName } from '@/src/components/dialogs/prompts';
 import { showToast } from '@/src/components/Toast';
 import { useApplication } from '@/src/hooks/useApplication';
-import { useEditor } from '@/src/hooks/useEditor';
 import { deleteKit, renameKit, saveKitCopy } from '@/src/library/kits/manageKits';
 import type { Kit } from '@/src/model/kit';
 import { createName } from '@/src/model/names';
@@ -29,7 +28,6 @@ function confirmDeletion(name: string, category: KitCategory): Promise<boolean> 
 
 export function useKitActions() {
   const { library, playHaptic } = useApplication();
-  const { history } = useEditor();
   const showExportMenu = useKitExport();
 
   async function saveCopy(kit: Kit, name: string | null) {
@@ -44,7 +42,7 @@ export function useKitActions() {
   async function promptDeletion(kit: Kit, onDelete?: () => void) {
     if (!(await confirmDeletion(kit.name, CATEGORIES_BY_SOURCE[kit.source]))) return;
     onDelete?.();
-    await deleteKit(library, kit, history.listValues());
+    await deleteKit(library, kit);
   }
 
   function showKitMenu(kit: Kit, onDelete?: () => void) {

@@ -52,6 +52,14 @@ export function SettingsScreen() {
             onChange={setIsHapticsEnabled}
           />
         </ListSection>
+        <ListSection title="Storage">
+          <ListRow
+            title="Manage storage"
+            subtitle="Caches, past exports and unused sounds"
+            hasChevron
+            onPress={() => router.push('/storage')}
+          />
+        </ListSection>
         <ListSection>
           <ListRow title="About Chopwax" hasChevron onPress={() => router.push('/about')} />
         </ListSection>

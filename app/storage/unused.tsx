@@ -1,0 +1,1 @@
+export { UnusedSoundsScreen as default } from '@/src/screens/storage/UnusedSoundsScreen';
