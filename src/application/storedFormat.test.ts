@@ -1,38 +1,25 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { strToU8, zipSync } from 'fflate';
 
-import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
 import { createNote, insertNote } from '@/src/edits/notes';
 import { restoreProjectBackup } from '@/src/library/backups/projectBackup';
 import { getSampleIds } from '@/src/model/kit';
 import { getTrackNotes } from '@/src/model/song';
 import { openSettingsStore } from '@/src/settings/settingsStore';
-import { listFilesRecursively, readFileBytes } from '@/src/storage/files';
+import { readFileBytes } from '@/src/storage/files';
 import { readImportReport } from '@/src/storage/importReports';
 import { openDownloadQueue } from '@/src/store/downloads/downloadQueue';
 import { createMemoryKeyValueStore } from '@/test/fakes/deviceServices';
-import { createMemoryFileSystem } from '@/test/fakes/memoryFileSystem';
 import { decodeStereo } from '@/test/support/decodeAudio';
 import { exportSong, repeatExport } from '@/test/support/exportSong';
 import { addPickedFiles, getSampleNamesByPad } from '@/test/support/kitFiles';
-import { createTestLibrary, forEachWriteFault, readSampleChannels, relaunchLibrary } from '@/test/support/library';
+import { createTestLibrary, forEachWriteFault, readSampleChannels } from '@/test/support/library';
 import { assertSignalsClose, createConstant, LSB_24 } from '@/test/support/signals';
+import { assertFields, createFixtureReader, listItems } from '@/test/support/storedFixtures';
 
-/* Release 1.0.0 wrote these files, and every later release must open them. Never regenerate them. */
-const FIXTURE_DIRECTORY = 'test/fixtures/storage-v1';
-
-const readFixture = (path) => new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${path}`));
-const listItems = (collection) => [...collection.getState().items.values()];
-
-async function openFixtureLibrary() {
-  const paths = await listFilesRecursively(createNodeFileSystem(FIXTURE_DIRECTORY), 'documents');
-  return relaunchLibrary(
-    createMemoryFileSystem(new Map(paths.map((path) => [path, readFixture(`documents/${path}`)]))),
-  );
-}
+const fixture = createFixtureReader(1);
 
 /** One tick is 12 frames. Swing moves tick 120 to 180 and tick 247.5 to 251.25. */
 function createExpectedChannel(keysLevel) {
@@ -40,10 +27,6 @@ function createExpectedChannel(keysLevel) {
   for (const frame of [0, 2160]) channel.fill(0.25, frame, frame + 100);
   for (const frame of [3015, 3840]) channel.fill(keysLevel, frame, frame + 100);
   return channel;
-}
-
-function assertFields(actual, expected) {
-  assert.deepEqual(actual, { ...actual, ...expected });
 }
 
 async function assertFixtureSong(library, song) {
@@ -103,19 +86,18 @@ async function assertFixtureSong(library, song) {
 }
 
 test('a version 1 project opens at its newest revision and exports its audio', async () => {
-  const library = await openFixtureLibrary();
+  const library = await fixture.openLibrary();
   const [{ project }] = listItems(library.projects);
   await assertFixtureSong(library, await library.projects.loadSong(project.id));
 });
 
 test('a version 1 backup restores and exports its audio', async () => {
   const library = await createTestLibrary();
-  const [file] = addPickedFiles(library, { 'backup.chopwax': readFixture('backup.chopwax') });
-  await assertFixtureSong(library, (await restoreProjectBackup(library, file)).song);
+  await assertFixtureSong(library, (await fixture.restoreBackup(library)).song);
 });
 
 test('a kill during the first save of a version 1 project leaves it whole', async () => {
-  const { fileSystem, projects } = await openFixtureLibrary();
+  const { fileSystem, projects } = await fixture.openLibrary();
   const [{ project }] = listItems(projects);
   const storedSong = await projects.loadSong(project.id);
   const note = createNote({
@@ -145,7 +127,7 @@ test('a backup of a newer version asks for an update, whatever its notes look li
 });
 
 test('a version 1 kit opens with its report, audio and peaks', async () => {
-  const library = await openFixtureLibrary();
+  const library = await fixture.openLibrary();
   const [kit] = listItems(library.kits);
   const [sampleId] = getSampleIds([kit]);
   assert.deepEqual([kit.name, kit.source, getSampleNamesByPad(library, kit)], ['Pack', 'imported', { 0: ['rim'] }]);
@@ -158,7 +140,7 @@ test('a version 1 kit opens with its report, audio and peaks', async () => {
 });
 
 test('a version 1 export job opens with its file', async () => {
-  const library = await openFixtureLibrary();
+  const library = await fixture.openLibrary();
   const [job] = listItems(library.exportJobs);
   assertFields(job, {
     state: 'done',
@@ -174,7 +156,7 @@ test('a version 1 export job opens with its file', async () => {
 });
 
 test('a version 1 export job can be exported again or retried', async () => {
-  const library = await openFixtureLibrary();
+  const library = await fixture.openLibrary();
   const [storedJob] = listItems(library.exportJobs);
   const song = await library.projects.loadSong(storedJob.projectId);
   assert.equal(storedJob.files[0].frameCount, 2880);
@@ -198,21 +180,20 @@ test('the Song preset of version 1 settings gets its loudness target, unless tha
 });
 
 test('a version 1 take that ends inside a frame is recovered', async () => {
-  const library = await openFixtureLibrary();
+  const library = await fixture.openLibrary();
   const sample = listItems(library.samples).find(({ source }) => source === 'recorded');
   assertFields(sample, { name: 'Recovered recording', sampleRate: 48000 });
   assert.deepEqual(await readSampleChannels(library, sample.id), [createConstant(0.75, 200)]);
 });
 
 test('a version 1 download opens paused', async () => {
-  const download = (await openDownloadQueue(await openFixtureLibrary())).getState().get('test_pack');
+  const download = (await openDownloadQueue(await fixture.openLibrary())).getState().get('test_pack');
   assertFields(download, { state: 'paused', bytesDone: 1200 });
   assertFields(download.pack, { name: 'Test pack', sizeBytes: 5000, version: 3 });
 });
 
 test('version 1 settings keep their values', async () => {
-  const values = new Map(Object.entries(JSON.parse(new TextDecoder().decode(readFixture('keyValueStore.json')))));
-  const settings = (await openSettingsStore(createMemoryKeyValueStore(values))).getState();
+  const settings = await fixture.readSettings();
   assertFields(settings, {
     isMetronomeEnabled: false,
     countInBars: 2,

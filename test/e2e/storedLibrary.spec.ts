@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { unzipSync } from 'fflate';
 
-import { createNodeFileSystem } from '@/dev/node/nodeFileSystem';
 import { getTrackNotes } from '@/src/model/song';
-import { listFilesRecursively } from '@/src/storage/files';
 import { decodeStereo } from '@/test/support/decodeAudio';
 import { assertSignalsClose, findOnsets, LSB_24, sumSignals } from '@/test/support/signals';
+import { createFixtureReader } from '@/test/support/storedFixtures';
 
 import {
   clickButton,
@@ -21,15 +18,10 @@ import { expect, test } from './support/fixtures';
 import { expectSavedSong } from './support/sequencer';
 import { installStoredFiles } from './support/storedSongs';
 
-const DOCUMENTS_DIRECTORY = 'test/fixtures/storage-v1/documents';
 const FRAMES_PER_TICK = 12;
 
 test('a library stored by version 1.0 opens, takes an overdub and exports its stems', async ({ page }) => {
-  const paths = await listFilesRecursively(createNodeFileSystem('.'), DOCUMENTS_DIRECTORY);
-  await installStoredFiles(
-    page,
-    paths.map((path) => [path, readFileSync(`${DOCUMENTS_DIRECTORY}/${path}`)]),
-  );
+  await installStoredFiles(page, await createFixtureReader(1).readFiles());
   await page.goto('/');
   await page.getByRole('button', { name: /^Café/ }).click();
   await waitForSounds(page);
