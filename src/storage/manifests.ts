@@ -28,7 +28,7 @@ class IncompleteRevisionError extends Error {
 
 /** For a failed read, which says nothing about the content. `subject` starts the sentence. */
 export function createUnavailableError(subject: string, cause?: unknown): UserError {
-  return new UserError('read-failed', `${subject} couldn’t be read just now. Try again.`, { cause });
+  return new UserError('read-failed', `${subject} couldn’t be read. Try again.`, { cause });
 }
 
 export function isUnavailableError(error: unknown): boolean {

@@ -12,7 +12,7 @@ import {
   TEMPORARY_DIRECTORY,
 } from '@/src/storage/paths';
 import { getPeaksByteCount } from '@/src/storage/samplePeaks';
-import { mapInBatches, throwIfAborted } from '@/src/utils/tasks';
+import { mapInBatches, throwIfAborted, type TaskOptions } from '@/src/utils/tasks';
 
 export type StorageKind = 'recordings' | 'sounds' | 'exports' | 'caches' | 'projects' | 'temporary';
 
@@ -52,13 +52,13 @@ export async function measureSample({ fileSystem }: Library, sample: Sample): Pr
   return byteCount;
 }
 
-export async function measureStorage(library: Library, signal?: AbortSignal): Promise<StorageUsage> {
+export async function measureStorage(library: Library, task: TaskOptions = {}): Promise<StorageUsage> {
   const { fileSystem, samples } = library;
   const byteCounts = { recordings: 0, sounds: 0, exports: 0, caches: 0, projects: 0, temporary: 0 };
   const cacheFiles: StoredFile[] = [];
 
   async function listPaths(directory: string): Promise<string[]> {
-    throwIfAborted(signal);
+    throwIfAborted(task.signal);
     return (await listFilesRecursively(fileSystem, directory)).map((path) => `${directory}/${path}`);
   }
 
@@ -73,6 +73,7 @@ export async function measureStorage(library: Library, signal?: AbortSignal): Pr
 
   await samples.loadAll();
   const { items, readFailures } = samples.getState();
+  let measuredCount = 0;
   await mapInBatches([...items.values()], async (sample) => {
     const [byteCount, paths] = await Promise.all([
       measureSample(library, sample),
@@ -80,6 +81,7 @@ export async function measureStorage(library: Library, signal?: AbortSignal): Pr
     ]);
     byteCounts[isRecording(sample) ? 'recordings' : 'sounds'] += byteCount;
     await addFiles(paths.filter(isCachedAudioPath), 'caches');
+    task.onProgress?.(++measuredCount / items.size);
   });
   for (const id of readFailures.keys()) await addFiles(await listPaths(getSampleDirectory(id)), 'sounds');
   for (const [directory, kind] of Object.entries(KINDS_BY_DIRECTORY)) await addFiles(await listPaths(directory), kind);

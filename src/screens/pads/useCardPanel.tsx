@@ -61,7 +61,9 @@ export function useCardPanel(pad: Pad): ReactNode {
     return (
       <>
         <Hint text={getUserMessage(error)} color="warning" />
-        {isUnavailableError(error) && <Pill label="Try again" isDebounced onPress={engine.updateSounds} />}
+        {isUnavailableError(error) && (
+          <Pill icon="retry" aria-label="Try again" isDebounced onPress={engine.updateSounds} />
+        )}
       </>
     );
   }

@@ -10,18 +10,19 @@ import { LOW_STORAGE_BYTES } from '@/src/model/limits';
 import { layout } from '@/src/theme/layout';
 import { useColors } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
+import { formatPercent } from '@/src/utils/text';
 
 import { CleanupSection } from './CleanupSection';
 import { UsageCard } from './UsageCard';
 import { useStorageReport } from './useStorageReport';
 
 export function StorageScreen() {
-  const { value: report, error, isPending, reloadValue } = useStorageReport();
+  const { value: report, error, isPending, fraction, reloadValue } = useStorageReport();
   const { secondaryText } = useColors();
   const isTwoPane = useIsTwoPane();
 
   function renderContent() {
-    if (!report && isPending) return <LoadingState label="Measuring storage" />;
+    if (!report && isPending) return <LoadingState label={`Measuring storage · ${formatPercent(fraction)}`} />;
     if (!report) {
       return (
         <EmptyState icon="error" title="Couldn’t measure the storage" message={getUserMessage(error)}>

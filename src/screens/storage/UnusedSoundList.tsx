@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { SectionList, useWindowDimensions, View } from 'react-native';
 
-import { CARD_RADIUS, NARROW_WIDTH, SCREEN_INSET } from '@/constants/dimensions';
+import { CARD_RADIUS, SCREEN_INSET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Separator } from '@/src/components/ListSection';
@@ -17,6 +17,8 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import { describeSamples } from './describeSamples';
 import { UnusedSoundRow } from './UnusedSoundRow';
+
+const MIN_WAVEFORM_WINDOW_WIDTH = 380;
 
 function createSections(samples: readonly UnusedSample[]) {
   const sortedSamples = sortNewestFirst(samples);
@@ -35,7 +37,7 @@ interface UnusedSoundListProps {
 export function UnusedSoundList({ samples, onDelete }: UnusedSoundListProps) {
   const styles = useStyles();
   const playback = useMediaPlayback();
-  const hasWaveform = useWindowDimensions().width > NARROW_WIDTH;
+  const hasWaveform = useWindowDimensions().width >= MIN_WAVEFORM_WINDOW_WIDTH;
   const sections = useMemo(() => createSections(samples), [samples]);
   const [checkedIds, setCheckedIds] = useState(
     () => new Set(samples.flatMap((sample) => (isRecording(sample) ? [] : sample.id))),
