@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { requestConfirmation, runAction } from '@/src/components/dialogs/dialogs';
 import { runTask } from '@/src/components/dialogs/runTask';
+import type { IconName } from '@/src/components/Icon';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Pill } from '@/src/components/Pill';
@@ -14,16 +15,40 @@ import { formatByteCount, formatCount } from '@/src/utils/text';
 import { describeSamples } from './describeSamples';
 import type { StorageReport } from './useStorageReport';
 
-function describeUnusedSamples(samples: StorageReport['unusedSamples']): string {
+interface CleanupRowProps {
+  icon: IconName;
+  title: string;
+  /** Null if there is nothing to free. */
+  amount: string | null;
+  actionLabel: string;
+  onPress(): unknown;
+}
+
+function CleanupRow({ icon, title, amount, actionLabel, onPress }: CleanupRowProps) {
+  return (
+    <ListRow icon={icon} title={title} subtitle={amount ?? 'None'}>
+      <Pill
+        label={actionLabel}
+        aria-label={`${actionLabel} ${title.toLowerCase()}`}
+        isDebounced
+        disabled={amount === null}
+        onPress={onPress}
+        style={styles.action}
+      />
+    </ListRow>
+  );
+}
+
+function describeUnusedSamples(samples: StorageReport['unusedSamples']): string | null {
   if (!samples) return 'Can’t be checked now';
-  return samples.length > 0 ? describeSamples(samples) : 'None';
+  return samples.length > 0 ? describeSamples(samples) : null;
 }
 
 /** One confirmed action each for caches, past exports and unused sounds. */
 export function CleanupSection({ report, onChange }: { report: StorageReport; onChange(): void }) {
   const { library, exportRunner } = useApplication();
   const { byteCounts, cacheFiles, pastExportIds, unusedSamples } = report;
-  const exportCount = formatCount(pastExportIds.length, 'export');
+  const exportCountText = formatCount(pastExportIds.length, 'export');
 
   async function confirmCacheClearing() {
     const isConfirmed = await requestConfirmation({
@@ -40,7 +65,7 @@ export function CleanupSection({ report, onChange }: { report: StorageReport; on
 
   async function confirmExportDeletion() {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${exportCount}?`,
+      title: `Delete ${exportCountText}?`,
       message:
         'The past exports of every project are deleted. Your projects stay, and so do the files that you saved or shared.',
       confirmLabel: 'Delete',
@@ -48,7 +73,7 @@ export function CleanupSection({ report, onChange }: { report: StorageReport; on
     });
     if (!isConfirmed) return;
     await runTask('Deleting exports', (task) => deleteExports(exportRunner, pastExportIds, task)).finally(onChange);
-    showToast(`Deleted ${exportCount}`);
+    showToast(`Deleted ${exportCountText}`);
   }
 
   return (
@@ -56,43 +81,27 @@ export function CleanupSection({ report, onChange }: { report: StorageReport; on
       title="Free up space"
       footer="Caches are converted and tempo-fitted copies of your sounds, which Chopwax makes again when it needs them. Unused sounds are in no project or kit."
     >
-      <ListRow
+      <CleanupRow
         icon="layers"
         title="Caches"
-        subtitle={cacheFiles.length > 0 ? formatByteCount(byteCounts.caches) : 'None'}
-      >
-        <Pill
-          label="Clear"
-          aria-label="Clear caches"
-          isDebounced
-          disabled={cacheFiles.length === 0}
-          onPress={() => runAction('Couldn’t clear the caches', confirmCacheClearing)}
-          style={styles.action}
-        />
-      </ListRow>
-      <ListRow
+        amount={cacheFiles.length > 0 ? formatByteCount(byteCounts.caches) : null}
+        actionLabel="Clear"
+        onPress={() => runAction('Couldn’t clear the caches', confirmCacheClearing)}
+      />
+      <CleanupRow
         icon="history"
         title="Past exports"
-        subtitle={pastExportIds.length > 0 ? `${exportCount} · ${formatByteCount(byteCounts.exports)}` : 'None'}
-      >
-        <Pill
-          label="Delete"
-          aria-label="Delete past exports"
-          isDebounced
-          disabled={pastExportIds.length === 0}
-          onPress={() => runAction('Couldn’t delete the exports', confirmExportDeletion)}
-          style={styles.action}
-        />
-      </ListRow>
-      <ListRow icon="waveform" title="Unused sounds" subtitle={describeUnusedSamples(unusedSamples)}>
-        <Pill
-          label="Review"
-          aria-label="Review unused sounds"
-          disabled={unusedSamples?.length === 0}
-          onPress={() => router.navigate('/storage/unused')}
-          style={styles.action}
-        />
-      </ListRow>
+        amount={pastExportIds.length > 0 ? `${exportCountText} · ${formatByteCount(byteCounts.exports)}` : null}
+        actionLabel="Delete"
+        onPress={() => runAction('Couldn’t delete the exports', confirmExportDeletion)}
+      />
+      <CleanupRow
+        icon="waveform"
+        title="Unused sounds"
+        amount={describeUnusedSamples(unusedSamples)}
+        actionLabel="Review"
+        onPress={() => router.navigate('/storage/unused')}
+      />
     </ListSection>
   );
 }
