@@ -178,3 +178,13 @@ test('a control that is held still overwrites its lane, but creates none', async
   assertValues((tick) => getControlValue(track, 'filter', tick), { 1800: 0.25, 2880: 0.75 });
   assert.deepEqual(Object.keys(track.automation), ['filter']);
 });
+
+test('Undo during a take removes the move of a control that is still held, which records on from there', async () => {
+  const { editor } = await performMoves({}, 3200, [
+    [START, startPlayback('overdub')],
+    [512, moveControl('filter', -0.5)],
+    [1536, ({ history }) => history.undoEdit()],
+    [2560, releaseControl('filter')],
+  ]);
+  assertValues((tick) => getControlValue(getTrack(editor), 'filter', tick), { 1000: 0, 2000: -0.5, 3000: 0 });
+});

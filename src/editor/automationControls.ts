@@ -130,6 +130,10 @@ export function createAutomationControls(
 
   transport.scheduledSpans.addListener((span) => engine.getMixer().addSpan(span));
   transport.scheduleResets.addListener(() => engine.getMixer().clearSpans());
+  // The next write of a hold would restore its undone points.
+  history.availability.subscribe(() => {
+    if (history.availability.getState().canRedo) for (const hold of holds) hold.points = hold.points.slice(-1);
+  });
   transport.passedTicks.addListener((passedTicks) => {
     try {
       for (const hold of holds) recordPassedTicks(hold, passedTicks);
