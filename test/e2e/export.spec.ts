@@ -81,12 +81,12 @@ test('Stems: the zip holds aligned stems that sum to the mix', async ({ page }) 
   await selectOption(page, 'Stems: WAV for a DAW');
   await clickButton(page, 'Range: Whole song');
   await clickMenuItem(page, 'Hook (13–20)');
-  await clickButton(page, 'Export 6 stems and mix');
+  await clickButton(page, 'Export 10 stems and mix');
   const [zip] = await collectDownloads(page, () => clickButton(page, 'Share ZIP'));
   const { 'Song info.txt': notes, 'Late Platform_88bpm_Hook_Mix.wav': mix, ...stems } = unzipSync(zip.bytes);
   const stemSignals = Object.values(stems).map((bytes) => decodeStereo(bytes).left);
   expect(strFromU8(notes)).toContain('Range: bars 13-20');
-  expect(stemSignals.filter((signal) => measurePeak(signal) > 0.05)).toHaveLength(6);
+  expect(stemSignals.filter((signal) => measurePeak(signal) > 0.05)).toHaveLength(10);
   expect(measureMaxDifference(sumSignals(stemSignals), decodeStereo(mix).left)).toBeLessThanOrEqual(4 * LSB_24);
 });
 
