@@ -62,9 +62,13 @@ export function listRemovedNames(previousJob: ExportJob, files: readonly Exporte
   if (!hasFingerprints(previousJob)) return [];
   const sectionIds = new Set(files.map((file) => file.section?.id));
   const stemKeys = new Set(files.map((file) => file.stemKey));
-  const names = previousJob.files.flatMap(({ section, stemKey, name }) => {
-    if (section && !sectionIds.has(section.id)) return section.name;
-    return stemKeys.has(stemKey) ? [] : name;
-  });
+  const getFileKey = ({ section, stemKey }: ExportedFile) => JSON.stringify([section?.id, stemKey]);
+  const fileKeys = new Set(files.map(getFileKey));
+  const names = previousJob.files
+    .filter((file) => !fileKeys.has(getFileKey(file)))
+    .map(({ section, stemKey, name }) => {
+      if (section && !sectionIds.has(section.id)) return section.name;
+      return section && stemKeys.has(stemKey) ? `${name} in ${section.name}` : name;
+    });
   return [...new Set(names)];
 }

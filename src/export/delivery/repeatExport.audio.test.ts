@@ -108,6 +108,12 @@ test('a stem that only gains silence at its end is not marked, and a muted one i
   assert.equal(new Set(second.files.map((file) => file.left.length)).size, 1);
 });
 
+test('a stem that falls silent in one section is named with that section', async () => {
+  const request = { ...STEMS, splitBySection: true, skipSilentStems: true };
+  const { second } = await exportTwice(request, changeLastNote(1, { tick: 960 }));
+  assert.deepEqual(second.job.removedNames, ['Snare in Hook']);
+});
+
 test('an effect return is a named stem, and changes with the tracks that send to it', async () => {
   const tracks = changeItem(changeItem(SONG.tracks, 0, { delaySend: 0.2 }), 2, { reverbSend: 0.5 });
   const request = { ...STEMS, tailMode: 'fixed', tailSeconds: 0.5 };
