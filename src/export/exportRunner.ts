@@ -9,7 +9,7 @@ import { createStore, type ReadableStore } from '@/src/utils/store';
 import { throwIfAborted } from '@/src/utils/tasks';
 import { createUuid } from '@/src/utils/uuid';
 
-import { createJobHistory, type JobHistory } from './delivery/jobHistory';
+import { createJobHistory, isUnfinished, type JobHistory } from './delivery/jobHistory';
 import { getFirstJobId } from './delivery/repeatExport';
 import type { LayerRenderer } from './layerRenders';
 import { writeMidiFiles } from './midiFile';
@@ -168,7 +168,7 @@ export function createExportRunner(library: Library): ExportRunner {
   async function recoverJobs(): Promise<void> {
     await exportJobs.loadAll();
     const interruptedJobs = [...exportJobs.getState().items.values()].filter(
-      ({ id, state }) => (state === 'queued' || state === 'rendering') && id !== store.getState()?.jobId,
+      (job) => isUnfinished(job) && job.id !== store.getState()?.jobId,
     );
     for (const job of interruptedJobs)
       await history.endWithoutFiles({ ...job, state: 'failed', error: INTERRUPTED_MESSAGE });

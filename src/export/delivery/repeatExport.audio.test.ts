@@ -6,12 +6,14 @@ import { unzipSync } from 'fflate';
 
 import { readFileBytes } from '@/src/storage/files';
 import { getExportFilesDirectory } from '@/src/storage/paths';
-import { exportSong, repeatExport } from '@/test/support/exportSong';
+import { createTestRenderer, exportSong, repeatExport } from '@/test/support/exportSong';
 import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createConstant, createNoise } from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 
 import { prepareChangedFiles, prepareSharedFile } from '../deliverExport';
+import { createExportRunner } from '../exportRunner';
+import { planRepeat } from './repeatExport';
 
 const SONG = {
   project: {
@@ -112,6 +114,22 @@ test('a stem that falls silent in one section is named with that section', async
   const request = { ...STEMS, splitBySection: true, skipSilentStems: true };
   const { second } = await exportTwice(request, changeLastNote(1, { tick: 960 }));
   assert.deepEqual(second.job.removedNames, ['Snare in Hook']);
+});
+
+test('a job cannot be deleted while its repeat is running', async () => {
+  const library = await createTestLibrary();
+  const song = await buildSong(library, SONG);
+  const { job } = await exportSong(library, song, STEMS);
+  const runner = createExportRunner(library);
+  const { cloneFile } = library.fileSystem;
+  library.fileSystem.cloneFile = async (...paths) => {
+    await assert.rejects(runner.history.deleteJob(job.id), { code: 'export-in-use' });
+    return cloneFile(...paths);
+  };
+  const repeatedJob = await runner.runJob(await planRepeat(library, song, job), createTestRenderer(library));
+  assert.equal(repeatedJob.state, 'done', repeatedJob.error);
+  await runner.history.deleteJob(job.id);
+  assert.deepEqual([...runner.history.getState().keys()], [repeatedJob.id]);
 });
 
 test('an effect return is a named stem, and changes with the tracks that send to it', async () => {

@@ -24,16 +24,12 @@ export async function clearCaches({ samples }: Library, cacheFiles: readonly Sto
   return freedByteCount;
 }
 
-/** Leaves out the running job, and the job that it repeats and copies files from. */
-export async function listPastExportIds({ exportJobs }: Library, runner: ExportRunner): Promise<string[]> {
+export async function listPastExportIds({ exportJobs }: Library, { history }: ExportRunner): Promise<string[]> {
   await exportJobs.loadAll();
-  const jobs = runner.history.getState();
-  const activeId = runner.getState()?.jobId;
-  const requiredIds = activeId ? [activeId, jobs.get(activeId)?.previous?.id] : [];
   const corruptIds = [...exportJobs.getState().readFailures].flatMap(([id, failure]) =>
     failure === 'corrupt' ? id : [],
   );
-  return [...jobs.keys(), ...corruptIds].filter((id) => !requiredIds.includes(id));
+  return [...history.getState().keys(), ...corruptIds].filter((id) => !history.isJobInUse(id));
 }
 
 export async function deleteExports(runner: ExportRunner, jobIds: readonly string[], task: TaskOptions = {}) {
