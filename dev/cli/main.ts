@@ -9,8 +9,8 @@ import { getUserMessage, UserError } from '@/src/utils/errors';
 
 import { createNodeServices } from '../node/createNodeServices';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
-import { analyzeCommand } from './analyzeCommand';
 import { isPhoneEngineSelected, loadPhoneAudioEngine } from '../node/phoneAudioEngine';
+import { analyzeCommand } from './analyzeCommand';
 import type { Command } from './command';
 import { exportCommand } from './exportCommand';
 import { exportKitCommand } from './exportKitCommand';

@@ -10,6 +10,7 @@ import { UserError } from '@/src/utils/errors';
 import { withResource, yieldIfDue } from '@/src/utils/tasks';
 import { formatByteCount } from '@/src/utils/text';
 
+import { getFileByteCount } from './files';
 import { readJsonFile } from './readJsonFile';
 
 /* The manifest is one JSON document. Its notes are encoded and validated in batches, so that no step blocks the UI. */
@@ -40,7 +41,7 @@ function parseManifestPart<Output>(schema: z.ZodType<Output>, json: unknown): Ou
 async function findManifestPath(fileSystem: FileSystem, directory: string): Promise<string | null> {
   const path = `${directory}/${ARCHIVE_MANIFEST_NAME}`;
   if (!(await fileSystem.hasFile(path))) return null;
-  if ((await withResource(fileSystem.openReader(path), async (reader) => reader.byteCount)) > MAX_MANIFEST_BYTES)
+  if ((await getFileByteCount(fileSystem, path)) > MAX_MANIFEST_BYTES)
     throw new UserError(
       'archive-too-large',
       `Chopwax can’t open a ${ARCHIVE_MANIFEST_NAME} of more than ${formatByteCount(MAX_MANIFEST_BYTES)}.`,

@@ -1,6 +1,6 @@
 import type { ExportedFile, ExportJob } from '@/src/model/exportJob';
 import type { FileSystem } from '@/src/platform/fileSystem';
-import { withResource } from '@/src/utils/tasks';
+import { getFileByteCount } from '@/src/storage/files';
 
 import type { ExportOutput } from '../exportOutputs';
 import { getTaggedFields } from '../fileWriters';
@@ -21,11 +21,6 @@ export function findEquivalentFileIndex(job: ExportJob, { stemKey, section, fing
 
 function hasFingerprints(job: ExportJob): boolean {
   return job.files.every((file) => file.fingerprint !== undefined);
-}
-
-async function hasCompleteFile(fileSystem: FileSystem, path: string, byteCount: number): Promise<boolean> {
-  if (!(await fileSystem.hasFile(path))) return false;
-  return withResource(fileSystem.openReader(path), async (reader) => reader.byteCount === byteCount);
 }
 
 interface Comparison extends Pick<ExportedFile, 'comparison'> {
@@ -53,7 +48,7 @@ export async function compareWithPreviousJob(
     file.section?.name === output.section?.name &&
     JSON.stringify(getTaggedFields(job.project)) === JSON.stringify(getTaggedFields(plan.song.project)) &&
     file.frameCount === output.frameCount &&
-    (await hasCompleteFile(fileSystem, path, file.byteCount));
+    (await getFileByteCount(fileSystem, path)) === file.byteCount;
   return isIdentical ? { comparison: 'identical', original: { file, path } } : { comparison: 'equivalent' };
 }
 

@@ -13,7 +13,7 @@ const GROUPING_OPTIONS = [
   { value: 'pad', label: 'Pad' },
 ] as const;
 
-export function FilesSection({ setup: { options, plan, updatePreferences } }: { setup: ExportSetup }) {
+export function FilesSection({ setup: { options, updatePreferences } }: { setup: ExportSetup }) {
   const hasStems = options.mode === 'stems';
   return (
     <ListSection title="Files">
