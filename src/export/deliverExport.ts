@@ -1,14 +1,13 @@
 import { getRelativePath, isZipped, type ExportedFile, type ExportJob } from '@/src/model/exportJob';
 import type { CoreServices, Services } from '@/src/platform/services';
 import {
-  copyFile,
   listFilesRecursively,
   resetShareDirectory,
   withCleanupOnFailure,
   withTemporaryPath,
 } from '@/src/storage/files';
 import { getExportFilesDirectory } from '@/src/storage/paths';
-import { createSubtask, type TaskOptions } from '@/src/utils/tasks';
+import { createSubtask, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { getExportBaseName } from './delivery/exportNames';
 import { getRangeLabel } from './delivery/exportRanges';
@@ -52,8 +51,9 @@ export function prepareChangedFiles(services: CoreServices, job: ExportJob, task
   return withTemporaryPath(fileSystem, async (directory) => {
     const paths = listChangedFiles(job).map(getRelativePath);
     for (const [index, path] of paths.entries()) {
-      const subtask = createSubtask(task, index, 2 * paths.length);
-      await copyFile(fileSystem, `${getExportFilesDirectory(job.id)}/${path}`, `${directory}/${path}`, subtask);
+      await yieldIfDue(task.signal);
+      await fileSystem.cloneFile(`${getExportFilesDirectory(job.id)}/${path}`, `${directory}/${path}`);
+      task.onProgress?.((index + 1) / (2 * paths.length));
     }
     return createSharedZip(services, directory, `${getDeliveryName(job)}_Changed.zip`, createSubtask(task, 1, 2));
   });
