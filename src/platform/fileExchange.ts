@@ -41,7 +41,10 @@ export interface FilePicker {
 
 export interface FileSharing {
   shareFile(path: string): Promise<void>;
-  /** Copies `paths` into a new directory named `directoryName` in a location that the user picks. False if cancelled. */
+  /**
+   * Copies `paths` into a new directory named `directoryName` in a location that the user picks, with the subdirectories
+   * below their common directory. False if cancelled.
+   */
   saveFiles(paths: readonly string[], directoryName: string): Promise<boolean>;
 }
 

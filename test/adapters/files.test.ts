@@ -3,7 +3,9 @@ import { basename, join } from 'node:path';
 
 import { unzipSync, zipSync } from 'fflate';
 
+import { saveExportFiles } from '@/src/export/deliverExport';
 import { planRepeat } from '@/src/export/delivery/repeatExport';
+import { planExport } from '@/src/export/planExport';
 import { importKitDirectory, importKitFiles } from '@/src/library/kits/importKits';
 import { importAudioFiles } from '@/src/library/samples/importAudioFiles';
 import { withCopiedFiles } from '@/src/storage/copyExternalFiles';
@@ -119,6 +121,26 @@ test('saving an export twice makes two directories with the same files', async (
   const hasExpectedFile = (directory) =>
     readFileSync(join(USER_DIRECTORY, directory, `${NAME}_120bpm_Mix.wav`)).equals(expected);
   expect(readdirSync(USER_DIRECTORY).map(hasExpectedFile)).toEqual([true, true]);
+});
+
+test('saving every section keeps a directory for each', async () => {
+  const { library, exportRunner, services } = application;
+  const editor = await openTestProject(application);
+  const song = editor.song.getState();
+  const sections = [NAME, 'Hook'].map((name, index) => ({ id: name, name, fromBar: index + 1, toBar: index + 1 }));
+  const project = { ...song.project, lengthBars: 2, sections };
+  const plan = await planExport(library, { ...song, project }, { mode: 'stems', splitBySection: true });
+  storage.pickedPaths = ['.'];
+  await saveExportFiles(services, await exportRunner.runJob(plan, editor.layerRenderer));
+  expect(listPaths(join(USER_DIRECTORY, 'Test_120bpm_Sections_Stems'))).toEqual([
+    `01_${NAME}`,
+    `01_${NAME}/Test_120bpm_${NAME}_01_Kick.wav`,
+    `01_${NAME}/Test_120bpm_${NAME}_02_Snare.wav`,
+    '02_Hook',
+    '02_Hook/Test_120bpm_Hook_01_Kick.wav',
+    '02_Hook/Test_120bpm_Hook_02_Snare.wav',
+    'Song info.txt',
+  ]);
 });
 
 test('free space includes what iOS purges on demand', async () => {

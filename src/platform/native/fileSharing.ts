@@ -1,6 +1,7 @@
+import type { Directory } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 
-import { createNameDeduplicator, splitExtension } from '@/src/utils/fileNames';
+import { createNameDeduplicator, getDirectoryPrefix, splitExtension } from '@/src/utils/fileNames';
 
 import type { FileSharing } from '../fileExchange';
 import { listExternalDirectory, pickDirectory } from './externalDirectories';
@@ -14,6 +15,22 @@ const CONTENT_TYPES = new Map<string, SharingOptions>([
 ]);
 const DEFAULT_CONTENT_TYPE: SharingOptions = { mimeType: 'application/octet-stream', UTI: 'public.data' };
 
+/** Copies `paths`, which start with `sourcePrefix`, to their relative paths below `targetDirectory`. */
+async function copyFiles(paths: readonly string[], sourcePrefix: string, targetDirectory: Directory): Promise<void> {
+  for (const name of new Set(paths.map((path) => path.slice(sourcePrefix.length).split('/')[0]))) {
+    const childPrefix = `${sourcePrefix}${name}/`;
+    const childPaths = paths.filter((path) => path.startsWith(childPrefix));
+    if (childPaths.length > 0) await copyFiles(childPaths, childPrefix, targetDirectory.createDirectory(name));
+    else await resolveFile(sourcePrefix + name).copy(targetDirectory);
+  }
+}
+
+function findCommonPrefix(paths: readonly string[]): string {
+  let prefix = getDirectoryPrefix(paths[0] ?? '');
+  while (!paths.every((path) => path.startsWith(prefix))) prefix = getDirectoryPrefix(prefix.slice(0, -1));
+  return prefix;
+}
+
 export const nativeFileSharing: FileSharing = {
   shareFile: (path) =>
     shareAsync(resolveFile(path).uri, CONTENT_TYPES.get(splitExtension(path).extension) ?? DEFAULT_CONTENT_TYPE),
@@ -25,7 +42,7 @@ export const nativeFileSharing: FileSharing = {
     for (const { name } of await listExternalDirectory(parentDirectory.uri)) deduplicateName(name);
     const outputDirectory = parentDirectory.createDirectory(deduplicateName(directoryName));
     try {
-      for (const path of paths) await resolveFile(path).copy(outputDirectory);
+      await copyFiles(paths, findCommonPrefix(paths), outputDirectory);
     } catch (error) {
       outputDirectory.delete();
       throw error;
