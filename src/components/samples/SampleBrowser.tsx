@@ -76,7 +76,7 @@ export function SampleBrowser({ listing, playback, selectedId, isFullWidth, onSe
           <Surface style={layout.shrink}>
             <FlatList
               data={matches}
-              initialNumToRender={14}
+              initialNumToRender={6}
               maxToRenderPerBatch={3}
               updateCellsBatchingPeriod={16}
               windowSize={5}
