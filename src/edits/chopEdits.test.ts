@@ -10,6 +10,7 @@ import { getTrackNotes } from '@/src/model/song';
 import { createChopFixture } from '@/test/support/chops';
 import { createNoise } from '@/test/support/signals';
 
+import { listAlteredTracks } from './chopEdits';
 import { findAppliedChops, findStartPadIndex, listOverwrittenPads } from './chopLayout';
 import { setTrackNotes } from './notes';
 
@@ -157,6 +158,17 @@ test('a chop keeps its own tempo and fit until slicing again changes those of th
   assert.deepEqual(describeFits(), ['stretch 240', 'repitch 120', 'repitch 120']);
   await applySlices(3, { sourceBpm: 60, tempoMode: 'repitch' });
   assert.deepEqual(describeFits(), ['stretch 60', 'repitch 60', 'repitch 60']);
+});
+
+test('a track is altered if it is not rewritten and plays a chop that is split or joined', async () => {
+  const { history, createPlan, applySlices } = await createFixture({ tracks: [{ notes: [{ padIndex: 3, tick: 0 }] }] });
+  await applySlices(4, { ...FIT, cuts: [2000, 4000, 6000] });
+  const listTrackNumbers = (fields) =>
+    listAlteredTracks(history.getState(), createPlan(4, { ...FIT, ...fields })).map(({ number }) => number);
+  assert.deepEqual(listTrackNumbers({ cuts: [2000, 4000, 6100] }), []);
+  assert.deepEqual(listTrackNumbers({ cuts: [4000, 6000] }), []);
+  assert.deepEqual(listTrackNumbers({ cuts: [2000, 4000, 6000, 7000] }), [1]);
+  assert.deepEqual(listTrackNumbers({ cuts: [2000, 4000], writesPattern: false }), [1, 2]);
 });
 
 test('an edited pattern is not rewritten, and unchanged cuts store no new sample', async () => {

@@ -1,6 +1,7 @@
 import { createEqualCuts } from '@/src/dsp/slices';
 import { MAX_MUTE_GROUP } from '@/src/model/limits';
 import { createEmptyPad, createSamplePad, type Pad } from '@/src/model/pad';
+import type { Track } from '@/src/model/project';
 import type { Sample, SampleMap } from '@/src/model/sample';
 import { getKit, getTrackNotes, type Song } from '@/src/model/song';
 
@@ -8,6 +9,7 @@ import {
   findUnchangedChopPad,
   getCommonSettings,
   getInheritedSettings,
+  listRecutPads,
   type AppliedChops,
   type ChopPlan,
 } from './chopLayout';
@@ -55,6 +57,26 @@ function remapNotes(song: Song, kitId: string, newPadIndexes: ReadonlyMap<number
   return result;
 }
 
+function hasOnlyMovedCuts(earlierCuts: readonly number[], cuts: readonly number[]): boolean {
+  return (
+    earlierCuts.length === cuts.length && earlierCuts.every((cut, index) => cuts[index] === cut || !cuts.includes(cut))
+  );
+}
+
+/** Returns the tracks that `plan` does not rewrite, although they play a chop that it splits or joins. */
+export function listAlteredTracks(song: Song, plan: ChopPlan): Track[] {
+  const { earlierChops, cuts } = plan;
+  if (!earlierChops || hasOnlyMovedCuts(earlierChops.cuts ?? [], cuts)) return [];
+  const padIndexes = new Set(listRecutPads(plan).map(({ index }) => index));
+  const rewrittenTrack = plan.writesPattern ? planChopPattern(song, plan).track : undefined;
+  return song.tracks.filter(
+    (track) =>
+      track.kitId === plan.kitId &&
+      track !== rewrittenTrack &&
+      getTrackNotes(song, track.id).some(({ padIndex }) => padIndexes.has(padIndex)),
+  );
+}
+
 /** Chops correspond by number if markers were only moved, and otherwise by the nearest start in the source. */
 function replaceChops(
   song: Song,
@@ -67,9 +89,7 @@ function replaceChops(
   const commonSettings = getCommonSettings(earlier);
   const chopIndexes = earlier.pads.map((pad) => pad.index - earlier.startPadIndex);
   const earlierCuts = earlier.cuts ?? createEqualCuts(plan.source.frames, Math.max(...chopIndexes) + 1);
-  const hasSameNumbers =
-    earlierCuts.length === plan.cuts.length &&
-    earlierCuts.every((cut, index) => plan.cuts[index] === cut || !plan.cuts.includes(cut));
+  const hasSameNumbers = hasOnlyMovedCuts(earlierCuts, plan.cuts);
   const startFrames = [0, ...plan.cuts];
   const earlierFrames = chopIndexes.map((index) => (hasSameNumbers ? startFrames : [0, ...earlierCuts])[index] ?? 0);
 

@@ -98,12 +98,15 @@ export function findUnchangedChopPad({ source, cuts, earlierChops }: ChopPlan, i
 
 export const isEditedChop = (chop: Sample, source: Sample) => chop.parentId !== source.id;
 
-/** Returns the pads of the earlier chops whose sample edit `plan` drops, because it cuts their audio differently. */
-export function listRecutEditedPads(plan: ChopPlan, samples: SampleMap): Pad[] {
+/** Returns the pads of the earlier chops whose audio `plan` cuts differently. */
+export function listRecutPads(plan: ChopPlan): Pad[] {
   const unchangedPads = Array.from({ length: plan.cuts.length + 1 }, (_, index) => findUnchangedChopPad(plan, index));
-  return (plan.earlierChops?.pads ?? []).filter(
-    (pad) => !unchangedPads.includes(pad) && isEditedChop(getFirstSample(pad, samples)!, plan.source),
-  );
+  return (plan.earlierChops?.pads ?? []).filter((pad) => !unchangedPads.includes(pad));
+}
+
+/** Returns the pads of the earlier chops whose sample edit `plan` drops. */
+export function listRecutEditedPads(plan: ChopPlan, samples: SampleMap): Pad[] {
+  return listRecutPads(plan).filter((pad) => isEditedChop(getFirstSample(pad, samples)!, plan.source));
 }
 
 export function describeMissingPads(startPadIndex: number, sliceCount: number): string {

@@ -53,7 +53,7 @@ function matchesChopNote(note: NoteEvent | undefined, chopNote: ChopNote, startT
     note.velocity === chopNote.velocity &&
     note.pitch === chopNote.pitch &&
     note.bypassSwing === chopNote.bypassSwing &&
-    Math.abs(note.tick - startTick - chopNote.tick) < TOLERANCE_TICKS &&
+    Math.abs(note.tick - startTick - chopNote.tick) <= TOLERANCE_TICKS &&
     Math.abs(note.durationTicks - chopNote.durationTicks) <= TOLERANCE_TICKS
   );
 }

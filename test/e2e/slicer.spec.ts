@@ -5,6 +5,7 @@ import { expectAccessible } from './support/accessibility';
 import {
   chooseFiles,
   clickButton,
+  clickSwitch,
   createProject,
   createWavFile,
   dragBy,
@@ -156,6 +157,18 @@ test('a corrected tempo and the markers are kept, and chops are edited and repla
   await selectTab(page, 'Mix');
   await expect(page.getByRole('heading', { name: 'A08 · Sound 1 chop 7' })).toBeVisible();
   expect(await getSliderValue(page, 'Tune')).toBe(-1);
+});
+
+test('joining chops that a track plays asks first, and can put the new set on empty pads', async ({ page }) => {
+  await openSlicer(page, createBreak());
+  await selectOption(page, 'Repitch');
+  for (const label of ['Apply to pads', 'Slice', 'Slice 8, A09', 'Remove marker']) await clickButton(page, label);
+  await clickSwitch(page, 'Write the pattern');
+  await clickButton(page, 'Apply to pads');
+  await expect(page.getByRole('dialog')).toContainText('“Sound 1 chops” will sound different');
+  await clickButton(page, 'Keep both');
+  await expect(getPad(page, 'A10')).toHaveAccessibleName('Pad A10, Sound 1 chop 1');
+  await expect(getPad(page, 'A09')).toHaveAccessibleName('Pad A09, Sound 1 chop 8');
 });
 
 test('an edited chop survives a change of other markers, and changing its own asks first', async ({ page }) => {

@@ -8,12 +8,14 @@ import { runTask } from '@/src/components/dialogs/runTask';
 import { formatPadRanges } from '@/src/components/samples/formatPadRanges';
 import { showToast } from '@/src/components/Toast';
 import { useDiscardConfirmation } from '@/src/components/waveform-editor/useDiscardConfirmation';
-import { listOverwrittenPads, listRecutEditedPads, type ChopPlan } from '@/src/edits/chopLayout';
+import { listAlteredTracks } from '@/src/edits/chopEdits';
+import { findStartPadIndex, listOverwrittenPads, listRecutEditedPads, type ChopPlan } from '@/src/edits/chopLayout';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
+import type { Kit } from '@/src/model/kit';
 import { getPadLabel, type Pad } from '@/src/model/pad';
-import { getKit } from '@/src/model/song';
+import { getKit, type Song } from '@/src/model/song';
 import { formatCount } from '@/src/utils/text';
 
 import type { ChopPlanning } from './useChopPlan';
@@ -40,20 +42,41 @@ async function confirmRecut(pads: readonly Pad[]): Promise<boolean> {
   });
 }
 
-/** Earlier chops that the new ones do not overlap can stay. Resolves with the chosen plan, or with null on Cancel. */
-async function resolveEarlierChops({ plan, pattern }: ChopPlanning): Promise<ChopPlan | null> {
-  const { earlierChops, startPadIndex, cuts } = plan;
-  const isCovered = ({ index }: Pad) => index >= startPadIndex && index <= startPadIndex + cuts.length;
-  if (!earlierChops || earlierChops.pads.some(isCovered)) return plan;
+/** Returns the plan that keeps the earlier chops. If `isOverlapping`, it needs enough empty pads, and is null without. */
+function createAdditionalPlan(kit: Kit, { plan, pattern }: ChopPlanning, isOverlapping: boolean): ChopPlan | null {
+  const sliceCount = plan.cuts.length + 1;
+  const startPadIndex = isOverlapping ? findStartPadIndex(kit, sliceCount) : plan.startPadIndex;
+  if (isOverlapping && listOverwrittenPads(kit, startPadIndex, sliceCount).length > 0) return null;
   // The earlier pattern stays too, and a second one would double it.
-  const additionalPlan = { ...plan, earlierChops: undefined, writesPattern: plan.writesPattern && !pattern.track };
+  return { ...plan, startPadIndex, earlierChops: undefined, writesPattern: plan.writesPattern && !pattern.track };
+}
+
+/**
+ * Asks about earlier chops that the new ones do not overlap, or whose replacement changes how a track sounds. Resolves
+ * with the chosen plan, or with null on Cancel.
+ */
+async function resolveEarlierChops(song: Song, planning: ChopPlanning): Promise<ChopPlan | null> {
+  const { plan } = planning;
+  const { earlierChops, startPadIndex, cuts } = plan;
+  if (!earlierChops) return plan;
+  const isOverlapping = earlierChops.pads.some(
+    ({ index }) => index >= startPadIndex && index <= startPadIndex + cuts.length,
+  );
+  const alteredTracks = listAlteredTracks(song, plan);
+  if (isOverlapping && alteredTracks.length === 0) return plan;
+  const additionalPlan = createAdditionalPlan(getKit(song, plan.kitId), planning, isOverlapping);
+  const tracksText = alteredTracks.length === 1 ? `“${alteredTracks[0].name}”` : `${alteredTracks.length} tracks`;
   return presentDialog<ChopPlan>((close) => (
     <Dialog
       title="Replace the earlier chops?"
-      message={`Replacing clears ${formatPads(earlierChops.pads)} and moves their notes to the new chops.`}
+      message={
+        alteredTracks.length > 0
+          ? `Replacing moves your notes to the nearest new chops, so ${tracksText} will sound different.`
+          : `Replacing clears ${formatPads(earlierChops.pads)} and moves their notes to the new chops.`
+      }
       buttons={[
         { label: 'Cancel', variant: 'secondary', onPress: () => close(null) },
-        { label: 'Keep both', variant: 'secondary', onPress: () => close(additionalPlan) },
+        { label: 'Keep both', variant: 'secondary', disabled: !additionalPlan, onPress: () => close(additionalPlan) },
         { label: 'Replace', onPress: () => close(plan) },
       ]}
     />
@@ -86,7 +109,8 @@ export function useApplySlices(planning: ChopPlanning, hasManualEdits: boolean) 
     await runAction('Couldn’t apply the slices', async () => {
       const { startPadIndex, cuts, earlierChops } = plan;
       const overwrittenPads = listOverwrittenPads(getCurrentKit(), startPadIndex, cuts.length + 1, earlierChops);
-      const confirmedPlan = (await confirmOverwrite(overwrittenPads)) && (await resolveEarlierChops(planning));
+      const confirmedPlan =
+        (await confirmOverwrite(overwrittenPads)) && (await resolveEarlierChops(song.getState(), planning));
       if (!confirmedPlan || !(await confirmRecut(listRecutEditedPads(confirmedPlan, samples.getState().items)))) return;
       await runTask('Slicing', (task) => commands.applySlices(confirmedPlan, task));
       if (!confirmedPlan.earlierChops && getCurrentKit().pads[startPadIndex].muteGroup === 0)
