@@ -195,6 +195,17 @@ test('a move resets origTick and replaces the note that it lands on', () => {
   ]);
 });
 
+test('a note just before its step moves to the first step of the song, and no further than the last', () => {
+  const song = createSong([230]);
+  const { project } = song;
+  const [note] = getNotes(song);
+  assert.deepEqual(
+    [-99_000, 99_000].map((ticks) => moveNote(project, note, getMoveDelta(project, [note], ticks)).tick),
+    [0, getSongTicks(project) - 250],
+  );
+  assert.equal(getNotes(offsetNotes(song, note.trackId, [note], { stepCount: -1 }))[0].tick, 0);
+});
+
 test('move, resize and paste keep the song valid and its notes audible', () => {
   fc.assert(
     fc.property(songArbitrary, fc.integer({ min: -70_000, max: 70_000 }), (song, ticks) => {

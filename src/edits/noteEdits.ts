@@ -77,18 +77,18 @@ export function replaceNotes(
   return overwriteNotes(removeNotes(song, trackId, notes), trackId, keptNotes);
 }
 
-/** Rounds `deltaTicks` to whole steps and limits it so that `notes`, ordered by tick, stay in the song. */
+/** Rounds `deltaTicks` to whole steps and limits it so that `notes`, ordered by tick, stay on steps of the song. */
 export function getMoveDelta(project: Project, notes: readonly NoteEvent[], deltaTicks: number): number {
   const unitTicks = project.quantize === 'off' ? 1 : getStepTicks(project);
-  const minUnits = -Math.floor(notes[0].tick / unitTicks);
-  const maxUnits = Math.max(0, Math.ceil((getSongTicks(project) - notes[notes.length - 1].tick) / unitTicks) - 1);
+  const minUnits = -Math.round(notes[0].tick / unitTicks);
+  const maxUnits = Math.max(0, Math.round((getSongTicks(project) - notes[notes.length - 1].tick) / unitTicks) - 1);
   return Math.max(minUnits, Math.min(maxUnits, Math.round(deltaTicks / unitTicks))) * unitTicks;
 }
 
-/** Returns `note` as moved in time by hand, which resets its `origTick`. */
+/** Returns `note` as moved in time by hand, which resets its `origTick`. An early note on the first step stops at 0. */
 export function moveNote({ quantize, swingGrid }: Project, note: NoteEvent, deltaTicks: number): NoteEvent {
   if (deltaTicks === 0) return note;
-  const tick = note.tick + deltaTicks;
+  const tick = Math.max(0, note.tick + deltaTicks);
   const isNewTriplet = shouldBypassSwing(quantize, swingGrid, 'note') && deltaTicks % TICKS_PER_QUARTER !== 0;
   return { ...note, tick, origTick: tick, bypassSwing: note.bypassSwing || isNewTriplet };
 }
@@ -102,17 +102,16 @@ export interface NoteOffset {
 export function offsetNotes(song: Song, trackId: string, notes: NoteEvent[], offset: NoteOffset): Song {
   const { project } = song;
   const { stepCount = 0, semitones = 0 } = offset;
-  if (stepCount === 0 && semitones === 0) return song;
-  const endTick = stepCount > 0 ? getSongTicks(project) : Infinity;
+  if (notes.length === 0 || (stepCount === 0 && semitones === 0)) return song;
   const remainingSong = removeNotes(song, trackId, notes);
   for (let multiple = 1; ; multiple++) {
+    const deltaTicks = multiple * stepCount * getStepTicks(project);
+    if (getMoveDelta(project, notes, deltaTicks) !== deltaTicks) return song;
     const movedNotes = notes.map((note) => ({
-      ...moveNote(project, note, multiple * stepCount * getStepTicks(project)),
+      ...moveNote(project, note, deltaTicks),
       pitch: note.pitch + multiple * semitones,
     }));
-    if (movedNotes.some(({ tick, pitch }) => tick < 0 || tick >= endTick || Math.abs(pitch) > MAX_PITCH_SEMITONES)) {
-      return song;
-    }
+    if (movedNotes.some(({ pitch }) => Math.abs(pitch) > MAX_PITCH_SEMITONES)) return song;
     if (findCoveredNotes(remainingSong, trackId, movedNotes).length === 0) {
       return replaceNotes(song, trackId, notes, movedNotes);
     }
