@@ -167,6 +167,14 @@ test('scaling a volume lane keeps its shape at both ends of the fader', () => {
   assert.deepEqual(track.automation.volume, createLane([0, 0.5], [960, 1]));
 });
 
+test('a final fade that is dragged shorter stays silent to the end of the song', () => {
+  let song = createTestSong({ tracks: [{ volume: 0.5 }] });
+  song = writeLaneShape(song, getTrackIds(song), 'fadeOut', { fromBar: 3, toBar: 4 });
+  for (const tick of [14400, 11520])
+    song = moveLanePoint(song, { trackId: song.tracks[0].id, name: 'volume' }, 1, { tick, value: 0 });
+  assert.deepEqual(song.tracks[0].automation.volume, createLane([7680, 0.5], [11520, 0], [15360, 0], [15360, 0.5]));
+});
+
 test('points past the end of the song do not keep a volume lane from being raised', () => {
   const song = createTestSong({ tracks: [{ automation: { volume: createLane([15360, 0.25], [15360, 1]) } }] });
   assert.equal(getControlValue(scaleVolumeLane(song, song.tracks[0], 0.75).tracks[0], 'volume', 0), 0.75);

@@ -63,14 +63,22 @@ export function addLanePoint(song: Song, target: LaneTarget, point: LanePoint): 
   ]);
 }
 
-/** Moves a point, which stops at its neighbors. */
+/**
+ * Moves a point, which stops at its neighbors. One that leaves a step at the end of the song is replaced there, so that
+ * the value after the step applies only to bars that are added later.
+ */
 export function moveLanePoint(song: Song, target: LaneTarget, pointIndex: number, { tick, value }: LanePoint): Song {
+  const songTicks = getSongTicks(song.project);
   return editLane(song, target, (lane) => {
     const movedPoint = {
       tick: clamp(tick, lane[pointIndex - 1]?.tick ?? 0, lane[pointIndex + 1]?.tick ?? Infinity),
       value: clampToControl(target.name, value),
     };
-    return lane.map((point, index) => (index === pointIndex ? movedPoint : point));
+    return lane.flatMap((point, index) => {
+      if (index !== pointIndex) return point;
+      const isEndStep = point.tick === songTicks && lane[index + 1]?.tick === songTicks;
+      return isEndStep && movedPoint.tick < songTicks ? [movedPoint, point] : movedPoint;
+    });
   });
 }
 
