@@ -50,6 +50,7 @@ test('four taps share every section as one zip', async ({ page }) => {
     '01_Intro/Test_120bpm_Intro_Mix.mp3',
     '02_Hook/Test_120bpm_Hook_Mix.mp3',
   ]);
+  await expect(page.getByText('1 bar is in no section and left out.').filter({ visible: true })).toHaveCount(1);
 });
 
 test('Export again asks before a solo leaves tracks out', async ({ page }) => {

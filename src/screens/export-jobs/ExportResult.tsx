@@ -15,6 +15,7 @@ import type { ExportJob } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
 import { formatByteCount, formatCount, formatGain } from '@/src/utils/text';
 
+import { SkippedBarsNotice } from '../export/SkippedBarsNotice';
 import { FilePlayerCard, StemRow, type FilePlayerProps } from './FilePlayers';
 import { describeJobRange, getJobByteCount } from './jobText';
 import { ResultActions } from './ResultActions';
@@ -112,6 +113,7 @@ export function ExportResult({ job, onDelete }: { job: ExportJob; onDelete(): vo
           />
         )}
         {levels && <Notice {...levels} />}
+        <SkippedBarsNotice project={job.project} options={job} />
         <ResultActions job={job} />
         {!isTwoPane && stemList}
         {(!isTwoPane || stemList) && details}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Notice } from '@/src/components/Notice';
 import { Pill } from '@/src/components/Pill';
-import { countSkippedBars } from '@/src/export/delivery/exportRanges';
 import type { ExportPlan } from '@/src/export/planExport';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
@@ -13,6 +12,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
 import { formatByteCount, formatCount, formatSeconds } from '@/src/utils/text';
 
+import { SkippedBarsNotice } from './SkippedBarsNotice';
 import { getSoloWarning } from './soloWarning';
 import { useBounceToPad } from './useBounceToPad';
 import type { ExportSetup } from './useExportSetup';
@@ -31,7 +31,6 @@ export function ExportSummary({ setup: { song, options, plan, planningError } }:
   const { library } = useApplication();
   const editor = useEditor();
   const bounceToPad = useBounceToPad();
-  const skippedBarCount = countSkippedBars(song.project, options);
   const soloWarning = getSoloWarning(song);
   return (
     <View style={styles.container}>
@@ -43,12 +42,7 @@ export function ExportSummary({ setup: { song, options, plan, planningError } }:
             action={{ label: 'Export all', onPress: editor.commands.clearSolo }}
           />
         )}
-        {skippedBarCount > 0 && planningError === undefined && (
-          <Notice
-            tone="warning"
-            message={`${formatCount(skippedBarCount, 'bar is', 'bars are')} in no section and left out.`}
-          />
-        )}
+        {planningError === undefined && <SkippedBarsNotice project={song.project} options={options} />}
         {planningError !== undefined && <Notice tone="error" message={getUserMessage(planningError)} />}
         {plan?.isStorageLow && (
           <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />

@@ -46,7 +46,8 @@ export function useTrackControl(trackId: string, name: MixerControl): SliderProp
     onChangeStart: () => editor.controls.holdControl(target),
     onChange: (nextValue) => editor.setParameter(target, nextValue),
     onChangeEnd() {
-      if (editor.controls.isMoveTemporary(target)) showToast('This follows its lane. Edit it in Song view.');
+      if (editor.controls.isMoveTemporary(target))
+        showToast('This control is automated. Change it in the Sequencer’s Song view.');
       editor.controls.releaseControl(target);
     },
   };
