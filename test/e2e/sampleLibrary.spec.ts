@@ -77,7 +77,7 @@ test('compressed files keep the length and timing of their original', async ({ p
     buffer: encodeCompressed([tone], 48000, ...options),
   });
   await importToLibrary(page, encodings.map(encodeFile));
-  await expect(page.getByText('5 sounds')).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText('5 sounds', { exact: true })).toBeVisible({ timeout: 30_000 });
   for (const { frames, audio } of await readStoredSamples(page)) {
     expect(frames).toBe(tone.length);
     assertSignalsClose(audio[0].subarray(2048, -2048), tone.subarray(2048, -2048), 0.05);
