@@ -15,3 +15,8 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** The largest factor by which the system text size scales a text. */
+export const MAX_FONT_SCALE = 1.6;
+/** The same limit for text in a control or layout of a fixed size. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;

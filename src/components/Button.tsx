@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 50,
     borderRadius: 14,
-    paddingHorizontal: 14,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useApplication } from '@/src/hooks/useApplication';
 
-import { Pill } from './Pill';
+import { DENSE_PILL_GAP, Pill } from './Pill';
 
 export interface Option<Value> {
   value: Value;
@@ -18,6 +18,8 @@ export interface OptionGroupProps<Value> {
   onChange(value: Value): void;
   /** Stretches the options over the full width. */
   isStretched?: boolean;
+  /** Limits the options per row, so that a group that wraps has even rows. */
+  maxColumnCount?: number;
   /** For a `DensePillRow`. */
   isDense?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -30,34 +32,37 @@ export function OptionGroup<const Value>({
   value,
   onChange,
   isStretched,
+  maxColumnCount,
   isDense,
   style,
 }: OptionGroupProps<Value>) {
   const { playHaptic } = useApplication();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !isDense && styles.wrapping, style]}>
-      {options.map((option) => (
-        <Pill
-          key={option.label}
-          role="radio"
-          label={option.label}
-          isDense={isDense}
-          hasDot={option.dotDescription !== undefined}
-          accessibilityHint={option.dotDescription}
-          isSelected={option.value === value}
-          style={isStretched && styles.stretched}
-          onPress={() => {
-            playHaptic('selection');
-            onChange(option.value);
-          }}
-        />
-      ))}
+    <View role="radiogroup" aria-label={label} style={style}>
+      <View style={[styles.row, !isDense && (isStretched ? styles.stretchedRows : styles.rows)]}>
+        {options.map((option) => (
+          <Pill
+            key={option.label}
+            role="radio"
+            label={option.label}
+            isDense={isDense || isStretched}
+            hasDot={option.dotDescription !== undefined}
+            accessibilityHint={option.dotDescription}
+            isSelected={option.value === value}
+            style={maxColumnCount !== undefined && { minWidth: `${Math.floor(100 / maxColumnCount)}%` }}
+            onPress={() => {
+              playHaptic('selection');
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap', columnGap: 5 },
-  stretched: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  rows: { flexWrap: 'wrap', columnGap: DENSE_PILL_GAP },
+  stretchedRows: { flexWrap: 'wrap', marginHorizontal: -DENSE_PILL_GAP / 2 },
 });

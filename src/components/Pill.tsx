@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const DENSE_PILL_GAP = 5;
+export const DENSE_PILL_GAP = 5;
 const TONES = {
   accent: { fill: 'accentFill', text: 'onAccent' },
   highlight: { fill: 'highlight', text: 'onHighlight' },

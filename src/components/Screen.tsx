@@ -7,9 +7,10 @@ import { COLUMN_WIDTH, MAX_SCREEN_WIDTH, SCREEN_INSET, TOUCH_TARGET } from '@/co
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 
-import { AppText } from './AppText';
+import { AppText, CompactTextScope } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { NameText } from './NameText';
 import { Touchable } from './Touchable';
 
 /** The root of every screen: background and safe area. */
@@ -52,9 +53,9 @@ export function ScreenHeader({
   const styles = useStyles();
   const titles = (
     <>
-      <AppText role="heading" variant="header" isCentered numberOfLines={1} style={styles.titleLine}>
-        {title}
-      </AppText>
+      <View accessible role="heading" aria-label={title} style={styles.titleLine}>
+        <NameText name={title} variant="header" />
+      </View>
       {subtitle !== undefined && (
         <View style={[styles.titleLine, styles.subtitle]}>
           <AppText variant="footnote" color="secondaryText" numberOfLines={1} style={layout.shrink}>
@@ -66,23 +67,29 @@ export function ScreenHeader({
     </>
   );
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>{left ?? <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}</View>
-      {onTitlePress ? (
-        <Touchable onPress={onTitlePress} style={styles.titles}>
-          {titles}
-        </Touchable>
-      ) : (
-        <View style={styles.titles}>{titles}</View>
-      )}
-      <View style={styles.side}>{right}</View>
-    </View>
+    <CompactTextScope>
+      <View style={styles.header}>
+        <View style={styles.side}>{left ?? <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}</View>
+        {onTitlePress ? (
+          <Touchable onPress={onTitlePress} style={styles.titles}>
+            {titles}
+          </Touchable>
+        ) : (
+          <View style={styles.titles}>{titles}</View>
+        )}
+        <View style={styles.side}>{right}</View>
+      </View>
+    </CompactTextScope>
   );
 }
 
 /** The screen's main buttons, side by side under the scrolling content. Give each `layout.fill`. */
 export function ScreenFooter({ children }: { children: ReactNode }) {
-  return <View style={useStyles().footer}>{children}</View>;
+  return (
+    <CompactTextScope>
+      <View style={useStyles().footer}>{children}</View>
+    </CompactTextScope>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -8,7 +8,7 @@ import { layout } from '@/src/theme/layout';
 import { clamp, roundToMultiple } from '@/src/utils/math';
 
 import { getAdjustableProps } from './adjustableProps';
-import { AppText, type AppTextProps } from './AppText';
+import { AppText, CompactTextScope, type AppTextProps } from './AppText';
 import { promptAmount } from './dialogs/prompts';
 import { Pill } from './Pill';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
@@ -39,7 +39,9 @@ export interface SliderProps extends SliderTrackProps {
 
 function ColumnText(props: AppTextProps) {
   return (
-    <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.text} {...props} />
+    <CompactTextScope>
+      <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.text} {...props} />
+    </CompactTextScope>
   );
 }
 

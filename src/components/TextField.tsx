@@ -1,7 +1,7 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { PILL_RADIUS, TOUCH_TARGET } from '@/constants/dimensions';
-import { TYPOGRAPHY } from '@/constants/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
@@ -23,6 +23,7 @@ export function TextField({ label, icon, ...props }: TextFieldProps) {
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
         {...props}

@@ -77,6 +77,13 @@ export async function showActionMenu(title: string, items: readonly (MenuItem | 
 const styles = StyleSheet.create({
   title: { margin: 14, flexShrink: 0 },
   list: { flexGrow: 0 },
-  item: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SCREEN_INSET },
+  item: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_INSET,
+    paddingVertical: 8,
+  },
   swatch: { width: 12, height: 12, borderRadius: 6, marginHorizontal: 5 },
 });

@@ -5,7 +5,7 @@ import { SCREEN_INSET } from '@/constants/dimensions';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 
-import { AppText } from '../AppText';
+import { AppText, CompactTextScope } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Surface } from '../Surface';
 
@@ -51,11 +51,13 @@ export function Dialog({ title, message, buttons, children }: DialogProps) {
         )}
         {children && <View>{children}</View>}
       </ScrollView>
-      <View style={[styles.buttons, isInline && styles.inlineButtons]}>
-        {buttons.map((button, index) => (
-          <Button key={index} {...button} style={isInline && layout.fill} />
-        ))}
-      </View>
+      <CompactTextScope>
+        <View style={[styles.buttons, isInline && styles.inlineButtons]}>
+          {buttons.map((button, index) => (
+            <Button key={index} {...button} style={isInline && layout.fill} />
+          ))}
+        </View>
+      </CompactTextScope>
     </DialogSurface>
   );
 }

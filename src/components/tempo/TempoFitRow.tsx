@@ -5,7 +5,7 @@ import { useProject } from '@/src/hooks/useEditor';
 import type { Pad } from '@/src/model/pad';
 import { layout } from '@/src/theme/layout';
 
-import { AppText } from '../AppText';
+import { AppText, CompactTextScope } from '../AppText';
 import { OptionGroup, type OptionGroupProps } from '../OptionGroup';
 import { formatBpm } from './formatTempo';
 
@@ -22,14 +22,16 @@ export function TempoFitRow(props: Pick<OptionGroupProps<Pad['tempoMode']>, 'val
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   return (
     <View style={[layout.row, styles.row]}>
-      <View aria-hidden style={layout.fill}>
-        <AppText>{isWide ? `Fit ${bpmText}` : 'Fit'}</AppText>
-        {!isWide && (
-          <AppText variant="tool" color="secondaryText">
-            {bpmText}
-          </AppText>
-        )}
-      </View>
+      <CompactTextScope>
+        <View aria-hidden style={layout.fill}>
+          <AppText>{isWide ? `Fit ${bpmText}` : 'Fit'}</AppText>
+          {!isWide && (
+            <AppText variant="tool" color="secondaryText">
+              {bpmText}
+            </AppText>
+          )}
+        </View>
+      </CompactTextScope>
       <OptionGroup {...props} label={`Fit ${bpmText}`} options={TEMPO_MODE_OPTIONS} />
     </View>
   );

@@ -6,7 +6,7 @@ import { layout } from '@/src/theme/layout';
 import { clamp, roundToMultiple } from '@/src/utils/math';
 import { formatCount } from '@/src/utils/text';
 
-import { AppText } from '../AppText';
+import { AppText, CompactTextScope } from '../AppText';
 import { NumberField } from '../NumberField';
 import { RANGE_EDGES, type EdgeHandler } from './RangeEditor';
 
@@ -46,9 +46,11 @@ function EdgeFields({ edge, ...props }: RangeFieldsProps & { edge: keyof FrameRa
 
   return (
     <View style={[layout.row, styles.row]}>
-      <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.label}>
-        {EDGE_LABELS[edge]}
-      </AppText>
+      <CompactTextScope>
+        <AppText aria-hidden variant="caption" color="secondaryText" numberOfLines={1} style={styles.label}>
+          {EDGE_LABELS[edge]}
+        </AppText>
+      </CompactTextScope>
       <View style={layout.fill}>
         <NumberField
           {...getFieldProps('seconds', sampleRate, 0.001)}

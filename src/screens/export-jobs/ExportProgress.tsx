@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { ListSection } from '@/src/components/ListSection';
 import { NameText } from '@/src/components/NameText';
@@ -88,16 +88,18 @@ export function ExportProgress() {
         <ProgressBar label="Export progress" fraction={fraction} />
       </View>
       <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={layout.column}>
-        <ListSection>
-          {[...outputs.entries()].slice(firstIndex, firstIndex + PAGE_ROW_COUNT).map(([index, output]) => (
-            <OutputRow
-              key={output.fileName}
-              output={output}
-              waveform={waveforms[index] ?? NO_PEAKS}
-              status={index < currentIndex ? 'done' : index === currentIndex ? 'rendering' : 'waiting'}
-            />
-          ))}
-        </ListSection>
+        <CompactTextScope>
+          <ListSection>
+            {[...outputs.entries()].slice(firstIndex, firstIndex + PAGE_ROW_COUNT).map(([index, output]) => (
+              <OutputRow
+                key={output.fileName}
+                output={output}
+                waveform={waveforms[index] ?? NO_PEAKS}
+                status={index < currentIndex ? 'done' : index === currentIndex ? 'rendering' : 'waiting'}
+              />
+            ))}
+          </ListSection>
+        </CompactTextScope>
       </ScrollView>
     </>
   );

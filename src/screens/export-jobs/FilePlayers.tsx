@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { getAdjustableProps } from '@/src/components/adjustableProps';
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { IconButton } from '@/src/components/IconButton';
 import { NameText } from '@/src/components/NameText';
@@ -77,28 +77,30 @@ export function FilePlayerCard({
   });
   return (
     <Surface style={styles.card}>
-      <View style={layout.row}>
-        <IconButton
-          variant="accent"
-          icon={isPlaying ? 'stop' : 'play'}
-          label={`${isPlaying ? 'Stop' : 'Play'} ${file.name}`}
-          onPress={() => (isPlaying ? onStop() : onPlay(0))}
-        />
-        <View style={layout.fill}>
-          <NameText variant="captionStrong" name={getQualifiedFileTitle(file)} />
-          <AppText
-            variant="footnote"
-            color="secondaryText"
-          >{`${formatClockTime(elapsedSeconds)} / ${formatClockTime(durationSeconds)}`}</AppText>
+      <CompactTextScope>
+        <View style={layout.row}>
+          <IconButton
+            variant="accent"
+            icon={isPlaying ? 'stop' : 'play'}
+            label={`${isPlaying ? 'Stop' : 'Play'} ${file.name}`}
+            onPress={() => (isPlaying ? onStop() : onPlay(0))}
+          />
+          <View style={layout.fill}>
+            <NameText variant="captionStrong" name={getQualifiedFileTitle(file)} />
+            <AppText
+              variant="footnote"
+              color="secondaryText"
+            >{`${formatClockTime(elapsedSeconds)} / ${formatClockTime(durationSeconds)}`}</AppText>
+          </View>
+          {file.levels ? (
+            <LevelReadouts levels={file.levels} />
+          ) : (
+            <AppText variant="footnote" color="secondaryText">
+              {isMeasuring ? 'Measuring…' : 'Not measured'}
+            </AppText>
+          )}
         </View>
-        {file.levels ? (
-          <LevelReadouts levels={file.levels} />
-        ) : (
-          <AppText variant="footnote" color="secondaryText">
-            {isMeasuring ? 'Measuring…' : 'Not measured'}
-          </AppText>
-        )}
-      </View>
+      </CompactTextScope>
       <GestureDetector gesture={seekGesture} touchAction="pan-y">
         <View {...seekProps} onLayout={onLayout}>
           <PlaybackWaveform
@@ -125,12 +127,14 @@ export function StemRow({ file, durationSeconds, positionSeconds, onPlay, onStop
       style={[layout.row, styles.row]}
     >
       <Icon name={isPlaying ? 'stop' : 'play'} size={16} />
-      <View style={styles.rowText}>
-        <NameText variant="caption" name={getFileTitle(file)} />
-        <AppText variant="footnote" color={isChanged ? 'accent' : file.peak > 1 ? 'warning' : 'secondaryText'}>
-          {status}
-        </AppText>
-      </View>
+      <CompactTextScope>
+        <View style={styles.rowText}>
+          <NameText variant="caption" name={getFileTitle(file)} />
+          <AppText variant="footnote" color={isChanged ? 'accent' : file.peak > 1 ? 'warning' : 'secondaryText'}>
+            {status}
+          </AppText>
+        </View>
+      </CompactTextScope>
       <PlaybackWaveform
         {...waveformProps}
         positionSeconds={positionSeconds}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { CARD_RADIUS } from '@/constants/dimensions';
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Icon, type IconName } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
 import { EXPORT_PRESETS, matchesPreset, type ExportPresetName } from '@/src/model/exportJob';
@@ -20,27 +20,29 @@ export function ExportPresets({ setup: { options, updatePreferences } }: { setup
   // Song and Stems cover the whole song; Loop keeps the chosen range.
   const ranges = { song: {}, stems: { splitBySection: options.splitBySection }, loop: undefined };
   return (
-    <View role="radiogroup" aria-label="Preset" style={styles.presets}>
-      {PRESETS.map(({ name, title, description, icon }) => {
-        const isSelected = matchesPreset(options, name);
-        return (
-          <Touchable
-            key={title}
-            role="radio"
-            aria-label={`${title}: ${description}`}
-            aria-checked={isSelected}
-            style={[styles.preset, isSelected && styles.selectedPreset]}
-            onPress={() => updatePreferences({ ...EXPORT_PRESETS[name], preventClipping: true }, ranges[name])}
-          >
-            <Icon name={icon} color="accent" />
-            <AppText variant="captionStrong">{title}</AppText>
-            <AppText variant="tool" color="secondaryText">
-              {description}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <CompactTextScope>
+      <View role="radiogroup" aria-label="Preset" style={styles.presets}>
+        {PRESETS.map(({ name, title, description, icon }) => {
+          const isSelected = matchesPreset(options, name);
+          return (
+            <Touchable
+              key={title}
+              role="radio"
+              aria-label={`${title}: ${description}`}
+              aria-checked={isSelected}
+              style={[styles.preset, isSelected && styles.selectedPreset]}
+              onPress={() => updatePreferences({ ...EXPORT_PRESETS[name], preventClipping: true }, ranges[name])}
+            >
+              <Icon name={icon} color="accent" />
+              <AppText variant="captionStrong">{title}</AppText>
+              <AppText variant="tool" color="secondaryText">
+                {description}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </CompactTextScope>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { NumberField } from '@/src/components/NumberField';
 import { PatternOverview } from '@/src/components/PatternOverview';
@@ -74,30 +74,40 @@ export function ExportRange({ setup: { song, options, setRange } }: { setup: Exp
       >
         <PatternOverview lanes={lanes} style={layout.fill} />
       </TrimFrame>
-      <View style={[layout.row, styles.controls]}>
-        <AppText variant="caption" color="secondaryText">
-          Bars
-        </AppText>
-        <NumberField
-          {...fieldProps}
-          label="First bar"
-          value={fromBar}
-          onChange={(value) => setBars({ fromBar: value, toBar: Math.max(value, toBar) })}
-        />
-        <AppText variant="caption" color="secondaryText">
-          to
-        </AppText>
-        <NumberField
-          {...fieldProps}
-          label="Last bar"
-          value={toBar}
-          onChange={(value) => setBars({ fromBar: Math.min(value, fromBar), toBar: value })}
-        />
-        <View style={layout.fill} />
-        <Pill label={rangeName} aria-label={`Range: ${rangeName}`} onPress={showRangeMenu} style={layout.shrink} />
-      </View>
+      <CompactTextScope>
+        <View style={[layout.row, styles.controls]}>
+          <AppText variant="caption" color="secondaryText">
+            Bars
+          </AppText>
+          <NumberField
+            {...fieldProps}
+            label="First bar"
+            value={fromBar}
+            onChange={(value) => setBars({ fromBar: value, toBar: Math.max(value, toBar) })}
+          />
+          <AppText variant="caption" color="secondaryText">
+            to
+          </AppText>
+          <NumberField
+            {...fieldProps}
+            label="Last bar"
+            value={toBar}
+            onChange={(value) => setBars({ fromBar: Math.min(value, fromBar), toBar: value })}
+          />
+          <Pill
+            hasMenu
+            label={rangeName}
+            aria-label={`Range: ${rangeName}`}
+            onPress={showRangeMenu}
+            style={styles.rangeMenu}
+          />
+        </View>
+      </CompactTextScope>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingLeft: 16, gap: 5, marginTop: 2, marginBottom: -6 } });
+const styles = StyleSheet.create({
+  controls: { gap: 5, marginTop: 2, marginBottom: -6 },
+  rangeMenu: { flexShrink: 1, marginLeft: 'auto' },
+});

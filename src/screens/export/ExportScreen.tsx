@@ -64,9 +64,9 @@ export function ExportScreen() {
           </View>
           <View style={paneStyle}>
             <FormatSection setup={setup} />
-            <FileNamesSection setup={setup} />
           </View>
         </View>
+        <FileNamesSection setup={setup} />
       </ScrollView>
       <ExportSummary setup={setup} />
       <ScreenFooter>

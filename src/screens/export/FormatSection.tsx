@@ -51,7 +51,7 @@ export function FormatSection({ setup: { options, updatePreferences } }: { setup
         />
       ) : (
         <OptionRow
-          label="kbps"
+          label="Bitrate"
           options={BITRATE_OPTIONS}
           value={options.bitrate}
           onChange={(bitrate) => updatePreferences({ bitrate })}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Surface } from '@/src/components/Surface';
 import { Waveform } from '@/src/components/Waveform';
 import { useSamples } from '@/src/hooks/useApplication';
@@ -28,17 +28,19 @@ export function PlayedPadCard({ pad, color, status }: { pad: Pad; color: string;
     sample && formatSeconds(getSampleSeconds(sample)),
   ];
   return (
-    <Surface onLayout={onLayout} style={styles.card}>
-      <View style={[layout.row, styles.heading, !fitsWaveform && layout.fill]}>
-        <AppText variant="captionStrong" numberOfLines={1} style={layout.fill}>
-          {`${getPadLabel(pad.index)} · ${name}`}
-        </AppText>
-        <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
-          {status ?? details.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      {sample && fitsWaveform && <Waveform peaks={peaks} color={color} style={styles.waveform} />}
-    </Surface>
+    <CompactTextScope>
+      <Surface onLayout={onLayout} style={styles.card}>
+        <View style={[layout.row, styles.heading, !fitsWaveform && layout.fill]}>
+          <AppText variant="captionStrong" numberOfLines={1} style={layout.fill}>
+            {`${getPadLabel(pad.index)} · ${name}`}
+          </AppText>
+          <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
+            {status ?? details.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        {sample && fitsWaveform && <Waveform peaks={peaks} color={color} style={styles.waveform} />}
+      </Surface>
+    </CompactTextScope>
   );
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { CompactTextScope } from '@/src/components/AppText';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Pill } from '@/src/components/Pill';
@@ -21,18 +22,20 @@ export function ProjectKitCard() {
   const soundCount = getSampleIds([kit]).length;
   return (
     <ListSection title="On your pads">
-      <ListRow
-        title={kit.name}
-        subtitle={soundCount > 0 ? formatCount(soundCount, 'sound') : 'Empty. Load a kit from below.'}
-        leading={<KitThumbnail kit={kit} />}
-      >
-        {soundCount > 0 && (
-          <View style={styles.actions}>
-            <Pill label="Save" aria-label="Save to My kits" onPress={() => saveProjectKit(namedKit)} />
-            <Pill label="Export" aria-label="Export the project’s kit" onPress={() => showExportMenu(namedKit)} />
-          </View>
-        )}
-      </ListRow>
+      <CompactTextScope>
+        <ListRow
+          title={kit.name}
+          subtitle={soundCount > 0 ? formatCount(soundCount, 'sound') : 'Empty. Load a kit from below.'}
+          leading={<KitThumbnail kit={kit} />}
+        >
+          {soundCount > 0 && (
+            <View style={styles.actions}>
+              <Pill label="Save" aria-label="Save to My kits" onPress={() => saveProjectKit(namedKit)} />
+              <Pill label="Export" aria-label="Export the project’s kit" onPress={() => showExportMenu(namedKit)} />
+            </View>
+          )}
+        </ListRow>
+      </CompactTextScope>
     </ListSection>
   );
 }

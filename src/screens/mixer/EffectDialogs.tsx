@@ -90,6 +90,7 @@ function CustomDelay({ editor }: EditorProps) {
       <ResponseGraph effectName="delay" project={project} />
       <OptionGroup
         isStretched
+        maxColumnCount={3}
         label="Time"
         options={DELAY_TIMES}
         value={delay.timeTicks}

@@ -8,6 +8,7 @@ import { useEditor, useProject } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { layout } from '@/src/theme/layout';
 
+import { AddTrackRow } from '../tracks/AddTrackRow';
 import { TrackScroller } from '../tracks/TrackScroller';
 import { ChannelCard } from './ChannelCard';
 import { showDelayDialog, showReverbDialog } from './EffectDialogs';
@@ -55,7 +56,7 @@ export function MixerPane() {
           <UndoRedoButtons history={history} />
         </View>
         <View onLayout={onLayout} style={styles.faders}>
-          {height > 0 && <TrackScroller height={height} Row={FaderRow} />}
+          {height > 0 && <TrackScroller height={height} Row={FaderRow} footer={<AddTrackRow />} />}
         </View>
         <ChannelCard />
         <EffectButtons />

@@ -51,7 +51,7 @@ export function TriggerRow({ pad, color, height }: Pick<PadEditing, 'pad' | 'col
   const label = getPadLabel(padIndex);
   const text = pad.muted ? `${label} is muted` : `Play ${label}`;
   return (
-    <View style={[layout.row, layout.inset, styles.row]}>
+    <View style={[layout.column, layout.row, styles.row]}>
       <IconButton icon="chevronLeft" label="Previous pad" onPress={() => stepPad(-1)} />
       <TouchSurface
         accessible
@@ -77,6 +77,6 @@ export function TriggerRow({ pad, color, height }: Pick<PadEditing, 'pad' | 'col
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 8 },
+  row: { paddingTop: 8, paddingBottom: 8 },
   pad: { borderRadius: CARD_RADIUS, borderWidth: 1, overflow: 'hidden' },
 });

@@ -27,7 +27,7 @@ const KeyCell = memo(function KeyCell({ keyIndex, pitch, color, lights }: KeyCel
   const isRoot = pitch % SEMITONES_PER_OCTAVE === 0;
   const renderFace = (textColor: 'text' | 'onHighlight') => (
     <>
-      <AppText variant="header" color={textColor} maxFontSizeMultiplier={1.15}>
+      <AppText variant="header" color={textColor}>
         {formatPitch(pitch)}
       </AppText>
       {isRoot && (

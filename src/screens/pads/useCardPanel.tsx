@@ -18,14 +18,7 @@ import { usePadSources } from './usePadSources';
 
 function Hint({ text, color = 'secondaryText' }: { text: string; color?: ColorName }) {
   return (
-    <AppText
-      aria-live="polite"
-      variant="footnote"
-      color={color}
-      isCentered
-      maxFontSizeMultiplier={1.15}
-      style={styles.hint}
-    >
+    <AppText aria-live="polite" variant="footnote" color={color} isCentered style={styles.hint}>
       {text}
     </AppText>
   );

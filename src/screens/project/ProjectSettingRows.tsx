@@ -33,6 +33,7 @@ export function QuantizeGridRow({ editor, label }: { editor: ProjectEditor; labe
     <OptionRow
       label={label}
       isStretched
+      maxColumnCount={5}
       options={QUANTIZE_OPTIONS}
       value={project.quantize}
       onChange={editor.commands.setQuantizeGrid}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
+import { CompactTextScope } from '@/src/components/AppText';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import { useStore } from '@/src/hooks/useStore';
@@ -22,7 +23,7 @@ export function Workspace({ pane }: { pane: 'pads' | 'sequencer' | 'mixer' }) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const isSongView = useStore(getGridStore(useEditor()), (state) => pane === 'sequencer' && state.pane === 'song');
   return (
-    <>
+    <CompactTextScope>
       {(isTwoPane || isTall || (pane !== 'mixer' && !isSongView)) && <SectionStrip />}
       <View style={layout.panes}>
         {(isTwoPane || pane === 'pads') && (
@@ -33,7 +34,7 @@ export function Workspace({ pane }: { pane: 'pads' | 'sequencer' | 'mixer' }) {
         {pane === 'mixer' ? <MixerPane /> : (isTwoPane || pane === 'sequencer') && <SequencerPane />}
       </View>
       <TransportBar />
-    </>
+    </CompactTextScope>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN_INSET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
+import { NameText } from '@/src/components/NameText';
 import { PatternOverview } from '@/src/components/PatternOverview';
 import { Surface } from '@/src/components/Surface';
 import { Touchable } from '@/src/components/Touchable';
@@ -28,9 +29,7 @@ export function ProjectCard({ summary: { project, overview }, onOpen, onShowMenu
         onLongPress={onShowMenu}
         style={styles.card}
       >
-        <AppText variant="header" numberOfLines={1} style={styles.title}>
-          {project.name}
-        </AppText>
+        <NameText name={project.name} variant="header" style={styles.title} />
         <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
           {details}
         </AppText>

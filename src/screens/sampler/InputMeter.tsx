@@ -12,7 +12,7 @@ import { layout } from '@/src/theme/layout';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 import { clamp, convertGainToDecibels } from '@/src/utils/math';
 
-const SCALE_LABELS = ['−60', '−48', '−36', '−24', '−12', '0 dB'];
+const SCALE_LABELS = ['−60', '−48', '−36', '−24', '−12', '0'];
 /** Each zone's width in decibels. */
 const ZONES = [
   ['green', 48],

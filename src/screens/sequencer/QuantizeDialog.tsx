@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Dialog } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
@@ -63,21 +63,23 @@ function QuantizeDialog({ editor, onClose }: { editor: ProjectEditor; onClose():
         <AppText role="status" variant="footnote" color="secondaryText" isCentered>
           {describeDistance(project, notes.length, distanceTicks)}
         </AppText>
-        <View style={layout.row}>
-          <Button
-            label="Unquantize"
-            variant="secondary"
-            disabled={!canUnquantize}
-            onPress={() => editor.commands.unquantizeNotes(track.id, notes)}
-            style={layout.fill}
-          />
-          <Button
-            label="Quantize"
-            disabled={!canQuantize || strength === 0}
-            onPress={() => editor.commands.quantizeNotes(track.id, notes, strength)}
-            style={layout.fill}
-          />
-        </View>
+        <CompactTextScope>
+          <View style={layout.row}>
+            <Button
+              label="Unquantize"
+              variant="secondary"
+              disabled={!canUnquantize}
+              onPress={() => editor.commands.unquantizeNotes(track.id, notes)}
+              style={layout.fill}
+            />
+            <Button
+              label="Quantize"
+              disabled={!canQuantize || strength === 0}
+              onPress={() => editor.commands.quantizeNotes(track.id, notes, strength)}
+              style={layout.fill}
+            />
+          </View>
+        </CompactTextScope>
       </View>
     </Dialog>
   );

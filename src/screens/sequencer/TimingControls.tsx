@@ -81,7 +81,8 @@ export function TimingControls() {
   return (
     <>
       <Pill
-        label={`${formatGrid(project.quantize)} ▾`}
+        hasMenu
+        label={formatGrid(project.quantize)}
         aria-label={`Grid: ${formatGrid(project.quantize)}`}
         onPress={showGridMenu}
       />

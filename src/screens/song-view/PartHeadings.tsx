@@ -7,6 +7,7 @@ import { NameText } from '@/src/components/NameText';
 import { Touchable } from '@/src/components/Touchable';
 import type { BarRange } from '@/src/model/project';
 
+import { getZoomRange } from './songAxis';
 import { useSongLayout } from './songViewState';
 
 export const HEADING_HEIGHT = TOUCH_TARGET;
@@ -31,12 +32,12 @@ export function PartHeadings({ zoomedRanges, onZoom }: PartHeadingsProps) {
           </Touchable>
         )}
       </View>
-      {axis.columns.map(({ fromBar, toBar, name, heading, width }) => (
+      {axis.columns.map(({ fromBar, name, heading, width }, index) => (
         <Touchable
           key={fromBar}
           aria-label={`Zoom to ${name}`}
           style={[styles.heading, { width }]}
-          onPress={() => axis.columns.length > 1 && onZoom([...zoomedRanges, { fromBar, toBar }])}
+          onPress={() => axis.columns.length > 1 && onZoom([...zoomedRanges, getZoomRange(axis, index)])}
         >
           <NameText name={heading} variant="tool" color="secondaryText" lineCount={2} />
         </Touchable>

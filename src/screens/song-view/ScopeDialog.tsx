@@ -55,6 +55,7 @@ function ScopeDialog({ options, close }: { options: ScopeOptions; close(scope: S
         </AppText>
         <OptionGroup
           isStretched
+          maxColumnCount={3}
           label="Part of the song"
           options={options.parts.map((part) => ({ value: part, label: part.name }))}
           value={bars}

@@ -32,7 +32,8 @@ function LaneOptions({ laneName }: { laneName: LaneName }) {
   const { automation } = useSelectedTrack();
   const options = LANE_NAMES.map((name) => ({
     value: name,
-    label: CONTROL_SLIDERS[name].label + (automation[name]?.length ? ' ●' : ''),
+    label: CONTROL_SLIDERS[name].label,
+    dotDescription: automation[name]?.length ? 'Automated' : undefined,
   }));
   return (
     <OptionGroup

@@ -7,7 +7,7 @@ import { assertClose } from '@/test/support/signals';
 import { songArbitrary } from '@/test/support/songArbitraries';
 import { createTestSong } from '@/test/support/songs';
 
-import { createSongAxis } from './songAxis';
+import { createSongAxis, getZoomRange } from './songAxis';
 
 const createAxis = (project, width) => createSongAxis(project, { fromBar: 1, toBar: project.lengthBars }, width);
 
@@ -31,6 +31,20 @@ test('the columns cover every bar and fill the width, whatever the sections', ()
     ),
     { seed: 13 },
   );
+});
+
+test('zooming into a narrow section first widens it and its neighbors to a touch target', () => {
+  const sections = Array.from({ length: 8 }, (_, index) => ({
+    id: `s${index}`,
+    name: 'Part',
+    fromBar: 4 * index + 1,
+    toBar: 4 * index + 4,
+  }));
+  const project = { ...createTestSong({ project: { lengthBars: 32 } }).project, sections };
+  const zoomedAxis = createSongAxis(project, getZoomRange(createAxis(project, 220), 7), 220);
+  assert.deepEqual(zoomedAxis.bars, { fromBar: 13, toBar: 32 });
+  assert.ok(zoomedAxis.columns.every(({ width }) => width >= 44));
+  assert.deepEqual(getZoomRange(zoomedAxis, 4), { fromBar: 29, toBar: 32 });
 });
 
 test('999 bars fit one screen with no section and with one per bar', () => {

@@ -5,6 +5,7 @@ import { clamp, roundToMultiple } from '@/src/utils/math';
 
 /** A section, or a run of bars that stands in for one. */
 interface SongPart extends BarRange {
+  sectionId?: string | null;
   name: string;
   /** The heading of its column: the section's name, or the first bar's number. */
   heading: string;
@@ -88,6 +89,17 @@ function getWidths(parts: readonly SongPart[], width: number): number[] {
     freeBars -= barCount;
   }
   return barCounts.map((barCount) => Math.max(minWidth, (barCount * freeWidth) / freeBars));
+}
+
+/**
+ * Returns the bars that zooming into the column at `columnIndex` shows. A section that is narrower than a touch target
+ * keeps as many neighbors as fit at that size; any other column opens alone.
+ */
+export function getZoomRange({ columns, width }: SongAxis, columnIndex: number): BarRange {
+  const fittingCount = Math.max(1, Math.floor(width / PREFERRED_COLUMN_WIDTH));
+  const columnCount = columns[columnIndex].sectionId && columns.length > fittingCount ? fittingCount : 1;
+  const firstIndex = clamp(columnIndex - Math.floor(columnCount / 2), 0, columns.length - columnCount);
+  return { fromBar: columns[firstIndex].fromBar, toBar: columns[firstIndex + columnCount - 1].toBar };
 }
 
 export function createSongAxis(project: Project, bars: BarRange, width: number): SongAxis {

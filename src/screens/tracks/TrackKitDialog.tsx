@@ -32,6 +32,7 @@ function TrackKitList({ editor: { song, commands }, trackId }: { editor: Project
           aria-label={id === kitId ? `${name}, selected` : name}
           icon="pads"
           title={name}
+          subtitle="In this project"
           trailing={id === kitId && <Icon name="check" color="accent" />}
           onPress={() => runAction(ERROR_TITLE, () => commands.setTrackKit(trackId, id))}
         />
@@ -43,6 +44,7 @@ function TrackKitList({ editor: { song, commands }, trackId }: { editor: Project
           aria-label={`Load ${kit.name}`}
           icon="kits"
           title={`Load ${kit.name}`}
+          subtitle="A new copy for this track"
           onPress={() => runAction(ERROR_TITLE, () => commands.loadKitForTrack(trackId, kit))}
         />
       ))}
