@@ -1,4 +1,7 @@
+import { clamp } from '@/src/utils/math';
+
 import { createMemorySource, sliceSource, type PcmSource } from './pcm';
+import { measurePeak } from './peaks';
 import { getRangeLength, type FrameRange } from './sampleEdit';
 import { concatSources } from './sourceEdits';
 
@@ -12,12 +15,17 @@ function getClickOffset(values: Float32Array, edgeValue: number): number {
 
 /**
  * Returns the signal that the slice before `frame` fades out and the slice after it fades in. That is the audio from
- * `frame` on, or, at both ends of `source`, only the offset from silence, which leaves a first attack intact.
+ * `frame` on, limited to the level before it, so that an attack at `frame` is whole in its own slice and absent from the
+ * previous one. At both ends of `source` it is only the offset from silence.
  */
 async function readOverlap(source: PcmSource, frame: number, frameCount: number): Promise<Float32Array[]> {
   const isEnd = frame === source.frameCount;
   const channels = await source.readFrames(isEnd ? frame - frameCount : frame, frameCount);
-  if (frame > 0 && !isEnd) return channels;
+  if (frame > 0 && !isEnd) {
+    const previousCount = Math.min(frame, frameCount);
+    const peaks = (await source.readFrames(frame - previousCount, previousCount)).map((values) => measurePeak(values));
+    return channels.map((values, channel) => values.map((value) => clamp(value, -peaks[channel], peaks[channel])));
+  }
   return channels.map((values) =>
     new Float32Array(frameCount).fill(getClickOffset(values, values[isEnd ? frameCount - 1 : 0])),
   );

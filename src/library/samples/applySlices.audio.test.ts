@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { measurePeak } from '@/src/dsp/peaks';
 import { createChopFixture } from '@/test/support/chops';
 import { exportSong } from '@/test/support/exportSong';
 import {
@@ -33,6 +34,19 @@ test('chops of a bass do not click, apart or in a repeating pattern, wherever th
       assertClose(Math.max(Math.abs(left[0]), measureMaxStep(left), Math.abs(left.at(-1))), 0, 0.03);
     }
   }
+});
+
+test('a chop that is cut exactly on the hits has its whole attack, and does not end with the next one', async () => {
+  const sliceFrames = SAMPLE_RATE / 4;
+  const audio = new Float32Array(8 * sliceFrames);
+  const hit = createNoise(2000, 1, 0.8).map((value, frame) => value * Math.exp(-frame / 300));
+  for (let index = 0; index < 8; index++) audio.set(hit, index * sliceFrames);
+  const left = await renderChops(audio, {
+    project: { lengthBars: 1 },
+    tracks: [{ notes: [{ padIndex: 1, tick: 0 }] }],
+  });
+  assert.ok(measureSnrDecibels(left.subarray(0, hit.length), hit) > 80);
+  assert.equal(measurePeak(left.subarray(hit.length)), 0);
 });
 
 test('the written pattern rebuilds the source, with uneven cuts and in a swung song too', async () => {
