@@ -5,7 +5,7 @@ import { getTrackNotes } from '@/src/model/song';
 import { createChopFixture } from '@/test/support/chops';
 import { createNoise } from '@/test/support/signals';
 
-import { planChopPattern } from './chopPattern';
+import { planChopPattern, shouldWritePattern } from './chopPattern';
 
 const BAR_TICKS = 3840;
 /** The source is 2 seconds long, which is one bar at 120 BPM. */
@@ -19,6 +19,17 @@ async function createWrittenPattern(sliceCount, barCount) {
   const describeNotes = () => getNotes().map(({ padIndex, tick }) => `${padIndex}@${1 + tick / BAR_TICKS}`);
   return { ...fixture, trackId, getNotes, describeNotes };
 }
+
+test('no pattern is suggested on top of a track that plays the source', async () => {
+  for (const [track, expected] of [
+    [{ notes: [] }, true],
+    [{ notes: [0] }, false],
+    [{ notes: [0], muted: true }, true],
+  ]) {
+    const { history, createPlan } = await createChopFixture(createNoise(8000), { pads: [{}], tracks: [track] });
+    assert.equal(shouldWritePattern(history.getState(), createPlan(4, createFit(1))), expected);
+  }
+});
 
 test('correcting the tempo rewrites the pattern only in the bars in which it played', async () => {
   const { commands, applySlices, describeNotes } = await createWrittenPattern(2, 4);

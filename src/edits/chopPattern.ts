@@ -3,7 +3,7 @@ import { getSliceRanges } from '@/src/dsp/slices';
 import { MAX_BAR_COUNT, MAX_VELOCITY, TICKS_PER_QUARTER } from '@/src/model/limits';
 import { createName } from '@/src/model/names';
 import type { NoteEvent, Project, Track } from '@/src/model/project';
-import { getTrackNotes, type Song } from '@/src/model/song';
+import { getKit, getTrackNotes, type Song } from '@/src/model/song';
 import { getBarTicks, getSongTicks, type TickRange } from '@/src/sequencing/ticks';
 
 import { getCommonSettings, getInheritedSettings, type ChopPlan } from './chopLayout';
@@ -150,6 +150,19 @@ export function planChopPattern(song: Song, plan: ChopPlan): ChopPattern {
     splitRange({ startTick, endTick: endTick === songTicks ? lengthBars * barTicks : endTick }, loopBars * barTicks),
   );
   return { track: written?.track, repetitions, lengthBars };
+}
+
+/** A first pattern is suggested for fitted chops, unless a track plays their source, which the pattern would double. */
+export function shouldWritePattern(song: Song, plan: ChopPlan): boolean {
+  if (plan.earlierChops) return findWrittenPattern(song, plan) !== undefined;
+  const { pads } = getKit(song, plan.kitId);
+  const playsSource = ({ padIndex }: NoteEvent) => pads[padIndex].layers[0]?.sampleId === plan.source.id;
+  return (
+    plan.tempoMode !== 'off' &&
+    !song.tracks.some(
+      ({ id, kitId, muted }) => kitId === plan.kitId && !muted && getTrackNotes(song, id).some(playsSource),
+    )
+  );
 }
 
 /** Writes notes that play the chops in order with their original timing. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { pickPad } from '@/src/components/pads/pickPad';
 import { useTempoCorrection } from '@/src/components/tempo/useTempoCorrection';
 import { findStartPadIndex, getCommonSettings, type ChopPlan } from '@/src/edits/chopLayout';
-import { planChopPattern } from '@/src/edits/chopPattern';
+import { planChopPattern, shouldWritePattern } from '@/src/edits/chopPattern';
 import { useProject } from '@/src/hooks/useEditor';
 import { getKit, type Song } from '@/src/model/song';
 
@@ -36,7 +36,7 @@ export function useChopPlan({ song, initialBpm, ...origin }: SlicerOrigin, cuts:
   const tempoMode = tempo ? chosenTempoMode : 'off';
   const draftPlan = { ...origin, cuts, startPadIndex, sourceBpm: tempo?.bpm, tempoMode, writesPattern: true };
   const pattern = planChopPattern({ ...song, project: { ...song.project, bpm } }, draftPlan);
-  const writesPattern = chosenWritesPattern ?? (earlierChops ? pattern.track !== undefined : tempoMode !== 'off');
+  const writesPattern = chosenWritesPattern ?? shouldWritePattern(song, draftPlan);
 
   async function chooseStartPad() {
     const padIndex = await pickPad({ title: 'Start pad', kit, initialPadIndex: startPadIndex, sliceCount });
