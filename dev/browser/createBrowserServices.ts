@@ -19,7 +19,7 @@ async function readAsset(assetModule: number | string): Promise<Uint8Array> {
 }
 
 export function createBrowserServices(): Services {
-  const fileSystem = createOpfsFileSystem(new Worker(new URL('./opfsWorker', window.location.href)));
+  const fileSystem = createOpfsFileSystem(() => new Worker(new URL('./opfsWorker', window.location.href)));
   return {
     fileSystem,
     audioBackend: createAudioBackend(window),

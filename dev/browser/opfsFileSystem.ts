@@ -30,8 +30,7 @@ async function listEntries(directory: FileSystemDirectoryHandle): Promise<Direct
   return entries;
 }
 
-/** The origin private file system. `worker` must run opfsWorker.ts. */
-export function createOpfsFileSystem(worker: Worker): FileSystem {
+function createCommandSender(worker: Worker) {
   const replyHandlers = new Map<number, (reply: WriteReply) => void>();
   let lastRequestId = 0;
   worker.onmessage = ({ data }: MessageEvent<WriteReply>) => {
@@ -39,14 +38,21 @@ export function createOpfsFileSystem(worker: Worker): FileSystem {
     replyHandlers.delete(data.requestId);
   };
 
-  function sendCommand(command: WriteCommand, transfer: Transferable[] = []): Promise<void> {
+  return function sendCommand(command: WriteCommand, transfer: Transferable[] = []): Promise<void> {
     return new Promise((resolve, reject) => {
       replyHandlers.set(++lastRequestId, ({ errorMessage }) =>
         errorMessage ? reject(new Error(errorMessage)) : resolve(),
       );
       worker.postMessage({ requestId: lastRequestId, command }, transfer);
     });
-  }
+  };
+}
+
+/** The origin private file system. Each result of `createWorker` must run opfsWorker.ts. */
+export function createOpfsFileSystem(createWorker: () => Worker): FileSystem {
+  const sendCommand = createCommandSender(createWorker());
+  /** A copy blocks its worker until it is complete, so it does not share one with the writes. */
+  let sendCopyCommand: typeof sendCommand | undefined;
 
   async function openWriter(path: string): Promise<FileWriter> {
     await sendCommand({ type: 'open', path });
@@ -99,7 +105,8 @@ export function createOpfsFileSystem(worker: Worker): FileSystem {
       );
     },
 
-    cloneFile: (sourcePath, path) => sendCommand({ type: 'copy', path, sourcePath }),
+    cloneFile: (sourcePath, path) =>
+      (sendCopyCommand ??= createCommandSender(createWorker()))({ type: 'copy', path, sourcePath }),
 
     deletePath(path) {
       const { directory, name } = splitPath(path);
