@@ -145,7 +145,7 @@ test('an effect return is a named stem, and changes with the tracks that send to
   );
 });
 
-test('versions count up after a relaunch, and a version outlives the one that it repeats', async () => {
+test('versions count up after a relaunch, and deleting a job leaves its repeat complete', async () => {
   const { library: firstLibrary, song, first, second } = await exportTwice(STEMS, changePad(0, { level: 0.2 }));
   const library = await relaunchLibrary(firstLibrary.fileSystem);
   const third = await repeatExport(library, song, library.exportJobs.getState().items.get(first.job.id));

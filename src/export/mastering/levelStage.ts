@@ -21,7 +21,7 @@ const MAX_DECODED_PEAK = convertDecibelsToGain(-0.05);
 const MAX_DECODED_MASTER_PEAK = convertDecibelsToGain(-0.55);
 /** Hard-clipped noise, the worst case found, decodes about 8 dB above its sample peak. */
 const MAX_MP3_OVERSHOOT = convertDecibelsToGain(12);
-/** An MP3's overshoot varies from one encoding to the next, so each further pass leaves this much more room. */
+/** An MP3's overshoot varies from one encoding to the next, so each further pass adds this much headroom. */
 const PASS_MARGIN_DECIBELS = 0.2;
 /** At its lower bitrates, LAME lowers the level and cuts the highs. */
 const MAX_ENCODING_LOSS_LU = 0.2;
@@ -74,7 +74,7 @@ export async function createClippingStage(
   const newOutputs = outputs.filter((output) => !previousJob || findEquivalentFileIndex(previousJob, output) < 0);
   const hasMix = outputs.some((output) => output.stemKey === null);
   // The mix counts even when it is not written, so that the stems can be summed without clipping. It goes first,
-  // because its peak spares most of the search in the stems.
+  // because its peak prunes most of the search in the stems.
   const measuredOutputs = [
     ...(hasMix || !needsPeak ? [] : ranges.map((_, rangeIndex) => ({ rangeIndex, stemKey: null }))),
     ...newOutputs.filter((output) => output.stemKey === null),

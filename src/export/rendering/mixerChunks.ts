@@ -59,7 +59,7 @@ async function mixStripInput(chunk: Block, strip: Strip, channels: Float32Array[
   }
 }
 
-/** Returns the output of the mixer for the `inputs` of one chunk, with the tails that the file has room for. */
+/** Returns the output of the mixer for the `inputs` of one chunk, with its tails up to `range.cutFrame`. */
 async function renderStrips(
   audioBackend: AudioBackend,
   range: ExportRange,

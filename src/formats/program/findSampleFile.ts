@@ -14,7 +14,7 @@ const isTruncationOf = (shortName: string, longName: string) =>
 /**
  * Returns a function that finds the file of a program's sample among `files`, whose names are relative paths: first
  * under the program's directory, then elsewhere. Without a file of the same name, it accepts the only file for which
- * one name is the other cut to 8 or 16 characters. A file that bears one of `referencedNames` replaces no other.
+ * one name is the other cut to 8 or 16 characters. A file named in `referencedNames` replaces no other.
  */
 export function createSampleFileFinder<File extends { name: string }>(
   files: readonly File[],

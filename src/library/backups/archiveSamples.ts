@@ -1,5 +1,5 @@
 import { openAudio } from '@/src/formats/audio/openAudio';
-import { decodeLatin1 } from '@/src/formats/bytes';
+import { createDataView, decodeLatin1 } from '@/src/formats/bytes';
 import { getChop } from '@/src/model/chops';
 import { getSampleIds, type Kit } from '@/src/model/kit';
 import { getPadLabel } from '@/src/model/pad';
@@ -34,7 +34,7 @@ function isTruncated(fileSystem: FileSystem, path: string, sample: Sample): Prom
   return withResource(fileSystem.openReader(path), async (reader) => {
     const header = await reader.readBytes(0, RIFF_HEADER_BYTES);
     if (header.length < RIFF_HEADER_BYTES) return true;
-    const declaredByteCount = RIFF_HEADER_BYTES + new DataView(header.buffer, header.byteOffset).getUint32(4, true);
+    const declaredByteCount = RIFF_HEADER_BYTES + createDataView(header).getUint32(4, true);
     if (decodeLatin1(header, 0, 4) !== 'RIFF' || declaredByteCount <= reader.byteCount) return false;
     return (await openAudio(reader, sample.name)).frameCount < sample.frames;
   });

@@ -9,7 +9,6 @@ import { useApplication } from '@/src/hooks/useApplication';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useProjectPath } from '@/src/hooks/useProjectPath';
 import type { ExportJob, ExportRequest } from '@/src/model/exportJob';
-import { getSampleIds } from '@/src/model/kit';
 import type { Song } from '@/src/model/song';
 
 import { confirmSolo } from './soloWarning';
@@ -23,10 +22,7 @@ export function useStartExport(navigation: 'push' | 'replace') {
 
   /** A job of another project can be on screen, because a running export is shown from every project. */
   async function loadCurrentSong(projectId: string): Promise<Song> {
-    if (projectId === song.getState().project.id) return song.getState();
-    const storedSong = await library.projects.loadSong(projectId);
-    await library.samples.loadItems(getSampleIds(storedSong.kits));
-    return storedSong;
+    return projectId === song.getState().project.id ? song.getState() : library.projects.loadSong(projectId);
   }
 
   async function planJobRepeat(job: ExportJob): Promise<ExportPlan | null> {
@@ -51,7 +47,7 @@ export function useStartExport(navigation: 'push' | 'replace') {
   return {
     isStarting,
     startExport: (request: ExportRequest) => startJob(() => planExport(library, song.getState(), request)),
-    /** Exports a finished job again, or retries any other in its place. */
+    /** Exports a finished job again, or replaces any other with a retry. */
     repeatExport: (job: ExportJob) => startJob(() => planJobRepeat(job), job.state === 'done' ? undefined : job.id),
   };
 }
