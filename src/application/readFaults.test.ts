@@ -71,7 +71,7 @@ for (const [description, damageBytes] of Object.entries(DAMAGES)) {
     files.set(sample.filePath, damageBytes(files.get(sample.filePath)));
     const expected = { code: 'damaged-sample', message: /“Sound 1” on pad A01 is damaged/ };
     await assert.rejects(planExport(library, song, {}), expected);
-    await assert.rejects(exportKit(library, kit, 'mpc1000', 'output'), expected);
+    await assert.rejects(exportKit(library, kit, 'mpc1000', 'output', { song }), expected);
     await assert.rejects(loadSampleAudio(library.samples, sample.id), { message: /“Sound 1” is damaged/ });
     await assert.rejects(library.samples.withAudio(sample, 48000, assert.fail), { code: 'damaged-sample' });
     assert.equal(library.fileSystem.openHandleCount, 0);
