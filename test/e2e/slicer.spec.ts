@@ -9,6 +9,7 @@ import {
   createProject,
   createWavFile,
   dragBy,
+  enterNumber,
   getButton,
   getPad,
   selectOption,
@@ -105,6 +106,17 @@ test('a correction of a stated tempo passes from the Slicer to the Sample Editor
   await clickButton(page, 'Save');
   await clickButton(page, 'Slice');
   await expect(page.getByText(/Slicer · 3 bars/)).toBeVisible();
+});
+
+test('a selection typed in beats keeps the estimated tempo, also when it is saved and sliced', async ({ page }) => {
+  await openPads(page, { pads: [{ audio: createBreak() }] });
+  await clickButton(page, 'Edit');
+  await openLayerSample(page, 'Edit sample');
+  await enterNumber(page, 'Selection end beats', 7);
+  await expect(page.getByText('1.75 bars · 104.7 BPM')).toBeVisible();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Slice');
+  await expect(page.getByText('Slicer · 1.75 bars · 104.7 BPM')).toBeVisible();
 });
 
 test('a kit loaded for the track above a written pattern leaves the pattern its chops', async ({ page }) => {

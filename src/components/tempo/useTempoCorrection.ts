@@ -14,15 +14,19 @@ import { showTempoDialog } from './showTempoDialog';
 /**
  * The tempo of `range` of a sample, and the dialog that stores a correction with the sample. `padBpm` takes precedence
  * over the sample's tempo until the first correction. `chosenBpm` is the latest of the two, and never an estimate.
+ * `fallbackBpm` is used in place of an estimate.
  */
-export function useTempoCorrection({ id, sampleRate }: Sample, range: FrameRange, padBpm?: number) {
+export function useTempoCorrection(
+  { id, sampleRate }: Sample,
+  range: FrameRange,
+  padBpm?: number,
+  fallbackBpm?: number,
+) {
   const { samples } = useApplication().library;
   const editor = useEditor();
   const [chosenBpm, setChosenBpm] = useState(padBpm);
-  const tempo = useSampleTempo(
-    useStore(samples, ({ items }) => items.get(id)),
-    { range, bpm: chosenBpm },
-  );
+  const sample = useStore(samples, ({ items }) => items.get(id));
+  const tempo = useSampleTempo(sample, { range, bpm: chosenBpm ?? (sample?.isOneShot ? undefined : fallbackBpm) });
 
   function saveTempo(nextBpm?: number) {
     setChosenBpm(nextBpm);

@@ -8,7 +8,7 @@ import { formatCount } from '@/src/utils/text';
 
 import { AppText, CompactTextScope } from '../AppText';
 import { NumberField } from '../NumberField';
-import { RANGE_EDGES, type EdgeHandler } from './RangeEditor';
+import { RANGE_EDGES } from './RangeEditor';
 
 const EDGE_LABELS = { start: 'Start', end: 'End' };
 
@@ -20,7 +20,8 @@ interface RangeFieldsProps {
   sampleRate: number;
   /** Without a tempo, no beats are shown. */
   bpm: number | undefined;
-  onChange: EdgeHandler;
+  /** `beatBpm` is `bpm` if the value was given in beats. */
+  onChange(edge: keyof FrameRange, frame: number, beatBpm?: number): void;
   onChangeEnd(): void;
 }
 
@@ -28,7 +29,7 @@ function EdgeFields({ edge, ...props }: RangeFieldsProps & { edge: keyof FrameRa
   const { label, range, frameCount, sampleRate, bpm, onChange, onChangeEnd } = props;
   const [minFrame, maxFrame] = edge === 'start' ? [0, range.end - 1] : [range.start + 1, frameCount];
 
-  function getFieldProps(unitName: string, framesPerUnit: number, step: number) {
+  function getFieldProps(unitName: string, framesPerUnit: number, step: number, beatBpm?: number) {
     const [value, min, max] = [range[edge], minFrame, maxFrame].map((frame) =>
       roundToMultiple(frame / framesPerUnit, step),
     );
@@ -39,7 +40,8 @@ function EdgeFields({ edge, ...props }: RangeFieldsProps & { edge: keyof FrameRa
       max,
       step,
       dragStep: step,
-      onChange: (amount: number) => onChange(edge, clamp(Math.round(amount * framesPerUnit), minFrame, maxFrame)),
+      onChange: (amount: number) =>
+        onChange(edge, clamp(Math.round(amount * framesPerUnit), minFrame, maxFrame), beatBpm),
       onChangeEnd,
     };
   }
@@ -60,7 +62,7 @@ function EdgeFields({ edge, ...props }: RangeFieldsProps & { edge: keyof FrameRa
       {bpm !== undefined && (
         <View style={styles.beats}>
           <NumberField
-            {...getFieldProps('beats', (60 * sampleRate) / bpm, 0.01)}
+            {...getFieldProps('beats', (60 * sampleRate) / bpm, 0.01, bpm)}
             formatValue={(value) => formatCount(value, 'beat')}
           />
         </View>

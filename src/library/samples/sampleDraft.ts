@@ -32,7 +32,11 @@ export interface SampleDraft extends Pick<SampleEdit, 'range' | 'isReversed'> {
   isNormalized: boolean;
   /** Applies after normalization. */
   gainDecibels: number;
+  /** Set if the last edge was moved in beats: the tempo of those beats, which replaces an estimate for the selection. */
+  beatBpm?: number;
 }
+
+type ResolvedDraft = SampleEdit & Pick<SampleDraft, 'beatBpm'>;
 
 export function createDraft(frameCount: number): SampleDraft {
   const range = { start: 0, end: frameCount };
@@ -92,8 +96,9 @@ export async function measureSelectionPeak(
 }
 
 /** Returns the edit that is saved. */
-export async function resolveDraft(audio: SampleAudio, draft: SampleDraft): Promise<SampleEdit> {
-  return { ...getSelectedEdit(draft), gain: getDraftGain(draft, await measureSelectionPeak(audio, draft)) };
+export async function resolveDraft(audio: SampleAudio, draft: SampleDraft): Promise<ResolvedDraft> {
+  const gain = getDraftGain(draft, await measureSelectionPeak(audio, draft));
+  return { ...getSelectedEdit(draft), gain, beatBpm: draft.beatBpm };
 }
 
 /** Returns a string that is equal for drafts that save equal audio. */
@@ -102,9 +107,14 @@ export function getDraftKey(draft: SampleDraft): string {
 }
 
 /** Returns `draft` itself if `frame` would leave the selection empty. */
-export function moveSelectionEdge(draft: SampleDraft, edge: keyof FrameRange, frame: number): SampleDraft {
+export function moveSelectionEdge(
+  draft: SampleDraft,
+  edge: keyof FrameRange,
+  frame: number,
+  beatBpm?: number,
+): SampleDraft {
   const selection = { ...draft.selection, [edge]: frame };
-  return frame !== draft.selection[edge] && getRangeLength(selection) > 0 ? { ...draft, selection } : draft;
+  return frame !== draft.selection[edge] && getRangeLength(selection) > 0 ? { ...draft, selection, beatBpm } : draft;
 }
 
 export function trimDraft(draft: SampleDraft): SampleDraft {
@@ -148,7 +158,7 @@ function getEditedPositions({ loop, cutFrames = [] }: Sample, edit: SampleEdit):
 export async function saveSampleEdit(
   samples: SampleRepository,
   parentId: string,
-  edit: SampleEdit,
+  edit: ResolvedDraft,
   task?: TaskOptions,
 ): Promise<Sample> {
   await samples.loadAll();
@@ -163,7 +173,7 @@ export async function saveSampleEdit(
     name,
     source,
     parentId,
-    bpm: getStatedBpm(parent),
+    bpm: getStatedBpm(parent) ?? edit.beatBpm,
     isOneShot,
     chop,
     ...getEditedPositions(parent, edit),

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { runAction } from '@/src/components/dialogs/dialogs';
 import { useTempoCorrection } from '@/src/components/tempo/useTempoCorrection';
-import { RANGE_EDGES, type EdgeHandler } from '@/src/components/waveform-editor/RangeEditor';
+import { RANGE_EDGES } from '@/src/components/waveform-editor/RangeEditor';
 import { NO_FADES } from '@/src/dsp/fades';
 import { applySampleEdit, getSourceRange, type FrameRange } from '@/src/dsp/sampleEdit';
 import { findZeroCrossing } from '@/src/dsp/zeroCrossing';
@@ -42,8 +42,8 @@ export function useSampleDraft(audio: SampleAudio) {
   /** Includes the audio outside the handles. */
   const visibleEdit = useMemo(() => ({ range, isReversed, fades, gain }), [range, isReversed, fades, gain]);
 
-  const moveEdge: EdgeHandler = (edge, frame) =>
-    history.applyGestureEdit((current) => moveSelectionEdge(current, edge, frame));
+  const moveEdge = (edge: keyof FrameRange, frame: number, beatBpm?: number) =>
+    history.applyGestureEdit((current) => moveSelectionEdge(current, edge, frame, beatBpm));
 
   /** Ends the current gesture. A result that arrives after another edit is dropped. */
   async function snapEdges(edges: readonly (keyof FrameRange)[]) {
@@ -57,7 +57,7 @@ export function useSampleDraft(audio: SampleAudio) {
   }
 
   return {
-    ...useTempoCorrection(audio.sample, getSourceRange(draft, selection), padBpm),
+    ...useTempoCorrection(audio.sample, getSourceRange(draft, selection), padBpm, draft.beatBpm),
     audio,
     history,
     draft,
