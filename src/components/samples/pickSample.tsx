@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { DialogSurface } from '@/src/components/dialogs/Dialog';
 import { presentDialog } from '@/src/components/dialogs/dialogStack';
@@ -31,10 +31,12 @@ function SamplePickerDialog({ title, close }: { title: string; close(sample: Sam
       <View style={styles.browser}>
         <SampleBrowser isFullWidth listing={listing} playback={playback} onSelect={close} />
       </View>
-      <View style={[layout.row, styles.buttons]}>
-        <Button label="Cancel" variant="secondary" onPress={() => close(null)} style={layout.fill} />
-        <Button label="Import" icon="import" variant="secondary" onPress={importAndPick} style={layout.fill} />
-      </View>
+      <CompactTextScope>
+        <View style={[layout.row, styles.buttons]}>
+          <Button label="Cancel" variant="secondary" onPress={() => close(null)} style={layout.fill} />
+          <Button label="Import" icon="import" variant="secondary" onPress={importAndPick} style={layout.fill} />
+        </View>
+      </CompactTextScope>
     </DialogSurface>
   );
 }

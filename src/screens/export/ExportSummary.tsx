@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Notice } from '@/src/components/Notice';
 import { Pill } from '@/src/components/Pill';
 import type { ExportPlan } from '@/src/export/planExport';
@@ -33,34 +33,38 @@ export function ExportSummary({ setup: { song, options, plan, planningError } }:
   const bounceToPad = useBounceToPad();
   const soloWarning = getSoloWarning(song);
   return (
-    <View style={styles.container}>
-      <View style={[layout.column, styles.notices]}>
-        {soloWarning !== null && (
-          <Notice
-            tone="warning"
-            message={soloWarning}
-            action={{ label: 'Export all', onPress: editor.commands.clearSolo }}
-          />
-        )}
-        {planningError === undefined && <SkippedBarsNotice project={song.project} options={options} />}
-        {planningError !== undefined && <Notice tone="error" message={getUserMessage(planningError)} />}
-        {plan?.isStorageLow && (
-          <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
-        )}
-        {planningError === undefined && (
-          <View style={[layout.row, styles.summary]}>
-            <AppText variant="footnote" color="secondaryText" style={layout.fill}>
-              {plan ? describePlan(plan) : 'Measuring…'}
-            </AppText>
-            <Pill
-              icon="pads"
-              label="Bounce to pad"
-              onPress={() => bounceToPad((task) => bounceToSample(library, editor.layerRenderer, song, options, task))}
+    <CompactTextScope>
+      <View style={styles.container}>
+        <View style={[layout.column, styles.notices]}>
+          {soloWarning !== null && (
+            <Notice
+              tone="warning"
+              message={soloWarning}
+              action={{ label: 'Export all', onPress: editor.commands.clearSolo }}
             />
-          </View>
-        )}
+          )}
+          {planningError === undefined && <SkippedBarsNotice project={song.project} options={options} />}
+          {planningError !== undefined && <Notice tone="error" message={getUserMessage(planningError)} />}
+          {plan?.isStorageLow && (
+            <Notice tone="warning" message={`Storage is almost full: ${formatByteCount(plan.freeByteCount)} free.`} />
+          )}
+          {planningError === undefined && (
+            <View style={[layout.row, styles.summary]}>
+              <AppText variant="footnote" color="secondaryText" style={layout.fill}>
+                {plan ? describePlan(plan) : 'Measuring…'}
+              </AppText>
+              <Pill
+                icon="pads"
+                label="Bounce to pad"
+                onPress={() =>
+                  bounceToPad((task) => bounceToSample(library, editor.layerRenderer, song, options, task))
+                }
+              />
+            </View>
+          )}
+        </View>
       </View>
-    </View>
+    </CompactTextScope>
   );
 }
 

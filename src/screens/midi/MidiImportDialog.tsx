@@ -56,7 +56,7 @@ export function MidiImportDialog({ editor, sequence, onClose }: MidiImportDialog
           subtitle={
             isMelody
               ? `${pad.layers.length > 0 ? getPadName(pad, samples) : 'This pad'} plays every note at its pitch.`
-              : 'Each note plays its own pad, as drums do.'
+              : 'While this is off, each note plays its own pad, as drums do.'
           }
           isOn={isMelody}
           onChange={setIsMelody}

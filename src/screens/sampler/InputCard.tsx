@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
+import { AppText, CompactTextScope } from '@/src/components/AppText';
 import { Surface } from '@/src/components/Surface';
 import { useStore } from '@/src/hooks/useStore';
 import { MAX_SAMPLE_SECONDS } from '@/src/model/limits';
@@ -44,11 +44,13 @@ function StatusLine({ session }: { session: SamplerSession }) {
 
 export function InputCard({ session }: { session: SamplerSession }) {
   return (
-    <Surface style={styles.card}>
-      <StatusLine session={session} />
-      <LiveWaveform session={session} />
-      <InputMeter session={session} />
-    </Surface>
+    <CompactTextScope>
+      <Surface style={styles.card}>
+        <StatusLine session={session} />
+        <LiveWaveform session={session} />
+        <InputMeter session={session} />
+      </Surface>
+    </CompactTextScope>
   );
 }
 

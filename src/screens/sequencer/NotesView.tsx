@@ -86,7 +86,7 @@ export function NotesView() {
           </View>
         </>
       ) : (
-        <EmptyState icon="grid" title="No sounds yet" message="Each sound gets a row of steps here.">
+        <EmptyState icon="grid" title="No sounds yet" message="Each sound gets a row of steps.">
           <Button label="Load starter kit" isBusy={isLoadingStarterKit} onPress={loadStarterKit} />
         </EmptyState>
       )}

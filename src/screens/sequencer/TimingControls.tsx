@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { showActionMenu } from '@/src/components/dialogs/ActionMenu';
 import { OptionRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { OptionGroup } from '@/src/components/OptionGroup';
-import { Pill } from '@/src/components/Pill';
+import { DensePillRow, Pill } from '@/src/components/Pill';
 import { Slider } from '@/src/components/Slider';
 import type { ProjectEditor } from '@/src/editor/projectEditor';
 import { useEditor } from '@/src/hooks/useEditor';
@@ -79,18 +79,22 @@ export function TimingControls() {
       })),
     );
   return (
-    <>
+    <DensePillRow style={styles.controls}>
       <Pill
+        isDense
         hasMenu
         label={formatGrid(project.quantize)}
         aria-label={`Grid: ${formatGrid(project.quantize)}`}
         onPress={showGridMenu}
       />
       <Pill
+        isDense
         label={`Swing ${formatSwing(project.swing)}`}
         onPress={() => showPanel('Swing', <SwingSettings editor={editor} />)}
       />
-      <Pill label="Quantize" onPress={() => showQuantizeDialog(editor)} style={layout.shrink} />
-    </>
+      <Pill isDense label="Quantize" onPress={() => showQuantizeDialog(editor)} />
+    </DensePillRow>
   );
 }
+
+const styles = StyleSheet.create({ controls: { flex: 1, maxWidth: 264 } });

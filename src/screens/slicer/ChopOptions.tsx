@@ -1,3 +1,4 @@
+import { CompactTextScope } from '@/src/components/AppText';
 import { ListSection } from '@/src/components/ListSection';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { TempoFitRow } from '@/src/components/tempo/TempoFitRow';
@@ -10,16 +11,18 @@ export function ChopOptions({ plan, pattern, tempo, setTempoMode, setWritesPatte
   const trackText = pattern.track ? `Rewrites “${pattern.track.name}”` : 'Plays the chops in order on a new track';
   const changesLength = pattern.lengthBars !== useProject().lengthBars;
   return (
-    <ListSection>
-      {tempo && <TempoFitRow value={plan.tempoMode} onChange={setTempoMode} />}
-      <SwitchRow
-        title="Write the pattern"
-        subtitle={
-          changesLength ? `${trackText} and makes the song ${formatCount(pattern.lengthBars, 'bar')} long` : trackText
-        }
-        isOn={plan.writesPattern}
-        onChange={setWritesPattern}
-      />
-    </ListSection>
+    <CompactTextScope>
+      <ListSection>
+        {tempo && <TempoFitRow value={plan.tempoMode} onChange={setTempoMode} />}
+        <SwitchRow
+          title="Write the pattern"
+          subtitle={
+            changesLength ? `${trackText} and makes the song ${formatCount(pattern.lengthBars, 'bar')} long` : trackText
+          }
+          isOn={plan.writesPattern}
+          onChange={setWritesPattern}
+        />
+      </ListSection>
+    </CompactTextScope>
   );
 }

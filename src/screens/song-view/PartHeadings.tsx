@@ -49,5 +49,5 @@ export function PartHeadings({ zoomedRanges, onZoom }: PartHeadingsProps) {
 const styles = StyleSheet.create({
   row: { height: HEADING_HEIGHT, flexDirection: 'row' },
   zoomOut: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 8, paddingTop: 4 },
-  heading: { justifyContent: 'center', paddingLeft: 1, paddingTop: 4 },
+  heading: { justifyContent: 'center', paddingLeft: 1, paddingRight: 2, paddingTop: 4 },
 });

@@ -134,7 +134,7 @@ export function SongRow({ track, isSelected, isAudible }: TrackRowProps) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { height: TRACK_ROW_HEIGHT, flexDirection: 'row' },
-  name: { paddingLeft: 10, paddingRight: 2, justifyContent: 'center' },
+  name: { paddingLeft: 10, justifyContent: 'center' },
   cell: {
     flex: 1,
     marginHorizontal: 1,
