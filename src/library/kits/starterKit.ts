@@ -1,7 +1,7 @@
 import { openAudio } from '@/src/formats/audio/openAudio';
 import { createByteSource } from '@/src/formats/bytes';
-import { createKit, type Kit } from '@/src/model/kit';
-import { createSamplePad, type Pad } from '@/src/model/pad';
+import { createKit, getSampleIds, type Kit } from '@/src/model/kit';
+import { createSamplePad, getFirstSample, type Pad } from '@/src/model/pad';
 import type { Library } from '@/src/storage/library';
 import { createSerialQueue } from '@/src/utils/tasks';
 
@@ -42,7 +42,20 @@ export const STARTER_SOUND_IDS = Object.keys(STARTER_PADS) as StarterSoundId[];
 
 const enqueueInstallation = createSerialQueue();
 
-/** Returns the starter kit from the library, storing it and its samples first if necessary. */
+/** Returns the pads of `kit` whose sound can be read, by pad index. */
+async function findReadablePads({ samples }: Library, kit: Kit): Promise<Map<number, Pad>> {
+  await samples.loadItems(getSampleIds([kit]));
+  const pads = new Map<number, Pad>();
+  await Promise.allSettled(
+    kit.pads.map((pad) => {
+      const sample = getFirstSample(pad, samples.getState().items);
+      return sample && samples.verifyAudio(sample).then(() => pads.set(pad.index, pad));
+    }),
+  );
+  return pads;
+}
+
+/** Returns the starter kit from the library, first storing it and any of its sounds that is missing or corrupt. */
 export function installStarterKit(
   library: Library,
   readSound: (soundId: StarterSoundId) => Promise<Uint8Array>,
@@ -50,14 +63,16 @@ export function installStarterKit(
   return enqueueInstallation(async () => {
     await library.kits.loadItems([STARTER_KIT_ID]);
     const installedKit = library.kits.getState().items.get(STARTER_KIT_ID);
-    if (installedKit) return installedKit;
+    const readablePads = installedKit && (await findReadablePads(library, installedKit));
+    if (installedKit && readablePads?.size === STARTER_SOUND_IDS.length) return installedKit;
     if (library.kits.getState().readFailures.get(STARTER_KIT_ID) === 'corrupt')
       await library.kits.deleteItem(STARTER_KIT_ID);
 
     const files = await Promise.all(STARTER_SOUND_IDS.map(readSound));
     return withSampleRollback(library, async ({ samples }) => {
-      const pads: Pad[] = [];
+      const pads = [...(readablePads?.values() ?? [])];
       for (const [index, soundId] of STARTER_SOUND_IDS.entries()) {
+        if (readablePads?.has(index)) continue;
         const { name, ...parameters }: StarterPad = STARTER_PADS[soundId];
         const sample = await samples.createSample(
           { name, source: 'factory', bpm: parameters.sourceBpm },
