@@ -149,6 +149,22 @@ test('slicing the source pad again passes on what was set there, and slicing a c
   }
 });
 
+test('slicing the source pad again keeps a level that was set on the chops', async () => {
+  const { commands, kitId, getKit, applySlices } = await createFixture({ pads: [{ level: 0.7 }] });
+  const fields = { startPadIndex: 1, sourcePad: getKit().pads[0] };
+  const getChopPads = () => getKit().pads.slice(1, 3);
+  await applySlices(2, fields);
+  commands.replacePads(
+    kitId,
+    getChopPads().map((pad) => ({ ...pad, level: 0.3 })),
+  );
+  await applySlices(2, { ...fields, cuts: [3000] });
+  assert.deepEqual(
+    getChopPads().map(({ level }) => level),
+    [0.3, 0.3],
+  );
+});
+
 test('a chop keeps its own tempo and fit until slicing again changes those of the group', async () => {
   const { commands, kitId, getKit, applySlices } = await createFixture();
   const describeFits = () => listUsedPads(getKit()).map(({ tempoMode, sourceBpm }) => `${tempoMode} ${sourceBpm}`);

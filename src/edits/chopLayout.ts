@@ -31,15 +31,12 @@ export interface ChopPlan extends Pick<Pad, 'sourceBpm' | 'tempoMode'> {
 
 const INHERITED_FIELDS = ['tune', 'level', 'pan', 'filter'] as const;
 
-/**
- * Returns the settings that every chop takes from the sliced pad. Default values, and the values of one earlier chop,
- * are left out, so that they do not replace what was set on the other earlier chops.
- */
+/** Returns the settings that every chop takes from the sliced pad: those that no earlier chop has set. */
 export function getInheritedSettings({ sourcePad, earlierChops }: ChopPlan): Partial<Pad> {
-  if (!sourcePad || earlierChops?.pads.includes(sourcePad)) return {};
+  if (!sourcePad) return {};
   const defaultPad = createEmptyPad(0);
-  const fields = INHERITED_FIELDS.filter(
-    (field) => JSON.stringify(sourcePad[field]) !== JSON.stringify(defaultPad[field]),
+  const fields = INHERITED_FIELDS.filter((field) =>
+    (earlierChops?.pads ?? []).every((pad) => JSON.stringify(pad[field]) === JSON.stringify(defaultPad[field])),
   );
   return Object.fromEntries(fields.map((field) => [field, sourcePad[field]]));
 }

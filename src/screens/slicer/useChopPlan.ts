@@ -22,8 +22,9 @@ export function useChopPlan({ song, initialBpm, ...origin }: SlicerOrigin, cuts:
   const kit = getKit(song, origin.kitId);
   const sliceCount = cuts.length + 1;
   const { bpm } = useProject();
+  const chopFit = earlierChops && getCommonSettings(earlierChops);
   const isSourceFitted = sourcePad && sourcePad.tempoMode !== 'off' && !earlierChops?.pads.includes(sourcePad);
-  const initialFit = earlierChops && !isSourceFitted ? getCommonSettings(earlierChops) : sourcePad;
+  const initialFit = !chopFit || (chopFit.tempoMode === 'off' && isSourceFitted) ? sourcePad : chopFit;
   const { tempo, correctTempo } = useTempoCorrection(
     source,
     { start: 0, end: source.frames },
