@@ -4,6 +4,7 @@ import type { Library } from '@/src/storage/library';
 import { raceWithAbort, type TaskOptions } from '@/src/utils/tasks';
 
 import { createContextQueue } from './rendering/contextQueue';
+import { measureRightRatio } from './rendering/monoRenders';
 import { copyPlayback, createPieceLoader } from './rendering/pieceInputs';
 import { createBatches, renderBatch } from './rendering/renderSounds';
 import {
@@ -36,8 +37,10 @@ function findEndFrame([left, right]: Float32Array[], peaks: Float32Array): numbe
 }
 
 /** Both sides of a mono sample have the same waveform, so the louder side has the peaks. */
-function selectLouderChannels({ sound, trackPan }: RenderRequest, channels: Float32Array[]): Float32Array[] {
-  return sound.buffer.sample.channels === 1 && trackPan === 0 ? [channels[sound.pan > 0 ? 1 : 0]] : channels;
+async function measureRender({ sound }: RenderRequest, channels: Float32Array[], signal: AbortSignal | undefined) {
+  const rightRatio = sound.buffer.sample.channels === 1 ? measureRightRatio(channels) : undefined;
+  const louderChannels = rightRatio === undefined ? channels : [channels[Math.abs(rightRatio) > 1 ? 1 : 0]];
+  return { rightRatio, peaks: await measureRenderPeaks(louderChannels, signal) };
 }
 
 async function readUnprocessed(
@@ -70,8 +73,13 @@ async function createUnprocessedRender(
     views = [left, right].map((channel) => channel.subarray(startFrame, startFrame + frameCount));
   }
   const channels = views ?? (await readChannels(0, frameCount));
-  const peaks = await measureRenderPeaks(selectLouderChannels(request, channels), signal);
-  return { frameCount, scale: 1, peaks, channels: views || store.reserveMemory(frameCount) ? channels : readChannels };
+  const levels = await measureRender(request, channels, signal);
+  return {
+    ...levels,
+    frameCount,
+    scale: 1,
+    channels: views || store.reserveMemory(frameCount) ? channels : readChannels,
+  };
 }
 
 /** Creates a renderer that keeps the in-memory renders of its last job for the next one. */
@@ -103,10 +111,10 @@ export function createLayerRenderer(
       }
 
       async function storeOutput(request: RenderRequest, output: Float32Array[]): Promise<void> {
-        const peaks = await measureRenderPeaks(selectLouderChannels(request, output), signal);
+        const { peaks, rightRatio } = await measureRender(request, output, signal);
         const frameCount = request.sound.lfo?.target === 'pitch' ? findEndFrame(output, peaks) : request.frameCount;
         const channels = await store.storeChannels(output.map((channel) => channel.subarray(0, frameCount)));
-        const render = { frameCount, scale: 1 / RENDER_GAIN, peaks, channels };
+        const render = { frameCount, scale: 1 / RENDER_GAIN, peaks, rightRatio, channels };
         if (Array.isArray(channels)) cache.set(request.key, { requestedFrameCount: request.frameCount, render });
         addRender(request, render);
       }

@@ -3,6 +3,7 @@ import { addFadeOut, getBreakpoints, type Envelope } from '@/src/sequencing/enve
 
 import { WINDOW_FRAMES } from '../floatStream';
 import type { ExportRange } from './exportRange';
+import { getRightRatio } from './monoRenders';
 import type { Render } from './renderStore';
 import type { Strip, VoiceRoute } from './voiceRoutes';
 
@@ -116,6 +117,7 @@ function appendSegments(
 ): void {
   const onsetFrame = clip.startFrame - clip.envelopeOffset;
   const breakpoints = addFadeOut(getBreakpoints(clip.envelope), clip.cutOffset - clip.fadeFrames, clip.fadeFrames);
+  const rightRatio = getRightRatio(clip.render, clip.endFrame - clip.startFrame);
   for (let index = 0; index < breakpoints.length; index++) {
     const { offset, level } = breakpoints[index];
     const next = breakpoints.at(index + 1);
@@ -129,7 +131,8 @@ function appendSegments(
       gain: clip.gain * level + gainSlope * (startFrame - onsetFrame - offset),
       gainSlope,
       left: channels[0],
-      right: channels[1],
+      right: rightRatio === undefined ? channels[1] : null,
+      rightRatio: rightRatio ?? 0,
       originFrame,
     });
   }

@@ -10,7 +10,7 @@ import type { ExportRange } from './exportRange';
 import { needsMixer, type Strip } from './voiceRoutes';
 
 /** Raise this with every change, also of the audio library, that makes an unchanged song render other samples. */
-const RENDER_VERSION = 1;
+const RENDER_VERSION = 2;
 
 /** Returns an incremental 64-bit hash of numbers. A cryptographic hash would take seconds per job on Hermes. */
 function createHash() {
