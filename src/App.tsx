@@ -20,6 +20,7 @@ import { ApplicationContext } from './hooks/useApplication';
 import { useAsyncValue } from './hooks/useAsyncValue';
 import type { Services } from './platform/services';
 import { layout } from './theme/layout';
+import { ColorsContext, useSystemColors } from './theme/useColors';
 import { getUserMessage, unexpectedErrors } from './utils/errors';
 import { redactError } from './utils/redactError';
 
@@ -54,18 +55,20 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider>
-        <StatusBar style="auto" />
-        {application ? (
-          <RunningApp application={application} />
-        ) : (
-          <Screen>
-            {error !== undefined && (
-              <EmptyState icon="error" title="Chopwax couldn’t start" message={getUserMessage(error)}>
-                <Button label="Try again" onPress={reloadValue} />
-              </EmptyState>
-            )}
-          </Screen>
-        )}
+        <ColorsContext value={useSystemColors()}>
+          <StatusBar style="auto" />
+          {application ? (
+            <RunningApp application={application} />
+          ) : (
+            <Screen>
+              {error !== undefined && (
+                <EmptyState icon="error" title="Chopwax couldn’t start" message={getUserMessage(error)}>
+                  <Button label="Try again" onPress={reloadValue} />
+                </EmptyState>
+              )}
+            </Screen>
+          )}
+        </ColorsContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
