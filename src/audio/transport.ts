@@ -15,7 +15,7 @@ import {
 
 import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
 import type { LiveEngine, LiveOutput } from './liveEngine';
-import { createScheduler, getFrameFromNow, MAX_LATENESS_MS, type Scheduler } from './transportScheduler';
+import { createScheduler, getFrameFromNow, LOOKAHEAD_MS, MAX_LATENESS_MS, type Scheduler } from './transportScheduler';
 
 /** Leaves time for the five batches that 64 fully processed voices on the first tick need. */
 const START_DELAY_FRAMES = 5120;
@@ -40,7 +40,7 @@ export interface Transport extends ReadableStore<TransportState> {
   voiceOnsets: Emitter<Voice>;
   /** Emits each span when it is scheduled, one lookahead before it plays. */
   scheduledSpans: Emitter<PlaySpan>;
-  /** Emits the context frame from which the emitted spans are void, after a stop, a seek or a new loop range. */
+  /** Emits the context frame from which the emitted spans are void, as after a stop, a seek or a new loop range. */
   scheduleResets: Emitter<number>;
   /** During a take, emits the ticks that the playhead has passed, without the count-in and the latency offset. */
   passedTicks: Emitter<TickRange>;
@@ -49,6 +49,8 @@ export interface Transport extends ReadableStore<TransportState> {
   addVoiceTransform(transform: VoiceTransform): void;
   /** Brings the voices inside the lookahead up to date with the transforms. Song edits do this by themselves. */
   rescheduleVoices(): void;
+  /** Schedules further ahead for a short time. Call it before work that may block the JS thread, such as a render. */
+  extendLookahead(): void;
   /** Starts playback, after a count-in if recording. While playing, it only changes the record mode. */
   startPlayback(recordMode?: RecordMode): Promise<void>;
   /** Stops playback and all voices. When already stopped, it also returns the cue to the loop start. */
@@ -74,8 +76,6 @@ interface Playback {
   scheduler: Scheduler;
   /** The frame up to which `flushPassedTicks` has run. */
   passedFrame: number;
-  /** A click cannot be cancelled, so a rewound cursor must not schedule it again. */
-  lastClickFrame: number;
   removeListener(): void;
 }
 
@@ -129,10 +129,17 @@ export function createTransport(
     const isMetronomeOn = settings.getState().isMetronomeEnabled && store.getState().recordMode !== 'off';
     if (!playback || !(isMetronomeOn || span.isCountIn)) return;
     for (const { frame, isDownbeat } of listBeats(span)) {
-      if (frame <= Math.max(playback.lastClickFrame, getFrameFromNow(playback.output, -MAX_LATENESS_MS))) continue;
-      playback.lastClickFrame = frame;
-      playback.output.metronome(frame, isDownbeat);
+      if (frame > getFrameFromNow(playback.output, -MAX_LATENESS_MS))
+        playback.output.metronome.scheduleClick(frame, isDownbeat);
     }
+  }
+
+  /** Keeps an extended lookahead from delaying the first or the last click of a take. */
+  function rescheduleClicks(): void {
+    if (engine.getRunningOutput() !== playback?.output) return;
+    const fromFrame = getFrameFromNow(playback.output, LOOKAHEAD_MS);
+    playback.output.metronome.cancelClicks(fromFrame);
+    playback.cursor.listSpans(fromFrame - 1).forEach(scheduleClicks);
   }
 
   /** A tick counts as passed once an edit can no longer change its sound, so a take stores what was heard. */
@@ -153,8 +160,12 @@ export function createTransport(
     flushPassedTicks();
   }
 
-  function rescheduleVoices(): void {
-    if (engine.getRunningOutput() === playback?.output) playback.scheduler.reschedule();
+  const getRunningScheduler = () => (engine.getRunningOutput() === playback?.output ? playback.scheduler : null);
+  const rescheduleVoices = () => getRunningScheduler()?.reschedule();
+
+  function resetSchedule(output: LiveOutput, fromFrame: number): void {
+    output.metronome.cancelClicks(fromFrame);
+    scheduleResets.emit(fromFrame);
   }
 
   function startScheduling(output: LiveOutput, countInBars: number): void {
@@ -172,10 +183,10 @@ export function createTransport(
       listVoices,
       onVoiceOnset: voiceOnsets.emit,
       onSpan: scheduledSpans.emit,
-      onRewind: scheduleResets.emit,
+      onRewind: (frame) => resetSchedule(output, frame),
     });
     const removeListener = engine.addProcessListener(processPlayback);
-    playback = { output, cursor, scheduler, passedFrame: 0, lastClickFrame: 0, removeListener };
+    playback = { output, cursor, scheduler, passedFrame: 0, removeListener };
     scheduler.scheduleAhead();
   }
 
@@ -186,7 +197,7 @@ export function createTransport(
     engine.getRunningOutput()?.voicePool.stopVoices();
     if (!stoppedPlayback) return;
     stoppedPlayback.removeListener();
-    scheduleResets.emit(getCurrentFrame(stoppedPlayback.output.context) + COMMAND_LEAD_FRAMES);
+    resetSchedule(stoppedPlayback.output, getCurrentFrame(stoppedPlayback.output.context) + COMMAND_LEAD_FRAMES);
   }
 
   function stopPlayback(): void {
@@ -221,7 +232,10 @@ export function createTransport(
       patchState(store, { loopSectionId: null });
     }
     rescheduleVoices();
+    if (scheduledSong.project !== previousSong.project) getRunningScheduler()?.rebuildExtension();
   });
+  engine.loading.subscribe(() => engine.loading.getState().isLoading || getRunningScheduler()?.rebuildExtension());
+  store.subscribe(rescheduleClicks);
   scheduledSpans.addListener(scheduleClicks);
 
   return {
@@ -234,6 +248,7 @@ export function createTransport(
     flushPassedTicks,
     addVoiceTransform: (transform) => void voiceTransforms.push(transform),
     rescheduleVoices,
+    extendLookahead: () => getRunningScheduler()?.extendLookahead(),
     isScheduling: () => playback !== null,
     getLoopRange,
     getStartTick,

@@ -5,10 +5,16 @@ import type { TickRange } from '@/src/sequencing/ticks';
 import { compareVoices, convertMsToFrames, type Voice } from '@/src/sequencing/voices';
 import type { ReadableStore } from '@/src/utils/store';
 
-import { COMMAND_LEAD_FRAMES, getCurrentFrame } from './contextTime';
+import { getCommandFrame, getCurrentFrame } from './contextTime';
 import type { LiveOutput } from './liveEngine';
 
-const LOOKAHEAD_MS = 200;
+/** Short, because on the phone's audio thread a waiting voice costs over half as much as a sounding one. */
+export const LOOKAHEAD_MS = 200;
+/** Covers the first render of a screen on a slow phone. */
+const EXTENDED_LOOKAHEAD_MS = 700;
+const EXTENSION_DURATION_MS = 1500;
+/** A longer interval between two runs shows that the JS thread is busy, and extends the lookahead. */
+const MAX_RUN_INTERVAL_MS = 80;
 /** Between two render quanta the phone's engine queues 1,024 graph operations and 8,192 control events, the mixer's too. */
 const MAX_EVENTS_PER_BATCH = 800;
 /** After a stall of the JS thread, events that are later than this are skipped instead of sounding all at once. */
@@ -20,6 +26,13 @@ export interface Scheduler {
   scheduleAhead(): void;
   /** As `scheduleAhead`, after the result of `listVoices` or `getLoopRange` may have changed. */
   reschedule(): void;
+  /** As `scheduleAhead`, with `EXTENDED_LOOKAHEAD_MS` for the next `EXTENSION_DURATION_MS`. */
+  extendLookahead(): void;
+  /**
+   * Rebuilds everything past `LOOKAHEAD_MS`, so that an extension does not delay a new tempo or a loaded sound. It also
+   * ends the extension, so that a drag does not rebuild on every move.
+   */
+  rebuildExtension(): void;
 }
 
 interface SchedulerOptions {
@@ -31,7 +44,7 @@ interface SchedulerOptions {
   listVoices(span: PlaySpan): Voice[];
   onVoiceOnset(voice: Voice): void;
   onSpan?(span: PlaySpan): void;
-  /** The spans from `frame` on are void, and `onSpan` receives their replacements. */
+  /** The spans from `frame` on are void. `onSpan` then receives all spans that have not played. */
   onRewind?(frame: number): void;
 }
 
@@ -61,9 +74,12 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
   let queue: ScheduledVoice[] = [];
   let loopRange = getLoopRange();
   let batch = { frame: -1, eventCount: 0 };
+  let extensionEndFrame = 0;
+  let runDeadlineFrame = Infinity;
 
   function advanceCursor(): PlaySpan[] {
-    const spans = cursor.advanceCursor(songStore.getState().project, loopRange, getFrameFromNow(output, LOOKAHEAD_MS));
+    const lookaheadMs = getCurrentFrame(context) < extensionEndFrame ? EXTENDED_LOOKAHEAD_MS : LOOKAHEAD_MS;
+    const spans = cursor.advanceCursor(songStore.getState().project, loopRange, getFrameFromNow(output, lookaheadMs));
     for (const span of spans) options.onSpan?.(span);
     return spans;
   }
@@ -104,26 +120,46 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
     enqueueVoices(additions);
   }
 
-  return {
-    scheduleAhead() {
-      enqueueVoices(advanceCursor().flatMap(listVoices).map(createScheduledVoice));
-      processQueue();
-    },
+  function scheduleAhead(isExtending = getCurrentFrame(context) > runDeadlineFrame): void {
+    if (isExtending) extensionEndFrame = getFrameFromNow(output, EXTENSION_DURATION_MS);
+    runDeadlineFrame = getFrameFromNow(output, MAX_RUN_INTERVAL_MS);
+    enqueueVoices(advanceCursor().flatMap(listVoices).map(createScheduledVoice));
+    processQueue();
+  }
 
-    reschedule() {
-      const fromFrame = getCurrentFrame(context) + COMMAND_LEAD_FRAMES;
-      const previousRange = loopRange;
-      loopRange = getLoopRange();
-      if (loopRange.startTick !== previousRange.startTick || loopRange.endTick !== previousRange.endTick) {
-        cursor.rewindCursor(fromFrame);
-        options.onRewind?.(cursor.getEndFrame());
-      }
-      const dueVoices = advanceCursor()
-        .flatMap(listVoices)
-        .filter((voice) => voice.startFrame < fromFrame);
-      enqueueVoices(dueVoices.map(createScheduledVoice));
-      replaceVoices(fromFrame, cursor.listSpans(fromFrame, Infinity, MAX_SWING_DELAY_TICKS).flatMap(listVoices));
-      processQueue();
+  function rewindCursor(frame: number): void {
+    cursor.rewindCursor(frame);
+    options.onRewind?.(cursor.getEndFrame());
+  }
+
+  function reschedule(): void {
+    const fromFrame = getCommandFrame(context);
+    const previousRange = loopRange;
+    loopRange = getLoopRange();
+    if (loopRange.startTick !== previousRange.startTick || loopRange.endTick !== previousRange.endTick)
+      rewindCursor(fromFrame);
+    const dueVoices = advanceCursor()
+      .flatMap(listVoices)
+      .filter((voice) => voice.startFrame < fromFrame);
+    enqueueVoices(dueVoices.map(createScheduledVoice));
+    replaceVoices(fromFrame, cursor.listSpans(fromFrame, Infinity, MAX_SWING_DELAY_TICKS).flatMap(listVoices));
+    processQueue();
+  }
+
+  return {
+    reschedule,
+    scheduleAhead: () => scheduleAhead(),
+    extendLookahead: () => scheduleAhead(true),
+
+    rebuildExtension() {
+      const fromFrame = getFrameFromNow(output, LOOKAHEAD_MS);
+      // Without an extension, the cursor passes the lookahead by less than one tick.
+      if (cursor.listSpans(fromFrame).every((span) => span.endTick - span.startTick <= 1)) return;
+      rewindCursor(fromFrame);
+      for (const span of cursor.listSpans(getCurrentFrame(context))) options.onSpan?.(span);
+      replaceVoices(fromFrame, []);
+      reschedule();
+      extensionEndFrame = 0;
     },
   };
 }

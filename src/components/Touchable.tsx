@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { usePressGesture } from '@/src/hooks/usePressGesture';
 import { useStableCallback } from '@/src/hooks/useStableCallback';
+import { createEmitter } from '@/src/utils/store';
 
 import { guardLastPress, isPositionGuarded, recordPress } from './DoubleTapGuard';
 
@@ -11,6 +12,9 @@ import { guardLastPress, isPositionGuarded, recordPress } from './DoubleTapGuard
 const WEB_PRESS_PROPS = { delayPressIn: 0 };
 /** A touch event that is older than this when a press starts belongs to an earlier press. */
 const MAX_TOUCH_AGE_MS = 150;
+
+/** Emits when the press of any control begins, before its `onPress` or `onLongPress`. */
+export const pressStarts = createEmitter<void>();
 
 export interface TouchableProps extends ViewProps {
   disabled?: boolean;
@@ -77,6 +81,7 @@ export function Touchable({
     if (isBlocked() || isPositionGuarded(touch.absoluteX, touch.absoluteY)) return null;
     setIsPressed(true);
     const flushPressIn = schedulePressIn();
+    pressStarts.emit();
     return {
       onTap: ({ absoluteX, absoluteY }) => handlePress(absoluteX, absoluteY),
       onLongPress,
@@ -92,6 +97,7 @@ export function Touchable({
     if (isBlocked()) return;
     onPressIn?.({ timeStamp: performance.now() });
     handlePressOut();
+    pressStarts.emit();
     handlePress();
   }
 

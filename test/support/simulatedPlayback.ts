@@ -16,7 +16,7 @@ export function createSimulatedPlayback(
   const context = { currentTime: 0, sampleRate };
   const mixer = { getOperationCount: () => 0, addSpan() {}, clearSpans() {}, overrideControl() {} };
   const voicePool = { startVoice: () => 0, releaseVoice() {}, cancelVoice() {}, stopVoices() {} };
-  const output = { context, voicePool, mixer };
+  const output = { context, voicePool, mixer, metronome: { cancelClicks() {} } };
   const processEvents = createEmitter<void>();
   const engine = {
     loading: createStore({ isLoading: false }),

@@ -54,6 +54,7 @@ export function usePadTouch(keyPitches: readonly (number | null)[] | null) {
       if (transport.getState().recordMode !== 'off' || padPlayer.modes.getState().padAction !== 'play') return;
       hasOpenedEditor = true;
       playHaptic('medium');
+      transport.extendLookahead();
       router.navigate(getProjectPath('pad'));
     }
     cancelLongPress();

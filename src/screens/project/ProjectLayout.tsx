@@ -1,10 +1,11 @@
 import { useCallback, useEffect } from 'react';
 
 import { Button } from '@/src/components/Button';
-import { dismissDialogs } from '@/src/components/dialogs/dialogStack';
+import { dialogStack, dismissDialogs } from '@/src/components/dialogs/dialogStack';
 import { EmptyState, LoadingState } from '@/src/components/EmptyState';
 import { Screen, ScreenHeader } from '@/src/components/Screen';
 import { ScreenStack } from '@/src/components/ScreenStack';
+import { pressStarts } from '@/src/components/Touchable';
 import { openProjectEditor } from '@/src/editor/projectEditor';
 import { useApplication } from '@/src/hooks/useApplication';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
@@ -29,6 +30,9 @@ export function ProjectLayout({ projectId }: { projectId: string }) {
   const { value: editor, error, isPending, reloadValue } = useAsyncValue(openEditor);
   // A dialog that outlived the project would edit a closed editor.
   useEffect(() => dismissDialogs, []);
+  // Both precede renders that can take longer than the lookahead.
+  useEffect(() => editor && pressStarts.addListener(editor.transport.extendLookahead), [editor]);
+  useEffect(() => editor && dialogStack.subscribe(editor.transport.extendLookahead), [editor]);
 
   if (editor) {
     return (
