@@ -237,8 +237,7 @@ test('edited markers are auditioned and applied across banks', async ({ page }) 
   await expect(getPad(page, 'B06')).toHaveAccessibleName('Pad B06, Sound 1 chop 8');
   await expect(getPad(page, 'B07')).toHaveAccessibleName('Pad B07, empty');
   const chop = await captureSound(page, 0.4, () => getPad(page, 'B01').tap());
-  // The first frame of the fade-in is silent, so the capture starts one frame into the chop.
-  expect(measureMaxDifference(chop.subarray(47, expected.length - 1), expected.subarray(48))).toBeLessThan(1e-4);
+  expect(measureMaxDifference(chop.subarray(48, expected.length), expected.subarray(48))).toBeLessThan(1e-4);
   expect(measureMaxStep(Float32Array.of(0, ...chop, 0))).toBeLessThan(0.01);
 });
 
