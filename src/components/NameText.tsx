@@ -5,7 +5,7 @@ import { layout } from '@/src/theme/layout';
 import { AppText, type AppTextProps } from './AppText';
 import { splitNameEnding, splitNameLines } from './splitName';
 
-interface NameTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'isCentered'> {
+interface NameTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'isCentered' | 'allowFontScaling'> {
   name: string;
   /** With 2, a name that does not fit on one line wraps between two words. */
   lineCount?: 1 | 2;

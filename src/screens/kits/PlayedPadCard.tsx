@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText, CompactTextScope } from '@/src/components/AppText';
+import { NameText } from '@/src/components/NameText';
 import { Surface } from '@/src/components/Surface';
 import { Waveform } from '@/src/components/Waveform';
 import { useSamples } from '@/src/hooks/useApplication';
@@ -31,9 +32,7 @@ export function PlayedPadCard({ pad, color, status }: { pad: Pad; color: string;
     <CompactTextScope>
       <Surface onLayout={onLayout} style={styles.card}>
         <View style={[layout.row, styles.heading, !fitsWaveform && layout.fill]}>
-          <AppText variant="captionStrong" numberOfLines={1} style={layout.fill}>
-            {`${getPadLabel(pad.index)} · ${name}`}
-          </AppText>
+          <NameText name={`${getPadLabel(pad.index)} · ${name}`} variant="captionStrong" style={layout.fill} />
           <AppText variant="footnote" color="secondaryText" numberOfLines={1}>
             {status ?? details.filter(Boolean).join(' · ')}
           </AppText>

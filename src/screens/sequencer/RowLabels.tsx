@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { AppText } from '@/src/components/AppText';
 import { NameText } from '@/src/components/NameText';
 import { useSamples } from '@/src/hooks/useApplication';
@@ -16,6 +17,8 @@ import { GridTiles } from './GridTiles';
 import { isBlackKey } from './pianoKeys';
 import { ScrollIndicator } from './ScrollIndicator';
 
+const LINE_HEIGHT = 14;
+
 interface PadLabelProps {
   padIndex: number;
   name: string | null;
@@ -25,17 +28,19 @@ interface PadLabelProps {
 
 const PadLabel = memo(function PadLabel({ padIndex, name, isSelected, height }: PadLabelProps) {
   const styles = useStyles();
-  const lineStyle = { lineHeight: Math.min(14, height / 2) };
+  const lineStyle = { lineHeight: Math.min(LINE_HEIGHT, height / 2) };
+  const canScale = height >= 2 * LINE_HEIGHT * MAX_COMPACT_FONT_SCALE;
   return (
     <View style={[styles.label, { height }]}>
       <AppText
         variant="tool"
         color={isSelected ? 'accent' : 'secondaryText'}
+        allowFontScaling={canScale}
         style={[lineStyle, isSelected && styles.strong]}
       >
         {getPadLabel(padIndex)}
       </AppText>
-      {name !== null && <NameText name={name} variant="tool" textStyle={lineStyle} />}
+      {name !== null && <NameText name={name} variant="tool" allowFontScaling={canScale} textStyle={lineStyle} />}
     </View>
   );
 });
