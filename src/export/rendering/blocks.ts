@@ -38,9 +38,8 @@ function listBlockBoundaries(
 function computeHash({ startFrame, endFrame, clips }: Block): number {
   let hash = endFrame - startFrame;
   for (const clip of clips) {
-    hash =
-      Math.imul(hash, 16777619) ^
-      (31 * (clip.startFrame - startFrame) + (clip.endFrame - startFrame) + clip.gain * 2 ** 20);
+    const endOffset = Math.min(clip.endFrame, endFrame) - startFrame;
+    hash = Math.imul(hash, 16777619) ^ (31 * (clip.startFrame - startFrame) + endOffset + clip.gain * 2 ** 20);
   }
   return hash;
 }
@@ -52,7 +51,8 @@ function hasEqualAudio(first: Block, second: Block): boolean {
     first.clips.length === second.clips.length &&
     first.clips.every(
       (clip, index) =>
-        clip.startFrame + shift === second.clips[index].startFrame && hasEqualContent(clip, second.clips[index]),
+        clip.startFrame + shift === second.clips[index].startFrame &&
+        hasEqualContent(clip, second.clips[index], first.endFrame - clip.startFrame),
     )
   );
 }

@@ -1,4 +1,5 @@
 import { mixSegments } from '@/src/dsp/mixSegments';
+import { measurePeak } from '@/src/dsp/peaks';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import {
@@ -23,6 +24,13 @@ export interface RetentionBudget {
   windowCount: number;
 }
 
+function measureWindowPeak(window: FloatWindow, startIndex: number, frameCount: number): number {
+  const endIndex = startIndex + frameCount;
+  return window
+    ? Math.max(measurePeak(window[0], startIndex, endIndex), measurePeak(window[1], startIndex, endIndex))
+    : 0;
+}
+
 /** Returns the stream that sums the clips of `groups`, with one block per group. */
 export async function createClipMix(
   groups: readonly Block[][],
@@ -36,7 +44,8 @@ export async function createClipMix(
   async function openBlock(block: Block, isReadAgain: boolean) {
     const { clips, startFrame, endFrame, isRepeated } = block.original ?? block;
     const segments = await loadSegments(clips, startFrame, endFrame);
-    return (index: number, scratchIndex = 0): FloatWindow => {
+
+    function mixWindow(index: number, scratchIndex = 0): FloatWindow {
       const frame = startFrame + index * WINDOW_FRAMES;
       const retainedWindow = retainedWindows.get(frame);
       if (retainedWindow) return retainedWindow;
@@ -48,13 +57,29 @@ export async function createClipMix(
         scratchWindows[scratchIndex] = undefined;
       }
       return window;
-    };
+    }
+
+    /** Returns the peak of a range within one window. The whole window is mixed only if it is kept for encoding. */
+    function measureRange(startOffset: number, endOffset: number): number {
+      const frameCount = endOffset - startOffset;
+      if (isReadAgain && budget.windowCount > 0) {
+        const window = mixWindow(Math.floor(startOffset / WINDOW_FRAMES));
+        return measureWindowPeak(window, startOffset % WINDOW_FRAMES, frameCount);
+      }
+      const window = (scratchWindows[0] ??= createWindowBuffers());
+      const rangeEnd = Math.min(endFrame, startFrame + endOffset);
+      return mixSegments(segments, startFrame + startOffset, rangeEnd, window)
+        ? measureWindowPeak(window, 0, frameCount)
+        : 0;
+    }
+
+    return { mixWindow, measureRange };
   }
 
   async function readWindows(group: readonly Block[]): Promise<FloatWindow[]> {
     const windows: FloatWindow[] = [];
     for (const block of group) {
-      const mixWindow = await openBlock(block, false);
+      const { mixWindow } = await openBlock(block, false);
       for (let index = 0; index * WINDOW_FRAMES < block.endFrame - block.startFrame; index++) {
         windows.push(mixWindow(index, windows.length));
         if (isYieldDue()) await yieldIfDue(signal);
@@ -87,6 +112,7 @@ export async function createClipMix(
   return {
     frameCount: blocks[blocks.length - 1].endFrame,
     blocks: streamBlocks.reverse(),
-    findPeak: (knownPeak, isReadAgain) => findPeak(blocks, knownPeak, (block) => openBlock(block, isReadAgain), signal),
+    findPeak: (knownPeak, isReadAgain) =>
+      findPeak(blocks, knownPeak, async (block) => (await openBlock(block, isReadAgain)).measureRange, signal),
   };
 }

@@ -42,15 +42,29 @@ export interface Clip {
   strip: Strip | null;
 }
 
-/** Tests whether two clips produce the same audio, apart from their position. */
-export function hasEqualContent(first: Clip, second: Clip): boolean {
+function isEqualUpTo(first: number, second: number, limit: number): boolean {
+  return first === second || (first >= limit && second >= limit);
+}
+
+/**
+ * Tests whether two clips produce the same audio in their first `frameCount` frames. A note that crosses a bar line ends
+ * a frame sooner or later from one bar to the next, which must not keep the audio before its end from being shared.
+ */
+export function hasEqualContent(first: Clip, second: Clip, frameCount: number): boolean {
+  const endOffset = first.envelopeOffset + frameCount;
+  const { envelope } = first;
+  const { envelope: other } = second;
   return (
     first.render === second.render &&
     first.gain === second.gain &&
     first.strip === second.strip &&
     first.cutOffset - first.envelopeOffset === second.cutOffset - second.envelopeOffset &&
-    first.endFrame - first.startFrame === second.endFrame - second.startFrame &&
-    ENVELOPE_FIELDS.every((field) => first.envelope[field] === second.envelope[field])
+    isEqualUpTo(first.endFrame - first.startFrame, second.endFrame - second.startFrame, frameCount) &&
+    isEqualUpTo(envelope.releaseOffset, other.releaseOffset, endOffset) &&
+    isEqualUpTo(envelope.chokeOffset, other.chokeOffset, endOffset) &&
+    envelope.attackFrames === other.attackFrames &&
+    envelope.releaseFrames === other.releaseFrames &&
+    envelope.chokeFrames === other.chokeFrames
   );
 }
 

@@ -55,6 +55,22 @@ for (const [name, { note, padCopy, track, secondTrack }] of Object.entries(DIFFE
   });
 }
 
+test('bars whose notes differ only in a later release share the block before it', async () => {
+  const library = await createTestLibrary();
+  const notes = [3000, 3001].map((durationTicks, index) => ({ ...NOTE, tick: index * REPEAT_TICK, durationTicks }));
+  const song = await buildSong(library, {
+    project: { lengthBars: 5 },
+    pads: [{ ...pad, audio: createSine(300, 90_000) }],
+    tracks: [{ notes }],
+  });
+  await withRenderedRanges(createTestRenderer(library), [await scheduleSong(library, song)], {}, async ([range]) => {
+    const contentIds = (await range.openOutput(null)).blocks.map((block) => block.contentId);
+    assert.equal(contentIds[8], contentIds[0]);
+    assert.notEqual(contentIds[9], contentIds[1]);
+  });
+  assertStereoClose((await exportSong(library, song)).files[0], await renderReference(library, song), 1e-4);
+});
+
 test('each pitch of a pad is rendered once', async () => {
   const library = await createTestLibrary();
   const pitches = [0, 12, -5, 12, 0, -5];
