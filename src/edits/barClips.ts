@@ -2,9 +2,10 @@ import type { BarRange, NoteEvent } from '@/src/model/project';
 import { getTrackNotes, type Song } from '@/src/model/song';
 import { getBarNotes } from '@/src/sequencing/barNotes';
 import { countBars, getBarTicks } from '@/src/sequencing/ticks';
+import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import { removeNotes, upsertNotes } from './noteEdits';
-import { copyNote } from './notes';
+import { mergeNotes, removeNotes } from './noteEdits';
+import { copyNote, setTrackNotes } from './notes';
 
 /** Absorbs the rounding of a fractional tick that is offset by whole bars. */
 const TICK_TOLERANCE = 1e-6;
@@ -83,11 +84,27 @@ export function* planBarPaste(song: Song, trackId: string, clip: BarClip, target
 }
 
 /** Replaces the notes of a track in each of `targets` with `clip`, repeated or cut to fill it. */
-export function pasteTrackBars(song: Song, trackId: string, clip: BarClip, ...targets: BarTarget[]): Song {
-  const changes = targets.flatMap((target) => [...planBarPaste(song, trackId, clip, target)]);
-  const removedNotes = changes.flatMap((change) => change.removedNotes);
-  const copies = changes.flatMap(({ addedNotes, lineTick }) =>
-    addedNotes.map((note) => copyNote(note, trackId, lineTick)),
-  );
-  return upsertNotes(removeNotes(song, trackId, removedNotes), trackId, copies);
+export async function pasteTrackBars(
+  song: Song,
+  trackId: string,
+  clip: BarClip,
+  ...targets: BarTarget[]
+): Promise<Song> {
+  const removedIds = new Set<string>();
+  const copies: NoteEvent[] = [];
+  for (const target of targets) {
+    for (const { addedNotes, removedNotes, lineTick } of planBarPaste(song, trackId, clip, target)) {
+      for (const { id } of removedNotes) removedIds.add(id);
+      for (const note of addedNotes) {
+        const copy = copyNote(note, trackId, lineTick);
+        // Copies arrive almost in order, and a sort could not yield.
+        copies.splice(copies.findLastIndex(({ tick }) => tick <= copy.tick) + 1, 0, copy);
+      }
+      if (isYieldDue()) await yieldIfDue();
+    }
+  }
+  if (removedIds.size + copies.length === 0) return song;
+  const keptNotes = getTrackNotes(song, trackId).filter(({ id }) => !removedIds.has(id));
+  await yieldIfDue();
+  return setTrackNotes(song, trackId, mergeNotes(keptNotes, copies));
 }

@@ -38,13 +38,13 @@ test('a note added to one repeat of a loop reaches the other repeats, and nothin
       [false, 1, 0],
     ],
   );
-  const repeatedSong = pasteTrackBars(song, trackId, copyTrackBars(song, trackId, bars), ...targets.slice(1));
+  const repeatedSong = await pasteTrackBars(song, trackId, copyTrackBars(song, trackId, bars), ...targets.slice(1));
   assert.deepEqual(listTicks(repeatedSong), repeatLoop([...LOOP_TICKS, ADDED_TICK]));
 });
 
-test('pasted bars replace the notes of their target and are cut to its length', () => {
+test('pasted bars replace the notes of their target and are cut to its length', async () => {
   const clip = copyTrackBars(song, trackId, { fromBar: 6, toBar: 9 });
-  const pastedSong = pasteTrackBars(song, trackId, clip, { fromBar: 3, toBar: 3 });
+  const pastedSong = await pasteTrackBars(song, trackId, clip, { fromBar: 3, toBar: 3 });
   assert.deepEqual(listTicks(pastedSong), [7680, 8640, ...listTicks(song).slice(2)]);
 });
 

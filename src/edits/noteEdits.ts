@@ -25,17 +25,23 @@ export function removeNotes(song: Song, trackId: string, notes: readonly NoteEve
   );
 }
 
+/** Merges two lists that are ordered by tick. On one tick, `addedNotes` come last. */
+export function mergeNotes(notes: readonly NoteEvent[], addedNotes: readonly NoteEvent[]): NoteEvent[] {
+  let index = findFirstNoteIndex(notes, addedNotes[0]?.tick ?? 0);
+  const mergedNotes = notes.slice(0, index);
+  for (const note of addedNotes) {
+    while (index < notes.length && notes[index].tick <= note.tick) mergedNotes.push(notes[index++]);
+    mergedNotes.push(note);
+  }
+  return mergedNotes.concat(notes.slice(index));
+}
+
 /** Adds `notes` to a track, each in place of the note with its id, if there is one. */
 export function upsertNotes(song: Song, trackId: string, notes: readonly NoteEvent[]): Song {
   if (notes.length === 0) return song;
   const otherNotes = getTrackNotes(removeNotes(song, trackId, notes), trackId);
-  const mergedNotes: NoteEvent[] = [];
-  let index = 0;
-  for (const note of [...notes].sort((first, second) => first.tick - second.tick)) {
-    while (index < otherNotes.length && otherNotes[index].tick <= note.tick) mergedNotes.push(otherNotes[index++]);
-    mergedNotes.push(note);
-  }
-  return setTrackNotes(song, trackId, mergedNotes.concat(otherNotes.slice(index)));
+  const sortedNotes = [...notes].sort((first, second) => first.tick - second.tick);
+  return setTrackNotes(song, trackId, mergeNotes(otherNotes, sortedNotes));
 }
 
 export function setVelocity(song: Song, trackId: string, notes: readonly NoteEvent[], velocity: number): Song {

@@ -17,7 +17,7 @@ import type { BarRange, NoteEvent } from '@/src/model/project';
 import { bindEdit, type CommandContext } from './commandContext';
 
 export function createNoteCommands({ history }: CommandContext) {
-  const { applyEdit, applyGestureEdit } = history;
+  const { applyEdit, applyAsyncEdit, applyGestureEdit } = history;
   return {
     addNote: (note: NoteEvent) => applyEdit((song) => upsertNotes(song, note.trackId, [note])),
     deleteNotes: bindEdit(applyEdit, removeNotes),
@@ -41,7 +41,7 @@ export function createNoteCommands({ history }: CommandContext) {
 
     /** Changes nothing. */
     copyTrackBars: (trackId: string, bars: BarRange) => copyTrackBars(history.getState(), trackId, bars),
-    pasteTrackBars: bindEdit(applyEdit, pasteTrackBars),
+    pasteTrackBars: bindEdit(applyAsyncEdit, pasteTrackBars),
     clearTrackBars: bindEdit(applyEdit, clearTrackBars),
 
     // Each of these is one update of a drag, which `endGesture` ends.

@@ -115,7 +115,7 @@ export async function showCopyBarsDialog(editor: ProjectEditor, bars?: BarRange)
     <CopyBarsDialog song={song} track={track} initialBars={initialBars} initialTargets={initialTargets} close={close} />
   ));
   if (!choice) return;
-  commands.pasteTrackBars(track.id, commands.copyTrackBars(track.id, choice.bars), ...choice.targets);
+  await commands.pasteTrackBars(track.id, commands.copyTrackBars(track.id, choice.bars), ...choice.targets);
   showToast(
     `Changed ${formatCount(
       sumBy(choice.targets, (target) => target.changedBarCount),
