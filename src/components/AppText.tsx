@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -21,7 +21,13 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({ variant = 'body', color = 'text', isCentered, style, ...props }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: AppTextProps) {
   const colors = useColors();
   const isCompact = use(CompactTextContext) || COMPACT_VARIANTS.includes(variant);
   return (
@@ -31,4 +37,4 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
       style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { PILL_HEIGHT, PILL_RADIUS, TOUCH_TARGET } from '@/constants/dimensions';
@@ -31,7 +32,7 @@ export interface PillProps extends Omit<TouchableProps, 'children'> {
   hasDot?: boolean;
 }
 
-export function Pill({
+export const Pill = memo(function Pill({
   label,
   icon,
   isSelected,
@@ -65,7 +66,7 @@ export function Pill({
       </View>
     </Touchable>
   );
-}
+});
 
 /** Shares its width among pills with `isDense`, whose outer edges align with the content around it. */
 export function DensePillRow({ style, ...props }: ViewProps) {

@@ -1,11 +1,9 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 
 import type { EditHistory } from '@/src/editor/editHistory';
 import { useStore } from '@/src/hooks/useStore';
 
 import { Pill } from './Pill';
-
-const MemoizedPill = memo(Pill);
 
 export function UndoRedoButtons({
   history,
@@ -16,8 +14,8 @@ export function UndoRedoButtons({
   const { canUndo, canRedo } = useDeferredValue(useStore(history.availability));
   return (
     <>
-      <MemoizedPill icon="undo" aria-label="Undo" disabled={!canUndo} onPress={history.undoEdit} />
-      <MemoizedPill icon="redo" aria-label="Redo" disabled={!canRedo} onPress={history.redoEdit} />
+      <Pill icon="undo" aria-label="Undo" disabled={!canUndo} onPress={history.undoEdit} />
+      <Pill icon="redo" aria-label="Redo" disabled={!canRedo} onPress={history.redoEdit} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -17,41 +17,81 @@ import { NameText } from '../NameText';
 import { Waveform } from '../Waveform';
 import { usePadLight, type PadLightEvent } from './usePadLight';
 
-interface PadCellProps {
+interface PadAppearance {
   padIndex: number;
   /** Null for an empty pad. */
   name: string | null;
-  sample: Sample | undefined;
   color: string;
   isMuted: boolean;
   /** Marks a pad whose audio is not loaded. */
   isUnloaded: boolean;
-  isSelected: boolean;
   /** Shows a plus sign on an empty pad. */
   isAssignable: boolean;
   /** Leaves out the waveform. */
   isShort: boolean;
+}
+
+interface PadCellProps extends PadAppearance {
+  sample: Sample | undefined;
+  isSelected: boolean;
   lights: Emitter<PadLightEvent>;
 }
 
-export const PadCell = memo(function PadCell({
-  padIndex,
-  name,
-  sample,
-  color: padColor,
-  isMuted,
-  isUnloaded,
-  isSelected,
-  isAssignable,
-  isShort,
-  lights,
-}: PadCellProps) {
+interface PadFaceProps {
+  appearance: PadAppearance & { peaks: number[] };
+  isLit?: boolean;
+}
+
+const PadFace = memo(function PadFace({ appearance, isLit }: PadFaceProps) {
   const colors = useColors();
+  const { padIndex, name, peaks, color, isMuted, isUnloaded, isAssignable, isShort } = appearance;
+  const textColor = isLit ? 'onHighlight' : 'text';
+  if (name === null) {
+    return (
+      <>
+        <AppText variant="tool" color="secondaryText">
+          {getPadLabel(padIndex)}
+        </AppText>
+        {isAssignable && (
+          <View style={[layout.overlay, layout.center, isShort && styles.belowLabel]}>
+            <Icon name="add" color="secondaryText" />
+          </View>
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={styles.topRow}>
+        <AppText variant="tool" color={textColor} style={styles.label}>
+          {getPadLabel(padIndex)}
+        </AppText>
+        {isUnloaded ? (
+          <Icon name="warning" size={13} color={isLit ? textColor : 'warning'} />
+        ) : (
+          isMuted && <Icon name="mute" size={13} color={textColor} />
+        )}
+      </View>
+      {!isShort && <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />}
+      <NameText name={name} variant="tool" color={textColor} textStyle={styles.name} />
+    </>
+  );
+});
+
+export const PadCell = memo(function PadCell({ isSelected, lights, ...props }: PadCellProps) {
+  const colors = useColors();
+  const { padIndex, name, sample, isMuted, isUnloaded, isAssignable, isShort } = props;
+  const color = isUnloaded ? colors.inactiveWaveform : props.color;
   const peaks = useSampleOverview(sample);
   const litStyle = usePadLight(lights, padIndex);
-
-  const label = getPadLabel(padIndex);
-  const color = isUnloaded ? colors.inactiveWaveform : padColor;
+  // A new bank or kit changes 32 faces. Deferred, they render in short tasks that do not delay the next hit.
+  const appearance = useDeferredValue(
+    useMemo(
+      () => ({ padIndex, name, peaks, color, isMuted, isUnloaded, isAssignable, isShort }),
+      [padIndex, name, peaks, color, isMuted, isUnloaded, isAssignable, isShort],
+    ),
+  );
+  const hasLitFace = useDeferredValue(true, false) && appearance.name !== null;
   const frameStyle =
     name === null
       ? {
@@ -63,42 +103,11 @@ export const PadCell = memo(function PadCell({
           backgroundColor: appendAlpha(color, isSelected ? 0.3 : 0.16),
         };
 
-  function renderFace(isLit: boolean) {
-    const textColor = isLit ? 'onHighlight' : 'text';
-    return (
-      <>
-        <View style={styles.topRow}>
-          <AppText variant="tool" color={textColor} style={styles.label}>
-            {label}
-          </AppText>
-          {isUnloaded ? (
-            <Icon name="warning" size={13} color={isLit ? textColor : 'warning'} />
-          ) : (
-            isMuted && <Icon name="mute" size={13} color={textColor} />
-          )}
-        </View>
-        {!isShort && <Waveform peaks={peaks} color={isLit ? colors.onHighlight : color} style={styles.waveform} />}
-        <NameText name={name ?? ''} variant="tool" color={textColor} textStyle={styles.name} />
-      </>
-    );
-  }
-
   return (
     <>
       <View style={[layout.overlay, styles.frame, frameStyle, isSelected && styles.selectedFrame]} />
       <View style={[layout.overlay, styles.face]}>
-        {name !== null ? (
-          renderFace(false)
-        ) : (
-          <AppText variant="tool" color="secondaryText">
-            {label}
-          </AppText>
-        )}
-        {name === null && isAssignable && (
-          <View style={[layout.overlay, layout.center, isShort && styles.belowLabel]}>
-            <Icon name="add" color="secondaryText" />
-          </View>
-        )}
+        <PadFace appearance={appearance} />
       </View>
       <Animated.View
         aria-hidden
@@ -109,7 +118,7 @@ export const PadCell = memo(function PadCell({
           litStyle,
         ]}
       >
-        {name !== null && renderFace(true)}
+        {hasLitFace && <PadFace isLit appearance={appearance} />}
       </Animated.View>
     </>
   );

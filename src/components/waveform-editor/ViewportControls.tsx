@@ -1,4 +1,4 @@
-import { memo, type ComponentProps } from 'react';
+import { memo, useCallback, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/src/theme/layout';
@@ -14,11 +14,13 @@ interface ViewportControlsProps extends ComponentProps<typeof WaveformOverview> 
 
 export const ViewportControls = memo(function ViewportControls({ onZoom, ...props }: ViewportControlsProps) {
   const { canZoomIn, canZoomOut } = props.viewport;
+  const zoomOut = useCallback(() => onZoom(1 / ZOOM_STEP), [onZoom]);
+  const zoomIn = useCallback(() => onZoom(ZOOM_STEP), [onZoom]);
   return (
     <View style={[layout.row, layout.inset, styles.controls]}>
       <WaveformOverview {...props} />
-      <Pill icon="zoomOut" aria-label="Zoom out" disabled={!canZoomOut} onPress={() => onZoom(1 / ZOOM_STEP)} />
-      <Pill icon="zoomIn" aria-label="Zoom in" disabled={!canZoomIn} onPress={() => onZoom(ZOOM_STEP)} />
+      <Pill icon="zoomOut" aria-label="Zoom out" disabled={!canZoomOut} onPress={zoomOut} />
+      <Pill icon="zoomIn" aria-label="Zoom in" disabled={!canZoomIn} onPress={zoomIn} />
     </View>
   );
 });

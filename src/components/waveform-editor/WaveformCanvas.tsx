@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TRIM_HANDLE_WIDTH } from '@/constants/dimensions';
 import { getRangeLength, type FrameRange, type SampleEdit } from '@/src/dsp/sampleEdit';
+import { useGrowingCount } from '@/src/hooks/useGrowingCount';
 import { useStore } from '@/src/hooks/useStore';
 import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { createStylesHook } from '@/src/theme/useColors';
@@ -64,8 +64,7 @@ export function WaveformCanvas({
   const { start, end } = waveformProps.activeRange;
   const activeRange = { start: getShownFrame(start), end: getShownFrame(end) };
   const [activeLeft, activeRight] = [activeRange.start, activeRange.end].map((frame) => clamp(getX(frame), 0, width));
-  // Up to 63 markers are added at once, so they mount in an interruptible render.
-  const frames = markers.slice(0, useDeferredValue(markers.length)).map(({ frame }) => getShownFrame(frame));
+  const frames = markers.slice(0, useGrowingCount(markers.length)).map(({ frame }) => getShownFrame(frame));
   const xs = frames.map(getX);
   const flagIndexes = selectFlagIndexes(
     xs,

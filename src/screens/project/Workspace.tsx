@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_INSET } from '@/constants/dimensions';
@@ -18,7 +19,7 @@ import { TransportBar } from './TransportBar';
 const TALL_WINDOW_HEIGHT = 720;
 
 /** The body of Pads, Sequencer and Mixer: sections, `pane` (beside the pads on a wide screen) and the transport. */
-export function Workspace({ pane }: { pane: 'pads' | 'sequencer' | 'mixer' }) {
+export const Workspace = memo(function Workspace({ pane }: { pane: 'pads' | 'sequencer' | 'mixer' }) {
   const isTwoPane = useIsTwoPane();
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const isSongView = useStore(getGridStore(useEditor()), (state) => pane === 'sequencer' && state.pane === 'song');
@@ -36,7 +37,7 @@ export function Workspace({ pane }: { pane: 'pads' | 'sequencer' | 'mixer' }) {
       <TransportBar />
     </CompactTextScope>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sidePane: { maxWidth: 440, marginRight: -SCREEN_INSET / 2 },

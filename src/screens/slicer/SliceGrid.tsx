@@ -7,6 +7,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { Waveform } from '@/src/components/Waveform';
 import { measureBars } from '@/src/components/waveform-editor/waveformData';
 import type { FrameRange, SampleEdit } from '@/src/dsp/sampleEdit';
+import { useGrowingCount } from '@/src/hooks/useGrowingCount';
 import type { SampleAudio } from '@/src/library/samples/sampleAudio';
 import { PAD_COUNT } from '@/src/model/limits';
 import { getPadLabel } from '@/src/model/pad';
@@ -70,17 +71,11 @@ export function SliceGrid({
   const styles = useStyles();
   // Up to 64 thumbnails change at once, which must not delay a marker or a slider under the finger.
   const shownSlices = useDeferredValue(slices);
+  const tileCount = useGrowingCount(shownSlices.length);
   return (
     <View style={styles.grid}>
-      {shownSlices.map((slice, index) => (
-        <SliceTile
-          key={index}
-          {...props}
-          {...slice}
-          index={index}
-
-          isSelected={index === selectedIndex}
-        />
+      {shownSlices.slice(0, tileCount).map((slice, index) => (
+        <SliceTile key={index} {...props} {...slice} index={index} isSelected={index === selectedIndex} />
       ))}
     </View>
   );

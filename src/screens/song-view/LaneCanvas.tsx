@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -30,6 +30,14 @@ const SCALE_LABELS: Record<LaneName, Record<string, number>> = {
 };
 /** A drag keeps a point's tick, or its value, until it has moved this far along that axis. */
 const AXIS_LOCK_DISTANCE = 5;
+
+const ScaleLabel = memo(function ScaleLabel({ text, top }: { text: string; top: number }) {
+  return (
+    <AppText variant="tool" color="secondaryText" style={[styles.scaleLabel, { top }]}>
+      {text}
+    </AppText>
+  );
+});
 
 /** A lane of the selected track. A tap adds a point or opens the one under it, and a drag moves a point. */
 export function LaneCanvas({ laneName }: { laneName: LaneName }) {
@@ -96,14 +104,7 @@ export function LaneCanvas({ laneName }: { laneName: LaneName }) {
                 <Path d={handlesPath} stroke={colors.sliderThumb} strokeWidth={10} />
               </Svg>
               {Object.entries(SCALE_LABELS[laneName]).map(([text, value]) => (
-                <AppText
-                  key={text}
-                  variant="tool"
-                  color="secondaryText"
-                  style={[styles.scaleLabel, { top: geometry.getY(value) }]}
-                >
-                  {text}
-                </AppText>
+                <ScaleLabel key={text} text={text} top={geometry.getY(value)} />
               ))}
               {isEmpty && (
                 <AppText variant="footnote" color="secondaryText" style={[styles.hint, { left: labelWidth }]}>

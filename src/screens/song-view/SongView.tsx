@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OptionGroup } from '@/src/components/OptionGroup';
-import { useEditor, useProject, useSelectedTrack } from '@/src/hooks/useEditor';
+import { getSelectedTrack } from '@/src/editor/selection';
+import { useEditor, useProject } from '@/src/hooks/useEditor';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useStore } from '@/src/hooks/useStore';
 import { LANE_NAMES, type LaneName } from '@/src/model/mixer';
@@ -28,12 +29,16 @@ const MAX_TRACKS_SHARE = 0.64;
 const MIN_LANE_HEIGHT = 88;
 
 function LaneOptions({ laneName }: { laneName: LaneName }) {
-  const store = getSongViewStore(useEditor());
-  const { automation } = useSelectedTrack();
+  const editor = useEditor();
+  const trackId = useStore(editor.selection, (state) => state.trackId);
+  // A string, so that dragging a point does not render the options.
+  const automatedNames = useStore(editor.song, (song) =>
+    LANE_NAMES.filter((name) => getSelectedTrack(song, trackId).automation[name]?.length).join(),
+  ).split(',');
   const options = LANE_NAMES.map((name) => ({
     value: name,
     label: CONTROL_SLIDERS[name].label,
-    dotDescription: automation[name]?.length ? 'Automated' : undefined,
+    dotDescription: automatedNames.includes(name) ? 'Automated' : undefined,
   }));
   return (
     <OptionGroup
@@ -41,7 +46,7 @@ function LaneOptions({ laneName }: { laneName: LaneName }) {
       label="Lane"
       options={options}
       value={laneName}
-      onChange={(name) => patchState(store, { laneName: name })}
+      onChange={(name) => patchState(getSongViewStore(editor), { laneName: name })}
     />
   );
 }
