@@ -9,6 +9,8 @@ const HEAD_CACHE_BYTES = 4096;
 /** A large write returns before the worker has finished it, so that the page produces the next one meanwhile. */
 const MIN_DEFERRED_WRITE_BYTES = 2 ** 18;
 const MAX_DEFERRED_WRITE_COUNT = 8;
+/** Writes up to this size reuse their buffers, because mapping fresh memory takes longer than copying into it. */
+const REUSED_BUFFER_BYTES = 2 ** 19;
 
 type MovableFileHandle = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -30,10 +32,28 @@ async function listEntries(directory: FileSystemDirectoryHandle): Promise<Direct
   return entries;
 }
 
-function createCommandSender(worker: Worker) {
+async function readRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
+  return new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
+}
+
+const headsByPath = new Map<string, { version: string; head: Uint8Array }>();
+
+/** Returns the start of `file`, which is read again only if its size or modification time has changed. */
+async function readHead(path: string, file: File): Promise<Uint8Array> {
+  const version = `${file.size}:${file.lastModified}`;
+  const entry = headsByPath.get(path);
+  if (entry?.version === version) return entry.head;
+  const head = await readRange(file, 0, HEAD_CACHE_BYTES);
+  headsByPath.set(path, { version, head });
+  return head;
+}
+
+/** `freeBuffers` receives the buffers that the worker returns after a write. */
+function createCommandSender(worker: Worker, freeBuffers: ArrayBuffer[] = []) {
   const replyHandlers = new Map<number, (reply: WriteReply) => void>();
   let lastRequestId = 0;
   worker.onmessage = ({ data }: MessageEvent<WriteReply>) => {
+    if (data.buffer?.byteLength === REUSED_BUFFER_BYTES) freeBuffers.push(data.buffer);
     replyHandlers.get(data.requestId)?.(data);
     replyHandlers.delete(data.requestId);
   };
@@ -50,16 +70,24 @@ function createCommandSender(worker: Worker) {
 
 /** The origin private file system. Each result of `createWorker` must run opfsWorker.ts. */
 export function createOpfsFileSystem(createWorker: () => Worker): FileSystem {
-  const sendCommand = createCommandSender(createWorker());
+  const freeBuffers: ArrayBuffer[] = [];
+  const sendCommand = createCommandSender(createWorker(), freeBuffers);
   /** A copy blocks its worker until it is complete, so it does not share one with the writes. */
   let sendCopyCommand: typeof sendCommand | undefined;
+
+  function copyBytes(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+    if (bytes.length > REUSED_BUFFER_BYTES) return bytes.slice();
+    const copy = new Uint8Array(freeBuffers.pop() ?? new ArrayBuffer(REUSED_BUFFER_BYTES), 0, bytes.length);
+    copy.set(bytes);
+    return copy;
+  }
 
   async function openWriter(path: string): Promise<FileWriter> {
     await sendCommand({ type: 'open', path });
     const pendingWrites: Promise<void>[] = [];
     return {
       async writeBytes(bytes, offset) {
-        const copy = bytes.slice();
+        const copy = copyBytes(bytes);
         const maxPendingCount = bytes.length < MIN_DEFERRED_WRITE_BYTES ? 0 : MAX_DEFERRED_WRITE_COUNT;
         pendingWrites.push(sendCommand({ type: 'write', path, bytes: copy, offset }, [copy.buffer]));
         // Marks a rejection as handled until a later call rethrows it.
@@ -81,15 +109,13 @@ export function createOpfsFileSystem(createWorker: () => Worker): FileSystem {
 
     async openReader(path) {
       const file = await getFile(path);
-      const readRange = async (offset: number, byteCount: number) =>
-        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
-      const head = await readRange(0, HEAD_CACHE_BYTES);
+      const head = await readHead(path, file);
       return {
         byteCount: file.size,
         readBytes: async (offset, byteCount) =>
           offset + byteCount <= HEAD_CACHE_BYTES
             ? head.slice(offset, offset + byteCount)
-            : readRange(offset, byteCount),
+            : readRange(file, offset, byteCount),
         close: async () => undefined,
       };
     },
@@ -109,6 +135,7 @@ export function createOpfsFileSystem(createWorker: () => Worker): FileSystem {
       (sendCopyCommand ??= createCommandSender(createWorker()))({ type: 'copy', path, sourcePath }),
 
     deletePath(path) {
+      for (const cachedPath of headsByPath.keys()) if (cachedPath.startsWith(path)) headsByPath.delete(cachedPath);
       const { directory, name } = splitPath(path);
       return catchNotFound(
         getDirectoryHandle(directory).then((handle) => handle.removeEntry(name, { recursive: true })),

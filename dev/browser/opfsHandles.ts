@@ -7,6 +7,8 @@ export function splitPath(path: string): { directory: string; name: string } {
 
 /** Each lookup is a round trip to the browser process. A handle names a path, so it stays correct after a deletion. */
 const directoryHandles = new Map<string, FileSystemDirectoryHandle>();
+/** These are never moved, which would change their path. */
+const readHandles = new Map<string, FileSystemFileHandle>();
 
 export async function getDirectoryHandle(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   const cachedHandle = directoryHandles.get(path);
@@ -25,5 +27,7 @@ export async function getFileHandle(path: string, create = false): Promise<FileS
 }
 
 export async function getFile(path: string): Promise<File> {
-  return (await getFileHandle(path)).getFile();
+  const handle = readHandles.get(path) ?? (await getFileHandle(path));
+  readHandles.set(path, handle);
+  return handle.getFile();
 }

@@ -4,13 +4,15 @@ import { getFileHandle } from './opfsHandles';
 
 export type WriteCommand = { path: string } & (
   | { type: 'open' | 'close' }
-  | { type: 'write'; bytes: Uint8Array; offset: number }
+  | { type: 'write'; bytes: Uint8Array<ArrayBuffer>; offset: number }
   | { type: 'copy'; sourcePath: string }
 );
 
 export interface WriteReply {
   requestId: number;
   errorMessage?: string;
+  /** The buffer of a write, transferred back. */
+  buffer?: ArrayBuffer;
 }
 
 interface SyncAccessHandle {
@@ -68,7 +70,8 @@ async function runCommand(command: WriteCommand): Promise<void> {
 }
 
 self.onmessage = ({ data: { requestId, command } }: MessageEvent<{ requestId: number; command: WriteCommand }>) => {
-  const sendReply = (reply: WriteReply) => self.postMessage(reply);
+  const buffer = command.type === 'write' ? command.bytes.buffer : undefined;
+  const sendReply = (reply: WriteReply) => self.postMessage({ ...reply, buffer }, { transfer: buffer ? [buffer] : [] });
   runCommand(command).then(
     () => sendReply({ requestId }),
     (error: unknown) => sendReply({ requestId, errorMessage: String(error) }),
