@@ -3,6 +3,7 @@ import { TICKS_PER_QUARTER } from '@/src/model/limits';
 import type { Project } from '@/src/model/project';
 import type { EngineBuffer, EngineContext, EngineNode } from '@/src/platform/audioBackend';
 import { sumBy } from '@/src/utils/math';
+import { yieldToEventLoop } from '@/src/utils/tasks';
 
 import type { NodeGroup } from './nodeGroup';
 import type { EffectName } from './trackStages';
@@ -17,18 +18,30 @@ interface EffectDefinition {
 
 export const DELAY_TAP_COUNT = 8;
 
-let cachedResponse: { decaySeconds: number; buffer: EngineBuffer } | null = null;
+type BufferFactory = Pick<EngineContext, 'sampleRate' | 'createBuffer'>;
 
-function getResponseBuffer(context: EngineContext, decaySeconds: number): EngineBuffer {
-  const { sampleRate } = context;
+let cachedResponse: { decaySeconds: number; buffer: EngineBuffer; filledChannelCount: number } | null = null;
+
+/** Returns the reverb's response with at least its first `channelCount` channels computed. */
+function getResponseBuffer(factory: BufferFactory, decaySeconds: number, channelCount = 2): EngineBuffer {
+  const { sampleRate } = factory;
   if (cachedResponse?.decaySeconds !== decaySeconds || cachedResponse.buffer.sampleRate !== sampleRate) {
-    const buffer = context.createBuffer(2, getReverbFrameCount(decaySeconds, sampleRate), sampleRate);
-    for (const channel of [0, 1]) {
-      buffer.getChannelData(channel).set(createReverbResponse(decaySeconds, sampleRate, channel));
-    }
-    cachedResponse = { decaySeconds, buffer };
+    const buffer = factory.createBuffer(2, getReverbFrameCount(decaySeconds, sampleRate), sampleRate);
+    cachedResponse = { decaySeconds, buffer, filledChannelCount: 0 };
+  }
+  while (cachedResponse.filledChannelCount < channelCount) {
+    const channel = cachedResponse.filledChannelCount++;
+    cachedResponse.buffer.getChannelData(channel).set(createReverbResponse(decaySeconds, sampleRate, channel));
   }
   return cachedResponse.buffer;
+}
+
+/** Computes the response for `connectEffect` ahead of time. On Hermes each channel takes a time slice of its own. */
+export async function preloadReverbResponse(factory: BufferFactory, { reverb }: Project): Promise<void> {
+  for (const channelCount of [1, 2]) {
+    await yieldToEventLoop();
+    getResponseBuffer(factory, reverb.decaySeconds, channelCount);
+  }
 }
 
 /** Returns the frames between consecutive taps. Rounding errors do not add up from tap to tap. */

@@ -1,9 +1,11 @@
 import { RENDER_QUANTUM_FRAMES } from '@/src/audio/contextTime';
+import { preloadReverbResponse } from '@/src/audio/mixer/effects';
 import { createOfflineMixer, getMixerTailFrames, type MixerOutput } from '@/src/audio/mixer/offlineMixer';
+import { hasSend } from '@/src/audio/mixer/trackStages';
 import { mixSegments } from '@/src/dsp/mixSegments';
 import type { Track } from '@/src/model/project';
 import { getBufferChannels, type AudioBackend, type EngineBuffer } from '@/src/platform/audioBackend';
-import { isYieldDue, yieldIfDue, yieldToEventLoop, type TaskOptions } from '@/src/utils/tasks';
+import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { MAX_BLOCK_FRAMES, WINDOW_FRAMES } from '../floatStream';
 import { createBlocks, type Block } from './blocks';
@@ -151,8 +153,6 @@ export async function renderMixerChunks(
         const track = flattenLanes(strips[index].track, constantValues[index]);
         inputs.push({ ...(await fillInputBuffer(chunk, strips[index])), track });
       }
-      // The first context may compute the reverb's response, which takes more than a time slice.
-      if (rendersByKey.size === 1) await yieldToEventLoop();
       await contexts.addRendering(renderStrips(audioBackend, range, chunk, inputs, outputs), async (output) => {
         usedBufferCount -= inputs.length;
         // Web Audio allows an engine to detach the views of a buffer that it plays.
@@ -165,6 +165,8 @@ export async function renderMixerChunks(
     return renders;
   }
 
+  if (outputs.includes('reverb') && clips.some(({ strip }) => strip && hasSend(strip.track, 'reverb')))
+    await preloadReverbResponse({ ...audioBackend, sampleRate: range.timeline.sampleRate }, range.project);
   const chunkRenders: Render[][] = [];
   for (const chunk of chunks) {
     chunkRenders.push(await startChunk(chunk));
