@@ -40,29 +40,25 @@ const PACK = {
 
 const getSectionRows = (page, name) => page.getByRole('group', { name }).getByRole('listitem');
 
-test(
-  'check 12: a program with 2 missing samples loads, and its report lists them',
-  { tag: '@acceptance' },
-  async ({ page }) => {
-    await openKitBrowser(page);
-    await importKit(page, PROGRAM_FILES);
-    await expect(getSectionRows(page, 'Missing samples')).toHaveText(['hat', 'snare']);
-    await clickButton(page, 'Done');
-    await expect(page.getByText('2 samples are missing.')).toBeVisible();
-    await expect(page).toHaveURL(/\/kit\//);
+test('a program with 2 missing samples loads, and its report lists them', { tag: '@acceptance' }, async ({ page }) => {
+  await openKitBrowser(page);
+  await importKit(page, PROGRAM_FILES);
+  await expect(getSectionRows(page, 'Missing samples')).toHaveText(['hat', 'snare']);
+  await clickButton(page, 'Done');
+  await expect(page.getByText('2 samples are missing.')).toBeVisible();
+  await expect(page).toHaveURL(/\/kit\//);
 
-    await page.reload();
-    await clickButton(page, 'Import report');
-    await expect(getSectionRows(page, 'Missing samples')).toHaveText(['hat', 'snare']);
-    await expect(getSectionRows(page, 'Moved pads').first()).toContainText('A01 → A02');
-    await clickButton(page, 'Done');
-    await clickButton(page, 'Load into project');
-    await clickButton(page, 'Go to pads');
-    await expect(getButton(page, 'BPM: 120.0')).toBeVisible();
-    await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, KICK');
-    await expect(page.getByRole('button', { name: /^Pad A\d\d, empty$/ })).toHaveCount(15);
-  },
-);
+  await page.reload();
+  await clickButton(page, 'Import report');
+  await expect(getSectionRows(page, 'Missing samples')).toHaveText(['hat', 'snare']);
+  await expect(getSectionRows(page, 'Moved pads').first()).toContainText('A01 → A02');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Load into project');
+  await clickButton(page, 'Go to pads');
+  await expect(getButton(page, 'BPM: 120.0')).toBeVisible();
+  await expect(getPad(page, 'A02')).toHaveAccessibleName('Pad A02, KICK');
+  await expect(page.getByRole('button', { name: /^Pad A\d\d, empty$/ })).toHaveCount(15);
+});
 
 test('a program keeps its pad positions, is auditioned with its tune, and loading it is undone', async ({ page }) => {
   await installOutputRecorder(page);

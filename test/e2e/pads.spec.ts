@@ -140,6 +140,7 @@ test('a producer imports WAV and AIFF, records two tracks, and exports stems and
 
   await clickButton(page, 'Done');
   await selectOption(page, 'Song: MP3 to share');
+  await selectOption(page, 'Off');
   await clickButton(page, 'Export mix as MP3');
   const [mp3] = await collectDownloads(page, () => clickButton(page, 'Share'));
   expect(measureMaxDifference(decodeStereo(mp3.bytes).left, mix)).toBeLessThan(0.03);

@@ -15,7 +15,7 @@ import { createUploads } from './support/kits';
 
 const getCard = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
 
-test('check 1: a new project opens with an empty bank A at 120 BPM', { tag: '@acceptance' }, async ({ page }) => {
+test('a new project opens with an empty bank A at 120 BPM', { tag: '@acceptance' }, async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('No projects yet')).toBeVisible();
   await clickButton(page, 'New project');

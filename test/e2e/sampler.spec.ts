@@ -47,7 +47,7 @@ async function expectStoredTake(page, name) {
 }
 
 test(
-  'check 3: with the permission denied, the Sampler explains why and records nothing',
+  'with the permission denied, the Sampler explains why and records nothing',
   { tag: '@acceptance' },
   async ({ page, context }) => {
     await createProject(page);

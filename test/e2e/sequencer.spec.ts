@@ -30,28 +30,24 @@ import {
   tapCell,
 } from './support/sequencer';
 
-test(
-  'check 7: exploding a track with 5 pads adds 5 tracks and mutes the source',
-  { tag: '@acceptance' },
-  async ({ page }) => {
-    const notes = [0, 1, 2, 3, 4, 0].map((padIndex, step) => ({ tick: step * 240, padIndex }));
-    await openSequencer(page, { tracks: [{ name: 'Drums', notes }] });
-    await chooseTrackAction(page, 'Explode');
-    await expect(page.getByRole('switch', { name: 'Mute Drums' })).toBeChecked();
-    await expect(page.getByRole('switch', { name: /^Mute Sound \d/, checked: false })).toHaveCount(5);
-    await expectSavedSong(page, (song) => song.tracks.map((_, index) => listTicks(song, index)), [
-      notes.map(({ tick }) => tick),
-      [0, 1200],
-      [240],
-      [480],
-      [720],
-      [960],
-    ]);
-  },
-);
+test('exploding a track with 5 pads adds 5 tracks and mutes the source', { tag: '@acceptance' }, async ({ page }) => {
+  const notes = [0, 1, 2, 3, 4, 0].map((padIndex, step) => ({ tick: step * 240, padIndex }));
+  await openSequencer(page, { tracks: [{ name: 'Drums', notes }] });
+  await chooseTrackAction(page, 'Explode');
+  await expect(page.getByRole('switch', { name: 'Mute Drums' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: /^Mute Sound \d/, checked: false })).toHaveCount(5);
+  await expectSavedSong(page, (song) => song.tracks.map((_, index) => listTicks(song, index)), [
+    notes.map(({ tick }) => tick),
+    [0, 1200],
+    [240],
+    [480],
+    [720],
+    [960],
+  ]);
+});
 
 test(
-  'check 8: quantizing twice at 50 % leaves 7.5 of 30 ticks, and unquantize restores them',
+  'quantizing twice at 50 % leaves 7.5 of 30 ticks, and unquantize restores them',
   { tag: '@acceptance' },
   async ({ page }) => {
     await openSequencer(page, { tracks: [{ notes: [30, 450, 990] }] });
