@@ -7,6 +7,7 @@ import { getSelectedTrack } from '@/src/editor/selection';
 import { useEditor } from '@/src/hooks/useEditor';
 import { useStore } from '@/src/hooks/useStore';
 import type { MixerControl } from '@/src/model/mixer';
+import { getLane } from '@/src/sequencing/automation';
 import type { ReadableStore } from '@/src/utils/store';
 
 import { CONTROL_SLIDERS } from './controlSliders';
@@ -14,22 +15,31 @@ import { CONTROL_SLIDERS } from './controlSliders';
 const FOLLOW_INTERVAL_MS = 80;
 
 function createValueStore(editor: ProjectEditor, trackId: string, name: MixerControl): ReadableStore<number> {
-  const { song, controls } = editor;
-  const readValue = () => controls.getCurrentValue(getSelectedTrack(song.getState(), trackId), name);
+  const { song, controls, transport } = editor;
+  const getTrack = () => getSelectedTrack(song.getState(), trackId);
+  const readValue = () => controls.getCurrentValue(getTrack(), name);
   // A value that follows its lane differs on every read, so it is sampled.
   let value = readValue();
   return {
     getState: () => value,
     subscribe(listener) {
+      let timer: ReturnType<typeof setTimeout> | undefined;
       function sampleValue() {
+        clearTimeout(timer);
+        if (transport.getState().isPlaying && getLane(getTrack(), name))
+          timer = setTimeout(sampleValue, FOLLOW_INTERVAL_MS);
         value = readValue();
         listener();
       }
-      const subscriptions = [song.subscribe(sampleValue), controls.holdChanges.addListener(sampleValue)];
-      const timer = setInterval(sampleValue, FOLLOW_INTERVAL_MS);
+      const subscriptions = [
+        song.subscribe(sampleValue),
+        transport.subscribe(sampleValue),
+        controls.holdChanges.addListener(sampleValue),
+      ];
+      sampleValue();
       return () => {
         for (const unsubscribe of subscriptions) unsubscribe();
-        clearInterval(timer);
+        clearTimeout(timer);
       };
     },
   };

@@ -1,16 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/dimensions';
 import { AppText } from '@/src/components/AppText';
 import { Touchable } from '@/src/components/Touchable';
-import { useAnimationFrames } from '@/src/hooks/useAnimationFrames';
 import { useEditor, useProject } from '@/src/hooks/useEditor';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { useStore } from '@/src/hooks/useStore';
 import { formatPosition, getBeatTicks } from '@/src/sequencing/ticks';
 import { layout } from '@/src/theme/layout';
 
 import { showRecordingOptions } from './RecordingOptionsDialog';
+
+/** A timer, because animation frames would keep an otherwise still screen drawing. */
+const UPDATE_INTERVAL_MS = 25;
 
 /** Shows `bar.beat`, or the remaining beats of the count-in. It renders once per beat, not per frame. */
 export function PositionReadout() {
@@ -21,7 +24,7 @@ export function PositionReadout() {
   const [playingText, setPlayingText] = useState<string | null>(null);
   if (!isPlaying && playingText !== null) setPlayingText(null);
 
-  useAnimationFrames(isPlaying, () => {
+  const updateText = useStableCallback(() => {
     const tick = transport.getPlayheadTick();
     const remainingBeats = transport.isCountingIn()
       ? Math.ceil((transport.getStartTick() - tick) / getBeatTicks(timeSignature))
@@ -29,6 +32,11 @@ export function PositionReadout() {
     const nextText = remainingBeats > 0 ? `−${remainingBeats}` : formatPosition(tick, timeSignature);
     if (nextText !== playingText) setPlayingText(nextText);
   });
+  useEffect(() => {
+    if (!isPlaying) return;
+    const timer = setInterval(updateText, UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isPlaying, updateText]);
 
   const text = playingText ?? formatPosition(transport.getStartTick(), timeSignature);
   return (
