@@ -6,7 +6,7 @@ import { withResource } from '@/src/utils/tasks';
 /** The phone's engine normalizes any quantum whose peak exceeds 1. A power of two scales without rounding. */
 export const RENDER_GAIN = 1 / 256;
 export const RENDER_PEAK_BUCKET_FRAMES = 512;
-export const RENDER_MEMORY_LIMIT_BYTES = 64e6;
+export const RENDER_MEMORY_LIMIT_BYTES = 40e6;
 const BYTES_PER_VALUE = Float32Array.BYTES_PER_ELEMENT;
 
 type ChannelReader = (startFrame: number, frameCount: number) => Promise<Float32Array[]>;
