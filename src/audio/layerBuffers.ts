@@ -7,12 +7,10 @@ import { createSerialQueue, throwIfAborted, waitForMs } from '@/src/utils/tasks'
 
 import { withStretchedSource, withUnstretchedSource, type SourceOperation } from './bufferSources';
 import type { BufferSpec } from './bufferSpec';
-import { getReservedBytes } from './memoryBudget';
 
 /** Each step of a drag asks for another stretch or loop. A costly one is made only if it is still needed after this delay. */
 const DEBOUNCE_MS = 150;
 const MAX_IMMEDIATE_LOOP_FRAMES = 2 ** 20;
-const BYTES_PER_COLLECTION = 128e6;
 
 export interface LoadedBuffer {
   spec: BufferSpec;
@@ -46,19 +44,6 @@ interface CacheEntry {
 }
 
 const getUnstretchedKey = (spec: BufferSpec) => (spec.unstretched ?? spec).key;
-
-let uncollectedByteCount = 0;
-
-/**
- * Only a garbage collection frees a dropped buffer, and the phone's engine does not report its size to the collector,
- * so replacing one large kit with another would hold both. Hermes has `gc`; a browser has none and needs none.
- */
-function collectGarbageIfDue(nextSpec: BufferSpec): void {
-  uncollectedByteCount += getReservedBytes(nextSpec);
-  if (uncollectedByteCount < BYTES_PER_COLLECTION) return;
-  uncollectedByteCount = 0;
-  globalThis.gc?.();
-}
 
 export function createLayerBufferCache(
   { samples, audioBackend, fileSystem }: Pick<Library, 'samples' | 'audioBackend' | 'fileSystem'>,
@@ -116,7 +101,6 @@ export function createLayerBufferCache(
     if ((spec.loopRegion && spec.frameCount > MAX_IMMEDIATE_LOOP_FRAMES) || (await needsStretch(spec)))
       await waitForMs(DEBOUNCE_MS);
     throwIfAborted(signal);
-    collectGarbageIfDue(spec);
     const buffer = await readBuffer(spec, signal);
     if (entry.content?.spec.key !== entry.spec.key) entry.content = { spec, buffer };
   }

@@ -17,7 +17,7 @@ export interface BufferAllocation {
 }
 
 /** The unstretched audio plays until a stretch is ready, so the longer of the two counts. */
-export function getReservedBytes({ sample, frameCount, unstretched }: BufferSpec): number {
+function getReservedBytes({ sample, frameCount, unstretched }: BufferSpec): number {
   return Math.max(frameCount, unstretched?.frameCount ?? 0) * sample.channels * Float32Array.BYTES_PER_ELEMENT;
 }
 

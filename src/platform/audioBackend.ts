@@ -90,6 +90,8 @@ export interface AudioBackend {
 /** The phone's engine takes these only in a node's constructor. */
 const STEREO_OPTIONS = { channelCount: 2, channelCountMode: 'explicit' } as const;
 
+const BYTES_PER_COLLECTION = 64e6;
+
 type StereoOptions = typeof STEREO_OPTIONS;
 
 export interface WebAudioClasses {
@@ -103,11 +105,29 @@ export interface WebAudioClasses {
 }
 
 export function createAudioBackend(classes: WebAudioClasses): AudioBackend {
+  let uncollectedByteCount = 0;
+
+  /**
+   * Only a garbage collection frees a dropped buffer or context, and the phone's engine does not report their full size to
+   * the collector. Hermes has `gc`; a browser has none and needs none.
+   */
+  function collectGarbageIfDue(channelCount: number, frameCount: number): void {
+    uncollectedByteCount += channelCount * frameCount * Float32Array.BYTES_PER_ELEMENT;
+    if (uncollectedByteCount < BYTES_PER_COLLECTION) return;
+    uncollectedByteCount = 0;
+    globalThis.gc?.();
+  }
+
   return {
-    createBuffer: (numberOfChannels, length, sampleRate) =>
-      new classes.AudioBuffer({ numberOfChannels, length, sampleRate }),
+    createBuffer(numberOfChannels, length, sampleRate) {
+      collectGarbageIfDue(numberOfChannels, length);
+      return new classes.AudioBuffer({ numberOfChannels, length, sampleRate });
+    },
     createLiveContext: (sampleRate) => new classes.AudioContext({ sampleRate }),
-    createOfflineContext: (frameCount, sampleRate) => new classes.OfflineAudioContext(2, frameCount, sampleRate),
+    createOfflineContext(frameCount, sampleRate) {
+      collectGarbageIfDue(2, frameCount);
+      return new classes.OfflineAudioContext(2, frameCount, sampleRate);
+    },
     createStereoGain: (context) => new classes.GainNode(context as never, STEREO_OPTIONS),
     createStereoFilter: (context) => new classes.BiquadFilterNode(context as never, STEREO_OPTIONS),
     createStereoDelay: (context, delayTime, maxDelayTime) =>
