@@ -69,11 +69,11 @@ for (const [description, damageBytes] of Object.entries(DAMAGES)) {
     const { library, files, song, kit, sample } = await createFixture();
     await exportBytes(library, song);
     files.set(sample.filePath, damageBytes(files.get(sample.filePath)));
-    const expected = { code: 'damaged-sample', message: /“Sound 1” on pad A01 is damaged/ };
+    const expected = { code: 'corrupt-sample', message: /“Sound 1” on pad A01 is damaged/ };
     await assert.rejects(planExport(library, song, {}), expected);
     await assert.rejects(exportKit(library, kit, 'mpc1000', 'output', { song }), expected);
     await assert.rejects(loadSampleAudio(library.samples, sample.id), { message: /“Sound 1” is damaged/ });
-    await assert.rejects(library.samples.withAudio(sample, 48000, assert.fail), { code: 'damaged-sample' });
+    await assert.rejects(library.samples.withAudio(sample, 48000, assert.fail), { code: 'corrupt-sample' });
     assert.equal(library.fileSystem.openHandleCount, 0);
   });
 

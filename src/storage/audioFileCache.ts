@@ -38,7 +38,7 @@ export function createAudioFileCache(fileSystem: FileSystem): AudioFileCache {
   async function openFile({ path, frameCount, writeFile }: CachedAudioFile): Promise<StoredAudio> {
     const storedAudio = await openStoredAudio(fileSystem, path, frameCount);
     if (typeof storedAudio !== 'string') return storedAudio;
-    if (storedAudio === 'damaged') await fileSystem.deletePath(path);
+    if (storedAudio === 'corrupt') await fileSystem.deletePath(path);
     await createFileAtomically(fileSystem, path, writeFile);
     const newAudio = await openStoredAudio(fileSystem, path, frameCount);
     if (typeof newAudio === 'string') throw new Error(`writeFile did not write ${frameCount} frames for ${path}`);

@@ -30,16 +30,16 @@ export async function openStoredAudio(
   fileSystem: FileSystem,
   path: string,
   frameCount: number,
-): Promise<StoredAudio | 'missing' | 'damaged'> {
+): Promise<StoredAudio | 'missing' | 'corrupt'> {
   const reader = await catchMissingFile(fileSystem, path, fileSystem.openReader(path));
   if (!reader) return 'missing';
   let isComplete = false;
   try {
     const source = await openAudio(reader, path, Infinity);
     isComplete = source.frameCount === frameCount;
-    return isComplete ? { source, close: () => reader.close() } : 'damaged';
+    return isComplete ? { source, close: () => reader.close() } : 'corrupt';
   } catch (error) {
-    if (error instanceof UserError) return 'damaged';
+    if (error instanceof UserError) return 'corrupt';
     throw error;
   } finally {
     if (!isComplete) await reader.close();

@@ -33,10 +33,10 @@ export interface SampleReader {
   readPeaks(sample: Sample): Promise<Float32Array>;
 }
 
-export function createSampleFileError(fault: 'missing' | 'damaged', description: string): UserError {
+export function createSampleFileError(fault: 'missing' | 'corrupt', description: string): UserError {
   return new UserError(
     `${fault}-sample`,
-    `The sound file of ${description} is ${fault}. Import it again or clear the pad.`,
+    `The sound file of ${description} is ${fault === 'corrupt' ? 'damaged' : 'missing'}. Import it again or clear the pad.`,
   );
 }
 

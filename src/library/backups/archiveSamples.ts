@@ -105,6 +105,6 @@ export async function copySampleFile(
   task: TaskOptions,
 ): Promise<boolean> {
   const faultCode = await samples.verifyAudio(sample).catch((error: UserError) => error.code);
-  if (!faultCode || faultCode === 'damaged-sample') await copyFile(fileSystem, sample.filePath, targetPath, task);
+  if (!faultCode || faultCode === 'corrupt-sample') await copyFile(fileSystem, sample.filePath, targetPath, task);
   return !faultCode;
 }
