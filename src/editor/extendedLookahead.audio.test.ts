@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 
 import { measurePeak } from '@/src/dsp/peaks';
-import { updatePad, updateProject, updateTrack } from '@/src/edits/songEdits';
+import { updateProject, updateTrack } from '@/src/edits/songEdits';
 import { waitUntilLoaded } from '@/test/support/livePlayback';
+import { updatePad } from '@/test/support/padEdits';
 import { performSong, START, startPlayback, stopPlayback } from '@/test/support/performance';
 import { createSine } from '@/test/support/signals';
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createNote, insertNote, setTrackNotes } from '@/src/edits/notes';
-import { updatePad, updateProject, updateTrack } from '@/src/edits/songEdits';
+import { updateProject, updateTrack } from '@/src/edits/songEdits';
 import { getTrackNotes } from '@/src/model/song';
+import { updatePad } from '@/test/support/padEdits';
 import {
   FRAMES_PER_TICK,
   IMPULSE_PAD,

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { measurePeak } from '@/src/dsp/peaks';
-import { updatePad, updateProject, updateTrack } from '@/src/edits/songEdits';
+import { updateProject, updateTrack } from '@/src/edits/songEdits';
 import { isPhoneEngine } from '@/test/support/audioEngines';
 import { exportSong } from '@/test/support/exportSong';
 import { createTestLibrary } from '@/test/support/library';
 import { recordLiveOutput, STEP_FRAMES, waitUntilLoaded } from '@/test/support/livePlayback';
+import { updatePad } from '@/test/support/padEdits';
 import {
   assertClose,
   assertConstant,

@@ -70,7 +70,3 @@ export function setPads(song: Song, kitId: string, pads: readonly Pad[]): Song {
   }
   return replaceKit(song, kitId, { ...kit, pads: allPads });
 }
-
-export function updatePad(song: Song, kitId: string, padIndex: number, changes: Partial<Pad>): Song {
-  return setPads(song, kitId, [{ ...getKit(song, kitId).pads[padIndex], ...changes, index: padIndex }]);
-}
