@@ -1,13 +1,28 @@
+/**
+ * Returns the largest of `peak` and the magnitudes of two values, ignoring NaN. A loop calls it behind one test of all its
+ * values, because Hermes copies the loop's variables at every branch that assigns one.
+ */
+export function raisePeak(peak: number, first: number, second: number): number {
+  const firstMagnitude = first < 0 ? -first : first;
+  const secondMagnitude = second < 0 ? -second : second;
+  const max = firstMagnitude > peak ? firstMagnitude : peak;
+  return secondMagnitude > max ? secondMagnitude : max;
+}
+
 /** Returns the largest magnitude in `values` from `startIndex` up to but excluding `endIndex`. */
 export function measurePeak(values: ArrayLike<number>, startIndex = 0, endIndex = values.length): number {
   let max = 0;
   let min = 0;
-  for (let index = startIndex; index < endIndex; index++) {
-    const value = values[index];
-    if (value > max) max = value;
-    else if (value < min) min = value;
+  // Reading from both ends halves the iterations; the middle value may be read twice.
+  for (let index = startIndex, lastIndex = endIndex - 1; index <= lastIndex; index++, lastIndex--) {
+    const first = values[index];
+    const last = values[lastIndex];
+    if (first > max || last > max || first < min || last < min) {
+      max = raisePeak(max, first, last);
+      min = -max;
+    }
   }
-  return Math.max(max, -min);
+  return max;
 }
 
 /** Returns the peak magnitude, across `channels`, of each run of `bucketFrames` frames. */

@@ -1,9 +1,10 @@
-import { alignFrameCount, packPcm, type PackOptions } from '@/src/dsp/encodePcm';
+import type { EncodingOptions } from '@/src/dsp/encodePcm';
+import { PACKERS } from '@/src/dsp/packSamples';
 import { getBytesPerFrame } from '@/src/dsp/pcm';
 import { createRandomGenerator } from '@/src/utils/math';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import { MAX_BLOCK_FRAMES, WINDOW_FRAMES, type FloatBlock, type FloatStream } from './floatStream';
+import { MAX_BLOCK_FRAMES, WINDOW_FRAMES, type FloatBlock, type FloatStream, type FloatWindow } from './floatStream';
 
 const WAVEFORM_LENGTH = 240;
 const MAX_REUSE_BYTES = 32e6;
@@ -21,7 +22,8 @@ export interface OutputLevels {
   waveform: number[];
 }
 
-interface EncodeOptions extends Required<PackOptions> {
+interface EncodeOptions extends Required<EncodingOptions> {
+  gain: number;
   signal?: AbortSignal;
   /** `levels` is updated in place as encoding proceeds. */
   onProgress?: (fraction: number, levels: OutputLevels) => void;
@@ -44,7 +46,8 @@ export async function encodeBlocks(
   const { bitDepth, gain, signal } = options;
   const bytesPerFrame = getBytesPerFrame({ channelCount: 2, bitDepth });
   const getRandom = createRandomGenerator(options.ditherSeed);
-  const allocateWords = (count: number) => new Int32Array((alignFrameCount(count) * bytesPerFrame) / 4);
+  const windowWordCount = (WINDOW_FRAMES * bytesPerFrame) / 4;
+  const allocateWords = (count: number) => new Int32Array(Math.ceil(count / WINDOW_FRAMES) * windowWordCount);
   const alternatingWords = [allocateWords(MAX_BLOCK_FRAMES), allocateWords(MAX_BLOCK_FRAMES)];
   const reusableBlocks = new Map<number, EncodedBlock>();
   const levels: OutputLevels = {
@@ -54,21 +57,22 @@ export async function encodeBlocks(
   const windowCounts = levels.waveform.slice();
   let reusableByteCount = 0;
 
+  /** Returns the peak of `window`. */
+  function packWindow(window: FloatWindow, windowIndex: number, words: Int32Array): number {
+    const windowWords = words.subarray(windowIndex * windowWordCount, (windowIndex + 1) * windowWordCount).fill(0);
+    let peak = 0;
+    for (const segment of window) {
+      const ditherSeed = bitDepth === 16 ? (getRandom() * 2 ** 31) | 1 : 0;
+      peak = Math.max(peak, PACKERS[bitDepth](segment, 1, gain, windowWords, ditherSeed));
+    }
+    return peak;
+  }
+
   async function encodeBlock(block: FloatBlock, words: Int32Array): Promise<EncodedBlock> {
-    const windowWordCount = (WINDOW_FRAMES * bytesPerFrame) / 4;
     const windowPeaks: number[] = [];
     for (const window of await block.readWindows()) {
-      const index = windowPeaks.length;
-      const windowWords = words.subarray(index * windowWordCount, (index + 1) * windowWordCount);
-      if (window) {
-        const count = Math.min(WINDOW_FRAMES, block.endFrame - block.startFrame - index * WINDOW_FRAMES);
-        const ditherSeed = (getRandom() * 2 ** 31) | 1;
-        windowPeaks.push(packPcm(window, alignFrameCount(count), windowWords, { bitDepth, gain, ditherSeed }));
-        if (isYieldDue()) await yieldIfDue(signal);
-      } else {
-        windowWords.fill(0);
-        windowPeaks.push(0);
-      }
+      windowPeaks.push(packWindow(window, windowPeaks.length, words));
+      if (isYieldDue()) await yieldIfDue(signal);
     }
     return { words, windowPeaks };
   }

@@ -1,7 +1,7 @@
 import { getPlaybackRate, resolveLayerSounds } from '@/src/audio/layerSound';
 import { EFFECT_NAMES, getStaticVolume, type EffectName } from '@/src/audio/mixer/trackStages';
 import { createKit } from '@/src/model/kit';
-import { getMatchingLayers, getPadLabel, type Pad } from '@/src/model/pad';
+import { getMatchingLayers, getPadLabel, type Layer, type Pad } from '@/src/model/pad';
 import type { SampleMap } from '@/src/model/sample';
 import { createSong, createTrack, type Song } from '@/src/model/song';
 import { createChokeResolver } from '@/src/sequencing/chokes';
@@ -18,8 +18,8 @@ import { createVoiceRouter, type VoiceRoute } from './rendering/voiceRoutes';
 
 const MAX_NOTE_MINUTES = 15;
 
-/** One layer of one note. */
-export interface LayerVoice {
+/** One note, with all its layers. */
+export interface ExportVoice {
   /** Its `startFrame` counts from the start of the range and is negative for an earlier note. */
   voice: Voice;
   sound: ExportSound;
@@ -32,13 +32,20 @@ export interface LayerVoice {
   frameCount: number;
 }
 
+/** What a pad plays at one pitch and velocity. */
+interface PadSound {
+  /** The layers whose samples exist; null if there are none. */
+  sound: ExportSound | null;
+  isSampleMissing: boolean;
+}
+
 /** Everything that sounds in one range of a song. */
 export interface RangeSchedule {
   song: Song;
   options: RangeOptions;
   range: ExportRange;
   /** Ordered by `startFrame`. */
-  voices: LayerVoice[];
+  voices: ExportVoice[];
   requests: RenderRequest[];
   /** The effects that a voice reaches. Each is the stem key of its return. */
   returnKeys: EffectName[];
@@ -80,24 +87,33 @@ async function scheduleLayers(
   const { sampleRate } = options;
   const { requests, getSound } = createSoundRegistry();
   const routeVoice = createVoiceRouter(range);
-  const soundsByPad = new Map<Pad, Map<string, (ExportSound | null)[]>>();
+  const soundsByPad = new Map<Pad, Map<string, PadSound>>();
   const usedEffectNames = new Set<EffectName>();
-  const voices: LayerVoice[] = [];
+  const voices: ExportVoice[] = [];
   let lastEndFrame = 0;
 
-  function getLayerSounds({ track, pad, pitch }: Voice): (ExportSound | null)[] {
-    const variants = soundsByPad.get(pad) ?? new Map<string, (ExportSound | null)[]>();
-    const variantKey = `${pitch}:${track.pan}`;
-    const sounds =
-      variants.get(variantKey) ??
-      resolveLayerSounds(pad, { samples, sampleRate, bpm: song.project.bpm }, pitch).map(
-        (sound) => sound && getSound(sound, track.pan, pad.index),
-      );
-    soundsByPad.set(pad, variants.set(variantKey, sounds));
-    return sounds;
+  function createPadSound({ track, pad, pitch }: Voice, padLayers: Layer[]): PadSound {
+    const context = { samples, sampleRate, bpm: song.project.bpm };
+    const layers = resolveLayerSounds(pad, context, pitch).flatMap((layer, index) =>
+      layer && padLayers.includes(pad.layers[index]) ? layer : [],
+    );
+    return {
+      sound: layers.length > 0 ? getSound(layers, track.pan, pad.index) : null,
+      isSampleMissing: layers.length < padLayers.length,
+    };
   }
 
-  function addLayerVoice(voice: Voice, gain: number, sound: ExportSound): void {
+  function getPadSound(voice: Voice): PadSound {
+    const { track, pad, pitch, velocity } = voice;
+    const padLayers = getMatchingLayers(pad, velocity);
+    const variants = soundsByPad.get(pad) ?? new Map<string, PadSound>();
+    const variantKey = `${pitch}:${track.pan}:${padLayers.map((layer) => pad.layers.indexOf(layer)).join()}`;
+    const padSound = variants.get(variantKey) ?? createPadSound(voice, padLayers);
+    soundsByPad.set(pad, variants.set(variantKey, padSound));
+    return padSound;
+  }
+
+  function addVoice(voice: Voice, gain: number, sound: ExportSound): void {
     const { track, pad, startFrame } = voice;
     const envelopeFrameCount = Math.min(getEndOffset(getBreakpoints(voice)), sound.maxFrameCount);
     const route = routeVoice(track, startFrame, startFrame + envelopeFrameCount);
@@ -118,12 +134,12 @@ async function scheduleLayers(
   }
 
   for (const voice of noteVoices) {
-    const { pad, velocity } = voice;
     const gain = getVoiceGain(voice);
-    for (const layer of gain * getStaticVolume(voice.track) > 0 ? getMatchingLayers(pad, velocity) : []) {
-      const sound = getLayerSounds(voice)[pad.layers.indexOf(layer)];
-      if (sound) addLayerVoice(voice, gain, sound);
-      else if (voice.startFrame >= 0) throw createSampleFileError('missing', `pad ${getPadLabel(pad.index)}`);
+    if (gain * getStaticVolume(voice.track) > 0) {
+      const { sound, isSampleMissing } = getPadSound(voice);
+      if (isSampleMissing && voice.startFrame >= 0)
+        throw createSampleFileError('missing', `pad ${getPadLabel(voice.pad.index)}`);
+      if (sound) addVoice(voice, gain, sound);
     }
     if (isYieldDue()) await yieldIfDue(signal);
   }
@@ -139,7 +155,7 @@ async function scheduleLayers(
   };
 }
 
-/** Lists every layer that sounds in the range. Throws a `UserError` for a missing sample or an overlong note. */
+/** Lists every note that sounds in the range. Throws a `UserError` for a missing sample or an overlong note. */
 export async function scheduleRange(
   song: Song,
   samples: SampleMap,

@@ -1,9 +1,11 @@
+import type { Segment } from '@/src/dsp/segments';
+
 export const MAX_BLOCK_FRAMES = 65536;
-/** Small enough to stay in the CPU cache and to skip the silence between hits. */
+/** Small enough to stay in the CPU cache, and to mix hundreds of voices in one time slice. */
 export const WINDOW_FRAMES = 2048;
 
-/** The left and right channel, each `WINDOW_FRAMES` long and zero past the end of the block; null for silence. */
-export type FloatWindow = readonly Float32Array[] | null;
+/** Ordered segments that do not overlap, with even frames. The gaps, and any frames past the block, are silent. */
+export type FloatWindow = readonly Segment[];
 
 /** Up to `MAX_BLOCK_FRAMES` frames of a stream. Its audio is computed only if it is read. */
 export interface FloatBlock {

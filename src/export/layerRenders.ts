@@ -27,25 +27,25 @@ export interface LayerRenderer extends RenderServices {
   renderLayers(requests: readonly RenderRequest[], store: RenderStore, task: TaskOptions): Promise<Map<string, Render>>;
 }
 
-/** A pitch LFO changes a sound's length by an amount that depends on the engine, so the length is measured. */
-function findEndFrame([left, right]: Float32Array[], peaks: Float32Array): number {
-  let bucketCount = peaks.length;
-  while (bucketCount > 0 && peaks[bucketCount - 1] === 0) bucketCount--;
+function findEndFrame([left, right]: Float32Array[], [leftPeaks, rightPeaks]: Float32Array[]): number {
+  const bucketCount = leftPeaks.findLastIndex((peak, bucket) => peak > 0 || rightPeaks[bucket] > 0) + 1;
   let endFrame = Math.min(left.length, bucketCount * RENDER_PEAK_BUCKET_FRAMES);
   while (endFrame > 0 && left[endFrame - 1] === 0 && right[endFrame - 1] === 0) endFrame--;
   return endFrame;
 }
 
-/** Both sides of a mono sample have the same waveform, so the louder side has the peaks. */
-async function measureRender({ sound }: RenderRequest, channels: Float32Array[], signal: AbortSignal | undefined) {
-  const rightRatio = sound.buffer.sample.channels === 1 ? measureRightRatio(channels) : undefined;
-  const louderChannels = rightRatio === undefined ? channels : [channels[Math.abs(rightRatio) > 1 ? 1 : 0]];
-  return { rightRatio, peaks: await measureRenderPeaks(louderChannels, signal) };
+async function measureRender({ layers, frameCount }: RenderRequest, channels: Float32Array[], signal?: AbortSignal) {
+  const isMono = layers.every(({ buffer }) => buffer.sample.channels === 1);
+  const rightRatio = isMono ? measureRightRatio(channels) : undefined;
+  const peaks = await measureRenderPeaks(rightRatio === undefined ? channels : [channels[0]], signal);
+  if (rightRatio !== undefined) peaks.push(peaks[0].map((peak) => peak * Math.abs(rightRatio)));
+  const endFrame = layers[0].lfo?.target === 'pitch' ? findEndFrame(channels, peaks) : undefined;
+  return { frameCount, endFrame, rightRatio, peaks };
 }
 
 async function readUnprocessed(
   buffers: LayerBufferCache,
-  { sound, startFrame }: RenderRequest,
+  { layers: [sound], startFrame }: RenderRequest,
   signal: AbortSignal | undefined,
   offset: number,
   frameCount: number,
@@ -63,7 +63,8 @@ async function createUnprocessedRender(
   store: RenderStore,
   signal: AbortSignal | undefined,
 ): Promise<Render> {
-  const { sound, frameCount } = request;
+  const { frameCount } = request;
+  const [sound] = request.layers;
   const startFrame = sound.offsetFrame + request.startFrame;
   const loaded = buffers.getPlayableBuffer(sound.buffer);
   const readChannels = readUnprocessed.bind(null, buffers, request, signal);
@@ -73,10 +74,8 @@ async function createUnprocessedRender(
     views = [left, right].map((channel) => channel.subarray(startFrame, startFrame + frameCount));
   }
   const channels = views ?? (await readChannels(0, frameCount));
-  const levels = await measureRender(request, channels, signal);
   return {
-    ...levels,
-    frameCount,
+    ...(await measureRender(request, channels, signal)),
     scale: 1,
     channels: views || store.reserveMemory(frameCount) ? channels : readChannels,
   };
@@ -89,7 +88,7 @@ export function createLayerRenderer(
   memoryLimitBytes = RENDER_MEMORY_LIMIT_BYTES,
 ): LayerRenderer {
   const { audioBackend, fileSystem } = services;
-  let cache = new Map<string, { requestedFrameCount: number; render: Render }>();
+  let cache = new Map<string, Render>();
 
   return {
     audioBackend,
@@ -98,12 +97,12 @@ export function createLayerRenderer(
     async renderLayers(requests, store, { signal, onProgress }) {
       cache = new Map(
         requests.flatMap(({ key, frameCount }) => {
-          const entry = cache.get(key);
-          const isUsable = entry && entry.requestedFrameCount >= frameCount;
-          return isUsable && store.reserveMemory(entry.render.frameCount) ? [[key, entry]] : [];
+          const render = cache.get(key);
+          const isUsable = render && render.frameCount >= frameCount;
+          return isUsable && store.reserveMemory(render.frameCount) ? [[key, render]] : [];
         }),
       );
-      const renders = new Map([...cache].map(([key, { render }]) => [key, render]));
+      const renders = new Map(cache);
 
       function addRender({ key }: RenderRequest, render: Render): void {
         renders.set(key, render);
@@ -111,11 +110,9 @@ export function createLayerRenderer(
       }
 
       async function storeOutput(request: RenderRequest, output: Float32Array[]): Promise<void> {
-        const { peaks, rightRatio } = await measureRender(request, output, signal);
-        const frameCount = request.sound.lfo?.target === 'pitch' ? findEndFrame(output, peaks) : request.frameCount;
-        const channels = await store.storeChannels(output.map((channel) => channel.subarray(0, frameCount)));
-        const render = { frameCount, scale: 1 / RENDER_GAIN, peaks, rightRatio, channels };
-        if (Array.isArray(channels)) cache.set(request.key, { requestedFrameCount: request.frameCount, render });
+        const measurements = await measureRender(request, output, signal);
+        const render = { ...measurements, scale: 1 / RENDER_GAIN, channels: await store.storeChannels(output) };
+        if (Array.isArray(render.channels)) cache.set(request.key, render);
         addRender(request, render);
       }
 

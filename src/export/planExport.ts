@@ -86,7 +86,9 @@ export async function planExport(
     ranges.push({ ...(await scheduleRange(song, samples, { ...options, ...bars }, signal)), ...names });
   if (ranges.every((range) => range.voices.length === 0)) throw createNothingAudibleError();
   const requests = ranges.flatMap((range) => range.requests);
-  const padIndexesBySample = new Map(requests.map(({ sound, padIndex }) => [sound.buffer.sample, padIndex]));
+  const padIndexesBySample = new Map(
+    requests.flatMap(({ layers, padIndex }) => layers.map(({ buffer }) => [buffer.sample, padIndex])),
+  );
   await mapInBatches([...padIndexesBySample], ([sample, index]) =>
     library.samples.verifyAudio(sample, getPadLabel(index)),
   );

@@ -3,7 +3,7 @@ import { sumBy } from '@/src/utils/math';
 import { createSubtask, isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
 import { getStemKey } from './exportOutputs';
-import type { LayerVoice, RangeSchedule } from './exportVoices';
+import type { ExportVoice, RangeSchedule } from './exportVoices';
 import type { LayerRenderer } from './layerRenders';
 import { createBlockGroups } from './rendering/blocks';
 import { getMixerOutputs } from './rendering/chunkGrid';
@@ -62,25 +62,25 @@ async function openRange(
   budget: RetentionBudget,
   signal: AbortSignal | undefined,
 ): Promise<RenderedRange> {
-  const voicesByStemKey = new Map<string, LayerVoice[]>();
+  const voicesByStemKey = new Map<string, ExportVoice[]>();
   let lastEndFrame = 0;
 
-  function addVoice(layerVoice: LayerVoice): void {
-    const { voice, pieces, route } = layerVoice;
+  function addVoice(exportVoice: ExportVoice): void {
+    const { voice, pieces, route } = exportVoice;
     for (const stemKey of [getStemKey(voice, options.stemGrouping), ...route.effectNames]) {
       const stemVoices = voicesByStemKey.get(stemKey) ?? [];
       voicesByStemKey.set(stemKey, stemVoices);
-      stemVoices.push(layerVoice);
+      stemVoices.push(exportVoice);
     }
     for (const piece of pieces) {
-      const { frameCount } = resources.getRender(piece);
-      const endOffset = frameCount > 0 ? Math.min(piece.startFrame + frameCount, layerVoice.frameCount) : 0;
+      const { frameCount, endFrame = frameCount } = resources.getRender(piece);
+      const endOffset = endFrame > 0 ? Math.min(piece.startFrame + endFrame, exportVoice.frameCount) : 0;
       lastEndFrame = Math.max(lastEndFrame, voice.startFrame + endOffset + route.tailFrames);
     }
   }
 
-  for (const layerVoice of voices) {
-    addVoice(layerVoice);
+  for (const exportVoice of voices) {
+    addVoice(exportVoice);
     if (isYieldDue()) await yieldIfDue(signal);
   }
   const frameCount = getOutputFrameCount(range, lastEndFrame);

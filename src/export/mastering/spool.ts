@@ -1,8 +1,10 @@
+import { mixSegments } from '@/src/dsp/mixSegments';
 import type { PcmSource } from '@/src/dsp/pcm';
+import { createSegment } from '@/src/dsp/segments';
 import type { FileSystem } from '@/src/platform/fileSystem';
 import { withResource, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
-import { createWindowBuffers, MAX_BLOCK_FRAMES, WINDOW_FRAMES, type FloatStream } from '../floatStream';
+import { MAX_BLOCK_FRAMES, WINDOW_FRAMES, type FloatStream } from '../floatStream';
 
 const BYTES_PER_VALUE = Float32Array.BYTES_PER_ELEMENT;
 export const SPOOL_BYTES_PER_FRAME = 2 * BYTES_PER_VALUE;
@@ -19,16 +21,16 @@ export async function spoolStream(
   { signal, onProgress }: TaskOptions,
 ): Promise<PcmSource> {
   const paths = [`${directory}/left`, `${directory}/right`];
-  const values = new Float32Array(MAX_BLOCK_FRAMES);
+  const channels = paths.map(() => new Float32Array(MAX_BLOCK_FRAMES));
   await withResource(fileSystem.openWriter(paths[0]), (leftWriter) =>
     withResource(fileSystem.openWriter(paths[1]), async (rightWriter) => {
       for (const { startFrame, endFrame, readWindows } of stream.blocks) {
         await yieldIfDue(signal);
-        const windows = await readWindows();
-        for (const [channel, writer] of [leftWriter, rightWriter].entries()) {
-          values.fill(0);
-          windows.forEach((window, index) => window && values.set(window[channel], index * WINDOW_FRAMES));
-          const bytes = new Uint8Array(values.buffer, 0, (endFrame - startFrame) * BYTES_PER_VALUE);
+        for (const channel of channels) channel.fill(0);
+        for (const [index, window] of (await readWindows()).entries())
+          mixSegments(window, channels, index * WINDOW_FRAMES);
+        for (const [index, writer] of [leftWriter, rightWriter].entries()) {
+          const bytes = new Uint8Array(channels[index].buffer, 0, (endFrame - startFrame) * BYTES_PER_VALUE);
           await writer.writeBytes(bytes, startFrame * BYTES_PER_VALUE);
         }
         onProgress?.(endFrame / stream.frameCount);
@@ -53,18 +55,14 @@ export async function spoolStream(
 
 /** Returns stereo `source` as a stream for the encoder. */
 export function createSourceStream({ frameCount, readFrames }: PcmSource): FloatStream {
-  const windowBuffers: Float32Array[][] = [];
+  const buffers = [new Float32Array(MAX_BLOCK_FRAMES), new Float32Array(MAX_BLOCK_FRAMES)];
 
   async function readWindows(startFrame: number, endFrame: number) {
     const channels = await readFrames(startFrame, endFrame - startFrame);
-    return Array.from({ length: Math.ceil((endFrame - startFrame) / WINDOW_FRAMES) }, (_, index) => {
-      const window = (windowBuffers[index] ??= createWindowBuffers());
-      const offset = index * WINDOW_FRAMES;
-      window.forEach((buffer, channel) =>
-        buffer.fill(0).set(channels[channel].subarray(offset, offset + WINDOW_FRAMES)),
-      );
-      return window;
-    });
+    buffers.forEach((buffer, index) => buffer.fill(0, endFrame - startFrame).set(channels[index]));
+    return Array.from({ length: Math.ceil((endFrame - startFrame) / WINDOW_FRAMES) }, (_, index) => [
+      createSegment(buffers, 0, WINDOW_FRAMES, index * WINDOW_FRAMES),
+    ]);
   }
 
   const blocks = Array.from({ length: Math.ceil(frameCount / MAX_BLOCK_FRAMES) }, (_, index) => {

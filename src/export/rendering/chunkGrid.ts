@@ -5,7 +5,7 @@ import { sumBy } from '@/src/utils/math';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import { getStemKey } from '../exportOutputs';
-import type { LayerVoice } from '../exportVoices';
+import type { ExportVoice } from '../exportVoices';
 import type { ExportRange, RangeOptions } from './exportRange';
 import { needsMixer, type Strip } from './voiceRoutes';
 
@@ -38,13 +38,13 @@ export function createChunkGrid({ timeline, originFrame }: ExportRange) {
 export async function estimateMixerFrames(
   range: ExportRange,
   { mode, stemGrouping, sampleRate }: RangeOptions,
-  voices: readonly LayerVoice[],
+  voices: readonly ExportVoice[],
   signal: AbortSignal | undefined,
 ): Promise<number> {
   const grid = createChunkGrid(range);
   const usageByStemKey = new Map<string | null, { strips: Set<Strip>; chunkIndexes: Set<number> }>();
 
-  function addUsage(stemKey: string | null, { voice, route, frameCount }: LayerVoice): void {
+  function addUsage(stemKey: string | null, { voice, route, frameCount }: ExportVoice): void {
     const usage = usageByStemKey.get(stemKey) ?? { strips: new Set(), chunkIndexes: new Set() };
     usageByStemKey.set(stemKey, usage);
     usage.strips.add(route.strip);
@@ -56,11 +56,11 @@ export async function estimateMixerFrames(
     for (let index = firstIndex; index <= lastIndex; index++) usage.chunkIndexes.add(index);
   }
 
-  for (const layerVoice of voices) {
-    const { voice, route } = layerVoice;
+  for (const exportVoice of voices) {
+    const { voice, route } = exportVoice;
     if (route.directVolume !== null && route.effectNames.length === 0) continue;
     for (const stemKey of mode === 'mix' ? [null] : [null, getStemKey(voice, stemGrouping), ...route.effectNames]) {
-      if (needsMixer(route, getMixerOutputs(stemKey, mode))) addUsage(stemKey, layerVoice);
+      if (needsMixer(route, getMixerOutputs(stemKey, mode))) addUsage(stemKey, exportVoice);
     }
     if (isYieldDue()) await yieldIfDue(signal);
   }

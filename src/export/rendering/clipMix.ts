@@ -1,5 +1,5 @@
-import { mixSegments } from '@/src/dsp/mixSegments';
-import { measurePeak } from '@/src/dsp/peaks';
+import { flattenSegments } from '@/src/dsp/mixSegments';
+import { measureSegmentPeak, sliceSegments } from '@/src/dsp/segments';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import {
@@ -24,11 +24,9 @@ export interface RetentionBudget {
   windowCount: number;
 }
 
-function measureWindowPeak(window: FloatWindow, startIndex: number, frameCount: number): number {
-  const endIndex = startIndex + frameCount;
-  return window
-    ? Math.max(measurePeak(window[0], startIndex, endIndex), measurePeak(window[1], startIndex, endIndex))
-    : 0;
+/** A window that passes a segment on is not kept: it is quick to mix again, and would hold all audio that was loaded for it. */
+function isMixedInto(window: FloatWindow, buffers: Float32Array[] | undefined): boolean {
+  return window.length > 0 && window.every((segment) => segment.left === buffers?.[0]);
 }
 
 /** Returns the stream that sums the clips of `groups`, with one block per group. */
@@ -39,38 +37,35 @@ export async function createClipMix(
 ): Promise<OutputAudio> {
   const blocks = groups.flat();
   const retainedWindows = new Map<number, FloatWindow>();
-  const scratchWindows: (Float32Array[] | undefined)[] = [];
+  const scratchBuffers: (Float32Array[] | undefined)[] = [];
 
   async function openBlock(block: Block, isReadAgain: boolean) {
     const { clips, startFrame, endFrame, isRepeated } = block.original ?? block;
     const segments = await loadSegments(clips, startFrame, endFrame);
 
-    function mixWindow(index: number, scratchIndex = 0): FloatWindow {
-      const frame = startFrame + index * WINDOW_FRAMES;
-      const retainedWindow = retainedWindows.get(frame);
+    function mixRange(startOffset: number, endOffset: number, scratchIndex = 0): FloatWindow {
+      const parts = sliceSegments(segments, startFrame + startOffset, Math.min(endFrame, startFrame + endOffset));
+      return flattenSegments(parts, (scratchBuffers[scratchIndex] ??= createWindowBuffers()));
+    }
+
+    function mixWindow(offset: number, scratchIndex = 0): FloatWindow {
+      const retainedWindow = retainedWindows.get(startFrame + offset);
       if (retainedWindow) return retainedWindow;
-      const window = (scratchWindows[scratchIndex] ??= createWindowBuffers());
-      if (!mixSegments(segments, frame, Math.min(endFrame, frame + WINDOW_FRAMES), window)) return null;
-      if ((isReadAgain || isRepeated) && budget.windowCount > 0) {
+      const window = mixRange(offset, offset + WINDOW_FRAMES, scratchIndex);
+      if ((isReadAgain || isRepeated) && budget.windowCount > 0 && isMixedInto(window, scratchBuffers[scratchIndex])) {
         budget.windowCount--;
-        retainedWindows.set(frame, window);
-        scratchWindows[scratchIndex] = undefined;
+        retainedWindows.set(startFrame + offset, window);
+        scratchBuffers[scratchIndex] = undefined;
       }
       return window;
     }
 
     /** Returns the peak of a range within one window. The whole window is mixed only if it is kept for encoding. */
     function measureRange(startOffset: number, endOffset: number): number {
-      const frameCount = endOffset - startOffset;
-      if (isReadAgain && budget.windowCount > 0) {
-        const window = mixWindow(Math.floor(startOffset / WINDOW_FRAMES));
-        return measureWindowPeak(window, startOffset % WINDOW_FRAMES, frameCount);
-      }
-      const window = (scratchWindows[0] ??= createWindowBuffers());
-      const rangeEnd = Math.min(endFrame, startFrame + endOffset);
-      return mixSegments(segments, startFrame + startOffset, rangeEnd, window)
-        ? measureWindowPeak(window, 0, frameCount)
-        : 0;
+      const mixesWindow = isReadAgain && budget.windowCount > 0;
+      const offset = mixesWindow ? startOffset - (startOffset % WINDOW_FRAMES) : startOffset;
+      const window = mixesWindow ? mixWindow(offset) : mixRange(startOffset, endOffset);
+      return measureSegmentPeak(window, startOffset - offset, endOffset - offset);
     }
 
     return { mixWindow, measureRange };
@@ -80,8 +75,8 @@ export async function createClipMix(
     const windows: FloatWindow[] = [];
     for (const block of group) {
       const { mixWindow } = await openBlock(block, false);
-      for (let index = 0; index * WINDOW_FRAMES < block.endFrame - block.startFrame; index++) {
-        windows.push(mixWindow(index, windows.length));
+      for (let offset = 0; offset < block.endFrame - block.startFrame; offset += WINDOW_FRAMES) {
+        windows.push(mixWindow(offset, windows.length));
         if (isYieldDue()) await yieldIfDue(signal);
       }
     }

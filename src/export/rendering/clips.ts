@@ -1,4 +1,4 @@
-import type { MixSegment } from '@/src/dsp/mixSegments';
+import type { FileSegment } from '@/src/dsp/segments';
 import { addFadeOut, getBreakpoints, type Envelope } from '@/src/sequencing/envelope';
 
 import { WINDOW_FRAMES } from '../floatStream';
@@ -122,7 +122,7 @@ export function createClipList({ frameCount: loopFrames, isLoop, cutFrame, endFa
 
 /** Appends one segment for each linear piece of the clip's envelope that overlaps the given range. */
 function appendSegments(
-  segments: MixSegment[],
+  segments: FileSegment[],
   clip: Clip,
   channels: Float32Array[],
   originFrame: number,
@@ -164,8 +164,8 @@ export async function loadSegments(
   clips: readonly Clip[],
   startFrame: number,
   endFrame: number,
-): Promise<MixSegment[]> {
-  const segments: MixSegment[] = [];
+): Promise<FileSegment[]> {
+  const segments: FileSegment[] = [];
   for (const clip of clips) {
     let { channels } = clip.render;
     let originFrame = clip.startFrame;

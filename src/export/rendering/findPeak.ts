@@ -1,34 +1,40 @@
 import { measurePeak } from '@/src/dsp/peaks';
-import { getBreakpoints, getLevelAtOffset } from '@/src/sequencing/envelope';
+import { getBreakpoints, getLevelAtOffset, type Breakpoint } from '@/src/sequencing/envelope';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import type { Block } from './blocks';
+import type { Clip } from './clips';
 import { RENDER_PEAK_BUCKET_FRAMES as BUCKET_FRAMES } from './renderStore';
 
-/** Returns, for each bucket of `block`, the sum of its clips' peaks: an upper bound of the peak of their mix. */
-function computeUpperBounds({ startFrame, endFrame, clips }: Block): Float64Array {
-  const bounds = new Float64Array(Math.ceil((endFrame - startFrame) / BUCKET_FRAMES));
-  for (const clip of clips) {
-    const { gain, envelope } = clip;
-    const breakpoints = getBreakpoints(envelope);
-    // From here on the level only falls, so a bucket is loudest at its start.
-    const fadeOffset = Math.min(envelope.releaseOffset, envelope.chokeOffset);
-    const blockOffset = startFrame - clip.startFrame + clip.envelopeOffset;
-    const { peaks } = clip.render;
-    const firstIndex = Math.max(0, Math.floor((clip.startFrame - startFrame) / BUCKET_FRAMES));
-    const endIndex = Math.min(bounds.length, Math.ceil((clip.endFrame - startFrame) / BUCKET_FRAMES));
+/** Adds the peak of each channel of `clip` to `bounds`, for each bucket from `startFrame` on. */
+function addClipPeaks(clip: Clip, startFrame: number, bounds: readonly Float64Array[]): void {
+  const { gain, envelope, render } = clip;
+  // From here on the level only falls, so a bucket is loudest at its start.
+  const fadeOffset = Math.min(envelope.releaseOffset, envelope.chokeOffset);
+  const blockOffset = startFrame - clip.startFrame + clip.envelopeOffset;
+  const firstIndex = Math.max(0, Math.floor((clip.startFrame - startFrame) / BUCKET_FRAMES));
+  const endIndex = Math.min(bounds[0].length, Math.ceil((clip.endFrame - startFrame) / BUCKET_FRAMES));
+  const baseBucket = Math.floor((startFrame - clip.startFrame) / BUCKET_FRAMES);
+  const bucketCount = render.peaks[0].length;
+  let breakpoints: Breakpoint[] | undefined;
+  for (let index = firstIndex; index < endIndex; index++) {
+    const offset = blockOffset + index * BUCKET_FRAMES;
+    const level = offset > fadeOffset ? getLevelAtOffset((breakpoints ??= getBreakpoints(envelope)), offset) : 1;
     // A bucket of the block overlaps two buckets of the render.
-    let bucket = Math.floor((startFrame - clip.startFrame) / BUCKET_FRAMES) + firstIndex;
-    let peak = bucket >= 0 ? peaks[bucket] : 0;
-    for (let index = firstIndex, bucketCount = peaks.length; index < endIndex; index++) {
-      const nextPeak = ++bucket < bucketCount ? peaks[bucket] : 0;
-      const offset = blockOffset + index * BUCKET_FRAMES;
-      const level = offset > fadeOffset ? getLevelAtOffset(breakpoints, offset) : 1;
-      bounds[index] += gain * level * (peak > nextPeak ? peak : nextPeak);
-      peak = nextPeak;
+    for (let channel = 0, bucket = baseBucket + index; channel < 2; channel++) {
+      const peaks = render.peaks[channel];
+      const peak = bucket >= 0 ? peaks[bucket] : 0;
+      const nextPeak = bucket + 1 < bucketCount ? peaks[bucket + 1] : 0;
+      bounds[channel][index] += gain * level * (peak > nextPeak ? peak : nextPeak);
     }
   }
-  return bounds;
+}
+
+/** Returns, for each bucket of `block`, the larger channel's sum of its clips' peaks: an upper bound of their mix. */
+function computeUpperBounds({ startFrame, endFrame, clips }: Block): Float64Array {
+  const bounds = [0, 1].map(() => new Float64Array(Math.ceil((endFrame - startFrame) / BUCKET_FRAMES)));
+  for (const clip of clips) addClipPeaks(clip, startFrame, bounds);
+  return bounds[0].map((bound, index) => Math.max(bound, bounds[1][index]));
 }
 
 /**

@@ -4,13 +4,13 @@ import { EFFECT_NAMES, type EffectName } from '@/src/audio/mixer/trackStages';
 import { LANE_NAMES, type LaneName } from '@/src/model/mixer';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
-import type { LayerVoice } from '../exportVoices';
+import type { ExportVoice } from '../exportVoices';
 import { ENVELOPE_FIELDS } from './clips';
 import type { ExportRange } from './exportRange';
 import { needsMixer, type Strip } from './voiceRoutes';
 
 /** Raise this with every change, also of the audio library, that makes an unchanged song render other samples. */
-const RENDER_VERSION = 2;
+const RENDER_VERSION = 3;
 
 /** Returns an incremental 64-bit hash of numbers. A cryptographic hash would take seconds per job on Hermes. */
 function createHash() {
@@ -46,7 +46,7 @@ function createHash() {
 /** Returns a hash of everything that `outputs` of the mixer depend on for `voices`, apart from the length of the file. */
 export async function computeFingerprint(
   range: ExportRange,
-  voices: readonly LayerVoice[],
+  voices: readonly ExportVoice[],
   outputs: readonly MixerOutput[],
   signal: AbortSignal | undefined,
 ): Promise<string> {

@@ -3,6 +3,7 @@ import { preloadReverbResponse } from '@/src/audio/mixer/effects';
 import { createOfflineMixer, getMixerTailFrames, type MixerOutput } from '@/src/audio/mixer/offlineMixer';
 import { hasSend } from '@/src/audio/mixer/trackStages';
 import { mixSegments } from '@/src/dsp/mixSegments';
+import { sliceSegments } from '@/src/dsp/segments';
 import type { Track } from '@/src/model/project';
 import { getBufferChannels, type AudioBackend, type EngineBuffer } from '@/src/platform/audioBackend';
 import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
@@ -58,9 +59,8 @@ async function mixStripInput(chunk: Block, strip: Strip, channels: Float32Array[
     const clips = stripClips.filter((clip) => clip.startFrame < endFrame && clip.endFrame > startFrame);
     const segments = await loadSegments(clips, startFrame, endFrame);
     for (let frame = startFrame; frame < endFrame; frame += WINDOW_FRAMES) {
-      const offset = frame - chunk.startFrame;
-      const window = channels.map((channel) => channel.subarray(offset, offset + WINDOW_FRAMES));
-      mixSegments(segments, frame, Math.min(endFrame, frame + WINDOW_FRAMES), window);
+      const parts = sliceSegments(segments, frame, Math.min(endFrame, frame + WINDOW_FRAMES));
+      mixSegments(parts, channels, frame - chunk.startFrame);
       if (isYieldDue()) await yieldIfDue(signal);
     }
   }

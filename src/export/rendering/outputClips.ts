@@ -1,7 +1,7 @@
 import type { MixerOutput } from '@/src/audio/mixer/offlineMixer';
 import { isYieldDue, yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
-import type { LayerVoice } from '../exportVoices';
+import type { ExportVoice } from '../exportVoices';
 import { createClipList, mergeClips, type Clip } from './clips';
 import type { ExportRange } from './exportRange';
 import { renderMixerChunks, type MixerResources } from './mixerChunks';
@@ -17,7 +17,7 @@ export interface RenderResources extends MixerResources {
 export async function createOutputClips(
   resources: RenderResources,
   range: ExportRange,
-  voices: readonly LayerVoice[],
+  voices: readonly ExportVoice[],
   outputs: readonly MixerOutput[],
   task: TaskOptions,
 ): Promise<Clip[]> {
@@ -25,19 +25,19 @@ export async function createOutputClips(
   const mixerClips = createClipList(range);
   let firstFrame = 0;
 
-  function addVoice(layerVoice: LayerVoice): void {
-    const { route, gain, pieces } = layerVoice;
+  function addVoice(exportVoice: ExportVoice): void {
+    const { route, gain, pieces } = exportVoice;
     const directVolume = needsMixer(route, outputs) ? null : route.directVolume;
     for (const piece of pieces) {
       const render = resources.getRender(piece);
-      if (directVolume !== null) directClips.addClip(layerVoice, render, piece.startFrame, gain * directVolume);
-      else mixerClips.addClip(layerVoice, render, piece.startFrame, gain * route.inputVolume * RENDER_GAIN, route);
+      if (directVolume !== null) directClips.addClip(exportVoice, render, piece.startFrame, gain * directVolume);
+      else mixerClips.addClip(exportVoice, render, piece.startFrame, gain * route.inputVolume * RENDER_GAIN, route);
     }
     if (directVolume === null) firstFrame = Math.min(firstFrame, -route.preRollFrames);
   }
 
-  for (const layerVoice of voices) {
-    addVoice(layerVoice);
+  for (const exportVoice of voices) {
+    addVoice(exportVoice);
     if (isYieldDue()) await yieldIfDue(task.signal);
   }
   const clips = mixerClips.listClips();

@@ -1,7 +1,13 @@
 import { CENTS_PER_OCTAVE, type BufferSpec } from '@/src/audio/bufferSpec';
 import { RENDER_QUANTUM_FRAMES } from '@/src/audio/contextTime';
 import type { LayerBufferCache } from '@/src/audio/layerBuffers';
-import { getFilterTailFrames, getMaxPlaybackRate, getPlaybackRate, type LayerSound } from '@/src/audio/layerSound';
+import {
+  getFilterTailFrames,
+  getMaxFrameCount,
+  getMaxPlaybackRate,
+  getPlaybackRate,
+  type LayerSound,
+} from '@/src/audio/layerSound';
 import type { PadGraphOptions } from '@/src/audio/padGraph';
 import { createLfoTable, LFO_CYCLE_FRAMES } from '@/src/dsp/lfo';
 import { copySource, sliceSource } from '@/src/dsp/pcm';
@@ -15,9 +21,14 @@ const INTERPOLATION_MARGIN_FRAMES = 1024;
 /** Lets the filter that smooths a stepped LFO settle. */
 const MIN_PRE_ROLL_FRAMES = 4096;
 
-/** What the graph of one piece plays. It starts `preRollFrames` early, so that its filters have their state. */
-export interface PieceInput extends Required<Pick<PadGraphOptions, 'sound' | 'buffer' | 'position'>> {
+/** What the graph of one layer plays. */
+type LayerInput = Required<Pick<PadGraphOptions, 'sound' | 'buffer' | 'position'>>;
+
+/** A piece starts `preRollFrames` early, so that its filters have their state. */
+export interface PieceInput {
   preRollFrames: number;
+  /** The layers that have not ended by then, each with the number of frames that it has left. */
+  layers: (LayerInput & { remainingFrames: number })[];
 }
 
 /** Maps a position in the endless playback of a buffer to a frame of the buffer. */
@@ -88,23 +99,18 @@ export function createPieceLoader(audioBackend: AudioBackend, buffers: LayerBuff
     return position;
   }
 
-  return async function loadPiece({ sound, startFrame, frameCount }: RenderRequest): Promise<PieceInput> {
+  async function loadLayer(sound: LayerSound, startFrame: number, frameCount: number): Promise<LayerInput> {
     const spec = sound.buffer;
-    const settlingFrames = sound.filter ? MIN_PRE_ROLL_FRAMES + getFilterTailFrames(sound) : 0;
-    const preRollFrames = Math.min(
-      startFrame,
-      Math.ceil(settlingFrames / RENDER_QUANTUM_FRAMES) * RENDER_QUANTUM_FRAMES,
-    );
-    const position = await findPosition(sound, startFrame - preRollFrames);
-    const lfoCycles = getLfoCycles(sound, startFrame - preRollFrames);
+    const position = await findPosition(sound, startFrame);
+    const lfoCycles = getLfoCycles(sound, startFrame);
     if (!hasLongBuffer(sound)) {
       const buffer = await buffers.loadBuffer(spec, signal);
-      return { sound, buffer, position: { bufferFrame: wrapPosition(spec, position), lfoCycles }, preRollFrames };
+      return { sound, buffer, position: { bufferFrame: wrapPosition(spec, position), lfoCycles } };
     }
 
     const lastPosition = spec.loopRegion ? Infinity : spec.frameCount;
     const startPosition = Math.min(position, lastPosition);
-    const endPosition = startPosition + (preRollFrames + frameCount) * getMaxPlaybackRate(sound);
+    const endPosition = startPosition + frameCount * getMaxPlaybackRate(sound);
     const sliceStart = Math.max(0, Math.floor(startPosition) - INTERPOLATION_MARGIN_FRAMES);
     const sliceEnd = Math.min(lastPosition, Math.ceil(endPosition) + INTERPOLATION_MARGIN_FRAMES);
     const buffer = audioBackend.createBuffer(spec.sample.channels, sliceEnd - sliceStart, spec.sampleRate);
@@ -113,7 +119,23 @@ export function createPieceLoader(audioBackend: AudioBackend, buffers: LayerBuff
       sound: { ...sound, buffer: { ...spec, frameCount: buffer.length, loopRegion: null } },
       buffer,
       position: { bufferFrame: startPosition - sliceStart, lfoCycles },
-      preRollFrames,
     };
+  }
+
+  return async function loadPiece(request: RenderRequest): Promise<PieceInput> {
+    const [firstLayer] = request.layers;
+    const settlingFrames = firstLayer.filter ? MIN_PRE_ROLL_FRAMES + getFilterTailFrames(firstLayer) : 0;
+    const preRollFrames = Math.min(
+      request.startFrame,
+      Math.ceil(settlingFrames / RENDER_QUANTUM_FRAMES) * RENDER_QUANTUM_FRAMES,
+    );
+    const startFrame = request.startFrame - preRollFrames;
+    const layers: PieceInput['layers'] = [];
+    for (const layer of request.layers) {
+      const remainingFrames = getMaxFrameCount(layer) - startFrame;
+      if (remainingFrames > 0)
+        layers.push({ ...(await loadLayer(layer, startFrame, preRollFrames + request.frameCount)), remainingFrames });
+    }
+    return { preRollFrames, layers };
   };
 }

@@ -1,7 +1,8 @@
 import { convertFrameToTime, RENDER_QUANTUM_FRAMES } from '@/src/audio/contextTime';
 import { createMixerGraph } from '@/src/audio/mixer/mixerGraph';
+import { createNodeFactory, type NodeFactory } from '@/src/audio/mixer/nodeGroup';
 import { createPadGraph } from '@/src/audio/padGraph';
-import { getBufferChannels, type AudioBackend, type EngineContext } from '@/src/platform/audioBackend';
+import { getBufferChannels, type AudioBackend, type EngineContext, type EngineNode } from '@/src/platform/audioBackend';
 import { sumBy } from '@/src/utils/math';
 
 import type { PieceInput } from './pieceInputs';
@@ -9,7 +10,7 @@ import { RENDER_GAIN } from './renderStore';
 import { applyCrossfades, MAX_PIECE_FRAMES, type RenderRequest } from './soundPieces';
 
 /** On the phone a context holds threads, while a sound that waits for its turn costs 60% of a playing one. */
-const MAX_BATCH_SIZE = 8;
+const MAX_BATCH_LAYER_COUNT = 8;
 
 /** The frames of a context in which one piece plays. */
 interface Slot {
@@ -26,8 +27,8 @@ export function createBatches(requests: readonly RenderRequest[]): RenderRequest
     const batch = batches[batches.length - 1];
     const hasCapacity =
       batch &&
-      batch.length < MAX_BATCH_SIZE &&
-      sumBy([...batch, request], ({ frameCount }) => frameCount) <= MAX_PIECE_FRAMES;
+      sumBy([...batch, request], ({ layers }) => layers.length) <= MAX_BATCH_LAYER_COUNT &&
+      sumBy([...batch, request], ({ layers, frameCount }) => layers.length * frameCount) <= MAX_PIECE_FRAMES;
     if (hasCapacity) batch.push(request);
     else batches.push([request]);
   }
@@ -49,6 +50,27 @@ function createPanStrip(audioBackend: AudioBackend, context: EngineContext, slot
   return { ...strip, input };
 }
 
+/** Builds the graph of each layer of a piece. Returns all that must be disconnected. */
+function connectLayers(factory: NodeFactory, { input, startFrame, endFrame }: Slot, output: EngineNode) {
+  const adders = factory.createGroup();
+  let destination = output;
+  const graphs = input.layers.map((layer, index) => {
+    // Engines add the inputs of a node in any order. With two that sound, every order gives the same samples.
+    if (index > 0 && index < input.layers.length - 1) {
+      const adder = adders.createBus();
+      adders.connectNodes(adder, destination);
+      destination = adder;
+    }
+    const graph = createPadGraph(factory.context, { ...layer, gain: RENDER_GAIN, startFrame, destination });
+    const stopFrame = Math.min(startFrame + layer.remainingFrames, endFrame + 2);
+    // In a browser a filter rings on after its sources stop; the level keeps that out of the rest of the context.
+    if (layer.sound.filter) graph.rampParameters(layer.sound, 0, stopFrame - 1, stopFrame);
+    graph.stopSources(stopFrame + RENDER_QUANTUM_FRAMES);
+    return graph;
+  });
+  return [...graphs, { disconnectNodes: adders.disconnectAll }];
+}
+
 /** Renders the pieces one after another in one offline context. Returns the two channels of each, at `RENDER_GAIN`. */
 export async function renderBatch(
   audioBackend: AudioBackend,
@@ -65,16 +87,12 @@ export async function renderBatch(
     frameCount = (Math.ceil(endFrame / RENDER_QUANTUM_FRAMES) + 2) * RENDER_QUANTUM_FRAMES;
   }
 
-  const context = audioBackend.createOfflineContext(frameCount, batch[0].sound.buffer.sampleRate);
+  const context = audioBackend.createOfflineContext(frameCount, batch[0].layers[0].buffer.sampleRate);
   const panStrip = batch.some(({ trackPan }) => trackPan !== 0) ? createPanStrip(audioBackend, context, slots) : null;
-  const graphs = slots.map(({ request, input, startFrame, endFrame }) => {
-    const destination = panStrip && request.trackPan !== 0 ? panStrip.input : context.destination;
-    const graph = createPadGraph(context, { ...input, gain: RENDER_GAIN, startFrame, destination });
-    // In a browser a filter rings on after its sources stop; the level keeps that out of the next slot.
-    if (input.sound.filter) graph.rampParameters(input.sound, 0, endFrame + 1, endFrame + RENDER_QUANTUM_FRAMES / 2);
-    graph.stopSources(endFrame + RENDER_QUANTUM_FRAMES);
-    return graph;
-  });
+  const factory = createNodeFactory(audioBackend, context);
+  const graphs = slots.flatMap((slot) =>
+    connectLayers(factory, slot, panStrip && slot.request.trackPan !== 0 ? panStrip.input : context.destination),
+  );
   const output = getBufferChannels(await context.startRendering());
   for (const graph of [...graphs, panStrip]) graph?.disconnectNodes();
   return slots.map(({ request, endFrame }) => {

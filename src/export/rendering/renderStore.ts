@@ -14,10 +14,12 @@ type ChannelReader = (startFrame: number, frameCount: number) => Promise<Float32
 /** Stereo audio that clips position in an output: a piece of a sound, or a chunk of the mixer's output. */
 export interface Render {
   frameCount: number;
+  /** The measured end of a sound with a pitch LFO, which changes its length by an amount that depends on the engine. */
+  endFrame?: number;
   /** Multiplies the values and `peaks` to unity gain. */
   scale: number;
-  /** Peak magnitude of every `RENDER_PEAK_BUCKET_FRAMES` frames. */
-  peaks: Float32Array;
+  /** For each channel, the peak magnitude of every `RENDER_PEAK_BUCKET_FRAMES` frames. */
+  peaks: Float32Array[];
   /** Set if the right channel is the left one times this factor. */
   rightRatio?: number;
   /** The left and right channel, or a function that reads a range of them from a file. */
@@ -37,10 +39,12 @@ export function getRenderByteCount(frameCount: number): number {
 }
 
 export async function measureRenderPeaks(channels: readonly Float32Array[], signal: AbortSignal | undefined) {
-  const peaks = new Float32Array(Math.ceil(channels[0].length / RENDER_PEAK_BUCKET_FRAMES));
-  await forEachChunk(createMemorySource(channels, 0), { signal }, (chunk, startFrame) => {
-    peaks.set(measureBucketPeaks(chunk, RENDER_PEAK_BUCKET_FRAMES), startFrame / RENDER_PEAK_BUCKET_FRAMES);
-  });
+  const peaks = channels.map(({ length }) => new Float32Array(Math.ceil(length / RENDER_PEAK_BUCKET_FRAMES)));
+  await forEachChunk(createMemorySource(channels, 0), { signal }, (chunks, startFrame) =>
+    chunks.forEach((chunk, index) =>
+      peaks[index].set(measureBucketPeaks([chunk], RENDER_PEAK_BUCKET_FRAMES), startFrame / RENDER_PEAK_BUCKET_FRAMES),
+    ),
+  );
   return peaks;
 }
 

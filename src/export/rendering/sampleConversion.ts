@@ -15,11 +15,13 @@ const MAX_EXCERPT_FRACTION = 1 / 3;
 /** Returns the keys of the long buffers at another rate than their sample's, of which `requests` play only a little. */
 function findExcerptKeys(requests: readonly RenderRequest[]): Set<string> {
   const fractionsByKey = new Map<string, number>();
-  for (const { sound, frameCount } of requests) {
-    const { key, sample, sampleRate, loopRegion, unstretched } = sound.buffer;
-    if (!hasLongBuffer(sound) || sampleRate === sample.sampleRate || loopRegion || unstretched) continue;
-    const fraction = (frameCount * getMaxPlaybackRate(sound)) / sound.buffer.frameCount;
-    fractionsByKey.set(key, (fractionsByKey.get(key) ?? 0) + fraction);
+  for (const { layers, frameCount } of requests) {
+    for (const layer of layers.filter(hasLongBuffer)) {
+      const { key, sample, sampleRate, loopRegion, unstretched } = layer.buffer;
+      if (sampleRate === sample.sampleRate || loopRegion || unstretched) continue;
+      const fraction = (frameCount * getMaxPlaybackRate(layer)) / layer.buffer.frameCount;
+      fractionsByKey.set(key, (fractionsByKey.get(key) ?? 0) + fraction);
+    }
   }
   return new Set([...fractionsByKey].flatMap(([key, fraction]) => (fraction < MAX_EXCERPT_FRACTION ? key : [])));
 }
@@ -46,8 +48,8 @@ export function convertExcerptsOnly(
 export function estimateConversionBytes(requests: readonly RenderRequest[]): number {
   const excerptKeys = findExcerptKeys(requests);
   const valueCountsByFile = new Map<string, number>();
-  for (const { sound } of requests) {
-    const { key, sample, sampleRate, frameCount, unstretched } = sound.buffer;
+  for (const { buffer } of requests.flatMap((request) => request.layers)) {
+    const { key, sample, sampleRate, frameCount, unstretched } = buffer;
     if (unstretched) valueCountsByFile.set(key, sample.channels * frameCount);
     if (sampleRate !== sample.sampleRate && !excerptKeys.has(key))
       valueCountsByFile.set(

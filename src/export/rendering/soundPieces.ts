@@ -6,17 +6,19 @@ import {
   getSoundKey,
   type LayerSound,
 } from '@/src/audio/layerSound';
+import { sumBy } from '@/src/utils/math';
 
 /** About 12 s, or 4 MB. Neither the input nor the output of one piece is much longer. */
 export const MAX_PIECE_FRAMES = 2 ** 19;
 /** Engines round the position at which a piece starts differently, so consecutive pieces are crossfaded. */
 const CROSSFADE_FRAMES = 256;
 
-/** A layer sound as one track plays it. */
+/** The layers that a note plays on one track. They share its gain and envelope, so their sum is rendered and mixed. */
 interface PannedSound {
   /** Equal for equal audio. */
   key: string;
-  sound: LayerSound;
+  /** They belong to one pad, and so have equal pan, filter and LFO. */
+  layers: LayerSound[];
   /** The pan of a track has no lane and no state, so it is rendered into the sound, and equal bars stay equal. */
   trackPan: number;
   padIndex: number;
@@ -37,26 +39,27 @@ export interface ExportSound extends PannedSound {
 }
 
 /** Tests whether the graph of a sound would only copy its buffer. */
-export function isUnprocessed({ sound, trackPan }: PannedSound): boolean {
-  return sound.detuneCents === 0 && sound.pan === 0 && trackPan === 0 && !sound.filter && !sound.lfo;
+export function isUnprocessed({ layers, trackPan }: PannedSound): boolean {
+  const [{ detuneCents, pan, filter, lfo }] = layers;
+  return layers.length === 1 && detuneCents === 0 && pan === 0 && trackPan === 0 && !filter && !lfo;
 }
 
-/** Tests whether each piece of `sound` plays a copy of the part of the buffer that it needs, instead of the whole. */
+/** Tests whether each piece of a layer plays a copy of the part of the buffer that it needs, instead of the whole. */
 export function hasLongBuffer({ buffer }: LayerSound): boolean {
   return buffer.frameCount > MAX_PIECE_FRAMES;
 }
 
 /** The grid of pieces depends on the sound alone, so that every range and every stem gets the same samples. */
-function getPieceFrames(sound: LayerSound): number {
-  const frameCount = MAX_PIECE_FRAMES / (hasLongBuffer(sound) ? Math.max(1, getMaxPlaybackRate(sound)) : 1);
+function getPieceFrames({ layers }: PannedSound): number {
+  const frameCount = MAX_PIECE_FRAMES / Math.max(1, sumBy(layers.filter(hasLongBuffer), getMaxPlaybackRate));
   return Math.ceil(frameCount / RENDER_QUANTUM_FRAMES) * RENDER_QUANTUM_FRAMES;
 }
 
 /** Fades the rendered `channels` of `request` where they overlap the previous and the next piece. */
-export function applyCrossfades({ sound, startFrame }: RenderRequest, channels: readonly Float32Array[]): void {
+export function applyCrossfades(request: RenderRequest, channels: readonly Float32Array[]): void {
   for (const channel of channels) {
-    const fadeIn = channel.subarray(0, startFrame > 0 ? CROSSFADE_FRAMES : 0);
-    const fadeOut = channel.subarray(getPieceFrames(sound));
+    const fadeIn = channel.subarray(0, request.startFrame > 0 ? CROSSFADE_FRAMES : 0);
+    const fadeOut = channel.subarray(getPieceFrames(request));
     fadeIn.set(fadeIn.map((value, frame) => (value * frame) / CROSSFADE_FRAMES));
     fadeOut.set(fadeOut.map((value, frame) => value * (1 - frame / CROSSFADE_FRAMES)));
   }
@@ -68,7 +71,7 @@ export function createSoundRegistry() {
   const requests: RenderRequest[] = [];
 
   function createSound(pannedSound: PannedSound): ExportSound {
-    const pieceFrames = getPieceFrames(pannedSound.sound);
+    const pieceFrames = getPieceFrames(pannedSound);
     const overlapFrames = isUnprocessed(pannedSound) ? 0 : CROSSFADE_FRAMES;
     const pieces = new Map<number, RenderRequest>();
     let lastPieces: RenderRequest[] = [];
@@ -85,8 +88,8 @@ export function createSoundRegistry() {
 
     return {
       ...pannedSound,
-      nominalFrameCount: getNominalFrameCount(pannedSound.sound),
-      maxFrameCount: getMaxFrameCount(pannedSound.sound),
+      nominalFrameCount: Math.max(...pannedSound.layers.map(getNominalFrameCount)),
+      maxFrameCount: Math.max(...pannedSound.layers.map(getMaxFrameCount)),
       requestFrames(startFrame, endFrame) {
         const usedPieces = [];
         const firstIndex = Math.floor(Math.max(0, startFrame - overlapFrames) / pieceFrames);
@@ -102,9 +105,9 @@ export function createSoundRegistry() {
     };
   }
 
-  function getSound(sound: LayerSound, trackPan: number, padIndex: number): ExportSound {
-    const key = `${getSoundKey(sound)}${trackPan}`;
-    const exportSound = soundsByKey.get(key) ?? createSound({ key, sound, trackPan, padIndex });
+  function getSound(layers: LayerSound[], trackPan: number, padIndex: number): ExportSound {
+    const key = `${layers.map(getSoundKey).join()}${trackPan}`;
+    const exportSound = soundsByKey.get(key) ?? createSound({ key, layers, trackPan, padIndex });
     soundsByKey.set(key, exportSound);
     return exportSound;
   }
