@@ -79,6 +79,16 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/dsp/**', 'src/export/rendering/**'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'subarray', message: 'It allocates on Hermes; use createView.' },
+      ],
+    },
+  },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
 ]);

@@ -2,6 +2,7 @@ import { yieldIfDue } from '@/src/utils/tasks';
 
 import { BUCKET_FRAMES, type LoudnessProfile } from './loudnessProfile';
 import type { PcmSource } from './pcm';
+import { createView } from './views';
 
 /** Sliding a maximum by these distances joins peaks up to 17 ms apart, which is half a period at 30 Hz. */
 const DILATION_SHIFTS = [1, 2, 4, 5];
@@ -79,7 +80,7 @@ export async function computeLimiterGains(
   });
   // The two values that make this gain both cover the buckets on either side of boundary 0.
   const firstIndex = PADDING_BUCKETS - DILATION_BUCKETS + 1;
-  return gains.subarray(firstIndex, firstIndex + values.length - 2 * PADDING_BUCKETS + 1);
+  return createView(gains, firstIndex, firstIndex + values.length - 2 * PADDING_BUCKETS + 1);
 }
 
 /** Returns stereo `source` multiplied by the `gains` of `computeLimiterGains`. It adds no delay. */

@@ -1,4 +1,5 @@
 import type { Segment } from './segments';
+import { createView } from './views';
 
 export const GROUP_FRAMES = 16;
 
@@ -85,10 +86,10 @@ export function mixGroups(inputs: readonly Segment[], startFrame: number, endFra
 export function copyGroups(input: Segment, startFrame: number, endFrame: number, output: readonly Float32Array[]): void {
   const { baseIndex, rightRatio, gainSlope } = input;
   const frameCount = endFrame - startFrame;
-  const left = input.left.subarray(baseIndex + startFrame, baseIndex + endFrame);
-  const right = input.right?.subarray(baseIndex + startFrame, baseIndex + endFrame);
-  const outputLeft = output[0].subarray(startFrame);
-  const outputRight = output[1].subarray(startFrame);
+  const left = createView(input.left, baseIndex + startFrame, baseIndex + endFrame);
+  const right = input.right && createView(input.right, baseIndex + startFrame, baseIndex + endFrame);
+  const outputLeft = createView(output[0], startFrame);
+  const outputRight = createView(output[1], startFrame);
   let gain = input.baseGain + gainSlope * startFrame;
   if (right && gain === 1 && gainSlope === 0) {
     outputLeft.set(left);

@@ -1,5 +1,6 @@
 import { copyGroups, GROUP_FRAMES, mixGroups } from './mixGroups';
 import { createSegment, trimSegment, type Segment } from './segments';
+import { createView } from './views';
 
 /** A range of whole groups in which the same segments sound. */
 interface Span {
@@ -61,7 +62,7 @@ function mixSpan({ startFrame, endFrame, inputs, partialInputs }: Span, output: 
 
 /** Writes the sum of `segments` to the silent `channels`, with frame 0 at `offset`. */
 export function mixSegments(segments: readonly Segment[], channels: readonly Float32Array[], offset: number): void {
-  const output = [channels[0].subarray(offset), channels[1].subarray(offset)];
+  const output = [createView(channels[0], offset), createView(channels[1], offset)];
   for (const span of listSpans(segments)) mixSpan(span, output);
 }
 

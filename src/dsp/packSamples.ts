@@ -1,6 +1,7 @@
 import type { BitDepth } from './pcm';
 import { raisePeak } from './peaks';
 import { createSegment, type Segment } from './segments';
+import { createView } from './views';
 
 /**
  * Writes the sample pairs of `segment` times `gain` to `words`, which starts at frame 0, and returns their peak
@@ -111,21 +112,21 @@ const pack32: Packer = (segment, stride, gain, words) => {
 
 /** Returns `values` as a segment whose frames are its pairs, for a `stride` of 2. */
 export function createPairSegment(values: Float32Array): Segment {
-  return createSegment([values, values.subarray(1)], 0, values.length / 2);
+  return createSegment([values, createView(values, 1)], 0, values.length / 2);
 }
 
 const pack24: Packer = (segment, stride, gain, words) => {
   const peak = packWrapping24(segment, stride, gain, words, 0);
   if (peak > MAX_24_BIT_VALUE) {
-    const floatWords = new Int32Array(2 * segment.endFrame);
-    pack32(segment, stride, gain, floatWords, 0);
-    const values = new Float32Array(floatWords.buffer).subarray(2 * segment.startFrame);
-    for (let index = 0; index < values.length; index++) {
+    const { startFrame, endFrame } = segment;
+    const values = new Float32Array(2 * endFrame);
+    pack32(segment, stride, gain, new Int32Array(values.buffer), 0);
+    for (let index = 2 * startFrame; index < values.length; index++) {
       const value = values[index];
       if (value > MAX_24_BIT_VALUE) values[index] = MAX_24_BIT_VALUE;
       else if (value < -1) values[index] = -1;
     }
-    packWrapping24(createPairSegment(values), 2, 1, words.subarray(1.5 * segment.startFrame), 0);
+    packWrapping24({ ...createPairSegment(values), startFrame, endFrame, baseIndex: startFrame }, 2, 1, words, 0);
   }
   return peak;
 };

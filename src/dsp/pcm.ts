@@ -1,5 +1,7 @@
 import { yieldIfDue, type TaskOptions } from '@/src/utils/tasks';
 
+import { createView } from './views';
+
 /** 16 and 24 are signed integers; 32 is floating point. */
 export type BitDepth = 16 | 24 | 32;
 
@@ -37,7 +39,7 @@ export function createMemorySource(
     channelCount: channels.length,
     frameCount: channels[0].length,
     readFrames: async (startFrame, frameCount) =>
-      channels.map((channel) => channel.subarray(startFrame, startFrame + frameCount)),
+      channels.map((channel) => createView(channel, startFrame, startFrame + frameCount)),
   };
 }
 

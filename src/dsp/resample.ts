@@ -1,6 +1,7 @@
 import { yieldIfDue } from '@/src/utils/tasks';
 
 import type { PcmSource } from './pcm';
+import { createView } from './views';
 
 /** Half the kernel length, in periods of the lower rate. With `KAISER_BETA` 9 the stop band is below −90 dB. */
 const ZERO_CROSSING_COUNT = 24;
@@ -96,7 +97,7 @@ function resampleByRatio(source: PcmSource, inputCount: number, outputCount: num
           convolveRange(
             inputs[index],
             inputStart,
-            output.subarray(offset, offset + FRAMES_PER_SLICE),
+            createView(output, offset, offset + FRAMES_PER_SLICE),
             startFrame + offset,
           );
         });

@@ -4,12 +4,13 @@ import { createMemorySource, sliceSource, type PcmSource } from './pcm';
 import { measurePeak } from './peaks';
 import { getRangeLength, type FrameRange } from './sampleEdit';
 import { concatSources } from './sourceEdits';
+import { createView } from './views';
 
 const CROSSFADE_MS = 1;
 
 /** Returns the part of `edgeValue` that is a click: its excess over the largest step between neighbors in `values`. */
 function getClickOffset(values: Float32Array, edgeValue: number): number {
-  const maxStep = Math.max(0, ...values.subarray(1).map((value, index) => Math.abs(value - values[index])));
+  const maxStep = Math.max(0, ...createView(values, 1).map((value, index) => Math.abs(value - values[index])));
   return Math.sign(edgeValue) * Math.max(0, Math.abs(edgeValue) - maxStep);
 }
 

@@ -5,6 +5,7 @@ import { findLeadingCut } from './leadingHit';
 import type { PcmSource } from './pcm';
 import { createAlignmentSearch, type AlignmentSearch } from './stretchAlignment';
 import { CUT_LEAD_MS, detectTransients, selectTransientCuts } from './transients';
+import { createView } from './views';
 
 /*
  * Each hit is copied once, unchanged, to its scaled position. The audio between two hits is stretched by waveform
@@ -109,7 +110,7 @@ function writeGrain(output: Float32Array, input: Float32Array, grain: Grain, ski
     const weight = position * position * (3 - 2 * position);
     output[frame] = (output[frame] * (1 - weight) + input[frame] * gain * weight) * (1 + boost * weight * (1 - weight));
   }
-  if (gain === 1) output.set(input.subarray(fadeEnd), fadeEnd);
+  if (gain === 1) output.set(createView(input, fadeEnd), fadeEnd);
   else for (let frame = fadeEnd, end = input.length; frame < end; frame++) output[frame] = input[frame] * gain;
 }
 
@@ -129,8 +130,8 @@ async function renderGrains(source: PcmSource, grains: readonly Grain[], startFr
   const channels = await source.readFrames(readStart, readEnd - readStart);
   for (const { grain, skippedFrames, sourceStart, sourceEnd } of copies) {
     channels.forEach((channel, channelIndex) => {
-      const input = channel.subarray(sourceStart - readStart, sourceEnd - readStart);
-      const output = outputs[channelIndex].subarray(grain.outputFrame + skippedFrames - startFrame);
+      const input = createView(channel, sourceStart - readStart, sourceEnd - readStart);
+      const output = createView(outputs[channelIndex], grain.outputFrame + skippedFrames - startFrame);
       writeGrain(output, input, grain, skippedFrames);
     });
   }

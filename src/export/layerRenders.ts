@@ -1,4 +1,5 @@
 import type { LayerBufferCache } from '@/src/audio/layerBuffers';
+import { createView } from '@/src/dsp/views';
 import { getBufferChannels } from '@/src/platform/audioBackend';
 import type { Library } from '@/src/storage/library';
 import { raceWithAbort, type TaskOptions } from '@/src/utils/tasks';
@@ -71,7 +72,7 @@ async function createUnprocessedRender(
   let views: Float32Array[] | undefined;
   if (loaded?.spec.key === sound.buffer.key && startFrame + frameCount <= loaded.buffer.length) {
     const [left, right = left] = getBufferChannels(loaded.buffer);
-    views = [left, right].map((channel) => channel.subarray(startFrame, startFrame + frameCount));
+    views = [left, right].map((channel) => createView(channel, startFrame, startFrame + frameCount));
   }
   const channels = views ?? (await readChannels(0, frameCount));
   return {

@@ -1,4 +1,5 @@
 import { sliceSource, type PcmSource } from '@/src/dsp/pcm';
+import { createView } from '@/src/dsp/views';
 import type { CompressedFormat, DecodableContainer } from '@/src/formats/audio/compressedAudio';
 import type { EncodedTrack } from '@/src/formats/audio/encodedTrack';
 import { createAudioFileError, isPcmFormatValid } from '@/src/formats/audio/openAudio';
@@ -114,7 +115,7 @@ export async function decodeAudioFile(
       if (piece.sampleRate !== sampleRate || toFrame <= frame) throw createAudioFileError('corrupt-audio', fileName);
       for (const [index, channel] of fromFrame < toFrame ? channels.entries() : []) {
         const decoded = piece.channels[index] ?? piece.channels[0];
-        channel.set(decoded.subarray(fromFrame - originFrame, toFrame - originFrame), fromFrame - startFrame);
+        channel.set(createView(decoded, fromFrame - originFrame, toFrame - originFrame), fromFrame - startFrame);
       }
     }
     return channels;

@@ -1,5 +1,6 @@
 import { forEachChunk, type PcmSource } from '@/src/dsp/pcm';
 import { measureBucketPeaks, measurePeak } from '@/src/dsp/peaks';
+import { createView } from '@/src/dsp/views';
 import type { Sample } from '@/src/model/sample';
 import type { FileSystem } from '@/src/platform/fileSystem';
 
@@ -20,12 +21,12 @@ export function addChunkPeaks(peaks: Float32Array, channels: readonly Float32Arr
   const nextBucket = getPeakCount(startFrame);
   const headFrameCount = nextBucket * PEAK_BUCKET_FRAMES - startFrame;
   if (headFrameCount > 0) {
-    const headPeaks = channels.map((channel) => measurePeak(channel.subarray(0, headFrameCount)));
+    const headPeaks = channels.map((channel) => measurePeak(createView(channel, 0, headFrameCount)));
     peaks[nextBucket - 1] = Math.max(peaks[nextBucket - 1], ...headPeaks);
   }
   peaks.set(
     measureBucketPeaks(
-      channels.map((channel) => channel.subarray(headFrameCount)),
+      channels.map((channel) => createView(channel, headFrameCount)),
       PEAK_BUCKET_FRAMES,
     ),
     nextBucket,

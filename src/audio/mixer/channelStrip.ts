@@ -36,7 +36,7 @@ export function createChannelStrip(group: NodeGroup, options: StripOptions): Cha
   const { source, getSendBus, initializeParameter } = options;
   const { context, addNode, connectNodes, disconnectNodes } = group;
   const builtStages = new Set<StripStage>();
-  const fader = connectNodes(source, group.createBus());
+  const fader = connectNodes(source, group.createGain());
   let insertBus: EngineGain | null = null;
   /** The parallel branches of the filter; without a filter, the one node that carries the unfiltered sound. */
   let filterOutputs = [source];
@@ -57,7 +57,7 @@ export function createChannelStrip(group: NodeGroup, options: StripOptions): Cha
 
   function getInsertBus(): EngineGain {
     if (insertBus) return insertBus;
-    insertBus = group.createBus();
+    insertBus = group.createGain();
     reconnectFilter([insertBus], fader);
     return connectNodes(source, insertBus);
   }

@@ -10,6 +10,7 @@ import type { ChannelStrip } from './channelStrip';
 import { createLiveEffect } from './liveEffect';
 import { createMeters } from './meters';
 import { createMixerGraph } from './mixerGraph';
+import type { NodeGroup } from './nodeGroup';
 import { createParameterFollower, type ParameterFollower, type ParameterSource } from './parameterFollower';
 import { getTrackStages, isEffectName, type EffectName, type StripStage } from './trackStages';
 
@@ -36,6 +37,7 @@ export interface LiveMixer {
 interface LiveStrip extends ChannelStrip {
   track: Track;
   input: EngineNode;
+  inputGroup: NodeGroup;
   followers: { control: MixerControl; followSource: ParameterFollower }[];
   /** Finite once the track is deleted. */
   disposalFrame: number;
@@ -81,7 +83,8 @@ export function createLiveMixer(
 
   function createStrip(track: Track): LiveStrip {
     applyTracks();
-    const input = backend.createStereoGain(context);
+    const inputGroup = graph.createGroup();
+    const input = inputGroup.createBus();
     const followers: LiveStrip['followers'] = [];
     const channelStrip = graph.createStrip(input, (parameter) => {
       const followSource = createParameterFollower(parameter, sampleRate);
@@ -89,7 +92,7 @@ export function createLiveMixer(
       // A stage that joins a sounding strip starts neutral, and ramps from there.
       if (stripsByTrackId.has(track.id)) followSource(0, spans, getCommandFrame(context));
     });
-    const strip = { ...channelStrip, track, input, followers, disposalFrame: Infinity };
+    const strip = { ...channelStrip, track, input, inputGroup, followers, disposalFrame: Infinity };
     strip.addStages(listStages(track));
     updateParameters(strip, getCommandFrame(context));
     stripsByTrackId.set(track.id, strip);
@@ -124,6 +127,7 @@ export function createLiveMixer(
       if (spans.length > 0 || frame >= restFrame) updateParameters(strip, frame);
       if (frame < strip.disposalFrame) continue;
       strip.disconnectNodes();
+      strip.inputGroup.disconnectAll();
       stripsByTrackId.delete(strip.track.id);
     }
     meters.disposeIdleMeters();

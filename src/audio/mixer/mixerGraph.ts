@@ -17,7 +17,7 @@ export interface EffectUnit {
 export interface MixerGraph extends NodeFactory {
   /** Carries the sum of the strips and the effects. */
   output: EngineNode;
-  /** Creates a strip without stages. `source` must have no other output. */
+  /** Creates a strip without stages. `source` must have no other output. The strip stops, and costs nothing, once `source` has. */
   createStrip(source: EngineNode, initializeParameter: (parameter: StripParameter) => void): ChannelStrip;
   createEffect(effectName: EffectName, project: Project, inputGain?: number): EffectUnit;
 }

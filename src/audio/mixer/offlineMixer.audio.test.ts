@@ -26,7 +26,7 @@ async function renderTrack(settings, signal, { sampleRate = RATE, ...options } =
   const range = { startTick: 0, endTick: 15360 };
   const mixerOptions = { project, outputs, range, isLoop: false, startFrame: 0, frameCount, ...options };
   const mixer = createOfflineMixer(testAudioBackend, context, mixerOptions);
-  const buffer = context.createBuffer(2, signal.length, sampleRate);
+  const buffer = context.createBuffer(2, frameCount + 1, sampleRate);
   getBufferChannels(buffer).forEach((channel) => channel.set(signal));
   const source = context.createBufferSource();
   source.buffer = buffer;

@@ -28,14 +28,14 @@ export interface OfflineMixerOptions {
 /** Keep a reference to it until its context has rendered. */
 export interface OfflineMixer {
   output: EngineNode;
-  /** `source` carries voices of `track` at `getStaticVolume(track)`, and has no other output. */
+  /** `source` carries voices of `track` at `getStaticVolume(track)`, plays on through the dry tail, and has no other output. */
   connectTrack(track: Track, source: EngineNode): void;
   /** Returns the create, connect and disconnect calls so far. The phone's engine blocks at 1,024 before rendering. */
   getOperationCount(): number;
 }
 
 /** The high-pass at its lowest cutoff decays by 150 dB in this time. */
-const FILTER_TAIL_SECONDS = 0.2;
+export const FILTER_TAIL_SECONDS = 0.2;
 /** A param of the phone's engine queues 64 events, two of which set its first value. */
 const MAX_RAMP_COUNT = 60;
 const CURVE_STEP_FRAMES = 16;

@@ -9,8 +9,8 @@ import type { ExportVoice } from '../exportVoices';
 import type { ExportRange, RangeOptions } from './exportRange';
 import { needsMixer, type Strip } from './voiceRoutes';
 
-/** The length of the buffer that feeds one strip: about 12 s. Every chunk also pays for the tails of the effects. */
-export const CHUNK_BUFFER_FRAMES = 2 ** 19;
+/** About 12 s. Every chunk also pays for the tails of the effects. */
+export const MAX_CHUNK_FRAMES = 2 ** 19;
 /** Bounds the memory of one context, and keeps it under the 1,024 operations at which the phone's engine blocks. */
 export const MAX_STRIPS_PER_CONTEXT = 16;
 
@@ -22,7 +22,7 @@ export function getMixerOutputs(stemKey: string | null, mode: RangeOptions['mode
 
 /** Divides a song into chunks of a power of two bars, so that repeated sections give equal chunks. */
 export function createChunkGrid({ timeline, originFrame }: ExportRange) {
-  const maxTicks = timeline.getTick(CHUNK_BUFFER_FRAMES - 2 * RENDER_QUANTUM_FRAMES);
+  const maxTicks = timeline.getTick(MAX_CHUNK_FRAMES - 2 * RENDER_QUANTUM_FRAMES);
   const chunkTicks = timeline.barTicks * 2 ** Math.floor(Math.log2(maxTicks / timeline.barTicks));
   const getStartFrame = (index: number) => timeline.getFrame(index * chunkTicks, true) - originFrame;
   return {

@@ -11,6 +11,7 @@ import {
 import type { PadGraphOptions } from '@/src/audio/padGraph';
 import { createLfoTable, LFO_CYCLE_FRAMES } from '@/src/dsp/lfo';
 import { copySource, sliceSource } from '@/src/dsp/pcm';
+import { createView } from '@/src/dsp/views';
 import { getBufferChannels, type AudioBackend } from '@/src/platform/audioBackend';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
@@ -57,7 +58,7 @@ export function copyPlayback(
         const part = sliceSource(source, startFrame, Math.min(spec.frameCount, startFrame + readLength - offset));
         await copySource(
           part,
-          targets.map((target) => target.subarray(offset)),
+          targets.map((target) => createView(target, offset)),
           { signal },
         );
         offset += part.frameCount;

@@ -2,6 +2,7 @@ import { convertFrameToTime, RENDER_QUANTUM_FRAMES } from '@/src/audio/contextTi
 import { createMixerGraph } from '@/src/audio/mixer/mixerGraph';
 import { createNodeFactory, type NodeFactory } from '@/src/audio/mixer/nodeGroup';
 import { createPadGraph } from '@/src/audio/padGraph';
+import { createView } from '@/src/dsp/views';
 import { getBufferChannels, type AudioBackend, type EngineContext, type EngineNode } from '@/src/platform/audioBackend';
 import { sumBy } from '@/src/utils/math';
 
@@ -96,7 +97,7 @@ export async function renderBatch(
   const output = getBufferChannels(await context.startRendering());
   for (const graph of [...graphs, panStrip]) graph?.disconnectNodes();
   return slots.map(({ request, endFrame }) => {
-    const channels = output.map((channel) => channel.subarray(endFrame - request.frameCount, endFrame));
+    const channels = output.map((channel) => createView(channel, endFrame - request.frameCount, endFrame));
     applyCrossfades(request, channels);
     return channels;
   });

@@ -6,6 +6,7 @@ import {
   getSoundKey,
   type LayerSound,
 } from '@/src/audio/layerSound';
+import { createView } from '@/src/dsp/views';
 import { sumBy } from '@/src/utils/math';
 
 /** About 12 s, or 4 MB. Neither the input nor the output of one piece is much longer. */
@@ -58,8 +59,8 @@ function getPieceFrames({ layers }: PannedSound): number {
 /** Fades the rendered `channels` of `request` where they overlap the previous and the next piece. */
 export function applyCrossfades(request: RenderRequest, channels: readonly Float32Array[]): void {
   for (const channel of channels) {
-    const fadeIn = channel.subarray(0, request.startFrame > 0 ? CROSSFADE_FRAMES : 0);
-    const fadeOut = channel.subarray(getPieceFrames(request));
+    const fadeIn = createView(channel, 0, request.startFrame > 0 ? CROSSFADE_FRAMES : 0);
+    const fadeOut = createView(channel, getPieceFrames(request));
     fadeIn.set(fadeIn.map((value, frame) => (value * frame) / CROSSFADE_FRAMES));
     fadeOut.set(fadeOut.map((value, frame) => value * (1 - frame / CROSSFADE_FRAMES)));
   }

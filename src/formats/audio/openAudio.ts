@@ -1,4 +1,5 @@
 import type { PcmFormat, PcmSource } from '@/src/dsp/pcm';
+import { createView } from '@/src/dsp/views';
 import { MAX_SAMPLE_RATE, MAX_SAMPLE_SECONDS, MIN_SAMPLE_RATE } from '@/src/model/limits';
 import { UserError } from '@/src/utils/errors';
 
@@ -94,7 +95,7 @@ export async function openAudio(
       const channels = decodeBlocks(bytes, blockCount, layout.decodeBlocks);
       if (bitDepth === 32) channels.forEach(zeroNonFiniteValues);
       const skippedCount = startFrame - firstBlock * framesPerBlock;
-      return channels.map((channel) => channel.subarray(skippedCount, skippedCount + count));
+      return channels.map((channel) => createView(channel, skippedCount, skippedCount + count));
     },
   };
 }
