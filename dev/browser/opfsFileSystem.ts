@@ -72,8 +72,8 @@ function createCommandSender(worker: Worker, freeBuffers: ArrayBuffer[] = []) {
 export function createOpfsFileSystem(createWorker: () => Worker): FileSystem {
   const freeBuffers: ArrayBuffer[] = [];
   const sendCommand = createCommandSender(createWorker(), freeBuffers);
-  /** A copy blocks its worker until it is complete, so it does not share one with the writes. */
-  let sendCopyCommand: typeof sendCommand | undefined;
+  /** A copy blocks its worker until it is complete, so each running copy has its own. */
+  const idleCopySenders: (typeof sendCommand)[] = [];
 
   function copyBytes(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
     if (bytes.length > REUSED_BUFFER_BYTES) return bytes.slice();
@@ -131,8 +131,10 @@ export function createOpfsFileSystem(createWorker: () => Worker): FileSystem {
       );
     },
 
-    cloneFile: (sourcePath, path) =>
-      (sendCopyCommand ??= createCommandSender(createWorker()))({ type: 'copy', path, sourcePath }),
+    cloneFile(sourcePath, path) {
+      const sendCopyCommand = idleCopySenders.pop() ?? createCommandSender(createWorker());
+      return sendCopyCommand({ type: 'copy', path, sourcePath }).finally(() => idleCopySenders.push(sendCopyCommand));
+    },
 
     deletePath(path) {
       for (const cachedPath of headsByPath.keys()) if (cachedPath.startsWith(path)) headsByPath.delete(cachedPath);

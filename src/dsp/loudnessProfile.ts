@@ -30,62 +30,66 @@ function designKWeighting(sampleRate: number) {
   const { damping, square, scale, feedback } = designPoles(1681.974450955533, 0.7071752369554196);
   const highGain = 10 ** (3.999843853973347 / 20);
   const bandGain = highGain ** 0.4996667741545416;
-  const shelfForward = [
-    highGain + bandGain * damping + square,
-    2 * (square - highGain),
-    highGain - bandGain * damping + square,
-  ];
+  const forward0 = highGain + bandGain * damping + square;
+  const highPassFeedback = designPoles(38.13547087602444, 0.5003270373238773).feedback;
   return {
-    shelfForward: shelfForward.map((coefficient) => coefficient * scale),
-    shelfFeedback: feedback,
-    highPassFeedback: designPoles(38.13547087602444, 0.5003270373238773).feedback,
+    gain: forward0 * scale,
+    forward1: (2 * (square - highGain)) / forward0,
+    forward2: (highGain - bandGain * damping + square) / forward0,
+    shelfFeedback1: feedback[0],
+    shelfFeedback2: feedback[1],
+    highPassFeedback1: highPassFeedback[0],
+    highPassFeedback2: highPassFeedback[1],
   };
 }
 
-/** Adds one channel to `profile` from `firstBucket` on. `state` holds the delays of both filters between calls. */
-function addChannel(profile: LoudnessProfile, values: Float32Array, firstBucket: number, state: Float64Array): void {
+/** The delays of both filters. */
+const INITIAL_STATE = { shelf1: 0, shelf2: 0, highPass1: 0, highPass2: 0, previousValue: 0, previousSlope: 0 };
+
+type FilterState = typeof INITIAL_STATE;
+
+/** Adds one channel to `profile` from `firstBucket` on, and returns the state for the next call. */
+function addChannel(
+  profile: LoudnessProfile,
+  values: Float32Array,
+  firstBucket: number,
+  state: FilterState,
+): FilterState {
   const { energies, peaks, curvatures } = profile;
-  const { shelfForward, shelfFeedback, highPassFeedback } = designKWeighting(profile.sampleRate);
-  const [forward0, forward1, forward2] = shelfForward;
-  const [shelfFeedback1, shelfFeedback2] = shelfFeedback;
-  const [highPassFeedback1, highPassFeedback2] = highPassFeedback;
-  let [shelf1, shelf2, highPass1, highPass2, previousValue, previousSlope] = state;
+  const { gain, forward1, forward2, shelfFeedback1, shelfFeedback2, highPassFeedback1, highPassFeedback2 } =
+    designKWeighting(profile.sampleRate);
+  let { shelf1, shelf2, highPass1, highPass2, previousValue, previousSlope } = state;
 
   for (let index = 0, bucket = firstBucket; index < values.length; bucket++) {
     const endIndex = Math.min(values.length, index + BUCKET_FRAMES);
     let energy = 0;
     let squaredPeak = 0;
     let squaredCurvature = 0;
-    for (; index < endIndex; index++) {
+    do {
       const value = values[index];
-      const shelf = value - shelfFeedback1 * shelf1 - shelfFeedback2 * shelf2;
-      const highPass =
-        forward0 * shelf +
-        forward1 * shelf1 +
-        forward2 * shelf2 -
-        highPassFeedback1 * highPass1 -
-        highPassFeedback2 * highPass2;
-      const weighted = highPass - highPass1 - highPass1 + highPass2;
-      energy += weighted * weighted;
-      shelf2 = shelf1;
-      shelf1 = shelf;
-      highPass2 = highPass1;
-      highPass1 = highPass;
-
       const slope = value - previousValue;
+      // The second difference is also the numerator of the high-pass.
       const curvature = slope - previousSlope;
-      if (value * value > squaredPeak) squaredPeak = value * value;
-      if (curvature * curvature > squaredCurvature) squaredCurvature = curvature * curvature;
       previousValue = value;
       previousSlope = slope;
-    }
-    energies[bucket] += energy;
+      // Both filters are in transposed direct form II.
+      const shelf = curvature + shelf1;
+      shelf1 = forward1 * curvature - shelfFeedback1 * shelf + shelf2;
+      shelf2 = forward2 * curvature - shelfFeedback2 * shelf;
+      const weighted = shelf - highPass1;
+      highPass1 = highPassFeedback1 * weighted + highPass2;
+      highPass2 = highPassFeedback2 * weighted;
+      energy += weighted * weighted;
+      if (value * value > squaredPeak) squaredPeak = value * value;
+      if (curvature * curvature > squaredCurvature) squaredCurvature = curvature * curvature;
+    } while (++index < endIndex);
+    energies[bucket] += energy * gain * gain;
     peaks[bucket] = Math.max(peaks[bucket], Math.sqrt(squaredPeak));
     curvatures[bucket] = Math.max(curvatures[bucket], Math.sqrt(squaredCurvature));
     if (squaredPeak === 0 && Math.abs(shelf1) < MIN_STATE_MAGNITUDE) shelf1 = shelf2 = 0;
     if (squaredPeak === 0 && Math.abs(highPass1) < MIN_STATE_MAGNITUDE) highPass1 = highPass2 = 0;
   }
-  state.set([shelf1, shelf2, highPass1, highPass2, previousValue, previousSlope]);
+  return { shelf1, shelf2, highPass1, highPass2, previousValue, previousSlope };
 }
 
 export async function measureLoudnessProfile(source: PcmSource, task: TaskOptions = {}): Promise<LoudnessProfile> {
@@ -98,9 +102,11 @@ export async function measureLoudnessProfile(source: PcmSource, task: TaskOption
     peaks: createBuckets(),
     curvatures: createBuckets(),
   };
-  const states = Array.from({ length: channelCount }, () => new Float64Array(6));
+  const states = Array.from({ length: channelCount }, () => INITIAL_STATE);
   await forEachChunk(source, task, (channels, startFrame) =>
-    channels.forEach((channel, index) => addChannel(profile, channel, startFrame / BUCKET_FRAMES, states[index])),
+    channels.forEach((channel, index) => {
+      states[index] = addChannel(profile, channel, startFrame / BUCKET_FRAMES, states[index]);
+    }),
   );
   return profile;
 }

@@ -5,8 +5,8 @@ export const GROUP_FRAMES = 16;
 
 /**
  * Writes the sum of one or more `inputs` to `output`, for a range of whole groups that all of them cover. Most of an
- * export's time is spent here. Hermes has no JIT, so the loop is unrolled and the sums stay in variables: each input
- * value is read once and each output value written once.
+ * export's time is spent here. Hermes has no JIT, so the loop is unrolled for each kind of input, and the sums stay in
+ * variables: each input value is read once and each output value written once.
  */
 // prettier-ignore
 export function mixGroups(inputs: readonly Segment[], startFrame: number, endFrame: number, output: readonly Float32Array[]): void {
@@ -22,44 +22,84 @@ export function mixGroups(inputs: readonly Segment[], startFrame: number, endFra
     // In a loop that tests its condition first, Hermes copies every sum twice per input.
     do {
       const input = inputs[inputIndex];
-      const { left, right, gainSlope } = input;
-      let gain = input.baseGain + gainSlope * frame;
+      const { left, rightRatio, gainSlope } = input;
+      let gain = input.baseGain;
       let index = input.baseIndex + frame;
-      if (right) {
-        left0 += left[index] * gain; right0 += right[index] * gain; index++; gain += gainSlope;
-        left1 += left[index] * gain; right1 += right[index] * gain; index++; gain += gainSlope;
-        left2 += left[index] * gain; right2 += right[index] * gain; index++; gain += gainSlope;
-        left3 += left[index] * gain; right3 += right[index] * gain; index++; gain += gainSlope;
-        left4 += left[index] * gain; right4 += right[index] * gain; index++; gain += gainSlope;
-        left5 += left[index] * gain; right5 += right[index] * gain; index++; gain += gainSlope;
-        left6 += left[index] * gain; right6 += right[index] * gain; index++; gain += gainSlope;
-        left7 += left[index] * gain; right7 += right[index] * gain; index++; gain += gainSlope;
-        left8 += left[index] * gain; right8 += right[index] * gain; index++; gain += gainSlope;
-        left9 += left[index] * gain; right9 += right[index] * gain; index++; gain += gainSlope;
-        left10 += left[index] * gain; right10 += right[index] * gain; index++; gain += gainSlope;
-        left11 += left[index] * gain; right11 += right[index] * gain; index++; gain += gainSlope;
-        left12 += left[index] * gain; right12 += right[index] * gain; index++; gain += gainSlope;
-        left13 += left[index] * gain; right13 += right[index] * gain; index++; gain += gainSlope;
-        left14 += left[index] * gain; right14 += right[index] * gain; index++; gain += gainSlope;
-        left15 += left[index] * gain; right15 += right[index] * gain;
+      if (gainSlope === 0) {
+        if (rightRatio <= 0) {
+          const { right } = input;
+          left0 += left[index] * gain; right0 += right[index] * gain; index++;
+          left1 += left[index] * gain; right1 += right[index] * gain; index++;
+          left2 += left[index] * gain; right2 += right[index] * gain; index++;
+          left3 += left[index] * gain; right3 += right[index] * gain; index++;
+          left4 += left[index] * gain; right4 += right[index] * gain; index++;
+          left5 += left[index] * gain; right5 += right[index] * gain; index++;
+          left6 += left[index] * gain; right6 += right[index] * gain; index++;
+          left7 += left[index] * gain; right7 += right[index] * gain; index++;
+          left8 += left[index] * gain; right8 += right[index] * gain; index++;
+          left9 += left[index] * gain; right9 += right[index] * gain; index++;
+          left10 += left[index] * gain; right10 += right[index] * gain; index++;
+          left11 += left[index] * gain; right11 += right[index] * gain; index++;
+          left12 += left[index] * gain; right12 += right[index] * gain; index++;
+          left13 += left[index] * gain; right13 += right[index] * gain; index++;
+          left14 += left[index] * gain; right14 += right[index] * gain; index++;
+          left15 += left[index] * gain; right15 += right[index] * gain;
+        } else {
+          let value = left[index] * gain; left0 += value; right0 += value * rightRatio; index++;
+          value = left[index] * gain; left1 += value; right1 += value * rightRatio; index++;
+          value = left[index] * gain; left2 += value; right2 += value * rightRatio; index++;
+          value = left[index] * gain; left3 += value; right3 += value * rightRatio; index++;
+          value = left[index] * gain; left4 += value; right4 += value * rightRatio; index++;
+          value = left[index] * gain; left5 += value; right5 += value * rightRatio; index++;
+          value = left[index] * gain; left6 += value; right6 += value * rightRatio; index++;
+          value = left[index] * gain; left7 += value; right7 += value * rightRatio; index++;
+          value = left[index] * gain; left8 += value; right8 += value * rightRatio; index++;
+          value = left[index] * gain; left9 += value; right9 += value * rightRatio; index++;
+          value = left[index] * gain; left10 += value; right10 += value * rightRatio; index++;
+          value = left[index] * gain; left11 += value; right11 += value * rightRatio; index++;
+          value = left[index] * gain; left12 += value; right12 += value * rightRatio; index++;
+          value = left[index] * gain; left13 += value; right13 += value * rightRatio; index++;
+          value = left[index] * gain; left14 += value; right14 += value * rightRatio; index++;
+          value = left[index] * gain; left15 += value; right15 += value * rightRatio;
+        }
       } else {
-        const { rightRatio } = input;
-        let value = left[index] * gain; left0 += value; right0 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left1 += value; right1 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left2 += value; right2 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left3 += value; right3 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left4 += value; right4 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left5 += value; right5 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left6 += value; right6 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left7 += value; right7 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left8 += value; right8 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left9 += value; right9 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left10 += value; right10 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left11 += value; right11 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left12 += value; right12 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left13 += value; right13 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left14 += value; right14 += value * rightRatio; index++; gain += gainSlope;
-        value = left[index] * gain; left15 += value; right15 += value * rightRatio;
+        gain += gainSlope * frame;
+        if (rightRatio <= 0) {
+          const { right } = input;
+          left0 += left[index] * gain; right0 += right[index] * gain; index++; gain += gainSlope;
+          left1 += left[index] * gain; right1 += right[index] * gain; index++; gain += gainSlope;
+          left2 += left[index] * gain; right2 += right[index] * gain; index++; gain += gainSlope;
+          left3 += left[index] * gain; right3 += right[index] * gain; index++; gain += gainSlope;
+          left4 += left[index] * gain; right4 += right[index] * gain; index++; gain += gainSlope;
+          left5 += left[index] * gain; right5 += right[index] * gain; index++; gain += gainSlope;
+          left6 += left[index] * gain; right6 += right[index] * gain; index++; gain += gainSlope;
+          left7 += left[index] * gain; right7 += right[index] * gain; index++; gain += gainSlope;
+          left8 += left[index] * gain; right8 += right[index] * gain; index++; gain += gainSlope;
+          left9 += left[index] * gain; right9 += right[index] * gain; index++; gain += gainSlope;
+          left10 += left[index] * gain; right10 += right[index] * gain; index++; gain += gainSlope;
+          left11 += left[index] * gain; right11 += right[index] * gain; index++; gain += gainSlope;
+          left12 += left[index] * gain; right12 += right[index] * gain; index++; gain += gainSlope;
+          left13 += left[index] * gain; right13 += right[index] * gain; index++; gain += gainSlope;
+          left14 += left[index] * gain; right14 += right[index] * gain; index++; gain += gainSlope;
+          left15 += left[index] * gain; right15 += right[index] * gain;
+        } else {
+          let value = left[index] * gain; left0 += value; right0 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left1 += value; right1 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left2 += value; right2 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left3 += value; right3 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left4 += value; right4 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left5 += value; right5 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left6 += value; right6 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left7 += value; right7 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left8 += value; right8 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left9 += value; right9 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left10 += value; right10 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left11 += value; right11 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left12 += value; right12 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left13 += value; right13 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left14 += value; right14 += value * rightRatio; index++; gain += gainSlope;
+          value = left[index] * gain; left15 += value; right15 += value * rightRatio;
+        }
       }
     } while (++inputIndex < inputCount);
     outputLeft[frame] = left0; outputRight[frame] = right0; frame++;
@@ -87,14 +127,14 @@ export function copyGroups(input: Segment, startFrame: number, endFrame: number,
   const { baseIndex, rightRatio, gainSlope } = input;
   const frameCount = endFrame - startFrame;
   const left = createView(input.left, baseIndex + startFrame, baseIndex + endFrame);
-  const right = input.right && createView(input.right, baseIndex + startFrame, baseIndex + endFrame);
+  const right = createView(input.right, baseIndex + startFrame, baseIndex + endFrame);
   const outputLeft = createView(output[0], startFrame);
   const outputRight = createView(output[1], startFrame);
   let gain = input.baseGain + gainSlope * startFrame;
-  if (right && gain === 1 && gainSlope === 0) {
+  if (gain === 1 && gainSlope === 0) {
     outputLeft.set(left);
     outputRight.set(right);
-  } else if (right) {
+  } else if (rightRatio <= 0) {
     for (let index = 0; index < frameCount;) {
       outputLeft[index] = left[index] * gain; outputRight[index] = right[index] * gain; index++; gain += gainSlope;
       outputLeft[index] = left[index] * gain; outputRight[index] = right[index] * gain; index++; gain += gainSlope;

@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createRandomGenerator } from '@/src/utils/math';
@@ -16,14 +15,16 @@ function createSegment(getRandom) {
   const frameCount = 1 + Math.floor(getRandom() * 200);
   const createChannel = () => new Float32Array(frameCount + 3).map(() => getRandom() - 0.5);
   const isUnity = getRandom() < 0.2;
+  const left = createChannel();
+  const rightRatio = getRandom() < 0.5 ? 2 * getRandom() : 0;
   return {
     startFrame,
     endFrame: startFrame + frameCount,
     gain: isUnity ? 1 : getRandom(),
     gainSlope: isUnity ? 0 : (getRandom() - 0.5) / frameCount,
-    left: createChannel(),
-    right: getRandom() < 0.5 ? createChannel() : null,
-    rightRatio: 2 * getRandom(),
+    left,
+    right: rightRatio === 0 ? createChannel() : left.map((value) => value * rightRatio),
+    rightRatio,
     originFrame: startFrame - 3,
   };
 }
@@ -35,12 +36,12 @@ function forEachRandomWindow(assertWindow) {
     const segments = Array.from({ length: 1 + (startFrame % 12) }, () => createSegment(getRandom));
     const endFrame = FRAME_COUNT - (startFrame % 17);
     const expected = [0, 1].map(() => new Float64Array(FRAME_COUNT));
-    for (const { left, right, rightRatio, originFrame, ...ramp } of segments) {
+    for (const { left, right, originFrame, ...ramp } of segments) {
       for (let frame = Math.max(startFrame, ramp.startFrame); frame < Math.min(endFrame, ramp.endFrame); frame++) {
         const gain = ramp.gain + ramp.gainSlope * (frame - ramp.startFrame);
         const index = frame - originFrame;
         expected[0][frame - startFrame] += gain * left[index];
-        expected[1][frame - startFrame] += gain * (right ? right[index] : left[index] * rightRatio);
+        expected[1][frame - startFrame] += gain * right[index];
       }
     }
     assertWindow(sliceSegments(segments, startFrame, endFrame), expected);

@@ -20,15 +20,16 @@ function findSpan(segments: readonly Segment[], startFrame: number): Span {
   let boundary = Infinity;
   for (let index = 0; index < segments.length; index++) {
     const segment = segments[index];
-    if (segment.endFrame <= startFrame) continue;
-    let frame = groupEnd;
-    if (segment.startFrame >= groupEnd) frame = segment.startFrame;
-    else if (segment.startFrame > startFrame || segment.endFrame < groupEnd) partialInputs.push(segment);
-    else {
+    const { endFrame } = segment;
+    if (endFrame <= startFrame) continue;
+    const onsetFrame = segment.startFrame;
+    if (onsetFrame <= startFrame && endFrame >= groupEnd) {
       inputs.push(segment);
-      frame = segment.endFrame;
-    }
-    if (frame < boundary) boundary = frame;
+      if (endFrame < boundary) boundary = endFrame;
+    } else if (onsetFrame < groupEnd) {
+      partialInputs.push(segment);
+      boundary = groupEnd;
+    } else if (onsetFrame < boundary) boundary = onsetFrame;
   }
   return { startFrame, endFrame: boundary & -GROUP_FRAMES, inputs, partialInputs };
 }
@@ -49,7 +50,7 @@ function addFrames(segment: Segment, startFrame: number, endFrame: number, outpu
     const gain = baseGain + gainSlope * frame;
     const value = left[baseIndex + frame] * gain;
     output[0][frame] += value;
-    output[1][frame] += right ? right[baseIndex + frame] * gain : value * rightRatio;
+    output[1][frame] += rightRatio > 0 ? value * rightRatio : right[baseIndex + frame] * gain;
   }
 }
 

@@ -25,7 +25,7 @@ const pack16: Packer = (segment, stride, gain, words, ditherSeed) => {
   let min = 0;
   for (let frame = startFrame, index = segment.baseIndex + frame; frame < endFrame; frame++) {
     let sample0 = left[index] * scale;
-    let sample1 = right ? right[index] * scale : sample0 * rightRatio;
+    let sample1 = rightRatio > 0 ? sample0 * rightRatio : right[index] * scale;
     index += stride;
     scale += slope;
     if (sample0 > max || sample1 > max || sample0 < min || sample1 < min) {
@@ -64,11 +64,11 @@ const packWrapping24: Packer = (segment, stride, gain, words) => {
   let min = 0;
   for (let wordIndex = 3 * (startFrame >> 1), index = segment.baseIndex + startFrame; wordIndex < endWordIndex;) {
     const sample0 = left[index] * scale;
-    const sample1 = right ? right[index] * scale : sample0 * rightRatio;
+    const sample1 = rightRatio > 0 ? sample0 * rightRatio : right[index] * scale;
     index += stride;
     scale += slope;
     const sample2 = left[index] * scale;
-    const sample3 = right ? right[index] * scale : sample2 * rightRatio;
+    const sample3 = rightRatio > 0 ? sample2 * rightRatio : right[index] * scale;
     index += stride;
     scale += slope;
     // prettier-ignore
@@ -96,7 +96,7 @@ const pack32: Packer = (segment, stride, gain, words) => {
   let min = 0;
   for (let valueIndex = 2 * startFrame, index = segment.baseIndex + startFrame; valueIndex < endValueIndex;) {
     const sample0 = left[index] * scale;
-    const sample1 = right ? right[index] * scale : sample0 * rightRatio;
+    const sample1 = rightRatio > 0 ? sample0 * rightRatio : right[index] * scale;
     index += stride;
     scale += slope;
     if (sample0 > max || sample1 > max || sample0 < min || sample1 < min) {

@@ -3,8 +3,8 @@ interface RampedAudio {
   /** Exclusive. */
   endFrame: number;
   left: Float32Array;
-  /** Null for panned mono audio, whose right channel is `left` times `rightRatio`. */
-  right: Float32Array | null;
+  right: Float32Array;
+  /** For panned mono audio, `right` divided by `left`: multiplying is faster than reading. Otherwise 0. */
   rightRatio: number;
   /** Gain change per frame. */
   gainSlope: number;
@@ -72,7 +72,7 @@ export function measureSegmentPeak(segments: readonly Segment[], startFrame: num
     for (let frame = Math.max(startFrame, segment.startFrame); frame <= lastFrame; frame++) {
       const gain = baseGain + gainSlope * frame;
       const leftValue = left[baseIndex + frame] * gain;
-      const rightValue = right ? right[baseIndex + frame] * gain : leftValue * rightRatio;
+      const rightValue = rightRatio > 0 ? leftValue * rightRatio : right[baseIndex + frame] * gain;
       if (leftValue * leftValue > squaredPeak) squaredPeak = leftValue * leftValue;
       if (rightValue * rightValue > squaredPeak) squaredPeak = rightValue * rightValue;
     }

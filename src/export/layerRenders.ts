@@ -37,9 +37,9 @@ function findEndFrame([left, right]: Float32Array[], [leftPeaks, rightPeaks]: Fl
 
 async function measureRender({ layers, frameCount }: RenderRequest, channels: Float32Array[], signal?: AbortSignal) {
   const isMono = layers.every(({ buffer }) => buffer.sample.channels === 1);
-  const rightRatio = isMono ? measureRightRatio(channels) : undefined;
-  const peaks = await measureRenderPeaks(rightRatio === undefined ? channels : [channels[0]], signal);
-  if (rightRatio !== undefined) peaks.push(peaks[0].map((peak) => peak * Math.abs(rightRatio)));
+  const rightRatio = isMono ? measureRightRatio(channels) : 0;
+  const peaks = await measureRenderPeaks(rightRatio > 0 ? [channels[0]] : channels, signal);
+  if (rightRatio > 0) peaks.push(peaks[0].map((peak) => peak * rightRatio));
   const endFrame = layers[0].lfo?.target === 'pitch' ? findEndFrame(channels, peaks) : undefined;
   return { frameCount, endFrame, rightRatio, peaks };
 }

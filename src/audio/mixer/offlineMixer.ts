@@ -37,7 +37,7 @@ export interface OfflineMixer {
 /** The high-pass at its lowest cutoff decays by 150 dB in this time. */
 export const FILTER_TAIL_SECONDS = 0.2;
 /** A param of the phone's engine queues 64 events, two of which set its first value. */
-const MAX_RAMP_COUNT = 60;
+export const MAX_PARAM_EVENT_COUNT = 60;
 const CURVE_STEP_FRAMES = 16;
 
 function getAudibleStages(track: Track, outputs: readonly MixerOutput[]): StripStage[] {
@@ -109,7 +109,7 @@ export function createOfflineMixer(
       ? getParameterBreakpoints(parameter, lane, spans, [0, frameCount])
       : [{ frame: 0, value: mapValue(track[control]) }];
     param.value = breakpoints[0].value;
-    if (breakpoints.length > MAX_RAMP_COUNT) scheduleCurve(param, breakpoints, context.sampleRate);
+    if (breakpoints.length > MAX_PARAM_EVENT_COUNT) scheduleCurve(param, breakpoints, context.sampleRate);
     else scheduleRamps(param, breakpoints, context.sampleRate);
   }
 

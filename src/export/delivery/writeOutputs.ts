@@ -9,6 +9,9 @@ import type { LevelStage } from '../mastering/levelStage';
 import type { ExportPlan } from '../planExport';
 import { compareWithPreviousJob, type IdentifiedOutput } from './previousFiles';
 
+/** Where a clone is a copy, each takes a core, and a cancelled job waits for those that have started. */
+const CONCURRENT_CLONE_COUNT = 3;
+
 export type WritingServices = Pick<CoreServices, 'fileSystem' | 'mp3Encoder' | 'audioDecoder'>;
 
 interface WriteOptions {
@@ -71,8 +74,10 @@ export async function writeOutputs(
     ...(await compareWithPreviousJob(fileSystem, plan, output, options.stage.gain)),
   }));
 
+  const unclonedEntries = entries.values();
+
   async function cloneFiles(): Promise<void> {
-    for (const { output, original } of entries) {
+    for (const { output, original } of unclonedEntries) {
       if (original && !options.signal?.aborted)
         await fileSystem.cloneFile(original.path, `${options.outputDirectory}/${getRelativePath(output)}`);
     }
@@ -88,7 +93,7 @@ export async function writeOutputs(
     return files;
   }
 
-  const operations = [encodeFiles(), cloneFiles()] as const;
+  const operations = [encodeFiles(), ...Array.from({ length: CONCURRENT_CLONE_COUNT }, cloneFiles)] as const;
   // After one fails, the other must stop writing before the directory is deleted.
   await Promise.allSettled(operations);
   return (await Promise.all(operations))[0];

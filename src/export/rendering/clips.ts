@@ -145,8 +145,8 @@ function appendSegments(
       gain: clip.gain * level + gainSlope * (startFrame - onsetFrame - offset),
       gainSlope,
       left: channels[0],
-      right: rightRatio === undefined ? channels[1] : null,
-      rightRatio: rightRatio ?? 0,
+      right: channels[1],
+      rightRatio,
       originFrame,
     });
   }

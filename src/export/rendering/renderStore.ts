@@ -20,8 +20,8 @@ export interface Render {
   scale: number;
   /** For each channel, the peak magnitude of every `RENDER_PEAK_BUCKET_FRAMES` frames. */
   peaks: Float32Array[];
-  /** Set if the right channel is the left one times this factor. */
-  rightRatio?: number;
+  /** If positive, the right channel is the left one times this factor. */
+  rightRatio: number;
   /** The left and right channel, or a function that reads a range of them from a file. */
   channels: Float32Array[] | ChannelReader;
 }
