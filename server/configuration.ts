@@ -1,7 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 const requiredText = z.string({ error: 'is not set' });
 const parsePrivateKey = (key: Buffer | string) =>

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { HARDWARE_MODELS } from '@/src/formats/program/planKitExport';
 import { readUnpackedArchive } from '@/src/library/backups/unpackedArchive';

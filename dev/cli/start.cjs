@@ -28,6 +28,7 @@ function buildBundle() {
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: ['dev/cli/main.ts'],
     bundle: true,
+    minify: true,
     platform: 'node',
     // A native addon, and the large packages that only imports load.
     external: ['node-web-audio-api', '@zip.js/zip.js', 'mediabunny', '@audio/decode-aac', 'ogg-opus-decoder'],

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { KeyValueStore } from '@/src/platform/device';
 import type { Billing } from '@/src/platform/online';

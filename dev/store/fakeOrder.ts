@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { purchaseSchema, type Receipt } from '@/src/store/api/contract';
 

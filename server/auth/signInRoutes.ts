@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import formBody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { AUTHORIZATION_PATH, CLIENT_ID } from '@/src/store/api/contract';
 

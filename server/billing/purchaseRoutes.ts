@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { receiptSchema, restoreRequestSchema, type RestoreResponse } from '@/src/store/api/contract';
 

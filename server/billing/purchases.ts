@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { compareAsc } from 'date-fns/compareAsc';
 import { and, desc, eq } from 'drizzle-orm';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Purchase, Receipt } from '@/src/store/api/contract';
 

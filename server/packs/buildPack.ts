@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import decodeWav from '@audio/decode-wav';
 import { zipSync } from 'fflate';
 import { createMp3Encoder } from 'wasm-media-encoders';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import {
   PACK_MANIFEST_NAME,

@@ -13,7 +13,8 @@ export function mixGroups(inputs: readonly Segment[], startFrame: number, endFra
   const inputCount = inputs.length;
   const outputLeft = output[0];
   const outputRight = output[1];
-  for (let frame = startFrame; frame < endFrame;) {
+  // Without `| 0`, V8 may compute every index as a double.
+  for (let frame = startFrame | 0; frame < endFrame;) {
     let left0 = 0, left1 = 0, left2 = 0, left3 = 0, left4 = 0, left5 = 0, left6 = 0, left7 = 0;
     let left8 = 0, left9 = 0, left10 = 0, left11 = 0, left12 = 0, left13 = 0, left14 = 0, left15 = 0;
     let right0 = 0, right1 = 0, right2 = 0, right3 = 0, right4 = 0, right5 = 0, right6 = 0, right7 = 0;

@@ -17,13 +17,13 @@ const MAX_24_BIT_VALUE = 0x7fffff / 0x800000;
 const pack16: Packer = (segment, stride, gain, words, ditherSeed) => {
   const { startFrame, endFrame, left, right, rightRatio } = segment;
   const roundingOffset = ROUNDING_OFFSET;
-  const ditherScale = ditherSeed === 0 ? 0 : 1 / 0x10000;
+  const isDithered = ditherSeed !== 0;
   const slope = 0x8000 * gain * segment.gainSlope;
   let scale = 0x8000 * gain * segment.baseGain + slope * startFrame;
   let noise = ditherSeed;
   let max = 0;
   let min = 0;
-  for (let frame = startFrame, index = segment.baseIndex + frame; frame < endFrame; frame++) {
+  for (let frame = startFrame | 0, index = segment.baseIndex + frame; frame < endFrame; frame++) {
     let sample0 = left[index] * scale;
     let sample1 = rightRatio > 0 ? sample0 * rightRatio : right[index] * scale;
     index += stride;
@@ -33,21 +33,23 @@ const pack16: Packer = (segment, stride, gain, words, ditherSeed) => {
       min = -max;
     }
     // The difference of the two halves of a xorshift word has a triangular distribution of ±1 LSB.
-    if (sample0 !== 0) {
+    if (isDithered && sample0 !== 0) {
       noise ^= noise << 13;
       noise ^= noise >>> 17;
       noise ^= noise << 5;
-      sample0 += ((noise & 0xffff) - (noise >>> 16)) * ditherScale;
-      sample0 = sample0 >= 0x7fff ? 0x7fff : sample0 <= -0x8000 ? 0x8000 : sample0 + roundingOffset;
+      sample0 += ((noise & 0xffff) - (noise >>> 16)) / 0x10000;
     }
-    if (sample1 !== 0) {
+    if (isDithered && sample1 !== 0) {
       noise ^= noise << 13;
       noise ^= noise >>> 17;
       noise ^= noise << 5;
-      sample1 += ((noise & 0xffff) - (noise >>> 16)) * ditherScale;
-      sample1 = sample1 >= 0x7fff ? 0x7fff : sample1 <= -0x8000 ? 0x8000 : sample1 + roundingOffset;
+      sample1 += ((noise & 0xffff) - (noise >>> 16)) / 0x10000;
     }
-    words[frame] = (sample0 & 0xffff) | (sample1 << 16);
+    if (max > 0x7ffe) {
+      sample0 = sample0 > 0x7fff ? 0x7fff : sample0 < -0x8000 ? -0x8000 : sample0;
+      sample1 = sample1 > 0x7fff ? 0x7fff : sample1 < -0x8000 ? -0x8000 : sample1;
+    }
+    words[frame] = ((sample0 + roundingOffset) & 0xffff) | ((sample1 + roundingOffset) << 16);
   }
   return max / 0x8000;
 };
@@ -62,7 +64,7 @@ const packWrapping24: Packer = (segment, stride, gain, words) => {
   let scale = 0x80000000 * gain * segment.baseGain + slope * startFrame;
   let max = 0;
   let min = 0;
-  for (let wordIndex = 3 * (startFrame >> 1), index = segment.baseIndex + startFrame; wordIndex < endWordIndex;) {
+  for (let wordIndex = 3 * (startFrame >> 1), index = (segment.baseIndex + startFrame) | 0; wordIndex < endWordIndex;) {
     const sample0 = left[index] * scale;
     const sample1 = rightRatio > 0 ? sample0 * rightRatio : right[index] * scale;
     index += stride;
@@ -94,7 +96,7 @@ const pack32: Packer = (segment, stride, gain, words) => {
   let scale = gain * segment.baseGain + slope * startFrame;
   let max = 0;
   let min = 0;
-  for (let valueIndex = 2 * startFrame, index = segment.baseIndex + startFrame; valueIndex < endValueIndex;) {
+  for (let valueIndex = startFrame << 1, index = (segment.baseIndex + startFrame) | 0; valueIndex < endValueIndex;) {
     const sample0 = left[index] * scale;
     const sample1 = rightRatio > 0 ? sample0 * rightRatio : right[index] * scale;
     index += stride;

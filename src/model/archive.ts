@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { isContainedPath } from '@/src/utils/fileNames';
 import { yieldIfDue } from '@/src/utils/tasks';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_LOUDNESS_LUFS, MAX_TAIL_SECONDS, MIN_LOUDNESS_LUFS } from './limits';
 import { barNumberSchema, projectSchema } from './project';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_SAMPLE_RATE, MAX_SOURCE_BPM, MIN_SAMPLE_RATE, MIN_SOURCE_BPM, PAD_COUNT } from './limits';
 import { nameSchema } from './names';

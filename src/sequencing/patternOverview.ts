@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getTrackNotes, type Song } from '@/src/model/song';
 import { sumBy } from '@/src/utils/math';

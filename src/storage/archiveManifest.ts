@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { decodeLatin1 } from '@/src/formats/bytes';
 import { ARCHIVE_FORMAT, type ArchiveManifest } from '@/src/model/archive';

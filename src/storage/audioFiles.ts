@@ -25,7 +25,7 @@ export interface StoredAudio {
   close(): Promise<void>;
 }
 
-/** Opens a WAV file that the app wrote with `frameCount` frames. A failed read rejects, and is not `damaged`. */
+/** Opens a WAV file that the app wrote with `frameCount` frames. A failed read rejects, and is not `corrupt`. */
 export async function openStoredAudio(
   fileSystem: FileSystem,
   path: string,
@@ -47,7 +47,7 @@ export async function openStoredAudio(
 }
 
 interface WavWriteOptions extends TaskOptions {
-  /** See `PackOptions.ditherSeed`. */
+  /** See `EncodingOptions.ditherSeed`. */
   ditherSeed?: number;
   onChunk?: (channels: Float32Array[], startFrame: number) => void;
 }

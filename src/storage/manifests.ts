@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { NewerVersionError, parseDocument, type VersionedFormat } from '@/src/model/versionedFormat';
 import type { FileSystem } from '@/src/platform/fileSystem';

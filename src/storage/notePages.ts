@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { NOTE_PAGE_MIGRATIONS } from '@/src/model/migrations';
 import { noteEventSchema, type NoteEvent } from '@/src/model/project';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getSampleIds, kitSchema } from '@/src/model/kit';
 import { PROJECT_MIGRATIONS } from '@/src/model/migrations';

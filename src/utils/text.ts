@@ -97,5 +97,11 @@ export function matchesQuery(text: string, query: string): boolean {
   return lastSearch.words.every((word) => foldedText.includes(word));
 }
 
+/** Creating it loads locale data, which start-up does not need. */
+let collator: Intl.Collator | undefined;
+
 /** Orders `kick 2` before `Kick 10`. */
-export const compareNaturally = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
+export function compareNaturally(first: string, second: string): number {
+  collator ??= new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+  return collator.compare(first, second);
+}

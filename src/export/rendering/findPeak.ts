@@ -1,40 +1,41 @@
 import { measurePeak } from '@/src/dsp/peaks';
-import { getBreakpoints, getLevelAtOffset, type Breakpoint } from '@/src/sequencing/envelope';
 import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import type { Block } from './blocks';
 import type { Clip } from './clips';
 import { RENDER_PEAK_BUCKET_FRAMES as BUCKET_FRAMES } from './renderStore';
 
-/** Adds the peak of each channel of `clip` to `bounds`, for each bucket from `startFrame` on. */
-function addClipPeaks(clip: Clip, startFrame: number, bounds: readonly Float64Array[]): void {
+/** Adds the peak of each channel of `clip` to its bounds, for each bucket from `startFrame` on. */
+function addClipPeaks(clip: Clip, startFrame: number, leftBounds: Float64Array, rightBounds: Float64Array): void {
   const { gain, envelope, render } = clip;
-  // From here on the level only falls, so a bucket is loudest at its start.
-  const fadeOffset = Math.min(envelope.releaseOffset, envelope.chokeOffset);
-  const blockOffset = startFrame - clip.startFrame + clip.envelopeOffset;
+  const { releaseOffset, releaseFrames } = envelope;
+  const releaseEndFrame = clip.startFrame - clip.envelopeOffset + releaseOffset + releaseFrames;
   const firstIndex = Math.max(0, Math.floor((clip.startFrame - startFrame) / BUCKET_FRAMES));
-  const endIndex = Math.min(bounds[0].length, Math.ceil((clip.endFrame - startFrame) / BUCKET_FRAMES));
+  const endIndex = Math.min(leftBounds.length, Math.ceil((clip.endFrame - startFrame) / BUCKET_FRAMES));
   const baseBucket = Math.floor((startFrame - clip.startFrame) / BUCKET_FRAMES);
-  const bucketCount = render.peaks[0].length;
-  let breakpoints: Breakpoint[] | undefined;
-  for (let index = firstIndex; index < endIndex; index++) {
-    const offset = blockOffset + index * BUCKET_FRAMES;
-    const level = offset > fadeOffset ? getLevelAtOffset((breakpoints ??= getBreakpoints(envelope)), offset) : 1;
+  const leftPeaks = render.peaks[0];
+  const rightPeaks = render.peaks[1];
+  for (let index = firstIndex, lastBucket = leftPeaks.length - 1; index < endIndex; index++) {
+    // An attack or a choke only lowers the level further.
+    const releaseLevel = (releaseEndFrame - startFrame - index * BUCKET_FRAMES) / releaseFrames;
+    const maxGain = releaseLevel < 1 ? gain * releaseLevel : gain;
     // A bucket of the block overlaps two buckets of the render.
-    for (let channel = 0, bucket = baseBucket + index; channel < 2; channel++) {
-      const peaks = render.peaks[channel];
-      const peak = bucket >= 0 ? peaks[bucket] : 0;
-      const nextPeak = bucket + 1 < bucketCount ? peaks[bucket + 1] : 0;
-      bounds[channel][index] += gain * level * (peak > nextPeak ? peak : nextPeak);
-    }
+    const bucket = baseBucket + index;
+    const first = bucket < 0 ? 0 : bucket;
+    const second = bucket < lastBucket ? bucket + 1 : lastBucket;
+    const left = leftPeaks[first];
+    const right = rightPeaks[first];
+    leftBounds[index] += maxGain * (left > leftPeaks[second] ? left : leftPeaks[second]);
+    rightBounds[index] += maxGain * (right > rightPeaks[second] ? right : rightPeaks[second]);
   }
 }
 
 /** Returns, for each bucket of `block`, the larger channel's sum of its clips' peaks: an upper bound of their mix. */
 function computeUpperBounds({ startFrame, endFrame, clips }: Block): Float64Array {
-  const bounds = [0, 1].map(() => new Float64Array(Math.ceil((endFrame - startFrame) / BUCKET_FRAMES)));
-  for (const clip of clips) addClipPeaks(clip, startFrame, bounds);
-  return bounds[0].map((bound, index) => Math.max(bound, bounds[1][index]));
+  const leftBounds = new Float64Array(Math.ceil((endFrame - startFrame) / BUCKET_FRAMES));
+  const rightBounds = new Float64Array(leftBounds.length);
+  for (const clip of clips) addClipPeaks(clip, startFrame, leftBounds, rightBounds);
+  return leftBounds.map((bound, index) => Math.max(bound, rightBounds[index]));
 }
 
 /**

@@ -10,8 +10,8 @@ import type { PieceInput } from './pieceInputs';
 import { RENDER_GAIN } from './renderStore';
 import { applyCrossfades, MAX_PIECE_FRAMES, type RenderRequest } from './soundPieces';
 
-/** On the phone a context holds threads, while a sound that waits for its turn costs 60% of a playing one. */
-const MAX_BATCH_LAYER_COUNT = 8;
+/** Each context starts a thread, while on the phone a layer that waits for its turn costs 60% of a playing one. */
+const MAX_BATCH_LAYER_COUNT = 4;
 
 /** The frames of a context in which one piece plays. */
 interface Slot {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { OnlineServices } from '@/src/platform/online';
 import { readStoredValue } from '@/src/storage/readStoredValue';

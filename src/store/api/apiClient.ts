@@ -1,5 +1,5 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { UserError } from '@/src/utils/errors';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /* The HTTP API and the pack archive. This is the only module that the server shares with the app. */
 
