@@ -19,10 +19,12 @@ const BAR_TICKS = 3840;
 const BAR_COUNT = 6;
 const fraction = fc.integer({ min: 0, max: 10 }).map((value) => value / 10);
 
+const audioArbitrary = fc
+  .tuple(fc.integer({ min: 600, max: 30_000 }), fc.constantFrom([1], [2, 3]))
+  .map(([frameCount, seeds]) => seeds.map((seed) => createNoise(frameCount, seed, 0.05)));
+
 const padArbitrary = fc.record({
-  audio: fc
-    .tuple(fc.integer({ min: 600, max: 30_000 }), fc.constantFrom([1], [2, 3]))
-    .map(([frameCount, seeds]) => seeds.map((seed) => createNoise(frameCount, seed, 0.05))),
+  layers: fc.array(fc.record({ audio: audioArbitrary }), { minLength: 1, maxLength: 3 }),
   tune: fc.constantFrom(0, 0, -5, 0.37, 12),
   pan: fc.constantFrom(0, -0.5, 1),
   attackMs: fc.constantFrom(0, 40),

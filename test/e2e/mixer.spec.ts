@@ -106,7 +106,9 @@ test('the export has the lanes and effects that playback has', async ({ page }) 
     value: 0.6 + 0.4 * Math.sin(index / 3),
   }));
   const automation = { volume, filter: createLane([0, -0.6], [1500, 0.6], [1500, 0]) };
-  const tracks = [{ notes: [487, 1201], pan: -0.3, reverbSend: 0.5, delaySend: 0.5, automation }];
+  const tracks = [
+    { notes: [487, { tick: 1201, velocity: 70 }], pan: -0.3, reverbSend: 0.5, delaySend: 0.5, automation },
+  ];
   await installOutputRecorder(page);
   await openMixer(page, { pads: [{ audio: createNoise(30000) }], tracks });
   const { values } = await captureOutput(page, 3, () => clickButton(page, 'Play'));

@@ -145,6 +145,22 @@ test('an effect return is a named stem, and changes with the tracks that send to
   );
 });
 
+test('a stem keeps its bytes when another track plays more of a sound with a pitch LFO and a silent part', async () => {
+  const pad = {
+    audio: createNoise(30_000, 1, 0.1).fill(0, 2000, 20_000),
+    playMode: 'gate',
+    lfo: { target: 'pitch', depth: 0.1 },
+  };
+  const exportFirstStem = async (durationTicks) => {
+    const library = await createTestLibrary();
+    const notes = [0, 1].map((padIndex) => ({ tick: 0, padIndex, durationTicks: 600 }));
+    const tracks = [{ notes }, { notes: [{ tick: 0, padIndex: 0, durationTicks }] }];
+    const song = await buildSong(library, { ...SONG, pads: [pad, { audio: createNoise(9000, 2, 0.1) }], tracks });
+    return (await exportSong(library, song, { ...STEMS, bitDepth: 16 })).files[0].bytes;
+  };
+  assert.ok(Buffer.from(await exportFirstStem(10)).equals(await exportFirstStem(3000)));
+});
+
 test('versions count up after a relaunch, and deleting a job leaves its repeat complete', async () => {
   const { library: firstLibrary, song, first, second } = await exportTwice(STEMS, changePad(0, { level: 0.2 }));
   const library = await relaunchLibrary(firstLibrary.fileSystem);

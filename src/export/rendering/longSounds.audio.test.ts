@@ -52,6 +52,12 @@ const PADS = {
     sourceBpm: 150,
     tune: 1,
   },
+  'two records and a short layer': {
+    layers: [{ audio: longTone }, { audio: shortTone }, { audio: longTone[1], offsetSamples: 300_000 }],
+    level: 0.5,
+    tune: -2,
+    filter,
+  },
   'a short loop after a long start': { audio: longTone, loopMode: 'forward', loopStart: 699_520, tune: 1 },
 };
 

@@ -80,6 +80,16 @@ test('chunks that are shorter than a bar join up', () =>
     tracks: [{ notes: [3300], filter: -0.4, reverbSend: 0.5 }],
   }));
 
+test('lone notes keep their gains, also when a chunk has more of them than a param queues', async () => {
+  const notes = Array.from({ length: 80 }, (_, index) => ({ tick: index * 192, velocity: 127 - index }));
+  const project = { bpm: 90, lengthBars: 4, delay: { timeTicks: 240, feedback: 0 } };
+  await assertMatchesReference({
+    project,
+    pads: [{ audio: createNoise(5000, 1, 0.1) }],
+    tracks: [{ notes, delaySend: 0.5 }],
+  });
+});
+
 test('more tracks than one context holds, each with dense lanes, all reach the mix', () => {
   const createZigzag = (low, high, seed) =>
     Array.from({ length: 24 }, (_, index) => ({ tick: index * 150 + seed, value: index % 2 ? low : high }));

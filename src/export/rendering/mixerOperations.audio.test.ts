@@ -24,7 +24,8 @@ test('a context of strips that use every stage fits the graph queue of the phone
   });
   const sources = Array.from({ length: MAX_STRIPS_PER_CONTEXT }, () => context.createBufferSource());
   for (const source of sources) mixer.connectTrack(tracks[0], source);
-  const operationCount = mixer.getOperationCount() + sources.length;
+  // `playStripInput` creates two nodes and connects them.
+  const operationCount = mixer.getOperationCount() + 3 * sources.length;
   assert.ok(operationCount < PHONE_QUEUE_LENGTH, `${operationCount} operations`);
   await context.startRendering();
 });
