@@ -105,8 +105,9 @@ const pack32: Packer = (segment, stride, gain, words) => {
       max = raisePeak(max, sample0, sample1);
       min = -max;
     }
-    values[valueIndex] = sample0;
-    values[valueIndex + 1] = sample1;
+    // Adding 0 turns −0 into 0. Which of them an engine renders depends on the other sounds of a job.
+    values[valueIndex] = sample0 + 0;
+    values[valueIndex + 1] = sample1 + 0;
     valueIndex += 2;
   }
   return max;

@@ -59,9 +59,8 @@ export async function encodeBlocks(
 
   /** Returns the peak of `window`. */
   function packWindow(window: FloatWindow, windowIndex: number, words: Int32Array): number {
-    const windowWords = new Int32Array(words.buffer, windowIndex * WINDOW_FRAMES * bytesPerFrame, windowWordCount).fill(
-      0,
-    );
+    const windowWords = new Int32Array(words.buffer, windowIndex * WINDOW_FRAMES * bytesPerFrame, windowWordCount);
+    windowWords.fill(0);
     let peak = 0;
     for (const segment of window) {
       const ditherSeed = bitDepth === 16 ? (getRandom() * 2 ** 31) | 1 : 0;

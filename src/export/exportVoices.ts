@@ -13,12 +13,12 @@ import { isYieldDue, yieldIfDue } from '@/src/utils/tasks';
 
 import { estimateMixerFrames } from './rendering/chunkGrid';
 import { createExportRange, getOutputFrameCount, type ExportRange, type RangeOptions } from './rendering/exportRange';
-import { createSoundRegistry, type ExportSound, type RenderRequest } from './rendering/soundPieces';
+import { createSoundRegistry, groupLayers, type ExportSound, type RenderRequest } from './rendering/soundPieces';
 import { createVoiceRouter, type VoiceRoute } from './rendering/voiceRoutes';
 
 const MAX_NOTE_MINUTES = 15;
 
-/** One note, with all its layers. */
+/** One sound of one note. */
 export interface ExportVoice {
   /** Its `startFrame` counts from the start of the range and is negative for an earlier note. */
   voice: Voice;
@@ -33,9 +33,9 @@ export interface ExportVoice {
 }
 
 /** What a pad plays at one pitch and velocity. */
-interface PadSound {
-  /** The layers whose samples exist; null if there are none. */
-  sound: ExportSound | null;
+interface PadVariant {
+  /** They hold the layers whose samples exist. */
+  sounds: ExportSound[];
   isSampleMissing: boolean;
 }
 
@@ -78,7 +78,7 @@ async function scheduleNotes(song: Song, range: ExportRange, signal: AbortSignal
   return voices;
 }
 
-async function scheduleLayers(
+async function scheduleSounds(
   { song, options, range }: Pick<RangeSchedule, 'song' | 'options' | 'range'>,
   samples: SampleMap,
   noteVoices: readonly Voice[],
@@ -87,30 +87,30 @@ async function scheduleLayers(
   const { sampleRate } = options;
   const { requests, getSound } = createSoundRegistry();
   const routeVoice = createVoiceRouter(range);
-  const soundsByPad = new Map<Pad, Map<string, PadSound>>();
+  const variantsByPad = new Map<Pad, Map<string, PadVariant>>();
   const usedEffectNames = new Set<EffectName>();
   const voices: ExportVoice[] = [];
   let lastEndFrame = 0;
 
-  function createPadSound({ track, pad, pitch }: Voice, padLayers: Layer[]): PadSound {
+  function createPadVariant({ track, pad, pitch }: Voice, padLayers: Layer[]): PadVariant {
     const context = { samples, sampleRate, bpm: song.project.bpm };
     const layers = resolveLayerSounds(pad, context, pitch).flatMap((layer, index) =>
       layer && padLayers.includes(pad.layers[index]) ? layer : [],
     );
     return {
-      sound: layers.length > 0 ? getSound(layers, track.pan, pad.index) : null,
+      sounds: groupLayers(layers).map((group) => getSound(group, track.pan, pad.index)),
       isSampleMissing: layers.length < padLayers.length,
     };
   }
 
-  function getPadSound(voice: Voice): PadSound {
+  function getPadVariant(voice: Voice): PadVariant {
     const { track, pad, pitch, velocity } = voice;
     const padLayers = getMatchingLayers(pad, velocity);
-    const variants = soundsByPad.get(pad) ?? new Map<string, PadSound>();
+    const variants = variantsByPad.get(pad) ?? new Map<string, PadVariant>();
     const variantKey = `${pitch}:${track.pan}:${padLayers.map((layer) => pad.layers.indexOf(layer)).join()}`;
-    const padSound = variants.get(variantKey) ?? createPadSound(voice, padLayers);
-    soundsByPad.set(pad, variants.set(variantKey, padSound));
-    return padSound;
+    const variant = variants.get(variantKey) ?? createPadVariant(voice, padLayers);
+    variantsByPad.set(pad, variants.set(variantKey, variant));
+    return variant;
   }
 
   function addVoice(voice: Voice, gain: number, sound: ExportSound): void {
@@ -136,10 +136,10 @@ async function scheduleLayers(
   for (const voice of noteVoices) {
     const gain = getVoiceGain(voice);
     if (gain * getStaticVolume(voice.track) > 0) {
-      const { sound, isSampleMissing } = getPadSound(voice);
+      const { sounds, isSampleMissing } = getPadVariant(voice);
       if (isSampleMissing && voice.startFrame >= 0)
         throw createSampleFileError('missing', `pad ${getPadLabel(voice.pad.index)}`);
-      if (sound) addVoice(voice, gain, sound);
+      for (const sound of sounds) addVoice(voice, gain, sound);
     }
     if (isYieldDue()) await yieldIfDue(signal);
   }
@@ -155,7 +155,7 @@ async function scheduleLayers(
   };
 }
 
-/** Lists every note that sounds in the range. Throws a `UserError` for a missing sample or an overlong note. */
+/** Lists every voice of the range. Throws a `UserError` for a missing sample or an overlong note. */
 export async function scheduleRange(
   song: Song,
   samples: SampleMap,
@@ -163,7 +163,7 @@ export async function scheduleRange(
   signal?: AbortSignal,
 ): Promise<RangeSchedule> {
   const range = createExportRange(song.project, options);
-  return scheduleLayers({ song, options, range }, samples, await scheduleNotes(song, range, signal), signal);
+  return scheduleSounds({ song, options, range }, samples, await scheduleNotes(song, range, signal), signal);
 }
 
 /**
@@ -189,5 +189,5 @@ export function schedulePadHit(pad: Pad, samples: SampleMap, sampleRate: number,
     stemGrouping: 'track',
   };
   const range = { ...createExportRange(project, options), frameCount: 1 };
-  return scheduleLayers({ song: { ...song, project }, options, range }, samples, [voice]);
+  return scheduleSounds({ song: { ...song, project }, options, range }, samples, [voice]);
 }

@@ -6,6 +6,7 @@ import { unzipSync } from 'fflate';
 
 import { readFileBytes } from '@/src/storage/files';
 import { getExportFilesDirectory } from '@/src/storage/paths';
+import { waitForMs } from '@/src/utils/tasks';
 import { createTestRenderer, exportSong, repeatExport } from '@/test/support/exportSong';
 import { createTestLibrary, forEachWriteFault, relaunchLibrary } from '@/test/support/library';
 import { assertClose, assertSignalsClose, createConstant, createNoise } from '@/test/support/signals';
@@ -159,6 +160,31 @@ test('a stem keeps its bytes when another track plays more of a sound with a pit
     return (await exportSong(library, song, { ...STEMS, bitDepth: 16 })).files[0].bytes;
   };
   assert.ok(Buffer.from(await exportFirstStem(10)).equals(await exportFirstStem(3000)));
+});
+
+test('the silent side of a float stem has no negative zero, whatever other tracks play', async () => {
+  const library = await createTestLibrary();
+  const pads = [{ audio: [createNoise(5000, 1), createNoise(5000, 2)], pan: -1 }];
+  const song = await buildSong(library, { ...SONG, pads, tracks: [{ notes: [0] }] });
+  const [{ left, right }] = (await exportSong(library, song, { ...STEMS, bitDepth: 32 })).files;
+  assert.ok(left.some((value) => value < 0));
+  assert.ok(right.every((value) => Object.is(value, 0)));
+});
+
+test('a failed clone stops those that have not started', async () => {
+  const library = await createTestLibrary();
+  const song = await buildSong(library, { ...SONG, tracks: Array(12).fill({ notes: [0], padIndex: 1 }) });
+  const { job } = await exportSong(library, song, STEMS);
+  const { cloneFile } = library.fileSystem;
+  let cloneCount = 0;
+  library.fileSystem.cloneFile = async (...paths) => {
+    if (++cloneCount === 1) throw new Error('ENOSPC: no space left on device');
+    await waitForMs(5);
+    return cloneFile(...paths);
+  };
+  const plan = await planRepeat(library, song, job);
+  assert.equal((await createExportRunner(library).runJob(plan, createTestRenderer(library))).state, 'failed');
+  assert.equal(cloneCount, 3);
 });
 
 test('versions count up after a relaunch, and deleting a job leaves its repeat complete', async () => {

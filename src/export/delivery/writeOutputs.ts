@@ -75,10 +75,11 @@ export async function writeOutputs(
   }));
 
   const unclonedEntries = entries.values();
+  let hasFailed = false;
 
   async function cloneFiles(): Promise<void> {
     for (const { output, original } of unclonedEntries) {
-      if (original && !options.signal?.aborted)
+      if (original && !hasFailed && !options.signal?.aborted)
         await fileSystem.cloneFile(original.path, `${options.outputDirectory}/${getRelativePath(output)}`);
     }
   }
@@ -94,7 +95,7 @@ export async function writeOutputs(
   }
 
   const operations = [encodeFiles(), ...Array.from({ length: CONCURRENT_CLONE_COUNT }, cloneFiles)] as const;
-  // After one fails, the other must stop writing before the directory is deleted.
-  await Promise.allSettled(operations);
+  // After one fails, the others must stop writing before the directory is deleted.
+  await Promise.all(operations.map((operation) => operation.catch(() => (hasFailed = true))));
   return (await Promise.all(operations))[0];
 }

@@ -1,4 +1,5 @@
 import type { PcmSource } from '@/src/dsp/pcm';
+import { createView } from '@/src/dsp/views';
 import { identifyCompressedAudio } from '@/src/formats/audio/compressedAudio';
 import { parseMp3Frame } from '@/src/formats/audio/mp3Frames';
 import {
@@ -94,7 +95,7 @@ export async function openDecodedMp3(
       if (startFrame < piece.startFrame || startFrame + count > piece.startFrame + piece.channels[0].length)
         piece = await decodePiece(startFrame, startFrame + count);
       const offset = startFrame - piece.startFrame;
-      return piece.channels.map((channel) => channel.subarray(offset, offset + count));
+      return piece.channels.map((channel) => createView(channel, offset, offset + count));
     },
   };
 }

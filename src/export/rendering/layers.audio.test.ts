@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { exportSong } from '@/test/support/exportSong';
 import { createTestLibrary } from '@/test/support/library';
 import { assertStereoClose, renderReference } from '@/test/support/referenceRender';
-import { createNoise, sumSignals } from '@/test/support/signals';
+import { createConstant, createNoise, sumSignals } from '@/test/support/signals';
 import { buildSong } from '@/test/support/songs';
 
 import { planExport } from '../planExport';
@@ -38,6 +38,23 @@ test('each set of layers that a velocity selects is rendered once, and each note
     requests.map(({ layers }) => layers.length),
     [4, 2, 3],
   );
+});
+
+test('a long layer is rendered once, whichever short layers sound with it', async () => {
+  const { library, song } = await buildLayeredSong({ pan: 0.5 }, LAYERS.with(0, { audio: createNoise(200_000) }));
+  const [{ requests }] = (await planExport(library, song, {})).ranges;
+  assert.deepEqual(
+    requests.map(({ frameCount }) => frameCount),
+    [20_000, 200_000, 3967, 20_000],
+  );
+});
+
+test('a tuned layer ends on the same frame alone and beside a longer one', async () => {
+  const layer = { audio: createConstant(0.05, 30_959), offsetSamples: 35 };
+  const mixes = [];
+  for (const layers of [[layer], [layer, { audio: createConstant(0, 40_000) }]])
+    mixes.push(await (await buildLayeredSong({ tune: -12 }, layers)).exportMix());
+  assertStereoClose(mixes[1], mixes[0], 1e-7);
 });
 
 for (const [name, pad] of Object.entries(PADS)) {

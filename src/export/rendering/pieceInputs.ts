@@ -28,7 +28,7 @@ type LayerInput = Required<Pick<PadGraphOptions, 'sound' | 'buffer' | 'position'
 /** A piece starts `preRollFrames` early, so that its filters have their state. */
 export interface PieceInput {
   preRollFrames: number;
-  /** The layers that have not ended by then, each with the number of frames that it has left. */
+  /** Each with the number of frames for which it sounds from then on. */
   layers: (LayerInput & { remainingFrames: number })[];
 }
 
@@ -134,8 +134,7 @@ export function createPieceLoader(audioBackend: AudioBackend, buffers: LayerBuff
     const layers: PieceInput['layers'] = [];
     for (const layer of request.layers) {
       const remainingFrames = getMaxFrameCount(layer) - startFrame;
-      if (remainingFrames > 0)
-        layers.push({ ...(await loadLayer(layer, startFrame, preRollFrames + request.frameCount)), remainingFrames });
+      layers.push({ ...(await loadLayer(layer, startFrame, preRollFrames + request.frameCount)), remainingFrames });
     }
     return { preRollFrames, layers };
   };

@@ -63,9 +63,9 @@ function connectLayers(factory: NodeFactory, { input, startFrame, endFrame }: Sl
       destination = adder;
     }
     const graph = createPadGraph(factory.context, { ...layer, gain: RENDER_GAIN, startFrame, destination });
-    const stopFrame = Math.min(startFrame + layer.remainingFrames, endFrame + 2);
-    // In a browser a filter rings on after its sources stop; the level keeps that out of the rest of the context.
-    if (layer.sound.filter) graph.rampParameters(layer.sound, 0, stopFrame - 1, stopFrame);
+    const stopFrame = Math.min(startFrame + layer.remainingFrames, endFrame);
+    // The level drops between two frames. It ends a layer on its frame, and keeps a ringing filter out of the next slot.
+    graph.rampParameters(layer.sound, 0, stopFrame - 0.4, stopFrame - 0.2);
     graph.stopSources(stopFrame + RENDER_QUANTUM_FRAMES);
     return graph;
   });

@@ -14,7 +14,10 @@ type ChannelReader = (startFrame: number, frameCount: number) => Promise<Float32
 /** Stereo audio that clips position in an output: a piece of a sound, or a chunk of the mixer's output. */
 export interface Render {
   frameCount: number;
-  /** The measured end of a sound with a pitch LFO, which changes its length by an amount that depends on the engine. */
+  /**
+   * The measured end of a sound with a pitch LFO, whose length depends on the engine. It ends an `auto` tail but no clip,
+   * because it can depend on how much of the sound other tracks play.
+   */
   endFrame?: number;
   /** Multiplies the values and `peaks` to unity gain. */
   scale: number;

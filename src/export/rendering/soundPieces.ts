@@ -7,14 +7,15 @@ import {
   type LayerSound,
 } from '@/src/audio/layerSound';
 import { createView } from '@/src/dsp/views';
-import { sumBy } from '@/src/utils/math';
 
 /** About 12 s, or 4 MB. Neither the input nor the output of one piece is much longer. */
 export const MAX_PIECE_FRAMES = 2 ** 19;
 /** Engines round the position at which a piece starts differently, so consecutive pieces are crossfaded. */
 const CROSSFADE_FRAMES = 256;
+/** About 3 s. A summed layer is rendered again for each set of layers that a velocity selects. */
+const MAX_SUMMED_LAYER_FRAMES = 2 ** 17;
 
-/** The layers that a note plays on one track. They share its gain and envelope, so their sum is rendered and mixed. */
+/** One of `groupLayers` as a track plays it. */
 interface PannedSound {
   /** Equal for equal audio. */
   key: string;
@@ -50,9 +51,18 @@ export function hasLongBuffer({ buffer }: LayerSound): boolean {
   return buffer.frameCount > MAX_PIECE_FRAMES;
 }
 
+/** The layers of a note share its gain and envelope, so the short ones are rendered as their sum and mixed as one voice. */
+export function groupLayers(layers: readonly LayerSound[]): LayerSound[][] {
+  const longLayers = layers.filter(
+    (layer) => hasLongBuffer(layer) || getNominalFrameCount(layer) > MAX_SUMMED_LAYER_FRAMES,
+  );
+  const shortLayers = layers.filter((layer) => !longLayers.includes(layer));
+  return [shortLayers, ...longLayers.map((layer) => [layer])].filter((group) => group.length > 0);
+}
+
 /** The grid of pieces depends on the sound alone, so that every range and every stem gets the same samples. */
-function getPieceFrames({ layers }: PannedSound): number {
-  const frameCount = MAX_PIECE_FRAMES / Math.max(1, sumBy(layers.filter(hasLongBuffer), getMaxPlaybackRate));
+function getPieceFrames({ layers: [layer] }: PannedSound): number {
+  const frameCount = MAX_PIECE_FRAMES / (hasLongBuffer(layer) ? Math.max(1, getMaxPlaybackRate(layer)) : 1);
   return Math.ceil(frameCount / RENDER_QUANTUM_FRAMES) * RENDER_QUANTUM_FRAMES;
 }
 
