@@ -18,8 +18,8 @@ import { isUnprocessed, type RenderRequest } from './rendering/soundPieces';
 
 export type { OutputAudio };
 
-/** 48 MB, or over two minutes of distinct audio. */
-const MAX_RETAINED_WINDOW_COUNT = 2900;
+/** 24 MB, or over a minute of distinct audio. */
+const MAX_RETAINED_WINDOW_COUNT = 1450;
 const MAX_RETAINED_STEM_WINDOW_COUNT = 1000;
 
 /** The outputs of one range. A `stemKey` is a `getStemKey`, one of `returnKeys`, or null for the mix. */
