@@ -67,6 +67,21 @@ for (const stepIndex of [0, 6]) {
   });
 }
 
+test('a retry replaces its job only once it is stored itself', async () => {
+  const library = await createTestLibrary({ mp3Encoder: createFailingMp3Encoder(0) });
+  const plan = await planExport(library, await buildSong(library, TWO_TRACKS), { format: 'mp3' });
+  const runner = createExportRunner(library);
+  const listStoredIds = () => [...library.exportJobs.getState().items.keys()];
+  const failedJob = await runner.runJob(plan, createTestRenderer(library));
+  const { writeText } = library.fileSystem;
+  library.fileSystem.writeText = () => Promise.reject(new Error('ENOSPC: no space left on device'));
+  await runner.runJob(plan, createTestRenderer(library), failedJob.id);
+  assert.deepEqual([failedJob.state, listStoredIds()], ['failed', [failedJob.id]]);
+  library.fileSystem.writeText = writeText;
+  const retriedJob = await runner.runJob(plan, createTestRenderer(library), failedJob.id);
+  assert.deepEqual(listStoredIds(), [retriedJob.id]);
+});
+
 test('a second job is refused at once while the first is running', async () => {
   const library = await createTestLibrary();
   const plan = await planExport(library, await buildSong(library, TWO_TRACKS), {});

@@ -35,8 +35,11 @@ export interface ActiveExport {
 /** Runs one export job at a time and stores its states. The observable value is the running job. */
 export interface ExportRunner extends ReadableStore<ActiveExport | null> {
   history: JobHistory;
-  /** Resolves with the job in a final state. If another job is running, it throws a `UserError` synchronously. */
-  runJob(plan: ExportPlan, layerRenderer: LayerRenderer): Promise<ExportJob>;
+  /**
+   * Resolves with the job in a final state. If another job is running, it throws a `UserError` synchronously.
+   * `replacedJobId` is deleted once the new job is stored.
+   */
+  runJob(plan: ExportPlan, layerRenderer: LayerRenderer, replacedJobId?: string): Promise<ExportJob>;
   cancelJob(): void;
   /** Loads the stored jobs and marks those that a previous launch left unfinished as failed. */
   recoverJobs(): Promise<void>;
@@ -142,7 +145,11 @@ export function createExportRunner(library: Library): ExportRunner {
     });
   }
 
-  async function executeJob(plan: ExportPlan, layerRenderer: LayerRenderer): Promise<ExportJob> {
+  async function executeJob(
+    plan: ExportPlan,
+    layerRenderer: LayerRenderer,
+    replacedJobId?: string,
+  ): Promise<ExportJob> {
     const job = createJob(plan);
     abortController = new AbortController();
     const reportProgress = createProgressReporter(job.id, plan);
@@ -150,6 +157,7 @@ export function createExportRunner(library: Library): ExportRunner {
     reportProgress({ phase: 'sounds', fraction: 0 });
     try {
       await saveJob(job);
+      if (replacedJobId) await history.deleteJob(replacedJobId);
       await saveJob({ ...job, state: 'rendering' });
       return await saveJob(await renderJob(job, plan, layerRenderer, reportProgress));
     } catch (error) {
@@ -178,10 +186,10 @@ export function createExportRunner(library: Library): ExportRunner {
     getState: store.getState,
     subscribe: store.subscribe,
     history,
-    runJob(plan, layerRenderer) {
+    runJob(plan, layerRenderer, replacedJobId) {
       if (store.getState())
         throw new UserError('export-in-progress', 'Another export is still running. Try again when it has finished.');
-      return executeJob(plan, layerRenderer);
+      return executeJob(plan, layerRenderer, replacedJobId);
     },
     recoverJobs,
     cancelJob: () => abortController.abort(),

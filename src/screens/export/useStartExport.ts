@@ -30,16 +30,15 @@ export function useStartExport(navigation: 'push' | 'replace') {
     return snapshot && planRepeat(library, snapshot, job);
   }
 
-  /** A null plan starts nothing. `replacedJobId` is deleted only once the new job is running. */
+  /** A null plan starts nothing. */
   async function startJob(createPlan: () => Promise<ExportPlan | null>, replacedJobId?: string): Promise<void> {
     setIsStarting(true);
     await runAction('Couldn’t export', async () => {
       const plan = await createPlan();
       if (!plan) return;
       if (plan.isStorageLow && !(await confirmLowStorage(plan.freeByteCount, 'Export anyway'))) return;
-      void exportRunner.runJob(plan, layerRenderer).finally(services.device.acquireWakeLock());
+      void exportRunner.runJob(plan, layerRenderer, replacedJobId).finally(services.device.acquireWakeLock());
       router[navigation](getProjectPath(`exports/${exportRunner.getState()?.jobId}`));
-      if (replacedJobId) await exportRunner.history.deleteJob(replacedJobId);
     });
     setIsStarting(false);
   }
