@@ -8,6 +8,7 @@ test('the number or short last word of a name is its ending, and joined or combi
     ['Dusty break slice', ' 12'],
     ['Snare', '_03b'],
     ['Take', ' (2)'],
+    ['Bounce ', '13–20'],
     ['Acoustic hat', ' open'],
     ['Tambourine', ''],
     ['rock_110bpm', ''],

@@ -1,5 +1,5 @@
 import { writeMidi } from '@/src/formats/midi/writeMidi';
-import { getRelativePath } from '@/src/model/exportJob';
+import { getRelativePath, hasMidi } from '@/src/model/exportJob';
 import type { Project } from '@/src/model/project';
 import type { Song } from '@/src/model/song';
 import type { FileSystem } from '@/src/platform/fileSystem';
@@ -28,7 +28,7 @@ export async function exportMidiFile(
 
 /** Returns the MIDI files that go with the stems of `plan`: one per range, if its options ask for them. */
 export function listMidiFiles({ song, options, ranges }: ExportPlan) {
-  if (options.mode !== 'stems' || !options.includeMidi) return [];
+  if (!hasMidi(options)) return [];
   const deduplicateName = createNameDeduplicator();
   return ranges.map(({ label, section, options: bars }) => ({
     bars,

@@ -133,6 +133,10 @@ export function isZipped({ mode, splitBySection }: ExportOptions): boolean {
   return mode === 'stems' || splitBySection;
 }
 
+export function hasMidi({ mode, includeMidi }: ExportOptions): boolean {
+  return mode === 'stems' && includeMidi;
+}
+
 export function isFloatFormat({ format, bitDepth }: ExportPreferences): boolean {
   return format === 'wav' && bitDepth === 32;
 }

@@ -152,6 +152,7 @@ test('the file list renames a track, and Save to Files counts every file', async
   await clickSwitch(page, 'Include MIDI');
   await clickButton(page, /^Rename Snare/);
   await submitPrompt(page, 'Clap');
+  await expect(page.getByText(/^3 files \+ MIDI/)).toBeVisible();
   await clickButton(page, 'Export 2 stems and mix');
   const files = await collectDownloads(page, () => clickButton(page, 'Save to Files'), 5);
   await expect(page.getByText('Saved 5 files')).toBeVisible();

@@ -13,11 +13,11 @@ import { useEditor } from '@/src/hooks/useEditor';
 import { useIsTwoPane } from '@/src/hooks/useIsTwoPane';
 import type { ExportJob } from '@/src/model/exportJob';
 import { layout } from '@/src/theme/layout';
-import { formatByteCount, formatCount, formatGain } from '@/src/utils/text';
+import { formatByteCount, formatGain } from '@/src/utils/text';
 
 import { SkippedBarsNotice } from '../export/SkippedBarsNotice';
 import { FilePlayerCard, StemRow, type FilePlayerProps } from './FilePlayers';
-import { describeJobRange, getJobByteCount } from './jobText';
+import { describeJobRange, formatFileCount, getJobByteCount } from './jobText';
 import { ResultActions } from './ResultActions';
 import { describeChanges, describeLevels } from './resultNotices';
 import { useJobActions } from './useJobActions';
@@ -35,7 +35,10 @@ function ResultDetails({ job }: { job: ExportJob }) {
       <ListRow title="Tempo" value={`${bpm} BPM · ${timeSignature.num}/${timeSignature.den}`} />
       <ListRow title="Range" value={describeJobRange(job)} />
       <ListRow title="Gain" value={formatGain(appliedGain) + gainOrigin} />
-      <ListRow title="Size" value={`${formatCount(files.length, 'file')} · ${formatByteCount(getJobByteCount(job))}`} />
+      <ListRow
+        title="Size"
+        value={`${formatFileCount(files.length, job)} · ${formatByteCount(getJobByteCount(job))}`}
+      />
     </ListSection>
   );
 }

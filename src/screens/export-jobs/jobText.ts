@@ -1,10 +1,10 @@
 import { findRangeSection, isWholeSong } from '@/src/export/delivery/exportRanges';
 import { formatResolution } from '@/src/export/stemNotes';
-import type { ExportedFile, ExportJob, ExportOptions } from '@/src/model/exportJob';
+import { hasMidi, type ExportedFile, type ExportJob, type ExportOptions } from '@/src/model/exportJob';
 import type { Project } from '@/src/model/project';
 import { formatBars } from '@/src/sequencing/ticks';
 import { sumBy } from '@/src/utils/math';
-import { formatSampleRate, formatSeconds } from '@/src/utils/text';
+import { formatCount, formatSampleRate, formatSeconds } from '@/src/utils/text';
 
 export function getJobKind(job: ExportJob): string {
   if (job.mode === 'stems') return 'Stems';
@@ -27,7 +27,11 @@ export function describeJobRange(job: ExportJob): string {
 }
 
 export function formatLoudness(lufs: number): string {
-  return `${String(Number(lufs.toFixed(1))).replace('-', '−')} LUFS`;
+  return `${String(Number(lufs.toFixed(1))).replace('-', '−')}\u00a0LUFS`;
+}
+
+export function formatFileCount(audioFileCount: number, options: ExportOptions): string {
+  return formatCount(audioFileCount, 'file') + (hasMidi(options) ? ' + MIDI' : '');
 }
 
 export function getJobByteCount(job: ExportJob): number {

@@ -10,8 +10,9 @@ import { bounceToSample } from '@/src/library/samples/bounceToSample';
 import { layout } from '@/src/theme/layout';
 import { createStylesHook } from '@/src/theme/useColors';
 import { getUserMessage } from '@/src/utils/errors';
-import { formatByteCount, formatCount, formatSeconds } from '@/src/utils/text';
+import { formatByteCount, formatSeconds } from '@/src/utils/text';
 
+import { formatFileCount } from '../export-jobs/jobText';
 import { SkippedBarsNotice } from './SkippedBarsNotice';
 import { getSoloWarning } from './soloWarning';
 import { useBounceToPad } from './useBounceToPad';
@@ -19,7 +20,7 @@ import type { ExportSetup } from './useExportSetup';
 
 function describePlan({ outputs, options, estimatedFrameCount, estimatedByteCount }: ExportPlan): string {
   return [
-    formatCount(outputs.length, 'file'),
+    formatFileCount(outputs.length, options),
     formatSeconds(estimatedFrameCount / options.sampleRate),
     formatByteCount(estimatedByteCount),
   ].join(' · ');

@@ -17,4 +17,4 @@ export function PlaybackNotice() {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingTop: 0, paddingBottom: 6 } });
+const styles = StyleSheet.create({ notice: { paddingTop: 6, paddingBottom: 6 } });
