@@ -66,7 +66,7 @@ test('Song: two taps make an MP3 that plays, is shared again and is deleted', as
   await clickButton(page, 'Done');
   await clickButton(page, 'Past exports');
   await expect(page.getByText(/1 export · 3\.\d MB/)).toBeVisible();
-  await expect(page.getByText(/Whole song · −14 LUFS/)).toBeVisible();
+  await expect(page.getByText(/Whole song · −14\u00a0LUFS/)).toBeVisible();
   const [{ name, bytes }] = await collectDownloads(page, () => clickButton(page, 'Share Mix · MP3'));
   expect(name).toBe('Late Platform_88bpm_Mix.mp3');
   expect(decodeStereo(bytes).left.length).toBeGreaterThan(8 * FOUR_BAR_FRAMES - 8);
