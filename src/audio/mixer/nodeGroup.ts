@@ -28,6 +28,8 @@ export interface NodeGroup {
 export interface NodeFactory {
   context: EngineContext;
   createGroup(): NodeGroup;
+  /** Stops the silent input of the existing buses, so that each effect stops once its tail has ended. */
+  stopBuses(time: number): void;
   /** Returns the number of nodes created, connected and disconnected so far. */
   getOperationCount(): number;
 }
@@ -83,5 +85,5 @@ export function createNodeFactory(backend: AudioBackend, context: EngineContext)
     return group;
   }
 
-  return { context, createGroup, getOperationCount: () => operationCount };
+  return { context, createGroup, stopBuses: (time) => silence?.stop(time), getOperationCount: () => operationCount };
 }

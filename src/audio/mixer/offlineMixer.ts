@@ -4,7 +4,8 @@ import { getLane, type TimelineSpan, type ValueBreakpoint } from '@/src/sequenci
 import type { TickRange } from '@/src/sequencing/ticks';
 import { createTimeline } from '@/src/sequencing/timeline';
 
-import { EFFECTS } from './effects';
+import { RENDER_QUANTUM_FRAMES } from '../contextTime';
+import { DELAY_TAP_COUNT, EFFECTS } from './effects';
 import { createMixerGraph, type EffectUnit } from './mixerGraph';
 import { getParameterBreakpoints, scheduleRamps, type StripParameter } from './stripParameters';
 import { getTrackStages, isEffectName, type EffectName, type StripStage } from './trackStages';
@@ -30,6 +31,8 @@ export interface OfflineMixer {
   output: EngineNode;
   /** `source` carries voices of `track` at `getStaticVolume(track)`, plays on through the dry tail, and has no other output. */
   connectTrack(track: Track, source: EngineNode): void;
+  /** Call after the last `connectTrack`, if every track is silent from `frame` on. The effects then stop after their tails. */
+  endInput(frame: number): void;
   /** Returns the create, connect and disconnect calls so far. The phone's engine blocks at 1,024 before rendering. */
   getOperationCount(): number;
 }
@@ -39,6 +42,8 @@ export const FILTER_TAIL_SECONDS = 0.2;
 /** A param of the phone's engine queues 64 events, two of which set its first value. */
 export const MAX_PARAM_EVENT_COUNT = 60;
 const CURVE_STEP_FRAMES = 16;
+/** On the phone's engine, each stage of the delay can stop up to two quanta early. */
+const EFFECT_STOP_MARGIN_FRAMES = 2 * (DELAY_TAP_COUNT + 1) * RENDER_QUANTUM_FRAMES;
 
 function getAudibleStages(track: Track, outputs: readonly MixerOutput[]): StripStage[] {
   return getTrackStages(track).filter((stage) => !isEffectName(stage) || outputs.includes(stage));
@@ -116,6 +121,7 @@ export function createOfflineMixer(
   return {
     output: graph.output,
     getOperationCount: graph.getOperationCount,
+    endInput: (frame) => graph.stopBuses((frame + EFFECT_STOP_MARGIN_FRAMES) / context.sampleRate),
     connectTrack(track, source) {
       const stages = getAudibleStages(track, outputs);
       graph.createStrip(source, (parameter) => scheduleParameter(track, parameter)).addStages(stages);
