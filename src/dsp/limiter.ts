@@ -85,7 +85,7 @@ export async function computeLimiterGains(
 
 /** Returns stereo `source` multiplied by the `gains` of `computeLimiterGains`. It adds no delay. */
 export function applyLimiterGains(source: PcmSource, gains: Float32Array): PcmSource {
-  function multiplyFrames([left, right]: Float32Array[], startFrame: number): void {
+  function multiplyFrames(left: Float32Array, right: Float32Array, startFrame: number): void {
     const frameCount = left.length;
     for (let bucket = Math.floor(startFrame / BUCKET_FRAMES); ; bucket++) {
       const bucketIndex = bucket * BUCKET_FRAMES - startFrame;
@@ -106,7 +106,7 @@ export function applyLimiterGains(source: PcmSource, gains: Float32Array): PcmSo
     ...source,
     async readFrames(startFrame, frameCount) {
       const channels = (await source.readFrames(startFrame, frameCount)).map((channel) => channel.slice());
-      multiplyFrames(channels, startFrame);
+      multiplyFrames(channels[0], channels[1], startFrame);
       return channels;
     },
   };

@@ -18,22 +18,30 @@ const MAX_PARABOLA_ERROR = 1.1;
 
 const kernels = new Array<Float32Array | undefined>(PHASE_COUNT);
 
-function interpolateAt(values: Float32Array, index: number, phase: number): number {
-  const kernel = (kernels[phase] ??= createKernel(HALF_WIDTH, 1, phase / PHASE_COUNT));
-  return convolveAt(values, index - (HALF_WIDTH - 1), kernel);
+function getKernel(phase: number): Float32Array {
+  return (kernels[phase] ??= createKernel(HALF_WIDTH, 1, phase / PHASE_COUNT));
+}
+
+/** Returns the signal halfway between `values[index]` and the next value. That kernel is symmetric, so half is read. */
+function interpolateMidpoint(values: Float32Array, index: number): number {
+  const kernel = getKernel(PHASE_COUNT / 2);
+  let sum = 0;
+  for (let tap = 0, first = index - HALF_WIDTH + 1, last = index + HALF_WIDTH; first < last; tap++, first++, last--)
+    sum += (values[first] + values[last]) * kernel[tap];
+  return sum;
 }
 
 /** Returns the larger of `knownPeak` and the peak magnitude between `values[index]` and `values[index + 1]`. */
 function measureIntervalPeak(values: Float32Array, index: number, knownPeak: number): number {
   const first = values[index];
   const last = values[index + 1];
-  const middle = interpolateAt(values, index, PHASE_COUNT / 2);
+  const middle = interpolateMidpoint(values, index);
   // The vertex of the parabola through the three values, from −1 at `first` to 1 at `last`.
   const vertex = (first - last) / (2 * (first - 2 * middle + last));
   const estimate = Math.abs(middle + ((last - first) * vertex) / 4);
   if (!(vertex > -1 && vertex < 1) || estimate * MAX_PARABOLA_ERROR < knownPeak) return knownPeak;
   const phase = Math.round(((vertex + 1) * PHASE_COUNT) / 2);
-  return Math.max(knownPeak, Math.abs(middle), Math.abs(interpolateAt(values, index, phase)));
+  return Math.max(knownPeak, Math.abs(middle), Math.abs(convolveAt(values, index - HALF_WIDTH + 1, getKernel(phase))));
 }
 
 /** Returns the sample magnitude below which no adjacent interval can exceed `peak`. */
