@@ -8,7 +8,6 @@ export function createContextQueue(signal: AbortSignal | undefined) {
   const finishers: (() => Promise<void>)[] = [];
   const finishOldest = async () => finishers.shift()?.();
   return {
-    finishOldest,
     /** Resolves when another context may start. */
     async addRendering<Output>(rendering: Promise<Output>, handleOutput: (output: Output) => Promise<void>) {
       // Marks a rejection as handled until `finishOldest` rethrows it.

@@ -5,7 +5,7 @@ import { hasSend } from '@/src/audio/mixer/trackStages';
 import { createView } from '@/src/dsp/views';
 import type { Track } from '@/src/model/project';
 import { getBufferChannels, type AudioBackend } from '@/src/platform/audioBackend';
-import type { TaskOptions } from '@/src/utils/tasks';
+import { raceWithAbort, type TaskOptions } from '@/src/utils/tasks';
 
 import { createBlocks, type Block } from './blocks';
 import { createChunkGrid, MAX_STRIPS_PER_CONTEXT } from './chunkGrid';
@@ -105,15 +105,24 @@ export async function renderMixerChunks(
   const chunks = await createBlocks(clips, listChunkBoundaries(range, clips, firstFrame), signal);
   const contexts = createContextQueue(signal);
   const rendersByKey = new Map<string, Render[]>();
+  const bufferReleases: Promise<void>[] = [];
   let usedBufferCount = 0;
 
   async function createInput(chunk: Block, strip: Strip, track: Track): Promise<TrackInput> {
-    while (usedBufferCount >= MAX_INPUT_BUFFER_COUNT) await contexts.finishOldest();
+    while (usedBufferCount >= MAX_INPUT_BUFFER_COUNT)
+      await raceWithAbort(Promise.resolve(bufferReleases.shift()), signal);
     usedBufferCount++;
     const buffer = freeBuffers.pop() ?? createInputBuffer(audioBackend, range.timeline.sampleRate);
     const stripClips = chunk.clips.filter((clip) => clip.strip === strip);
     const input = await mixStripInput(buffer, { ...chunk, clips: stripClips }, getLeadFrames(range, chunk), signal);
     return { ...input, track, endFrame: Math.min(chunk.endFrame, findEndFrame(stripClips)) };
+  }
+
+  /** It precedes storing the output, so that the engine renders the next chunk meanwhile. */
+  function releaseBuffers(inputs: readonly InputBuffer[]): void {
+    usedBufferCount -= inputs.length;
+    // Web Audio allows an engine to detach the views of a buffer that it plays.
+    freeBuffers.push(...inputs.filter((input) => input.channels[0].length > 0));
   }
 
   /** Returns a list that has one render per context of `chunk` once `contexts` has finished. */
@@ -133,10 +142,9 @@ export async function renderMixerChunks(
         const track = flattenLanes(strips[index].track, constantValues[index]);
         inputs.push(await createInput(chunk, strips[index], track));
       }
-      await contexts.addRendering(renderStrips(audioBackend, range, chunk, inputs, outputs), async (output) => {
-        usedBufferCount -= inputs.length;
-        // Web Audio allows an engine to detach the views of a buffer that it plays.
-        freeBuffers.push(...inputs.filter((input) => input.channels[0].length > 0));
+      const rendering = renderStrips(audioBackend, range, chunk, inputs, outputs);
+      bufferReleases.push(Promise.allSettled([rendering]).then(() => releaseBuffers(inputs)));
+      await contexts.addRendering(rendering, async (output) => {
         const peaks = await measureRenderPeaks(output, signal);
         const channels = await store.storeChannels(output);
         renders.push({ frameCount: output[0].length, scale: 1 / RENDER_GAIN, peaks, rightRatio: 0, channels });
